@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const UNWATCHED_DIRECTORIES = ['server', 'screenshots', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[^\w]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: UNWATCHED_DIRECTORIES.map(createDirectoryPattern) },
+});

@@ -1,0 +1,30 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+const input = './server/openapi.json';
+const header = ['// @ts-nocheck'];
+
+export default defineConfig([
+  {
+    input,
+    output: { path: 'common/generated', header },
+    plugins: [{ name: '@hey-api/typescript', enums: 'javascript' }],
+  },
+  {
+    input,
+    output: { path: 'src/api/generated', header },
+    parser: {
+      filters: { tags: { exclude: ['manage', 'admin'] }, orphans: true },
+    },
+    plugins: [
+      { name: '@hey-api/client-axios', throwOnError: true },
+      { name: '@hey-api/typescript', enums: 'javascript' },
+      '@hey-api/sdk',
+      {
+        name: '@tanstack/react-query',
+        queryKeys: { tags: true },
+        infiniteQueryKeys: { tags: true },
+      },
+      { name: 'zod', requests: false, responses: false },
+    ],
+  },
+]);
