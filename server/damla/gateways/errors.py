@@ -1,0 +1,2 @@
+class GatewayUnavailableError(Exception):
+    """An external service is unreachable or failed temporarily; a retry can succeed."""

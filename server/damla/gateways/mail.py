@@ -1,0 +1,21 @@
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from typing import Protocol
+
+
+@dataclass(frozen=True)
+class MailMessage:
+    to: str
+    subject: str
+    text: str
+    html: str | None = None
+    headers: Mapping[str, str] = field(default_factory=dict)
+
+
+class MailGateway(Protocol):
+    def send(self, message: MailMessage) -> None:
+        """Block until the mail server has answered.
+
+        Raises GatewayUnavailableError on a failure that a retry can fix. A permanently refused
+        recipient is only logged, so that one bad address does not stop a batch.
+        """
