@@ -1,0 +1,53 @@
+import {
+  createContext,
+  useContext,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
+import type { ClipboardService } from './clipboard';
+import type { AppConfig } from './config';
+import type { DatePickerProps } from './datePicker';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LinksService } from './links';
+import type { LocalizationService } from './localization';
+import type { LocationService } from './location';
+import type { NetworkService } from './network';
+import type { NotificationsService } from './notifications';
+import type { SecureStorage } from './secureStorage';
+import type { SharingService } from './sharing';
+import type { SocialSignInService } from './socialSignIn';
+import type { TranslationService } from './translation';
+
+/** The device capabilities that the entry point passes to the app. */
+export interface Services {
+  clipboard: ClipboardService;
+  config: AppConfig;
+  DatePicker: ComponentType<DatePickerProps>;
+  keyValueStorage: KeyValueStorage;
+  links: LinksService;
+  localization: LocalizationService;
+  location: LocationService;
+  network: NetworkService;
+  notifications: NotificationsService;
+  secureStorage: SecureStorage;
+  sharing: SharingService;
+  socialSignIn: SocialSignInService;
+  translation: TranslationService;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesProvider ancestor.');
+  }
+  return services;
+}

@@ -1,0 +1,19 @@
+export type * from './clipboard';
+export type * from './config';
+export type * from './datePicker';
+export type * from './keyValueStorage';
+export type * from './links';
+export type * from './localization';
+export type * from './location';
+export type * from './network';
+export type * from './notifications';
+export type * from './permissions';
+export type * from './secureStorage';
+export type * from './sharing';
+export type * from './socialSignIn';
+export type * from './translation';
+export {
+  ServicesProvider,
+  useServices,
+  type Services,
+} from './ServicesProvider';

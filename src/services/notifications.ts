@@ -1,0 +1,3 @@
+import type { PermissionService } from './permissions';
+
+export type NotificationsService = PermissionService;

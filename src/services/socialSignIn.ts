@@ -1,0 +1,27 @@
+export type SocialProvider = 'apple' | 'google';
+
+/** The body of `POST /auth/oauth`. */
+export type SocialCredentials =
+  | { provider: 'google'; idToken: string }
+  | {
+      provider: 'apple';
+      idToken: string;
+      /** Raw value. The token's `nonce` claim is its SHA-256 hex digest. */
+      nonce: string;
+      authorizationCode: string;
+    };
+
+export type SocialSignInResult =
+  | {
+      status: 'authorized';
+      credentials: SocialCredentials;
+      /** Apple provides the name only on the first authorization. */
+      displayName: string | null;
+    }
+  | { status: 'cancelled' };
+
+export interface SocialSignInService {
+  /** Whether this device and build support `provider`. The server must support it too. */
+  isAvailable(provider: SocialProvider): boolean;
+  signIn(provider: SocialProvider): Promise<SocialSignInResult>;
+}
