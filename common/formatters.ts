@@ -1,0 +1,83 @@
+import type { TFunction } from 'i18next';
+import { isolateLeftToRight } from './bidi';
+import { createDateFormatters } from './dateFormatters';
+import type { BloodType } from './generated';
+import { type Language, LANGUAGES } from './languages';
+import { formatLocalNumber } from './numbers';
+
+/** The API sends money and rates as decimal strings. */
+type Numeric = number | string;
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+export function createFormatters(
+  t: TFunction<'common'>,
+  language: Language,
+  deviceTimeZone: string,
+) {
+  /** Protect the character order of `text` when the language is right-to-left. */
+  function formatLeftToRight(text: string): string {
+    return LANGUAGES[language].direction === 'rtl'
+      ? isolateLeftToRight(text)
+      : text;
+  }
+
+  function formatNumber(value: Numeric, maximumFractionDigits = 2): string {
+    return formatLocalNumber(Number(value), language, {
+      maximumFractionDigits,
+    });
+  }
+
+  /** `percentage` is on the scale 0 to 100. */
+  function formatPercent(percentage: Numeric): string {
+    return formatLocalNumber(Number(percentage) / 100, language, {
+      style: 'percent',
+      maximumFractionDigits: 2,
+    });
+  }
+
+  function formatMoney(amount: Numeric, currency: string): string {
+    return formatLocalNumber(Number(amount), language, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+    });
+  }
+
+  function formatHours(hours: Numeric): string {
+    return t('units.hours', { count: Number(hours) });
+  }
+
+  function getBloodGroup(bloodType: BloodType): string {
+    return bloodType.slice(0, -1).replace('0', t('bloodTypes.groupZero'));
+  }
+
+  /** `B−`; the wire format's digit `0` becomes the language's own symbol. */
+  function formatBloodType(bloodType: BloodType): string {
+    if (bloodType === 'unknown') {
+      return t('bloodTypes.unknown');
+    }
+    const rhSign = bloodType.endsWith('+') ? '+' : '−';
+    return formatLeftToRight(`${getBloodGroup(bloodType)}${rhSign}`);
+  }
+
+  /** `B negative`, for screen readers. */
+  function formatSpokenBloodType(bloodType: BloodType): string {
+    if (bloodType === 'unknown') {
+      return t('bloodTypes.unknown');
+    }
+    const rhFactor = bloodType.endsWith('+') ? 'positive' : 'negative';
+    return t(`bloodTypes.${rhFactor}`, { group: getBloodGroup(bloodType) });
+  }
+
+  return {
+    ...createDateFormatters(t, language, deviceTimeZone),
+    formatLeftToRight,
+    formatNumber,
+    formatPercent,
+    formatMoney,
+    formatHours,
+    formatBloodType,
+    formatSpokenBloodType,
+  };
+}

@@ -1,0 +1,49 @@
+export type TextDirection = 'ltr' | 'rtl';
+
+/** Poppins lacks Cyrillic, Arabic script and Hausa's hooked letters. */
+export type FontFamily = 'Poppins' | 'Montserrat' | 'Vazirmatn';
+
+interface LanguageDefinition {
+  nativeName: string;
+  direction: TextDirection;
+  fontFamily: FontFamily;
+}
+
+export const LANGUAGES = {
+  tr: { nativeName: 'Türkçe', direction: 'ltr', fontFamily: 'Poppins' },
+  en: { nativeName: 'English', direction: 'ltr', fontFamily: 'Poppins' },
+  de: { nativeName: 'Deutsch', direction: 'ltr', fontFamily: 'Poppins' },
+  fr: { nativeName: 'Français', direction: 'ltr', fontFamily: 'Poppins' },
+  es: { nativeName: 'Español', direction: 'ltr', fontFamily: 'Poppins' },
+  ar: { nativeName: 'العربية', direction: 'rtl', fontFamily: 'Vazirmatn' },
+  fa: { nativeName: 'فارسی', direction: 'rtl', fontFamily: 'Vazirmatn' },
+  ru: { nativeName: 'Русский', direction: 'ltr', fontFamily: 'Montserrat' },
+  hu: { nativeName: 'Magyar', direction: 'ltr', fontFamily: 'Poppins' },
+  az: { nativeName: 'Azərbaycanca', direction: 'ltr', fontFamily: 'Poppins' },
+  ha: { nativeName: 'Hausa', direction: 'ltr', fontFamily: 'Montserrat' },
+} satisfies Record<string, LanguageDefinition>;
+
+export type Language = keyof typeof LANGUAGES;
+
+/** The languages that have catalogues, in the order that pickers list them. */
+export const TRANSLATED_LANGUAGES = [
+  'tr',
+  'en',
+  'ar',
+] as const satisfies Language[];
+
+export type TranslatedLanguage = (typeof TRANSLATED_LANGUAGES)[number];
+
+const DEFAULT_LANGUAGE: TranslatedLanguage = 'en';
+
+export function isTranslatedLanguage(code: string): code is TranslatedLanguage {
+  return TRANSLATED_LANGUAGES.some(language => language === code);
+}
+
+/** Return the first translated language among BCP 47 `languageTags`, or English. */
+export function findBestLanguage(
+  languageTags: readonly string[],
+): TranslatedLanguage {
+  const codes = languageTags.map(tag => tag.split('-')[0].toLowerCase());
+  return codes.find(isTranslatedLanguage) ?? DEFAULT_LANGUAGE;
+}

@@ -1,0 +1,32 @@
+const ARABIC_SCRIPT_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
+const ARABIC_THOUSANDS_SEPARATOR = /\u066c/g;
+
+/** Replace Arabic and Persian digits and numeric separators with ASCII ones. */
+export function toAsciiDigits(text: string): string {
+  return (
+    text
+      // Both digit ranges start at a multiple of 16.
+      .replace(ARABIC_SCRIPT_DIGITS, digit => String(digit.charCodeAt(0) % 16))
+      .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+      .replace(ARABIC_THOUSANDS_SEPARATOR, ',')
+  );
+}
+
+/** Parse a non-negative integer in ASCII, Arabic or Persian digits; null for any other `text`. */
+export function parseInteger(text: string): number | null {
+  const digits = toAsciiDigits(text).trim();
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}
+
+/**
+ * Format `value` with the separators of `language`. Digits are ASCII in every
+ * language, so that quantities match the codes and phone numbers beside them.
+ */
+export function formatLocalNumber(
+  value: number,
+  language: string,
+  options?: Intl.NumberFormatOptions,
+): string {
+  return toAsciiDigits(value.toLocaleString(language, options));
+}

@@ -1,0 +1,76 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance, type i18n as I18n } from 'i18next';
+import moment from 'moment';
+import type { TranslatedLanguage } from './languages';
+import type * as englishCatalogues from './locales/en';
+import { formatLocalNumber } from './numbers';
+
+/** Dynamic imports of each `locales/<language>/index.ts`, so that only the active one is evaluated. */
+export type CatalogueLoaders = Record<
+  TranslatedLanguage,
+  () => Promise<object>
+>;
+
+type UnionToIntersection<Union> = (
+  Union extends unknown ? (member: Union) => void : never
+) extends (member: infer Intersection) => void
+  ? Intersection
+  : never;
+
+type DomainCatalogues = typeof englishCatalogues;
+
+/** The `common` namespace: the deep merge of every domain's catalogue. */
+export type CommonCatalogue = UnionToIntersection<
+  DomainCatalogues[keyof DomainCatalogues]
+>;
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap {
+    common: CommonCatalogue;
+  }
+}
+
+const domainLoaders: CatalogueLoaders = {
+  ar: () => import('./locales/ar'),
+  en: () => import('./locales/en'),
+  tr: () => import('./locales/tr'),
+};
+
+/** Create an i18next instance without catalogues; `activateLanguage` loads them. */
+export async function createI18n(): Promise<I18n> {
+  const i18n = createInstance();
+  await i18n.init({
+    resources: {},
+    defaultNS: 'common',
+    fallbackLng: false,
+    // React escapes what it renders.
+    interpolation: { escapeValue: false },
+  });
+  i18n.services.formatter?.add('number', (value, language = i18n.language) =>
+    formatLocalNumber(value, language),
+  );
+  return i18n;
+}
+
+/** Load the `common` namespace and the client's own namespaces, then switch to `language`. */
+export async function activateLanguage(
+  i18n: I18n,
+  language: TranslatedLanguage,
+  namespaceLoaders: CatalogueLoaders,
+): Promise<void> {
+  const [domains, namespaces] = await Promise.all([
+    domainLoaders[language](),
+    namespaceLoaders[language](),
+  ]);
+  // Importing a moment locale makes it the global default, which would localise ISO output.
+  moment.locale('en');
+
+  for (const catalogue of Object.values(domains)) {
+    i18n.addResourceBundle(language, 'common', catalogue, true);
+  }
+  for (const [namespace, catalogue] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, namespace, catalogue);
+  }
+  await i18n.changeLanguage(language);
+}

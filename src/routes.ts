@@ -1,0 +1,57 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRouteParams = {
+  Discover: undefined;
+  Events: undefined;
+  Blood: undefined;
+  Give: undefined;
+  Me: undefined;
+};
+
+type SignInRouteParams = {
+  Intro: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
+  SignInLink: { token: string };
+};
+
+type OnboardingRouteParams = {
+  ProfileSetup: undefined;
+  BloodTypeStep: undefined;
+  LocationStep: undefined;
+  NotificationStep: undefined;
+};
+
+type DiscoverRouteParams = {
+  ListingDetail: { listingId: string };
+  OrganisationDetail: { organisationId: string };
+  ApplicationForm: { listingId: string };
+  ApplicationSent: { listingId: string };
+  ApplicationList: undefined;
+  ApplicationDetail: { applicationId: string };
+};
+
+type MeRouteParams = {
+  ProfileForm: undefined;
+  CertificateList: undefined;
+  CertificateDetail: { certificateId: string };
+};
+
+export type RootRouteParams = {
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+} & SignInRouteParams &
+  OnboardingRouteParams &
+  DiscoverRouteParams &
+  MeRouteParams;
+
+/** A screen's props: `route.params`, and a `navigation` that has `replace` and `popTo`. */
+export type ScreenProps<RouteName extends keyof RootRouteParams> =
+  NativeStackScreenProps<RootRouteParams, RouteName>;
+
+declare global {
+  // Types every `useNavigation()` call.
+  namespace ReactNavigation {
+    interface RootParamList extends RootRouteParams {}
+  }
+}
