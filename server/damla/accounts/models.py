@@ -1,0 +1,79 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, false
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from damla.cities.models import City
+from damla.core.database import Base, CreatedAt, UuidPrimaryKey, create_enum_type
+from damla.core.languages import DEFAULT_LANGUAGE, Language
+from damla.core.taxonomy import Skill
+
+
+class BloodType(StrEnum):
+    A_POSITIVE = "A+"
+    A_NEGATIVE = "A-"
+    B_POSITIVE = "B+"
+    B_NEGATIVE = "B-"
+    AB_POSITIVE = "AB+"
+    AB_NEGATIVE = "AB-"
+    O_POSITIVE = "0+"
+    O_NEGATIVE = "0-"
+    UNKNOWN = "unknown"
+
+
+class BloodTypeSource(StrEnum):
+    MANUAL = "manual"
+    HEALTH = "health"
+
+
+class User(Base):
+    """`display_name` is empty and `city_id` is null until onboarding sets them."""
+
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint("health_consent OR health_blood_type IS NULL", name="health_consent"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    # Verified and lower-case. Null if the account came from a provider that verified no address.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str] = mapped_column(server_default="")
+    city_id: Mapped[str | None] = mapped_column(ForeignKey(City.id), index=True)
+    skills: Mapped[list[Skill]] = mapped_column(ARRAY(create_enum_type(Skill)), server_default="{}")
+    locale: Mapped[Language] = mapped_column(server_default=DEFAULT_LANGUAGE.value)
+
+    health_consent: Mapped[bool] = mapped_column(server_default=false())
+    manual_blood_type: Mapped[BloodType] = mapped_column(server_default=BloodType.UNKNOWN.value)
+    health_blood_type: Mapped[BloodType | None]
+    blood_type: Mapped[BloodType] = mapped_column(
+        Computed("COALESCE(health_blood_type, manual_blood_type)", persisted=True)
+    )
+
+    is_admin: Mapped[bool] = mapped_column(server_default=false())
+    suspended_at: Mapped[datetime | None]
+    inbox_read_at: Mapped[datetime | None]
+    created_at: Mapped[CreatedAt]
+
+    city: Mapped[City | None] = relationship()
+
+    @property
+    def blood_type_source(self) -> BloodTypeSource:
+        return BloodTypeSource.HEALTH if self.health_blood_type else BloodTypeSource.MANUAL
+
+
+class UserSession(Base):
+    """One sign-in on one device. Deleting the row revokes its token and ends its push delivery."""
+
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+    last_used_at: Mapped[datetime]
+    created_at: Mapped[CreatedAt]
+
+    user: Mapped[User] = relationship()

@@ -1,0 +1,44 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from damla.core.database import create_database_engine
+from damla.core.error_handlers import register_error_handlers
+from damla.core.openapi import describe_error_responses, get_operation_id
+from damla.core.settings import Settings
+from damla.core.transactions import create_session_factory
+from damla.gateways import Gateways
+from damla.routers import ROUTERS
+
+# An upload route raises this with its own `max_body_size`.
+MAX_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    app = FastAPI(
+        title="Damla",
+        version="1",
+        lifespan=_manage_resources,
+        generate_unique_id_function=get_operation_id,
+        responses=describe_error_responses(),
+        max_body_size=MAX_BODY_BYTES,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.gateways = gateways
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine, settings, gateways)
+    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()

@@ -1,0 +1,74 @@
+"""The declarative base, shared column types and the engine."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, func, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
+
+from damla.core.settings import DatabaseSettings
+from damla.gateways import Gateways
+
+MAX_ENUM_VALUE_LENGTH = 40
+CONNECT_TIMEOUT_SECONDS = 5
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store the members' values as varchar, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=MAX_ENUM_VALUE_LENGTH,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text(),
+            datetime: DateTime(timezone=True),
+            StrEnum: create_enum_type(StrEnum),
+        },
+    )
+
+
+UuidPrimaryKey = Annotated[
+    UUID, mapped_column(primary_key=True, default=uuid4, server_default=func.gen_random_uuid())
+]
+CreatedAt = Annotated[datetime, mapped_column(server_default=func.now())]
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> Engine:
+    return create_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        # Parameters hold personal data, which must not reach a log through an exception.
+        hide_parameters=True,
+        connect_args={
+            # The generic plan of a prepared statement ignores how unevenly rows spread over cities.
+            "prepare_threshold": None,
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC",
+        },
+    )
+
+
+def create_session_factory(engine: Engine, gateways: Gateways) -> sessionmaker[Session]:
+    """Each session carries `gateways`, through which services enqueue jobs and push on commit."""
+    return sessionmaker(engine, expire_on_commit=False, info={"gateways": gateways})

@@ -1,0 +1,58 @@
+"""Dependencies of every router. Those that do no I/O are async, which saves a thread switch."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+from typing import Annotated
+
+from anyio import CancelScope
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+from sqlalchemy.orm import Session
+
+from damla.core.settings import Settings
+from damla.gateways import Gateways
+
+
+async def provide_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+async def provide_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+async def provide_gateways(connection: HTTPConnection) -> Gateways:
+    gateways: Gateways = connection.app.state.gateways
+    return gateways
+
+
+async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    """Yield a session whose transaction commits on success and rolls back on an exception.
+
+    Requests queue on the semaphore, which has the size of the pool. Without it, every thread can
+    end up waiting for a connection whose holder is waiting for a thread.
+    """
+    async with connection.app.state.session_semaphore:
+        session: Session = connection.app.state.session_factory()
+        try:
+            yield session
+            await run_in_threadpool(session.commit)
+        except BaseException:
+            with CancelScope(shield=True):
+                await run_in_threadpool(session.rollback)
+            raise
+        finally:
+            session.close()
+
+
+# For a WebSocket, which must release its session instead of holding it while connected.
+open_session = asynccontextmanager(provide_session)
+
+# The "function" scope commits before the response is sent, so a failed commit answers 500.
+SessionDep = Annotated[Session, Depends(provide_session, scope="function")]
+NowDep = Annotated[datetime, Depends(provide_current_time)]
+SettingsDep = Annotated[Settings, Depends(provide_settings)]
+GatewaysDep = Annotated[Gateways, Depends(provide_gateways)]

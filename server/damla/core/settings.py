@@ -1,0 +1,35 @@
+"""Configuration, read from environment variables named after the fields."""
+
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from damla.gateways.settings import GatewaySettings
+
+MIN_SECRET_KEY_LENGTH = 32
+# Below AnyIO's 40 worker threads, so that a transaction holding a lock always gets a thread.
+MAX_DATABASE_POOL_SIZE = 32
+
+
+def _normalize_base_url(url: str) -> str:
+    return str(HttpUrl(url)).rstrip("/")
+
+
+BaseUrl = Annotated[str, AfterValidator(_normalize_base_url)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and the CLI need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = "postgresql:///damla"
+    database_pool_size: int = Field(default=16, ge=1, le=MAX_DATABASE_POOL_SIZE)
+
+
+class Settings(DatabaseSettings, GatewaySettings):
+    public_url: BaseUrl
+    panel_url: BaseUrl
+    app_link_base: str = "damla://"
+    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)

@@ -1,0 +1,43 @@
+"""Transaction locks, and side effects that wait for their transaction to commit."""
+
+import logging
+from collections.abc import Callable
+
+from sqlalchemy import event, func, select
+from sqlalchemy.orm import Session, SessionTransaction
+
+logger = logging.getLogger(__name__)
+
+
+def acquire_transaction_lock(session: Session, key: str) -> None:
+    """Serialise the transactions that pass the same `key`, where there is no row to lock."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the outermost transaction has committed, and never if it rolls back.
+
+    An exception from `callback` is logged and not raised, since the data is already saved.
+    """
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault("pending_callbacks", []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def _mark_callbacks_committed(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info["committed_callbacks"] = session.info.pop("pending_callbacks", [])
+
+
+# Unlike after_commit, this event fires with the connection back in the pool.
+@event.listens_for(Session, "after_transaction_end")
+def _run_committed_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
+        return
+    session.info.pop("pending_callbacks", None)
+    for callback in session.info.pop("committed_callbacks", []):
+        try:
+            callback()
+        except Exception:
+            logger.exception("After-commit callback failed")

@@ -1,0 +1,28 @@
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from damla.core.settings import Settings
+
+DEV_SECRET_KEY = SecretStr("damla-development-secret-key-not-for-production")
+
+
+class DevServerSettings(BaseSettings):
+    """Where the dev servers listen. For a real phone, set HOST and PUBLIC_URL."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    preview_port: int = 5173
+    panel_port: int = 5174
+    public_url: str | None = None
+
+
+def create_dev_settings() -> Settings:
+    server = DevServerSettings()
+    return Settings(
+        public_url=server.public_url or f"http://localhost:{server.port}",
+        panel_url=f"http://localhost:{server.panel_port}",
+        app_link_base=f"http://localhost:{server.preview_port}/",
+        secret_key=DEV_SECRET_KEY,
+    )

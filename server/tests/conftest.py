@@ -1,0 +1,126 @@
+import logging
+from uuid import uuid4
+
+import httpx
+import pytest
+from damla.cities.loading import load_cities
+from damla.cities.models import City
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy.orm import Session
+
+from damla.app import create_app
+from damla.core.database import Base, create_database_engine, create_session_factory
+from damla.core.dependencies import provide_current_time
+from damla.core.migrations import apply_migrations
+from damla.core.settings import DatabaseSettings, Settings
+from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.fakes import create_fake_gateways
+from dev.settings import DEV_SECRET_KEY
+from tests.clock import Clock
+from tests.concurrency import serve_app
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.hookimpl(wrapper=True)
+def pytest_runtest_call(item):
+    """Fail a test that logs an error. A test that expects one asserts on it, then clears caplog."""
+    result = yield
+    caplog = item.funcargs["caplog"]
+    errors = [record.getMessage() for record in caplog.records if record.levelno >= logging.ERROR]
+    assert not errors, "The test logged an error"
+    return result
+
+
+@pytest.fixture(autouse=True)
+def _capture_logs(caplog):
+    """Make caplog available to `pytest_runtest_call` in every test."""
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A temporary database on the server of DATABASE_URL, one for each pytest process."""
+    url = replace_database_name(DatabaseSettings().database_url, f"damla_test_{uuid4().hex}")
+    create_database_if_missing(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def migrated_engine(database_url):
+    engine = create_database_engine(DatabaseSettings(database_url=database_url))
+    apply_migrations(engine)
+    with Session(engine) as session, session.begin():
+        load_cities(session)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def engine(migrated_engine):
+    """Tests really commit, so every table except the cities is emptied after each."""
+    yield migrated_engine
+    with migrated_engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not City.__table__:
+                connection.execute(table.delete())
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        public_url="https://damla.example",
+        panel_url="https://panel.damla.example",
+        secret_key=DEV_SECRET_KEY,
+        storage_directory=tmp_path,
+    )
+
+
+@pytest.fixture
+def clock():
+    return Clock()
+
+
+@pytest.fixture
+def gateways(settings, clock, engine):
+    gateways = create_fake_gateways(settings, get_now=clock.get_now)
+    yield gateways
+    gateways.jobs.close()
+
+
+@pytest.fixture
+def session(engine, gateways):
+    with create_session_factory(engine, gateways)() as session:
+        yield session
+
+
+@pytest.fixture
+def app(settings, gateways, clock):
+    app = create_app(settings, gateways)
+    app.dependency_overrides[provide_current_time] = clock.get_now
+    return app
+
+
+@pytest.fixture
+def client(app, session, settings):
+    """Commits `session` before each request, and expires its objects after each response."""
+    with TestClient(app, base_url=settings.public_url) as client:
+        client.event_hooks = {
+            "request": [lambda _request: session.commit()],
+            "response": [lambda _response: session.expire_all()],
+        }
+        yield client
+
+
+@pytest.fixture
+def live_server(app):
+    """A thread-safe HTTP client of the app in a real uvicorn. It sees only committed rows."""
+    limits = httpx.Limits(max_connections=None, max_keepalive_connections=None)
+    with (
+        serve_app(app) as base_url,
+        httpx.Client(base_url=base_url, limits=limits, timeout=60, trust_env=False) as client,
+    ):
+        yield client
