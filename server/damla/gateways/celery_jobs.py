@@ -1,0 +1,29 @@
+from celery import Celery
+from kombu.exceptions import OperationalError
+from pydantic import JsonValue
+from redis import RedisError
+
+from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.redis_client import REDIS_TIMEOUT_SECONDS
+
+
+class CeleryJobGateway:
+    """Publishes tasks by name for damla.worker. It never retries, because a request is waiting."""
+
+    def __init__(self, redis_url: str) -> None:
+        self._celery = Celery(broker=redis_url, set_as_current=False)
+        self._celery.conf.update(
+            task_publish_retry=False,
+            broker_transport_options={
+                "max_retries": 0,
+                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            },
+        )
+
+    def enqueue(self, job_name: str, arguments: list[JsonValue]) -> None:
+        try:
+            # argsrepr keeps the arguments out of the worker's logs.
+            self._celery.send_task(job_name, arguments, argsrepr="(...)", ignore_result=True)
+        except (OperationalError, RedisError) as error:
+            raise GatewayUnavailableError(f"Enqueueing {job_name} failed: {error}") from error
