@@ -4,11 +4,10 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from damla.core.database import create_database_engine
+from damla.core.database import create_database_engine, create_session_factory
 from damla.core.error_handlers import register_error_handlers
 from damla.core.openapi import describe_error_responses, get_operation_id
 from damla.core.settings import Settings
-from damla.core.transactions import create_session_factory
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
 
@@ -29,7 +28,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.engine = create_database_engine(settings)
-    app.state.session_factory = create_session_factory(app.state.engine, settings, gateways)
+    app.state.session_factory = create_session_factory(app.state.engine, gateways)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     register_error_handlers(app)
