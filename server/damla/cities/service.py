@@ -1,0 +1,40 @@
+from sqlalchemy import ColumnElement, case, select
+from sqlalchemy.orm import Session
+
+from damla.cities.models import City
+from damla.cities.schemas import CityResponse
+from damla.core.errors import FieldReason, InvalidFieldError
+from damla.core.pagination import KeysetQuery, Page, PageParams
+from damla.core.search import build_search_query, match_search_query, normalize_search_text
+
+
+def get_city(session: Session, city_id: str) -> City:
+    """Return the city that a request's `city` field names, or raise a 422 for that field."""
+    city = session.get(City, city_id)
+    if city is None:
+        raise InvalidFieldError("city", FieldReason.NOT_FOUND, f"No city has id={city_id!r}")
+    return city
+
+
+def search_cities(
+    session: Session, search_text: str, preferred_country_code: str | None, page: PageParams
+) -> Page[CityResponse]:
+    """Order the matches by match rank, then `preferred_country_code`, then population."""
+    statement = select(City)
+    if search_query := build_search_query(search_text):
+        statement = statement.where(match_search_query(City.search_vector, search_query))
+    country_rank = case((City.country_code == preferred_country_code, 0), else_=1)
+    query = KeysetQuery(
+        statement, _build_match_rank(search_text), country_rank, -City.population, City.id
+    )
+    return query.fetch_page(session, page, lambda row: CityResponse.model_validate(row.City))
+
+
+def _build_match_rank(search_text: str) -> ColumnElement[int]:
+    normalized_text = normalize_search_text(search_text)
+    return case(
+        (City.normalized_name == normalized_text, 0),
+        (City.normalized_name.startswith(normalized_text), 1),
+        (City.normalized_alternate_names.contains([normalized_text]), 1),
+        else_=2,
+    )

@@ -1,0 +1,118 @@
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+[hidden] {
+  display: none !important;
+}
+
+:focus-visible {
+  outline: 3px solid var(--brand-text);
+  outline-offset: 2px;
+}
+
+body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+  background: var(--page);
+  color: var(--text-secondary);
+  font: 1rem/1.5 var(--font);
+  overflow-wrap: anywhere;
+}
+
+h1,
+h2,
+strong {
+  color: var(--text);
+  font-weight: 600;
+}
+
+h1 {
+  font-size: 1.625rem;
+  line-height: 1.35;
+  text-wrap: balance;
+}
+
+h2 {
+  font-size: 1.125rem;
+}
+
+small {
+  display: block;
+  font-size: 0.875rem;
+}
+
+.site-header {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 12px;
+  padding: 32px 20px 96px;
+  border-radius: 0 0 24px 24px;
+  background:
+    radial-gradient(
+      circle at 100% 0,
+      var(--header-ring) 70px,
+      transparent 71px 110px,
+      var(--header-ring) 111px 150px,
+      transparent 151px
+    ),
+    var(--header);
+  color: var(--on-brand);
+  font-size: 1.375rem;
+  font-weight: 600;
+}
+
+.site-header img {
+  padding: 6px;
+  border-radius: 14px;
+  background: var(--on-brand);
+}
+
+main {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 12px;
+  width: min(100%, 600px);
+  margin: -64px auto 0;
+  padding-inline: 20px;
+}
+
+.site-footer {
+  padding: 32px 20px 20px;
+  color: var(--text-caption);
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+.site-footer nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+
+.site-footer a {
+  padding: 12px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.site-footer a:hover,
+.site-footer a[aria-current] {
+  color: var(--brand-text);
+  text-decoration: underline;
+  text-underline-offset: 6px;
+}
+
+@media print {
+  .site-header {
+    print-color-adjust: exact;
+  }
+
+  .site-footer nav {
+    display: none;
+  }
+}
