@@ -1,0 +1,57 @@
+import type { Tone } from '@damla/common/palette';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacingScale } from '../theme/spacingScale';
+import type { ForegroundColor } from '../theme/theme';
+import { IconDisc } from './IconDisc';
+import type { IconComponent } from './ThemedIcon';
+import { ThemedText } from './ThemedText';
+
+export interface InfoRowProps {
+  /** A string, or nested `ThemedText`. */
+  title: ReactNode;
+  subtitle?: string;
+  titleColor?: ForegroundColor;
+  subtitleColor?: ForegroundColor;
+  icon?: IconComponent;
+  /** The tone of the `icon` disc. */
+  tone?: Tone;
+  /** An alternative to `icon`, such as a `Monogram`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function InfoRow({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor = 'caption',
+  icon,
+  tone,
+  leading,
+  trailing,
+  style,
+}: InfoRowProps) {
+  return (
+    <View style={[styles.row, style]}>
+      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      <View style={styles.texts}>
+        <ThemedText variant="label" color={titleColor}>
+          {title}
+        </ThemedText>
+        {subtitle ? (
+          <ThemedText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </ThemedText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { controlSizes } from '../theme/controlSizes';
+import { spacingScale } from '../theme/spacingScale';
+import { InfoRow, type InfoRowProps } from './InfoRow';
+import { PressableSurface } from './PressableSurface';
+import { ThemedIcon } from './ThemedIcon';
+import { ThemedText } from './ThemedText';
+import {
+  useDisabledReason,
+  type DisabledReasonProps,
+} from './useDisabledReason';
+
+interface ListRowProps extends InfoRowProps, DisabledReasonProps {
+  /** The current value of a setting, displayed before the chevron. */
+  value?: string;
+  /** Makes the row one button, so `trailing` must not be a control. */
+  onPress?: () => void;
+  isDestructive?: boolean;
+}
+
+/** A padded `InfoRow` for `GroupedCard`. `trailing` replaces the chevron. */
+export function ListRow({
+  value,
+  onPress,
+  isDestructive = false,
+  disabledReason,
+  requiresNetwork,
+  subtitle,
+  trailing,
+  style,
+  ...rowProps
+}: ListRowProps) {
+  const reason = useDisabledReason({ disabledReason, requiresNetwork });
+  const hasChevron = Boolean(onPress) && !isDestructive && !reason;
+  const row = (
+    <InfoRow
+      {...rowProps}
+      {...(isDestructive && { tone: 'danger', titleColor: 'danger' })}
+      {...(Boolean(reason) && { tone: 'neutral', titleColor: 'caption' })}
+      subtitle={reason ?? subtitle}
+      style={[styles.row, style]}
+      trailing={
+        <>
+          {value ? (
+            <ThemedText color="secondary" style={styles.value}>
+              {value}
+            </ThemedText>
+          ) : null}
+          {trailing ??
+            (hasChevron && <ThemedIcon icon={ChevronRight} color="caption" />)}
+        </>
+      }
+    />
+  );
+
+  return onPress ? (
+    <PressableSurface disabled={Boolean(reason)} onPress={() => onPress()}>
+      {row}
+    </PressableSurface>
+  ) : (
+    row
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: controlSizes.height,
+    paddingHorizontal: spacingScale.lg,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,40 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { Separator } from './Separator';
+import { ThemedText } from './ThemedText';
+
+interface StatisticsRowProps {
+  statistics: readonly { value: string; label: string }[];
+}
+
+export function StatisticsRow({ statistics }: StatisticsRowProps) {
+  const isStacked = useIsLargeText();
+
+  return (
+    <View style={isStacked ? styles.column : styles.row}>
+      {statistics.map(({ value, label }, index) => (
+        <Fragment key={label}>
+          {index > 0 && (
+            <Separator orientation={isStacked ? 'horizontal' : 'vertical'} />
+          )}
+          <View accessible style={!isStacked && styles.cell}>
+            <ThemedText variant="title" color="brand" isCentered>
+              {value}
+            </ThemedText>
+            <ThemedText variant="caption" color="caption" isCentered>
+              {label}
+            </ThemedText>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacingScale.xs },
+  column: { gap: spacingScale.sm },
+  cell: { flex: 1 },
+});

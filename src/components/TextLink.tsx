@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { controlSizes } from '../theme/controlSizes';
+import { spacingScale } from '../theme/spacingScale';
+import type { TextVariant } from '../theme/textStyles';
+import type { ForegroundColor } from '../theme/theme';
+import {
+  PressableSurface,
+  type PressableSurfaceProps,
+} from './PressableSurface';
+import { ThemedIcon, type IconComponent } from './ThemedIcon';
+import { ThemedText } from './ThemedText';
+
+export interface TextLinkProps extends PressableSurfaceProps {
+  label: string;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  color?: ForegroundColor;
+  variant?: TextVariant;
+}
+
+export function TextLink({
+  label,
+  icon,
+  trailingIcon,
+  color = 'brand',
+  variant = 'label',
+  style,
+  ...pressableProps
+}: TextLinkProps) {
+  const foreground = pressableProps.disabled ? 'caption' : color;
+
+  return (
+    <PressableSurface {...pressableProps} style={[styles.link, style]}>
+      {icon && <ThemedIcon icon={icon} size={16} color={foreground} />}
+      <ThemedText variant={variant} color={foreground} style={styles.label}>
+        {label}
+      </ThemedText>
+      {trailingIcon && (
+        <ThemedIcon icon={trailingIcon} size={16} color={foreground} />
+      )}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minWidth: controlSizes.touchTarget,
+    minHeight: controlSizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacingScale.xs,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { isolateLeftToRight } from '@damla/common/bidi';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { TextVariant } from '../theme/textStyles';
+import type { ForegroundColor } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
+
+export interface ThemedTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  isCentered?: boolean;
+  /** Keeps the character order of string `children`, such as a code or phone number. */
+  isLeftToRight?: boolean;
+}
+
+/** Aligns to the layout's start, whatever the script of `children`. */
+export function ThemedText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isLeftToRight = false,
+  style,
+  children,
+  ...textProps
+}: ThemedTextProps) {
+  const { textStyles, foregroundColors, direction } = useTheme();
+  const needsIsolation = isLeftToRight && direction === 'rtl';
+
+  return (
+    <Text
+      {...textProps}
+      style={[
+        textStyles[variant],
+        { color: foregroundColors[color], writingDirection: direction },
+        styles.text,
+        isCentered && styles.centered,
+        style,
+      ]}
+    >
+      {needsIsolation && typeof children === 'string'
+        ? isolateLeftToRight(children)
+        : children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  centered: { textAlign: 'center' },
+});

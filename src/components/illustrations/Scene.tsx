@@ -1,0 +1,32 @@
+import type { PropsWithChildren } from 'react';
+import Svg, { G, Path } from 'react-native-svg';
+import { useTheme } from '../../theme/useTheme';
+
+const SCENE_WIDTH = 220;
+const SCENE_HEIGHT = 150;
+
+/** A 220 × 150 canvas with a backdrop, a ground line at y = 130 and round strokes. */
+export function Scene({
+  width = SCENE_WIDTH,
+  children,
+}: PropsWithChildren<{ width?: number }>) {
+  const { artwork } = useTheme();
+
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * SCENE_HEIGHT) / SCENE_WIDTH}
+      viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
+    >
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path
+          d="M20 130C-4 60 50 20 96 30 140-10 226 30 202 130Z"
+          fill={artwork.backdrop}
+        />
+        <Path d="M10 130h200" stroke={artwork.outline} strokeWidth={3} />
+        {children}
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Tone } from '@damla/common/palette';
+
+const MONOGRAM_TONES: Tone[] = ['brand', 'success', 'warning', 'danger'];
+const ARABIC_LETTER = /[\u0600-\u06FF]/;
+const ZERO_WIDTH_NON_JOINER = '\u200C';
+
+/** Returns the first letter or digit of the first two words of `name`. */
+export function getInitials(name: string): string {
+  const initials = name
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2);
+  // Joined Arabic letters would read as a word.
+  const separator = ARABIC_LETTER.test(name) ? ZERO_WIDTH_NON_JOINER : '';
+  return initials.join(separator).toUpperCase();
+}
+
+export function getToneForName(name: string): Tone {
+  const checksum = [...name].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return MONOGRAM_TONES[checksum % MONOGRAM_TONES.length];
+}

@@ -1,0 +1,40 @@
+import { LANGUAGES, type Language } from '@damla/common/languages';
+
+type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
+
+interface FontStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+export type TextStyles = ReturnType<typeof createTextStyles>;
+export type TextVariant = keyof TextStyles;
+
+/** Each weight is its own font family, so a style never sets `fontWeight`. */
+export function createTextStyles(language: Language) {
+  const family = LANGUAGES[language].fontFamily;
+  const createStyle = (
+    weight: FontWeight,
+    fontSize: number,
+    lineHeight: number,
+  ): FontStyle => ({
+    fontFamily: `${family}-${weight}`,
+    fontSize,
+    lineHeight,
+  });
+
+  return {
+    display: createStyle('Bold', 30, 40),
+    headline: createStyle('SemiBold', 26, 36),
+    title: createStyle('SemiBold', 22, 30),
+    heading: createStyle('SemiBold', 18, 26),
+    subheading: createStyle('SemiBold', 16, 22),
+    bodyLarge: createStyle('Regular', 16, 24),
+    body: createStyle('Regular', 14, 20),
+    label: createStyle('Medium', 14, 20),
+    labelStrong: createStyle('SemiBold', 14, 20),
+    caption: createStyle('Regular', 12, 17),
+    captionStrong: createStyle('Medium', 12, 17),
+  };
+}

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_TEXT_FONT_SCALE = 1.5;
+
+/** True at font scales where side-by-side texts should be stacked instead. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
+}
