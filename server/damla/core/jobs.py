@@ -1,22 +1,18 @@
 """Background jobs: defined in each domain's jobs.py, and run through the jobs gateway."""
 
-import importlib
 import inspect
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from pathlib import Path
 from typing import Any, Generic, TypeVarTuple
 
-from damla.core.settings import Settings
-from damla.core.transactions import run_after_commit
 from pydantic import JsonValue, TypeAdapter
 from pydantic_core import to_jsonable_python
 from sqlalchemy.orm import Session
 
+from damla.core.settings import Settings
+from damla.core.transactions import run_after_commit
 from damla.gateways import Gateways
-
-PACKAGE_DIRECTORY = Path(__file__).parents[1]
 
 Arguments = TypeVarTuple("Arguments")
 
@@ -36,7 +32,9 @@ class Job(Generic[*Arguments]):
     interval: timedelta | None
 
 
-_jobs_by_name: dict[str, Job[*tuple[Any, ...]]] = {}
+AnyJob = Job[*tuple[Any, ...]]
+
+_jobs_by_name: dict[str, AnyJob] = {}
 
 
 def define_job(
@@ -56,10 +54,8 @@ def define_job(
     return register_job
 
 
-def load_jobs() -> list[Job[*tuple[Any, ...]]]:
-    """Import every domain's jobs.py, and return all registered jobs."""
-    for path in sorted(PACKAGE_DIRECTORY.glob("*/jobs.py")):
-        importlib.import_module(f"damla.{path.parent.name}.jobs")
+def get_registered_jobs() -> list[AnyJob]:
+    """Return the jobs of the imported modules. Importing damla.routers registers all of them."""
     return list(_jobs_by_name.values())
 
 
