@@ -1,3 +1,4 @@
+export { default as accounts } from './accounts.json';
 export { default as core } from './core.json';
 export { default as formats } from './formats.json';
 export { default as listings } from './listings.json';

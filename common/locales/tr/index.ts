@@ -1,5 +1,6 @@
 import 'moment/locale/tr';
 
+export { default as accounts } from './accounts.json';
 export { default as core } from './core.json';
 export { default as formats } from './formats.json';
 export { default as listings } from './listings.json';

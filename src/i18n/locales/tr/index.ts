@@ -1,4 +1,5 @@
 export { default as certificates } from './certificates.json';
+export { default as components } from './components.json';
 export { default as me } from './me.json';
 export { default as onboarding } from './onboarding.json';
 export { default as pickers } from './pickers.json';

@@ -1,0 +1,90 @@
+import { createI18n } from '@damla/common/translations';
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosAdapter } from 'axios';
+import type { i18n as I18n } from 'i18next';
+import {
+  type ConnectivityMonitor,
+  startConnectivityMonitor,
+} from './api/connectivity';
+import { configureHttpClient } from './api/httpClient';
+import { startCachePersistence } from './api/persistedCache';
+import type { PushGateway } from './api/pushGateway';
+import { createQueryClient } from './api/queryClient';
+import { createWebSocketPushGateway } from './api/webSocketPushGateway';
+import { type Auth, createAuth } from './auth/auth';
+import type { SessionTask } from './auth/sessionTasks';
+import { loadPreferences, type Preferences } from './preferences/preferences';
+import type { Services } from './services';
+import { type IncomingLinks, startIncomingLinks } from './sync/incomingLinks';
+import { startLiveUpdates } from './sync/liveUpdates';
+import { startProfileLocaleSync } from './sync/profileLocale';
+import { createSharedItems, type SharedItems } from './sync/sharedItems';
+
+/** The app's state outside React, which screens and background tasks share. Create one per process. */
+export interface AppRuntime {
+  auth: Auth;
+  connectivity: ConnectivityMonitor;
+  i18n: I18n;
+  incomingLinks: IncomingLinks;
+  preferences: Preferences;
+  pushGateway: PushGateway;
+  queryClient: QueryClient;
+  services: Services;
+  sharedItems: SharedItems;
+}
+
+/** How the runtime reaches the server. The defaults use the network. */
+interface Transports {
+  httpAdapter?: AxiosAdapter;
+  pushGateway?: PushGateway;
+}
+
+function getSessionTasks(runtime: AppRuntime): SessionTask[] {
+  return [
+    ({ storage }) => startCachePersistence(runtime.queryClient, storage),
+    ({ sessionToken }) => startLiveUpdates(runtime, sessionToken),
+    () => startProfileLocaleSync(runtime),
+    runtime.sharedItems.startPersistence,
+  ];
+}
+
+/** Restore the preferences, the session and its cached data. Awaits no network request. */
+export async function createAppRuntime(
+  services: Services,
+  transports: Transports = {},
+): Promise<AppRuntime> {
+  const { apiUrl } = services.config;
+  const i18n = await createI18n();
+  const [preferences, incomingLinks] = await Promise.all([
+    loadPreferences(services, i18n),
+    startIncomingLinks(services),
+  ]);
+  const queryClient = createQueryClient();
+  const connectivity = startConnectivityMonitor(services.network);
+  const auth = createAuth(services, queryClient);
+
+  configureHttpClient({
+    apiUrl,
+    adapter: transports.httpAdapter,
+    connectivity,
+    getLanguage: () => i18n.language,
+    getSessionToken: () => auth.store.getState().session?.sessionToken,
+    onSessionRejected: auth.expireSession,
+  });
+
+  const runtime: AppRuntime = {
+    auth,
+    connectivity,
+    i18n,
+    incomingLinks,
+    preferences,
+    pushGateway:
+      transports.pushGateway ??
+      createWebSocketPushGateway(apiUrl, auth.expireSession),
+    queryClient,
+    services,
+    sharedItems: createSharedItems(),
+  };
+  await auth.start(getSessionTasks(runtime));
+  return runtime;
+}
