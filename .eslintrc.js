@@ -5,7 +5,7 @@ const path = require('node:path');
 const LAYERS = [
   ['navigation'],
   ['screens'],
-  ['components', 'sync', 'auth'],
+  ['components', 'sync', 'auth', 'preferences'],
   ['api', 'services', 'theme', 'i18n', 'utils'],
 ];
 

@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Jest cannot evaluate the dynamic imports that load a language.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
