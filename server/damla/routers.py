@@ -1,5 +1,15 @@
-"""The router of each domain. Importing them also registers every model, job and error code."""
+"""The router of each domain. Importing them also registers every model and error code."""
 
-from fastapi import APIRouter
+from damla.accounts.router import router as accounts_router
+from damla.cities.router import router as cities_router
+from damla.inbox.router import router as inbox_router
+from damla.notifications.router import router as notifications_router
+from damla.system.router import router as system_router
 
-ROUTERS: list[APIRouter] = []
+ROUTERS = [
+    accounts_router,
+    cities_router,
+    inbox_router,
+    notifications_router,
+    system_router,
+]

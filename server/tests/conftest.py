@@ -3,16 +3,14 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from damla.cities.loading import load_cities
-from damla.cities.models import City
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy.orm import Session
 
 from damla.app import create_app
-from damla.core.database import Base, create_database_engine, create_session_factory
+from damla.cities.models import City
+from damla.cli import migrate_database
+from damla.core.database import Base, create_session_factory, open_database_engine
 from damla.core.dependencies import provide_current_time
-from damla.core.migrations import apply_migrations
 from damla.core.settings import DatabaseSettings, Settings
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.fakes import create_fake_gateways
@@ -50,12 +48,10 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def migrated_engine(database_url):
-    engine = create_database_engine(DatabaseSettings(database_url=database_url))
-    apply_migrations(engine)
-    with Session(engine) as session, session.begin():
-        load_cities(session)
-    yield engine
-    engine.dispose()
+    settings = DatabaseSettings(database_url=database_url)
+    migrate_database(settings)
+    with open_database_engine(settings) as engine:
+        yield engine
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-from damla.core.errors import ForbiddenError, RateLimitedError, ValidationFailedError
+from damla.core.errors import ConflictError, ForbiddenError, RateLimitedError, ValidationFailedError
 
 
 class AccountSuspendedError(ForbiddenError):
@@ -22,7 +22,7 @@ class SignInCodeInvalidError(ValidationFailedError):
 
 
 class SignInCodeExpiredError(ValidationFailedError):
-    """Every code of the address is expired, used or out of attempts: the user needs a new mail."""
+    """The newest code is expired, used or out of attempts, so the user needs a new mail."""
 
     code = "sign_in_code_expired"
 
@@ -39,3 +39,9 @@ class SignInMailLimitReachedError(RateLimitedError):
 
 class OAuthTokenInvalidError(ValidationFailedError):
     code = "oauth_token_invalid"
+
+
+class OAuthProviderUnavailableError(ConflictError):
+    """The server has no credentials for the provider."""
+
+    code = "oauth_provider_unavailable"

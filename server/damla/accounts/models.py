@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, false
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -27,6 +27,16 @@ class BloodType(StrEnum):
 class BloodTypeSource(StrEnum):
     MANUAL = "manual"
     HEALTH = "health"
+
+
+class SignInClient(StrEnum):
+    APP = "app"
+    PANEL = "panel"
+
+
+class OAuthProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
 
 
 class User(Base):
@@ -77,3 +87,49 @@ class UserSession(Base):
     created_at: Mapped[CreatedAt]
 
     user: Mapped[User] = relationship()
+
+
+class SignInRequest(Base):
+    """One sign-in mail. The job that sends it generates the token and the code."""
+
+    __tablename__ = "sign_in_requests"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    email: Mapped[str] = mapped_column(index=True)
+    locale: Mapped[Language]
+    client: Mapped[SignInClient]
+    token_hash: Mapped[str | None] = mapped_column(unique=True)
+    code_hash: Mapped[str | None]
+    wrong_code_count: Mapped[int] = mapped_column(server_default="0")
+    created_at: Mapped[datetime] = mapped_column(index=True)
+    sent_at: Mapped[datetime | None]
+    used_at: Mapped[datetime | None]
+
+
+class OAuthAccount(Base):
+    __tablename__ = "oauth_accounts"
+
+    provider: Mapped[OAuthProvider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    # Apple only: what revoking the grant needs. The token is useless without our private key.
+    client_id: Mapped[str | None]
+    refresh_token: Mapped[str | None]
+
+    user: Mapped[User] = relationship()
+
+
+class OAuthNonce(Base):
+    """A nonce that was issued and is not yet used."""
+
+    __tablename__ = "oauth_nonces"
+
+    nonce_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
+class UsedIdToken(Base):
+    __tablename__ = "used_id_tokens"
+
+    token_digest: Mapped[str] = mapped_column(primary_key=True)
+    used_at: Mapped[datetime]

@@ -1,5 +1,7 @@
 """The declarative base, shared column types and the engine."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -67,6 +69,15 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
             "options": "-c timezone=UTC",
         },
     )
+
+
+@contextmanager
+def open_database_engine(settings: DatabaseSettings) -> Iterator[Engine]:
+    engine = create_database_engine(settings)
+    try:
+        yield engine
+    finally:
+        engine.dispose()
 
 
 def create_session_factory(engine: Engine, gateways: Gateways) -> sessionmaker[Session]:

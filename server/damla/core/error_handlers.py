@@ -1,9 +1,12 @@
 """Converts every exception to a `{code, message, fields?}` response."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from damla.core.errors import (
@@ -12,9 +15,13 @@ from damla.core.errors import (
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
+    ServiceUnavailableError,
     UnauthenticatedError,
     ValidationFailedError,
 )
+from damla.gateways.errors import GatewayUnavailableError
+
+logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 50
 
@@ -39,7 +46,14 @@ FRAMEWORK_ERRORS_BY_STATUS: dict[int, type[ApiError]] = {
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
+    for exception_class in (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        GatewayUnavailableError,
+        OperationalError,
+        Exception,
+    ):
         app.add_exception_handler(exception_class, _handle_exception)
 
 
@@ -64,6 +78,9 @@ def _convert_exception(exception: Exception) -> ApiError:
             return _convert_validation_error(exception)
         case HTTPException():
             return FRAMEWORK_ERRORS_BY_STATUS.get(exception.status_code, ApiError)(exception.detail)
+        case GatewayUnavailableError() | OperationalError():
+            logger.error("A service that the request needs failed", exc_info=exception)
+            return ServiceUnavailableError("A service that the request needs is unavailable")
         case _:
             return ApiError("Internal server error")
 

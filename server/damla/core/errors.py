@@ -2,7 +2,9 @@
 
 from collections.abc import Mapping
 from enum import StrEnum
-from typing import ClassVar
+from typing import ClassVar, TypeVar
+
+T = TypeVar("T")
 
 
 class FieldReason(StrEnum):
@@ -83,6 +85,13 @@ class RateLimitedError(ApiError):
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"
+
+
+def require_field(value: T | None, field_name: str) -> T:
+    """For a field that is required only in combination with other values."""
+    if value is None:
+        raise InvalidFieldError(field_name, FieldReason.REQUIRED, f"{field_name} is required")
+    return value
 
 
 def collect_error_codes(error_class: type[ApiError] = ApiError) -> set[str]:

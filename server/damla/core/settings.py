@@ -24,7 +24,9 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = "postgresql:///damla"
+    database_url: str = Field(
+        default="postgresql:///damla", pattern=r"^postgres(ql)?(\+psycopg)?://"
+    )
     database_pool_size: int = Field(default=16, ge=1, le=MAX_DATABASE_POOL_SIZE)
 
 

@@ -1,0 +1,31 @@
+from datetime import timedelta
+from functools import partial
+
+from damla.accounts.models import SignInClient, SignInRequest
+from damla.accounts.sign_in_requests import SIGN_IN_REQUEST_LIFETIME
+from damla.core.settings import Settings
+from damla.core.templates import MailAction, MailCode, MailContent, render_mail
+from damla.core.translations import translate
+from damla.gateways.mail import MailMessage
+
+
+def build_sign_in_mail(
+    request: SignInRequest, token: str, code: str, settings: Settings
+) -> MailMessage:
+    t = partial(translate, request.locale)
+    base_url = settings.panel_url if request.client is SignInClient.PANEL else settings.public_url
+    lifetime_minutes = SIGN_IN_REQUEST_LIFETIME // timedelta(minutes=1)
+    content = MailContent(
+        subject=t("accounts:signInMail.subject"),
+        heading=t("accounts:signInMail.heading"),
+        paragraphs=[
+            t(f"accounts:signInMail.instructions.{request.client}"),
+            t("accounts:signInMail.expiry", count=lifetime_minutes),
+        ],
+        # A browser never sends the fragment, so the token reaches no server log or proxy.
+        action=MailAction(t("accounts:signInMail.action"), f"{base_url}/sign-in#token={token}"),
+        code=MailCode(t("accounts:signInMail.codeLabel"), code),
+        footnote=t("accounts:signInMail.footnote"),
+    )
+    mail = render_mail(request.locale, content)
+    return MailMessage(request.email, mail.subject, mail.text, mail.html)

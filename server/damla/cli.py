@@ -1,0 +1,92 @@
+"""The `damla` command."""
+
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC, datetime
+from typing import Annotated
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
+
+from damla.accounts.users import get_or_create_user, normalize_email
+from damla.cities.loading import load_cities
+from damla.core.database import open_database_engine
+from damla.core.migrations import apply_migrations
+from damla.core.settings import DatabaseSettings, Settings
+
+app = typer.Typer(
+    help="Run and administer the Damla server. Settings come from environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@contextmanager
+def exit_on_setup_error() -> Iterator[None]:
+    """Report a bad setting or an unreachable database in one line, instead of a traceback."""
+    try:
+        yield
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        sys.exit(f"Invalid settings. {'; '.join(problems)}")
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"Cannot use PostgreSQL. Start it, or correct DATABASE_URL: {reason}")
+
+
+def migrate_database(settings: DatabaseSettings) -> None:
+    with open_database_engine(settings) as engine:
+        apply_migrations(engine)
+        with Session(engine) as session, session.begin():
+            load_cities(session)
+
+
+@app.command()
+def migrate() -> None:
+    """Bring the schema and the table of cities up to date."""
+    with exit_on_setup_error():
+        migrate_database(DatabaseSettings())
+    typer.echo("The database is up to date.")
+
+
+@app.command()
+def create_admin(email: str) -> None:
+    """Make EMAIL an administrator, creating the account if needed."""
+    try:
+        email = normalize_email(email)
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="EMAIL") from error
+    with (
+        exit_on_setup_error(),
+        open_database_engine(DatabaseSettings()) as engine,
+        Session(engine) as session,
+    ):
+        get_or_create_user(session, email, datetime.now(UTC)).is_admin = True
+        session.commit()
+    typer.echo(f"{email} is an administrator, and signs in by e-mail.")
+
+
+@app.command()
+def serve(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    workers: Annotated[int, typer.Option(min=1)] = 1,
+) -> None:
+    """Serve the API and the website."""
+    with exit_on_setup_error():
+        Settings()
+    uvicorn.run(
+        "damla.main:app",
+        host=host,
+        port=port,
+        workers=workers,
+        # uvicorn's access log holds whole URLs; AccessLogMiddleware replaces it.
+        access_log=False,
+        # Compression would cost each open socket several times its other memory.
+        ws_per_message_deflate=False,
+    )

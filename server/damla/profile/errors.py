@@ -1,0 +1,5 @@
+from damla.core.errors import ConflictError
+
+
+class HealthConsentRequiredError(ConflictError):
+    code = "health_consent_required"

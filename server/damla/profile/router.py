@@ -1,0 +1,42 @@
+from fastapi import APIRouter
+
+from damla.accounts.dependencies import UserSessionDep
+from damla.accounts.sessions import move_push_token
+from damla.core.dependencies import NowDep, SessionDep
+from damla.profile.schemas import (
+    BloodTypeRequest,
+    PushTokenRequest,
+    UpdateProfileRequest,
+    UserResponse,
+)
+from damla.profile.service import get_profile, update_blood_type, update_profile
+
+router = APIRouter(prefix="/me", tags=["me"])
+
+
+@router.get("")
+def get_me(user_session: UserSessionDep, session: SessionDep, now: NowDep) -> UserResponse:
+    return get_profile(session, user_session, now)
+
+
+@router.patch("")
+def update_me(
+    body: UpdateProfileRequest, user_session: UserSessionDep, session: SessionDep, now: NowDep
+) -> UserResponse:
+    update_profile(session, user_session.user, body)
+    return get_profile(session, user_session, now)
+
+
+@router.put("/blood-type")
+def set_blood_type(
+    body: BloodTypeRequest, user_session: UserSessionDep, session: SessionDep, now: NowDep
+) -> UserResponse:
+    update_blood_type(session, user_session.user, body.blood_type, body.source)
+    return get_profile(session, user_session, now)
+
+
+@router.put("/push-token", status_code=204)
+def set_push_token(
+    body: PushTokenRequest, user_session: UserSessionDep, session: SessionDep
+) -> None:
+    move_push_token(session, user_session, body.push_token)

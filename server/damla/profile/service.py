@@ -1,0 +1,71 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from damla.accounts.models import BloodType, BloodTypeSource, User, UserSession
+from damla.cities.schemas import CityResponse
+from damla.cities.service import get_city
+from damla.impact.service import get_impact_summary
+from damla.profile.errors import HealthConsentRequiredError
+from damla.profile.schemas import UpdateProfileRequest, UserResponse
+
+
+def get_profile(session: Session, user_session: UserSession, now: datetime) -> UserResponse:
+    user = user_session.user
+    impact = get_impact_summary(session, user.id, now)
+    return UserResponse(
+        id=user.id,
+        email=user.email,
+        display_name=user.display_name,
+        city=user.city_id,
+        city_details=CityResponse.model_validate(user.city) if user.city else None,
+        skills=user.skills,
+        locale=user.locale,
+        blood_type=user.blood_type,
+        blood_type_source=user.blood_type_source,
+        health_consent=user.health_consent,
+        points=impact.points,
+        hours=impact.hours,
+        streak_days=impact.streak_days,
+        last_active_date=impact.last_active_date,
+        push_token=user_session.push_token,
+        is_admin=user.is_admin,
+        created_at=user.created_at,
+    )
+
+
+def update_profile(session: Session, user: User, changes: UpdateProfileRequest) -> None:
+    _lock_user(session, user)
+    if changes.display_name is not None:
+        user.display_name = changes.display_name
+    if changes.city is not None:
+        user.city = get_city(session, changes.city)
+    if changes.skills is not None:
+        user.skills = list(dict.fromkeys(changes.skills))
+    if changes.locale is not None:
+        user.locale = changes.locale
+    if changes.health_consent is not None:
+        user.health_consent = changes.health_consent
+    if not user.health_consent:
+        user.health_blood_type = None
+    session.flush()
+
+
+def update_blood_type(
+    session: Session, user: User, blood_type: BloodType, source: BloodTypeSource
+) -> None:
+    """A health value takes precedence over the manual one, until a manual edit erases it."""
+    _lock_user(session, user)
+    if source is BloodTypeSource.MANUAL:
+        user.manual_blood_type = blood_type
+        user.health_blood_type = None
+    elif user.health_consent:
+        user.health_blood_type = None if blood_type is BloodType.UNKNOWN else blood_type
+    else:
+        raise HealthConsentRequiredError("source=health requires healthConsent=true")
+    session.flush()
+
+
+def _lock_user(session: Session, user: User) -> None:
+    """Re-read under a lock, since a health value can arrive while consent is being withdrawn."""
+    session.refresh(user, with_for_update={"key_share": True})

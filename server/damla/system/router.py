@@ -1,0 +1,26 @@
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from damla.core.dependencies import GatewaysDep, SessionDep, SettingsDep
+from damla.system.schemas import AvailableFeatures, ConfigResponse, HealthResponse
+
+router = APIRouter(tags=["system"])
+
+
+@router.get("/health")
+def get_health(session: SessionDep) -> HealthResponse:
+    """Answers 503 while the database is unreachable."""
+    session.execute(select(1))
+    return HealthResponse(status="ok")
+
+
+@router.get("/config")
+def get_config(settings: SettingsDep, gateways: GatewaysDep) -> ConfigResponse:
+    return ConfigResponse(
+        public_url=settings.public_url,
+        features=AvailableFeatures(
+            apple_sign_in=gateways.apple is not None,
+            google_sign_in=gateways.google is not None,
+            weather=gateways.weather is not None,
+        ),
+    )
