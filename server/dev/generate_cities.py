@@ -30,8 +30,17 @@ NAME_CORRECTIONS = {"Istanbul": "İstanbul", "İnegol": "İnegöl"}
 ADDITIONAL_NAMES = {
     "adapazari-tr": ["Sakarya", "سكاريا", "ساکاریا", "Сакарья"],
     "antakya-tr": ["Hatay", "هاتاي", "Хатай"],
+    "bingol-tr": ["بينغول"],
+    "duzce-tr": ["دوزجة", "Дюздже"],
+    "gumushane-tr": ["غوموش هانة"],
+    "hakkari-tr": ["هكاري"],
     "istanbul-tr": ["استانبول"],
     "izmit-tr": ["Kocaeli", "إزميت", "كوجالي", "Коджаэли"],
+    "manisa-tr": ["مانيسا"],
+    "mersin-tr": ["İçel", "مرسين"],
+    "ordu-tr": ["أوردو"],
+    "sanliurfa-tr": ["Urfa", "شانلي أورفة", "أورفا"],
+    "sirnak-tr": ["شرناق"],
 }
 COLUMNS = ["id", "name", "country_code", "lat", "lon", "time_zone", "population", "alternate_names"]
 
@@ -91,7 +100,9 @@ def is_included(record: GeoNamesRecord) -> bool:
 
 
 def build_slug(record: GeoNamesRecord) -> str:
-    words = re.findall(r"[a-z0-9]+", re.sub(r"['`]", "", record.ascii_name.lower()))
+    # `ascii_name` transliterates inconsistently (Duezce, but Kutahya), so it is the second choice.
+    name = normalize_search_text(record.name)
+    words = re.findall(r"[a-z0-9]+", name if name.isascii() else record.ascii_name.lower())
     return "-".join([*words, record.country_code.lower()])
 
 

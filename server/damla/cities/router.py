@@ -2,9 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from damla.cities.schemas import CityResponse, CountryCode
+from damla.cities.schemas import CitySearchResult, CountryCode
 from damla.cities.service import search_cities
 from damla.core.dependencies import SessionDep
+from damla.core.languages import DEFAULT_LANGUAGE, Language
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.search import SearchText
 
@@ -17,9 +18,10 @@ def list_cities(
     page: PageParamsDep,
     q: SearchText = "",
     country_code: Annotated[CountryCode | None, Query(alias="countryCode")] = None,
-) -> Page[CityResponse]:
+    locale: Language = DEFAULT_LANGUAGE,
+) -> Page[CitySearchResult]:
     """Best match first; without `q`, the largest first. `countryCode` is preferred, not required.
 
-    City data: GeoNames, CC BY 4.0.
+    `locale` is the language of `countryName`. City data: GeoNames, CC BY 4.0.
     """
-    return search_cities(session, q, country_code, page)
+    return search_cities(session, q, country_code, locale, page)

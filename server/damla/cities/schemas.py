@@ -17,3 +17,7 @@ class CityResponse(ApiModel):
     lat: float
     lon: float
     time_zone: str
+
+
+class CitySearchResult(CityResponse):
+    country_name: str

@@ -1,9 +1,11 @@
+from babel import Locale
 from sqlalchemy import ColumnElement, case, select
 from sqlalchemy.orm import Session
 
 from damla.cities.models import City
-from damla.cities.schemas import CityResponse
+from damla.cities.schemas import CityResponse, CitySearchResult
 from damla.core.errors import FieldReason, InvalidFieldError
+from damla.core.languages import Language
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.search import build_search_query, match_search_query, normalize_search_text
 
@@ -17,8 +19,12 @@ def get_city(session: Session, city_id: str) -> City:
 
 
 def search_cities(
-    session: Session, search_text: str, preferred_country_code: str | None, page: PageParams
-) -> Page[CityResponse]:
+    session: Session,
+    search_text: str,
+    preferred_country_code: str | None,
+    language: Language,
+    page: PageParams,
+) -> Page[CitySearchResult]:
     """Order the matches by match rank, then `preferred_country_code`, then population."""
     statement = select(City)
     if search_query := build_search_query(search_text):
@@ -27,7 +33,14 @@ def search_cities(
     query = KeysetQuery(
         statement, _build_match_rank(search_text), country_rank, -City.population, City.id
     )
-    return query.fetch_page(session, page, lambda row: CityResponse.model_validate(row.City))
+    return query.fetch_page(session, page, lambda row: _build_search_result(row.City, language))
+
+
+def _build_search_result(city: City, language: Language) -> CitySearchResult:
+    country_name = Locale(language).territories.get(city.country_code, city.country_code)
+    return CitySearchResult(
+        **CityResponse.model_validate(city).model_dump(), country_name=country_name
+    )
 
 
 def _build_match_rank(search_text: str) -> ColumnElement[int]:

@@ -2,7 +2,7 @@
 {% from "website/components.html" import icon, organisation_name %}
 
 {% block title %}{{ certificate.holder_name }} · {{ t("certificates:heading") }}{% endblock %}
-{% block description %}{{ certificate.title }} · {{ certificate.organisation_name }}{% endblock %}
+{% block description %}{{ certificate.title }} · {{ certificate.issuer_name }}{% endblock %}
 {% block head %}<link rel="stylesheet" href="/static/certificate.css">{% endblock %}
 
 {% block content %}
@@ -17,7 +17,7 @@
       <strong class="certificate-title" dir="auto">{{ certificate.title }}</strong>
       {{ format_date_range(certificate.start_at, certificate.end_at, certificate.time_zone) }}
     </p>
-    {{ organisation_name(certificate.organisation_name) }}
+    {{ organisation_name(certificate.issuer_name) }}
     <div class="certificate-details">
       <dl>
         <dt>{{ t("certificates:verifyCode") }}</dt>

@@ -12,7 +12,7 @@
   {% endcall %}
 </div>
 <div id="token-missing" hidden>
-  {{ message_card("unlink", "warning", t("website:signIn.incomplete"), t("website:signIn.useCode")) }}
+  {{ message_card("link-broken", "warning", t("website:signIn.incomplete"), t("website:signIn.useCode")) }}
 </div>
 <noscript>{{ message_card("log-in", "brand", self.title(), t("website:signIn.useCode")) }}</noscript>
 {% endblock %}

@@ -1,0 +1,87 @@
+from dataclasses import asdict, dataclass
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from damla.accounts.models import User
+from damla.certificates.codes import VERIFY_CODE_LENGTH
+from damla.certificates.models import Certificate, CertificateSourceType, CertificateTombstone
+from damla.core.codes import generate_code
+from damla.notifications.service import notify_users, publish_change
+from damla.notifications.types import NotificationType
+
+
+@dataclass(frozen=True)
+class CompletedWork:
+    """The listing or event that a certificate attests."""
+
+    source_type: CertificateSourceType
+    source_id: UUID
+    organisation_id: UUID
+    issuer_name: str
+    title: str
+    start_at: datetime
+    end_at: datetime
+    time_zone: str
+    hours: Decimal
+
+
+def issue_certificate(
+    session: Session, user: User, work: CompletedWork, now: datetime
+) -> Certificate:
+    """Issue a certificate, or return the one that `user` has for this source, even if revoked."""
+    certificate = session.scalar(
+        insert(Certificate)
+        .values(
+            user_id=user.id,
+            holder_name=user.display_name,
+            verify_code=generate_code(VERIFY_CODE_LENGTH),
+            issued_at=now,
+            **asdict(work),
+        )
+        .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])
+        .returning(Certificate)
+    )
+    if certificate is None:
+        return session.scalars(
+            select(Certificate).filter_by(user_id=user.id, source_id=work.source_id)
+        ).one()
+    publish_change(session, [user.id], ["certificates"], certificate.id)
+    return certificate
+
+
+def mark_certificate_revoked(session: Session, certificate: Certificate, now: datetime) -> None:
+    """Revoke on the issuer's behalf and notify the holder, who still sees the certificate."""
+    revoked_id = session.scalar(
+        update(Certificate)
+        .where(Certificate.id == certificate.id, ~Certificate.revoked)
+        .values(revoked=True)
+        .returning(Certificate.id)
+    )
+    if revoked_id is not None:
+        notify_users(
+            session,
+            [certificate.user_id],
+            NotificationType.CERTIFICATE_REVOKED,
+            certificate.id,
+            now,
+            title=certificate.title,
+            organisation_name=certificate.issuer_name,
+        )
+
+
+def erase_certificate(session: Session, certificate: Certificate) -> None:
+    """Delete all but the code, which then verifies as revoked. The source can be issued again."""
+    session.add(CertificateTombstone(verify_code=certificate.verify_code))
+    session.delete(certificate)
+    session.flush()
+    publish_change(session, [certificate.user_id], ["certificates"], certificate.id)
+
+
+def erase_user_certificates(session: Session, user_id: UUID) -> None:
+    for certificate in session.scalars(select(Certificate).filter_by(user_id=user_id)).all():
+        erase_certificate(session, certificate)

@@ -1,0 +1,40 @@
+"""Receiving and serving images. An upload route sets `max_body_size=MAX_UPLOAD_BODY_BYTES`."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Response, UploadFile
+
+from damla.core.dependencies import GatewaysDep
+from damla.core.errors import FieldReason, NotFoundError, PayloadTooLargeError
+from damla.core.images import IMAGE_KEY_PREFIX, EncodedImage, reencode_image
+
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MAX_UPLOAD_BODY_BYTES = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
+IMAGE_HEADERS = {
+    "Cache-Control": "public, max-age=31536000, immutable",
+    "X-Content-Type-Options": "nosniff",
+}
+
+router = APIRouter(include_in_schema=False)
+
+
+def provide_uploaded_image(file: UploadFile) -> EncodedImage:
+    if file.size and file.size > MAX_UPLOAD_BYTES:
+        message = f"file has {file.size} bytes; the limit is {MAX_UPLOAD_BYTES}"
+        raise PayloadTooLargeError(message, {"file": FieldReason.TOO_LARGE})
+    return reencode_image(file.file)
+
+
+ImageUploadDep = Annotated[EncodedImage, Depends(provide_uploaded_image)]
+
+
+@router.get("/images/{image_id:uuid}.{extension}")
+def get_image(gateways: GatewaysDep, image_id: UUID, extension: Literal["jpeg", "png"]) -> Response:
+    key = f"{IMAGE_KEY_PREFIX}{image_id}.{extension}"
+    try:
+        content = gateways.storage.read(key)
+    except FileNotFoundError as error:
+        raise NotFoundError(f"No image has key={key!r}") from error
+    return Response(content, media_type=f"image/{extension}", headers=IMAGE_HEADERS)

@@ -1,0 +1,38 @@
+from babel import Locale
+from fastapi import Request
+from fastapi.responses import HTMLResponse
+
+from damla.core.settings import Settings
+from damla.core.templates import render_template
+from damla.core.translations import list_translated_languages
+from damla.website.negotiation import NEGOTIATED_HEADERS, negotiate_language
+
+PAGE_HEADERS = {
+    # A cached page would keep showing a revoked certificate as valid.
+    "Cache-Control": "no-store",
+    # The URL of a page can hold a verification code.
+    "Referrer-Policy": "same-origin",
+    "Vary": NEGOTIATED_HEADERS,
+}
+
+
+def render_page(
+    request: Request, name: str, /, status_code: int = 200, **context: object
+) -> HTMLResponse:
+    """Render templates/website/<name>.html in the language that `request` negotiates."""
+    settings: Settings = request.app.state.settings
+    html = render_template(
+        f"website/{name}.html",
+        negotiate_language(request),
+        public_url=settings.public_url,
+        page_url=f"{settings.public_url}{request.url.path}",
+        app_link_base=settings.app_link_base,
+        app_url=f"{settings.app_link_base}{request.url.path.lstrip('/')}",
+        language_names={code: Locale(code).language_name for code in list_translated_languages()},
+        **context,
+    )
+    return HTMLResponse(html, status_code, PAGE_HEADERS)
+
+
+def render_not_found_page(request: Request) -> HTMLResponse:
+    return render_page(request, "not_found", status_code=404)
