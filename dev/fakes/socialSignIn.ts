@@ -15,15 +15,23 @@ interface SocialSignInState {
 /** The dev server's OAuth fake maps this token to the sample volunteer. */
 const SAMPLE_ID_TOKEN = 'sample-volunteer';
 
-const SAMPLE_CREDENTIALS: Record<SocialProvider, SocialCredentials> = {
-  google: { provider: 'google', idToken: SAMPLE_ID_TOKEN },
-  apple: {
-    provider: 'apple',
+function createCredentials(
+  provider: SocialProvider,
+  nonce?: string,
+): SocialCredentials {
+  if (provider === 'google') {
+    return { provider, idToken: SAMPLE_ID_TOKEN };
+  }
+  if (!nonce) {
+    throw new Error('signIn requires a nonce for provider=apple.');
+  }
+  return {
+    provider,
     idToken: SAMPLE_ID_TOKEN,
-    nonce: 'sample-volunteer-nonce',
+    nonce,
     authorizationCode: 'sample-authorization-code',
-  },
-};
+  };
+}
 
 export function createFakeSocialSignIn(): Fake<
   SocialSignInService,
@@ -39,7 +47,7 @@ export function createFakeSocialSignIn(): Fake<
     store,
     isAvailable: provider =>
       store.getState().availableProviders.includes(provider),
-    async signIn(provider) {
+    async signIn(provider, nonce) {
       const { outcome, requestedProviders } = store.getState();
       store.setState({ requestedProviders: [...requestedProviders, provider] });
       if (outcome === 'error') {
@@ -50,7 +58,7 @@ export function createFakeSocialSignIn(): Fake<
       }
       return {
         status: 'authorized',
-        credentials: SAMPLE_CREDENTIALS[provider],
+        credentials: createCredentials(provider, nonce),
         displayName: null,
       };
     },

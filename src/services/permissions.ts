@@ -1,4 +1,4 @@
-/** After `denied`, only the system settings can grant the permission. */
+/** After `denied` the system may not prompt again, so offer the system settings. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface PermissionService {

@@ -23,5 +23,6 @@ export type SocialSignInResult =
 export interface SocialSignInService {
   /** Whether this device and build support `provider`. The server must support it too. */
   isAvailable(provider: SocialProvider): boolean;
-  signIn(provider: SocialProvider): Promise<SocialSignInResult>;
+  /** Apple requires a `nonce` from `POST /auth/nonce`. Google's library accepts none. */
+  signIn(provider: SocialProvider, nonce?: string): Promise<SocialSignInResult>;
 }

@@ -1,0 +1,7 @@
+module.exports = {
+  dependencies: {
+    // Its iOS side translates nothing, yet links all of ML Kit.
+    '@react-native-ml-kit/translate-text': { platforms: { ios: null } },
+    'react-native-ios-translate-tasks': { platforms: { android: null } },
+  },
+};
