@@ -9,6 +9,7 @@ import { TextLink, type TextLinkProps } from './TextLink';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 import { TONE_ICONS } from './toneIcons';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeBannerProps {
   title?: string;
@@ -30,6 +31,9 @@ export function NoticeBanner({
   const isInverse = tone === 'inverse';
   const color = isInverse ? 'onInverse' : tone;
   const backgroundColor = isInverse ? colors.inverse : tones[tone].tint;
+  useAnnouncement(
+    tone === 'danger' || isInverse ? (title ?? message) : undefined,
+  );
 
   return (
     <View

@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { spacingScale } from '../theme/spacingScale';
 import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import {
   PressableSurface,
   type PressableSurfaceProps,
@@ -16,6 +17,7 @@ export interface TextLinkProps extends PressableSurfaceProps {
   trailingIcon?: IconComponent;
   color?: ForegroundColor;
   variant?: TextVariant;
+  isLoading?: boolean;
 }
 
 export function TextLink({
@@ -24,14 +26,26 @@ export function TextLink({
   trailingIcon,
   color = 'brand',
   variant = 'label',
+  isLoading = false,
   style,
   ...pressableProps
 }: TextLinkProps) {
+  const { foregroundColors } = useTheme();
   const foreground = pressableProps.disabled ? 'caption' : color;
 
   return (
-    <PressableSurface {...pressableProps} style={[styles.link, style]}>
-      {icon && <ThemedIcon icon={icon} size={16} color={foreground} />}
+    <PressableSurface
+      {...pressableProps}
+      aria-busy={isLoading}
+      disabled={pressableProps.disabled || isLoading}
+      style={[styles.link, style]}
+    >
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={foregroundColors[foreground]} />
+      )}
+      {icon && !isLoading && (
+        <ThemedIcon icon={icon} size={16} color={foreground} />
+      )}
       <ThemedText variant={variant} color={foreground} style={styles.label}>
         {label}
       </ThemedText>

@@ -1,5 +1,8 @@
 import { LANGUAGES, type Language } from '@damla/common/languages';
 
+/** Limits text scaling in bars and headers, which would otherwise fill the screen. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
 
 interface FontStyle {

@@ -1,0 +1,77 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacingScale } from '../theme/spacingScale';
+import { useTheme } from '../theme/useTheme';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContainer,
+  SheetHandle,
+} from './sheetParts';
+import { useAndroidBackPress } from './useAndroidBackPress';
+
+const TALL_SNAP_POINTS = ['100%'];
+
+interface BottomSheetProps extends SheetContentProps {
+  isOpen: boolean;
+}
+
+/**
+ * The content renders at `BottomSheetModalProvider`, so it cannot read a
+ * context that its screen provides.
+ */
+export function BottomSheet({ isOpen, ...contentProps }: BottomSheetProps) {
+  // Unmounting closes the modal with its animation. `dismiss()` is avoided,
+  // because calling it on a closed modal blocks the next `present()`.
+  return isOpen ? <PresentedSheet {...contentProps} /> : null;
+}
+
+function PresentedSheet(contentProps: SheetContentProps) {
+  const { isTall = false, onClose } = contentProps;
+  const { isReducedMotion } = useTheme();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useAndroidBackPress(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  function handleDismiss() {
+    // The ref is null when the parent has closed the sheet already.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacingScale.md}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      overrideReduceMotion={
+        isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never
+      }
+      containerComponent={SheetContainer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <SheetContent {...contentProps} />
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../api/useErrorMessage';
+import { EmptyState } from './EmptyState';
+import { ErrorIllustration } from './illustrations/ErrorIllustration';
+import { NotFoundState } from './NotFoundState';
+import { isNotFoundError } from './queryState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A 404 `error` is displayed as `NotFoundState`, since a retry cannot fix it. */
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation('components');
+  const getErrorMessage = useErrorMessage();
+  const isNotFound = isNotFoundError(error);
+  useAnnouncement(t(isNotFound ? 'notFound.title' : 'error.title'));
+
+  return isNotFound ? (
+    <NotFoundState />
+  ) : (
+    <EmptyState
+      illustration={<ErrorIllustration />}
+      title={t('error.title')}
+      message={getErrorMessage(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}

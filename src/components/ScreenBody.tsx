@@ -1,0 +1,66 @@
+import { useMemo, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { spacingScale } from '../theme/spacingScale';
+import { ScreenBodyContext } from './screenBodyContext';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+/** Keeps the focused field's bottom edge and error message above the keyboard. */
+const CARET_CLEARANCE = 56;
+
+export interface ScrollOptions {
+  /** Leave unset when the child scrolls by itself, as `PaginatedList` does. */
+  isScrollable?: boolean;
+  /** Enables pull to refresh. Requires `isScrollable`. */
+  onRefresh?: RefreshHandler;
+}
+
+interface ScreenBodyProps extends ScrollOptions, PropsWithChildren {
+  topInset?: number;
+  bottomInset?: number;
+  footerHeight?: number;
+  hasTabHeader?: boolean;
+}
+
+/** The content area of a layout. A nested list reads its padding from `ScreenBodyContext`. */
+export function ScreenBody({
+  isScrollable = false,
+  onRefresh,
+  topInset = 0,
+  bottomInset = 0,
+  footerHeight = 0,
+  hasTabHeader = false,
+  children,
+}: ScreenBodyProps) {
+  const refreshControl = useRefreshControl(onRefresh, { hasTabHeader });
+  const body = useMemo(
+    () => ({
+      hasTabHeader,
+      contentPadding: {
+        paddingTop: topInset,
+        paddingBottom: bottomInset + spacingScale.xl,
+        paddingHorizontal: spacingScale.gutter,
+      },
+    }),
+    [hasTabHeader, topInset, bottomInset],
+  );
+
+  if (!isScrollable) {
+    return <ScreenBodyContext value={body}>{children}</ScreenBodyContext>;
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + CARET_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, body.contentPadding]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacingScale.lg },
+});

@@ -1,0 +1,25 @@
+import type { Tone } from '@damla/common/palette';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const VISIBILITY_MS = 3500;
+const ERROR_VISIBILITY_MS = 6000;
+
+export interface ToastContent {
+  message: string;
+  title?: string;
+  tone?: Tone;
+}
+
+/** Displays a toast in `ToastHost` and announces it to screen readers. */
+export function showToast(content: ToastContent): void {
+  const { title, message, tone } = content;
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: tone === 'danger' ? ERROR_VISIBILITY_MS : VISIBILITY_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    title ? `${title}. ${message}` : message,
+  );
+}
