@@ -4,6 +4,7 @@ import type { Fake } from './fake';
 
 interface LocalizationState {
   deviceLanguages: string[];
+  countryCode: string;
   timeZone: string;
   layoutDirection: LayoutDirection;
 }
@@ -14,6 +15,7 @@ export function createFakeLocalization(): Fake<
 > {
   const store = createStore<LocalizationState>(() => ({
     deviceLanguages: ['en'],
+    countryCode: 'TR',
     timeZone: 'Europe/Istanbul',
     layoutDirection: 'ltr',
   }));
@@ -21,6 +23,7 @@ export function createFakeLocalization(): Fake<
   return {
     store,
     getDeviceLanguages: () => store.getState().deviceLanguages,
+    getCountryCode: () => store.getState().countryCode,
     getTimeZone: () => store.getState().timeZone,
     async applyLayoutDirection(layoutDirection) {
       store.setState({ layoutDirection });

@@ -1,5 +1,5 @@
 import { I18nManager } from 'react-native';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getCountry, getLocales, getTimeZone } from 'react-native-localize';
 import RNRestart from 'react-native-restart';
 import type { KeyValueStorage, LocalizationService } from '../services';
 
@@ -13,6 +13,7 @@ export function createLocalization(
 ): LocalizationService {
   return {
     getDeviceLanguages: () => getLocales().map(locale => locale.languageCode),
+    getCountryCode: getCountry,
     getTimeZone,
 
     async applyLayoutDirection(direction) {
