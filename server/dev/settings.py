@@ -1,8 +1,11 @@
+from pathlib import Path
+
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from damla.core.settings import Settings
 
+SERVER_DIRECTORY = Path(__file__).parents[1]
 DEV_SECRET_KEY = SecretStr("damla-development-secret-key-not-for-production")
 
 
@@ -25,4 +28,5 @@ def create_dev_settings() -> Settings:
         panel_url=f"http://localhost:{server.panel_port}",
         app_link_base=f"http://localhost:{server.preview_port}/",
         secret_key=DEV_SECRET_KEY,
+        storage_directory=SERVER_DIRECTORY / "var" / "storage",
     )
