@@ -1,15 +1,25 @@
 """The router of each domain. Importing them also registers every model and error code."""
 
 from damla.accounts.router import router as accounts_router
+from damla.certificates.router import router as certificates_router
 from damla.cities.router import router as cities_router
+from damla.core.uploads import router as uploads_router
 from damla.inbox.router import router as inbox_router
 from damla.notifications.router import router as notifications_router
+from damla.profile.router import router as profile_router
+from damla.saved_items.router import router as saved_items_router
 from damla.system.router import router as system_router
+from damla.website.router import router as website_router
 
 ROUTERS = [
     accounts_router,
+    certificates_router,
     cities_router,
     inbox_router,
     notifications_router,
+    profile_router,
+    saved_items_router,
     system_router,
+    uploads_router,
+    website_router,
 ]
