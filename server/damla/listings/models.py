@@ -10,6 +10,8 @@ from damla.accounts.models import User
 from damla.core.database import Base, CreatedAt, UuidPrimaryKey, create_enum_type
 from damla.core.taxonomy import Skill
 from damla.opportunities.models import Opportunity
+from damla.saved_items.models import SavedItemType
+from damla.saved_items.service import register_saved_item_type
 
 
 class ListingStatus(StrEnum):
@@ -77,3 +79,6 @@ class Application(Base):
 
     listing: Mapped[Listing] = relationship()
     user: Mapped[User] = relationship()
+
+
+register_saved_item_type(SavedItemType.LISTING, Listing.id)

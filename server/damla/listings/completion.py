@@ -1,0 +1,35 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from damla.accounts.models import User
+from damla.certificates.models import CertificateSourceType
+from damla.certificates.service import CompletedWork, issue_certificate
+from damla.impact.models import ActivityType
+from damla.impact.service import Award, record_activity
+from damla.listings.models import Listing
+
+
+def award_completion(session: Session, listing: Listing, user: User, now: datetime) -> None:
+    """Record the points and issue the certificate. Unique constraints make each happen once."""
+    award = Award(
+        points=listing.points,
+        hours=listing.hours,
+        title=listing.title,
+        category=listing.category,
+        city_id=listing.city_id,
+        organisation_id=listing.organisation_id,
+    )
+    record_activity(session, user.id, ActivityType.COMPLETION, listing.id, now, award)
+    work = CompletedWork(
+        source_type=CertificateSourceType.LISTING,
+        source_id=listing.id,
+        organisation_id=listing.organisation_id,
+        issuer_name=listing.organisation.name,
+        title=listing.title,
+        start_at=listing.start_at,
+        end_at=listing.end_at,
+        time_zone=listing.city.time_zone,
+        hours=listing.hours,
+    )
+    issue_certificate(session, user, work, now)

@@ -1,0 +1,13 @@
+from damla.core.errors import ConflictError
+
+
+class LastOwnerError(ConflictError):
+    code = "last_owner"
+
+
+class AlreadyMemberError(ConflictError):
+    code = "already_member"
+
+
+class OrganisationTypeLockedError(ConflictError):
+    code = "organisation_type_locked"

@@ -1,0 +1,90 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from damla.accounts.models import User
+from damla.cities.service import get_city
+from damla.core.errors import NotFoundError
+from damla.core.idempotency import find_previously_created
+from damla.notifications.service import notify_users, publish_change
+from damla.notifications.types import NotificationType
+from damla.organisations.errors import OrganisationTypeLockedError
+from damla.organisations.members import (
+    build_is_member_condition,
+    list_member_ids,
+    publish_change_to_members,
+)
+from damla.organisations.models import MemberRole, Membership, Organisation
+from damla.organisations.schemas import OrganisationCreate, OrganisationUpdate
+
+
+def get_organisation(session: Session, organisation_id: UUID) -> Organisation:
+    organisation = session.get(Organisation, organisation_id)
+    if organisation is None:
+        raise NotFoundError(f"No organisation has id {organisation_id}")
+    return organisation
+
+
+def get_verified_organisation(session: Session, organisation_id: UUID) -> Organisation:
+    organisation = session.get(Organisation, organisation_id)
+    if organisation is None or not organisation.verified:
+        raise NotFoundError(f"No verified organisation has id {organisation_id}")
+    return organisation
+
+
+def register_organisation(
+    session: Session, user: User, body: OrganisationCreate, now: datetime
+) -> Membership:
+    """Create an unverified organisation, and return the membership that makes `user` its owner."""
+    is_member = build_is_member_condition(user.id, Organisation.id)
+    if existing := find_previously_created(session, Organisation, body.id, is_member):
+        return session.get_one(Membership, (existing.id, user.id))
+
+    organisation = Organisation(
+        **body.model_dump(exclude={"city"}), city=get_city(session, body.city), created_at=now
+    )
+    membership = Membership(
+        organisation=organisation, user=user, role=MemberRole.OWNER, created_at=now
+    )
+    session.add(membership)
+    session.flush()
+    return membership
+
+
+def update_organisation(
+    session: Session, organisation: Organisation, body: OrganisationUpdate
+) -> None:
+    # The type decides who can receive donations, so it is part of what was verified.
+    if organisation.verified and body.type not in (None, organisation.type):
+        raise OrganisationTypeLockedError(
+            f"Organisation {organisation.id} was verified with type {organisation.type}"
+        )
+    if body.city is not None:
+        organisation.city = get_city(session, body.city)
+    for name, value in body.model_dump(exclude_unset=True, exclude={"city"}).items():
+        setattr(organisation, name, value)
+    publish_change_to_members(session, organisation.id, ["organisations"], organisation.id)
+
+
+def set_verified(
+    session: Session, organisation: Organisation, now: datetime, *, verified: bool
+) -> None:
+    if organisation.verified == verified:
+        return
+    organisation.verified = verified
+    member_ids = list_member_ids(session, organisation.id)
+    notification_type = (
+        NotificationType.ORGANISATION_VERIFIED
+        if verified
+        else NotificationType.ORGANISATION_UNVERIFIED
+    )
+    notify_users(
+        session,
+        member_ids,
+        notification_type,
+        organisation.id,
+        now,
+        organisation_name=organisation.name,
+    )
+    publish_change(session, member_ids, ["organisations"], organisation.id)
