@@ -1,18 +1,19 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
+from sqlalchemy import select
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.certificates.models import Certificate
 from damla.certificates.queries import fetch_certificate, fetch_certificate_page
 from damla.certificates.schemas import CertificateResponse, build_certificate_response
-from damla.core.dependencies import SessionDep, SettingsDep
+from damla.certificates.service import mark_certificate_revoked
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
+from damla.organisations.dependencies import ManagedOrganisationDep
+from damla.organisations.models import Membership
 
 router = APIRouter(tags=["certificates"])
-
-CertificateId = Annotated[UUID, Path(alias="id")]
 
 
 @router.get("/certificates")
@@ -23,9 +24,36 @@ def list_certificates(
     return fetch_certificate_page(session, settings, Certificate.user_id == user.id, page)
 
 
-@router.get("/certificates/{id}")
+@router.get("/certificates/{certificate_id}")
 def get_certificate(
-    session: SessionDep, settings: SettingsDep, user: CurrentUserDep, certificate_id: CertificateId
+    session: SessionDep, settings: SettingsDep, user: CurrentUserDep, certificate_id: UUID
 ) -> CertificateResponse:
     certificate = fetch_certificate(session, Certificate.user_id == user.id, certificate_id)
+    return build_certificate_response(certificate, settings)
+
+
+@router.get("/manage/organisations/{organisation_id}/certificates", tags=["manage"])
+def list_issued_certificates(
+    session: SessionDep,
+    settings: SettingsDep,
+    organisation: ManagedOrganisationDep,
+    page: PageParamsDep,
+) -> Page[CertificateResponse]:
+    scope = Certificate.organisation_id == organisation.id
+    return fetch_certificate_page(session, settings, scope, page)
+
+
+@router.post("/manage/certificates/{certificate_id}/revoke", tags=["manage"])
+def revoke_certificate(
+    session: SessionDep,
+    settings: SettingsDep,
+    user: CurrentUserDep,
+    now: NowDep,
+    certificate_id: UUID,
+) -> CertificateResponse:
+    """Final and idempotent. The holder is notified."""
+    managed_organisation_ids = select(Membership.organisation_id).filter_by(user_id=user.id)
+    scope = Certificate.organisation_id.in_(managed_organisation_ids)
+    certificate = fetch_certificate(session, scope, certificate_id)
+    mark_certificate_revoked(session, certificate, now)
     return build_certificate_response(certificate, settings)

@@ -3,7 +3,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -85,3 +85,8 @@ def erase_certificate(session: Session, certificate: Certificate) -> None:
 def erase_user_certificates(session: Session, user_id: UUID) -> None:
     for certificate in session.scalars(select(Certificate).filter_by(user_id=user_id)).all():
         erase_certificate(session, certificate)
+
+
+def count_valid_certificates(session: Session, user_id: UUID) -> int:
+    statement = select(func.count()).where(Certificate.user_id == user_id, ~Certificate.revoked)
+    return session.execute(statement).scalar_one()

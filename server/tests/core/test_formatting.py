@@ -1,0 +1,27 @@
+from datetime import UTC, datetime, timedelta
+
+from damla.core.formatting import format_calendar_date, format_date_range, format_time_of_day
+from damla.core.languages import Language
+
+INSTANT = datetime(2027, 1, 15, 22, 30, tzinfo=UTC)
+TIME_ZONE = "Europe/Istanbul"
+
+
+def test_date_is_local_to_the_time_zone():
+    assert format_calendar_date(INSTANT, TIME_ZONE, Language.TR) == "16 Ocak 2027"
+
+
+def test_time_is_local_to_the_time_zone():
+    assert format_time_of_day(INSTANT, TIME_ZONE, Language.EN) == "01:30"
+
+
+def test_range_within_one_local_day_is_one_date():
+    end_at = INSTANT + timedelta(hours=5)
+
+    assert format_date_range(INSTANT, end_at, TIME_ZONE, Language.EN) == "16 January 2027"
+
+
+def test_range_over_several_days_has_both_dates():
+    date_range = format_date_range(INSTANT, INSTANT + timedelta(days=2), TIME_ZONE, Language.EN)
+
+    assert date_range == "16 January 2027 – 18 January 2027"
