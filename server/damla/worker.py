@@ -1,24 +1,20 @@
 """Celery entry point: run `celery -A damla.worker worker`, and exactly one `... beat`."""
 
-import logging
 from datetime import UTC, datetime
 
 from celery import Celery
 from pydantic import JsonValue
 from sqlalchemy.exc import OperationalError
 
-import damla.routers  # noqa: F401 (registers every model and job)
+import damla.routers  # noqa: F401 (registers every model)
 from damla.core.database import create_database_engine, create_session_factory
-from damla.core.jobs import AnyJob, JobContext, get_registered_jobs, run_job
+from damla.core.jobs import AnyJob, JobContext, load_jobs, run_job
 from damla.core.settings import Settings
 from damla.gateways.errors import GatewayUnavailableError
 from damla.gateways.production import create_production_gateways
 
 # The delay's upper bound doubles from 1 second to 10 minutes: about 50 minutes in all, on average.
 MAX_JOB_RETRIES = 18
-
-# httpx logs each URL at INFO, and a forecast URL holds coordinates and the API key.
-logging.getLogger("httpx").setLevel(logging.WARNING)
 
 settings = Settings()
 gateways = create_production_gateways(settings)
@@ -55,5 +51,5 @@ def register_task(job: AnyJob) -> None:
         )
 
 
-for registered_job in get_registered_jobs():
+for registered_job in load_jobs():
     register_task(registered_job)

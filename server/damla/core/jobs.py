@@ -1,9 +1,11 @@
 """Background jobs: defined in each domain's jobs.py, and run through the jobs gateway."""
 
+import importlib
 import inspect
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from pathlib import Path
 from typing import Any, Generic, TypeVarTuple
 
 from pydantic import JsonValue, TypeAdapter
@@ -13,6 +15,8 @@ from sqlalchemy.orm import Session
 from damla.core.settings import Settings
 from damla.core.transactions import run_after_commit
 from damla.gateways import Gateways
+
+PACKAGE_DIRECTORY = Path(__file__).parents[1]
 
 Arguments = TypeVarTuple("Arguments")
 
@@ -54,8 +58,10 @@ def define_job(
     return register_job
 
 
-def get_registered_jobs() -> list[AnyJob]:
-    """Return the jobs of the imported modules. Importing damla.routers registers all of them."""
+def load_jobs() -> list[AnyJob]:
+    """Import every domain's jobs.py, and return all registered jobs."""
+    for path in sorted(PACKAGE_DIRECTORY.glob("*/jobs.py")):
+        importlib.import_module(f"damla.{path.parent.name}.jobs")
     return list(_jobs_by_name.values())
 
 

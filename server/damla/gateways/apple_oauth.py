@@ -83,7 +83,7 @@ class AppleOAuthGateway:
                 "iat": now,
                 "exp": now + CLIENT_SECRET_LIFETIME,
             },
-            self._credentials.private_key.get_secret_value(),
+            jwt.Key.load(self._credentials.private_key.get_secret_value(), "ES256"),
             algorithm="ES256",
             headers={"kid": self._credentials.key_id},
         )

@@ -1,3 +1,4 @@
+import logging
 from datetime import date
 
 import httpx
@@ -22,6 +23,9 @@ WMO_CODES_BY_CONDITION = {
 CONDITIONS_BY_WMO_CODE = {
     code: condition for condition, codes in WMO_CODES_BY_CONDITION.items() for code in codes
 }
+
+# httpx logs each URL at INFO, and a forecast URL holds coordinates and the API key.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 class DailySeries(BaseModel):

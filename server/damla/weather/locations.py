@@ -1,4 +1,4 @@
-"""Only published locations have a forecast, so a device's position never reaches the provider."""
+"""Only stored locations have a forecast, so a device's position never reaches the provider."""
 
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
@@ -14,4 +14,4 @@ def validate_forecast_location(session: Session, lat: float, lon: float) -> None
         exists().where(model.lat == lat, model.lon == lon) for model in MODELS_WITH_FORECAST
     ]
     if not session.scalar(select(or_(*conditions))):
-        raise WeatherLocationNotFoundError("lat and lon are not those of a published item")
+        raise WeatherLocationNotFoundError("lat and lon are not those of an opportunity")

@@ -26,7 +26,7 @@ async def get_weather(
     gateways: GatewaysDep,
     now: NowDep,
 ) -> WeatherResponse:
-    """The forecast at the exact coordinates of a published item."""
+    """The forecast at the exact coordinates of an opportunity, such as a listing."""
     async with open_session(request) as session:
         await to_thread.run_sync(provide_user_session, request, credentials, session, now)
         await to_thread.run_sync(validate_forecast_location, session, lat, lon)

@@ -11,7 +11,7 @@ from datetime import datetime
 from pydantic import JsonValue
 
 from damla.core.database import create_database_engine, create_session_factory
-from damla.core.jobs import JobContext, get_registered_jobs, run_job
+from damla.core.jobs import JobContext, load_jobs, run_job
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.gateways.errors import GatewayUnavailableError
@@ -100,7 +100,7 @@ class FakeJobGateway(FakeService):
             logger.exception("Job %s failed", job.name)
 
     def _schedule_periodic_jobs(self, stop_event: threading.Event) -> None:
-        intervals = {job.name: job.interval for job in get_registered_jobs() if job.interval}
+        intervals = {job.name: job.interval for job in load_jobs() if job.interval}
         due_times = dict.fromkeys(intervals, time.monotonic())
         while not stop_event.wait(SCHEDULER_TICK_SECONDS):
             for job_name, interval in intervals.items():

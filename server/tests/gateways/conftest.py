@@ -1,0 +1,20 @@
+import pytest
+
+from tests.local_servers import RedisServer, run_json_server
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture
+def redis_server():
+    with RedisServer() as server:
+        yield server
+
+
+@pytest.fixture
+def json_server():
+    with run_json_server() as server:
+        yield server

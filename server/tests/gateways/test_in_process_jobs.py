@@ -1,0 +1,50 @@
+from uuid import uuid4
+
+from damla.core.jobs import enqueue_job
+from tests.accounts.factories import create_user
+from tests.concurrency import run_concurrently
+from tests.gateways.sample_jobs import enqueue_rename, rename_user
+from tests.local_servers import wait_until
+
+
+def test_job_is_enqueued_only_after_commit(session, gateways):
+    user = create_user(session)
+
+    enqueue_job(session, rename_user, user.id, "Leyla")
+    assert gateways.jobs.enqueued == []
+    session.commit()
+
+    session.refresh(user)
+    assert user.display_name == "Leyla"
+
+
+def test_rollback_discards_job(session, gateways):
+    enqueue_job(session, rename_user, uuid4(), "Leyla")
+
+    session.rollback()
+    session.commit()
+
+    assert gateways.jobs.enqueued == []
+
+
+def test_job_failure_is_logged_and_not_raised(gateways, caplog):
+    gateways.jobs.enqueue(rename_user.name, [str(uuid4()), "Leyla"])
+
+    assert caplog.messages == [f"Job {rename_user.name} failed"]
+    caplog.clear()
+
+
+def test_concurrent_nested_jobs_do_not_exhaust_pool(session, gateways):
+    users = [create_user(session) for _ in range(60)]
+
+    run_concurrently(
+        lambda user: gateways.jobs.enqueue(enqueue_rename.name, [str(user.id), "Leyla"]), users
+    )
+
+    session.expire_all()
+    assert {user.display_name for user in users} == {"Leyla"}
+
+
+def test_background_mode_runs_periodic_jobs(gateways):
+    with gateways.jobs.run_in_background():
+        assert wait_until(lambda: gateways.cache.get("periodic-run")) == "recorded"

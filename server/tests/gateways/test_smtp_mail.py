@@ -1,0 +1,124 @@
+from dataclasses import replace
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+
+from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.mail import MailMessage
+from damla.gateways.settings import GatewaySettings
+from damla.gateways.smtp_mail import SmtpMailGateway
+from tests.local_servers import LOOPBACK_HOST, find_free_port
+
+MESSAGE = MailMessage(
+    to="deniz@example.org", subject="Giriş kodun", text="رمزك 123456", html="<p>رمزك 123456</p>"
+)
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.port = find_free_port()
+        self.recipient_reply = "250 OK"
+        self.recipients = []
+        self.messages = []
+        self.logins = []
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        self.recipients.append(address)
+        return self.recipient_reply
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+    def record_login(self, server, session, envelope, mechanism, credentials):
+        self.logins.append(tuple(credentials))
+        return AuthResult(success=True)
+
+
+@pytest.fixture
+def smtp_server():
+    handler = RecordingHandler()
+    controller = Controller(
+        handler,
+        LOOPBACK_HOST,
+        handler.port,
+        authenticator=handler.record_login,
+        auth_require_tls=False,
+    )
+    controller.start()
+    yield handler
+    controller.stop()
+
+
+def create_gateway(port, **overrides):
+    defaults = {"smtp_security": "none", "mail_from": "Damla <hello@damla.example>"}
+    settings = GatewaySettings(smtp_host=LOOPBACK_HOST, smtp_port=port, **defaults | overrides)
+    return SmtpMailGateway(settings)
+
+
+def test_mail_arrives_with_text_and_html(smtp_server):
+    create_gateway(smtp_server.port).send(MESSAGE)
+
+    [received] = smtp_server.messages
+    assert received["From"] == "Damla <hello@damla.example>"
+    assert received["Subject"] == MESSAGE.subject
+    assert received.get_body(["plain"]).get_content().strip() == MESSAGE.text
+    assert received.get_body(["html"]).get_content().strip() == MESSAGE.html
+
+
+def test_line_break_in_subject_stays_text(smtp_server):
+    create_gateway(smtp_server.port).send(replace(MESSAGE, subject="Hi\r\nBcc: leyla@example.org"))
+
+    assert smtp_server.recipients == ["deniz@example.org"]
+    assert smtp_server.messages[0]["Subject"] == "Hi Bcc: leyla@example.org"
+
+
+def test_long_url_header_is_not_encoded(smtp_server):
+    header = ("List-Unsubscribe", f"<https://damla.example/unsubscribe/{'a' * 200}>")
+
+    create_gateway(smtp_server.port).send(replace(MESSAGE, headers=dict([header])))
+
+    assert header in list(smtp_server.messages[0].raw_items())
+
+
+def test_non_ascii_recipient_is_delivered(smtp_server):
+    create_gateway(smtp_server.port).send(replace(MESSAGE, to="çağrı@örnek.example"))
+
+    assert smtp_server.recipients == ["çağrı@örnek.example"]
+    assert len(smtp_server.messages) == 1
+
+
+def test_credentials_are_sent(smtp_server):
+    create_gateway(smtp_server.port, smtp_username="damla", smtp_password="secret").send(MESSAGE)
+
+    assert smtp_server.logins == [(b"damla", b"secret")]
+
+
+def test_starttls_does_not_fall_back_to_plain_text(smtp_server):
+    with pytest.raises(GatewayUnavailableError):
+        create_gateway(smtp_server.port, smtp_security="starttls").send(MESSAGE)
+
+    assert smtp_server.messages == []
+
+
+def test_refused_recipient_is_logged_without_address(smtp_server, caplog):
+    smtp_server.recipient_reply = "550 deniz@example.org does not exist"
+
+    create_gateway(smtp_server.port).send(MESSAGE)
+
+    assert caplog.messages == ["SMTP recipient refused with code 550"]
+
+
+def test_deferred_recipient_is_retryable(smtp_server):
+    smtp_server.recipient_reply = "451 Try again later"
+
+    with pytest.raises(GatewayUnavailableError, match="451"):
+        create_gateway(smtp_server.port).send(MESSAGE)
+
+
+def test_unreachable_server_is_retryable():
+    with pytest.raises(GatewayUnavailableError):
+        create_gateway(find_free_port()).send(MESSAGE)
