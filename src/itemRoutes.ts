@@ -1,6 +1,8 @@
 import {
   CommonActions,
   type NavigationAction,
+  type NavigationState,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -22,16 +24,28 @@ export type ItemType = keyof typeof ITEM_ROUTES;
 
 export const ITEM_TYPES = Object.keys(ITEM_ROUTES) as ItemType[];
 
-function createOpenAction(type: ItemType, id: string): NavigationAction {
+function createOpenAction(
+  { routes, index }: NavigationState,
+  type: ItemType,
+  id: string,
+): NavigationAction {
   const [name, params] = ITEM_ROUTES[type](id);
-  return CommonActions.navigate(name, params);
+  const focusedRoute = routes[index];
+  // `navigate` would replace the other item, and Back could not return to it.
+  const isOtherItemOpen =
+    focusedRoute.name === name &&
+    !Object.values(focusedRoute.params ?? {}).includes(id);
+  return isOtherItemOpen
+    ? StackActions.push(name, params)
+    : CommonActions.navigate(name, params);
 }
 
 /** Return a function that opens an item's screen. Outside React, use `IncomingLinks.openItem`. */
 export function useOpenItem(): (type: ItemType, id: string) => void {
   const navigation = useNavigation();
   return useCallback(
-    (type, id) => navigation.dispatch(createOpenAction(type, id)),
+    (type, id) =>
+      navigation.dispatch(state => createOpenAction(state, type, id)),
     [navigation],
   );
 }

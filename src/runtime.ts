@@ -18,6 +18,7 @@ import type { Services } from './services';
 import { type IncomingLinks, startIncomingLinks } from './sync/incomingLinks';
 import { startLiveUpdates } from './sync/liveUpdates';
 import { startProfileLocaleSync } from './sync/profileLocale';
+import { startPushTokenSync } from './sync/pushToken';
 import { createSharedItems, type SharedItems } from './sync/sharedItems';
 
 /** The app's state outside React, which screens and background tasks share. Create one per process. */
@@ -44,6 +45,7 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     ({ storage }) => startCachePersistence(runtime.queryClient, storage),
     ({ sessionToken }) => startLiveUpdates(runtime, sessionToken),
     () => startProfileLocaleSync(runtime),
+    ({ user }) => startPushTokenSync(runtime, user),
     runtime.sharedItems.startPersistence,
   ];
 }

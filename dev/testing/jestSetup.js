@@ -7,3 +7,11 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+// The cache's garbage-collection timers must not keep Jest's process alive.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});

@@ -1,0 +1,34 @@
+import { useAuth } from '../auth/useAuth';
+import { useTheme } from '../theme/useTheme';
+import { discoverStack } from './discoverStack';
+import { meStack } from './meStack';
+import { onboardingStack } from './onboardingStack';
+import { signInStack } from './signInStack';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { useIncomingLinks } from './useIncomingLinks';
+
+export function RootNavigator() {
+  const { status } = useAuth();
+  const { isReducedMotion } = useTheme();
+  useIncomingLinks();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isReducedMotion ? 'none' : 'default',
+      }}
+    >
+      {status === 'signedOut' && signInStack}
+      {status === 'onboarding' && onboardingStack}
+      {status === 'signedIn' && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {discoverStack}
+          {meStack}
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { TabRouteParams } from '../routes';
+import { BloodFeedScreen } from '../screens/blood/BloodFeedScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
+import { GiveScreen } from '../screens/give/GiveScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRouteParams>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Blood" component={BloodFeedScreen} />
+      <Tab.Screen name="Give" component={GiveScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+import { Stack } from './Stack';
+
+export const meStack = <Stack.Group></Stack.Group>;
