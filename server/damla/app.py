@@ -10,6 +10,7 @@ from damla.core.openapi import describe_error_responses, get_operation_id
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
+from damla.website.setup import install_website
 
 # An upload route raises this with its own `max_body_size`.
 MAX_BODY_BYTES = 1024 * 1024
@@ -34,6 +35,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    install_website(app)
     return app
 
 

@@ -5,10 +5,13 @@ from damla.certificates.router import router as certificates_router
 from damla.cities.router import router as cities_router
 from damla.core.uploads import router as uploads_router
 from damla.inbox.router import router as inbox_router
+from damla.listings.router import router as listings_router
 from damla.notifications.router import router as notifications_router
+from damla.organisations.router import router as organisations_router
 from damla.profile.router import router as profile_router
 from damla.saved_items.router import router as saved_items_router
 from damla.system.router import router as system_router
+from damla.weather.router import router as weather_router
 from damla.website.router import router as website_router
 
 ROUTERS = [
@@ -16,10 +19,13 @@ ROUTERS = [
     certificates_router,
     cities_router,
     inbox_router,
+    listings_router,
     notifications_router,
+    organisations_router,
     profile_router,
     saved_items_router,
     system_router,
     uploads_router,
+    weather_router,
     website_router,
 ]

@@ -54,10 +54,10 @@ def register_error_handlers(app: FastAPI) -> None:
         OperationalError,
         Exception,
     ):
-        app.add_exception_handler(exception_class, _handle_exception)
+        app.add_exception_handler(exception_class, handle_exception)
 
 
-async def _handle_exception(_request: Request, exception: Exception) -> JSONResponse:
+async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
     error = _convert_exception(exception)
     body: dict[str, object] = {"code": error.code, "message": error.message}
     if error.fields:
