@@ -1,4 +1,4 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { createSecureStorage } from './secureStorage';
 
@@ -13,7 +13,9 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(async (username, password, { service }) =>
     mockKeychain.set(service, { username, password }),
   ),
-  getGenericPassword: async ({ service }) => mockKeychain.get(service) ?? false,
+  getGenericPassword: jest.fn(
+    async ({ service }) => mockKeychain.get(service) ?? false,
+  ),
   resetGenericPassword: async ({ service }) => mockKeychain.delete(service),
 }));
 
@@ -56,4 +58,11 @@ test('deletes an item that survived an uninstall', async () => {
 
   expect(await reinstalledStorage.getItem('sessionToken')).toBeNull();
   expect(mockKeychain.size).toBe(0);
+});
+
+test('treats an item that cannot be decrypted as absent', async () => {
+  const secureStorage = await createStorageWithToken();
+  getGenericPassword.mockRejectedValueOnce(new Error('Decryption failed'));
+
+  expect(await secureStorage.getItem('sessionToken')).toBeNull();
 });

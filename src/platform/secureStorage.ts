@@ -31,7 +31,10 @@ export function createSecureStorage(
         await resetGenericPassword({ service });
         return null;
       }
-      const credentials = await getGenericPassword({ service });
+      // Android can invalidate a Keystore key; a rejection here would fail every launch.
+      const credentials = await getGenericPassword({ service }).catch(
+        () => null,
+      );
       return credentials ? credentials.password : null;
     },
 
