@@ -4,7 +4,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Any
 
 import typer
 import uvicorn
@@ -17,6 +17,15 @@ from damla.cities.loading import load_cities
 from damla.core.database import open_database_engine
 from damla.core.migrations import apply_migrations
 from damla.core.settings import DatabaseSettings, Settings
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # uvicorn's access log holds whole URLs; AccessLogMiddleware replaces it.
+    "access_log": False,
+    # Compression would cost each open socket several times its other memory.
+    "ws_per_message_deflate": False,
+    # A client sends nothing but its session token.
+    "ws_max_size": 4096,
+}
 
 app = typer.Typer(
     help="Run and administer the Damla server. Settings come from environment variables.",
@@ -80,13 +89,4 @@ def serve(
     """Serve the API and the website."""
     with exit_on_setup_error():
         Settings()
-    uvicorn.run(
-        "damla.main:app",
-        host=host,
-        port=port,
-        workers=workers,
-        # uvicorn's access log holds whole URLs; AccessLogMiddleware replaces it.
-        access_log=False,
-        # Compression would cost each open socket several times its other memory.
-        ws_per_message_deflate=False,
-    )
+    uvicorn.run("damla.main:app", host=host, port=port, workers=workers, **UVICORN_OPTIONS)

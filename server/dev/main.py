@@ -7,7 +7,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
-from damla.cli import exit_on_setup_error, migrate_database
+from damla.cli import UVICORN_OPTIONS, exit_on_setup_error, migrate_database
 from damla.core.database import create_session_factory, open_database_engine
 from damla.core.settings import Settings
 from damla.gateways.disk_storage import DiskStorageGateway
@@ -44,8 +44,7 @@ def run_dev_server(
         port=server.port,
         reload=reload,
         reload_dirs=[str(SERVER_DIRECTORY / name) for name in ("damla", "dev") if reload],
-        access_log=False,
-        ws_per_message_deflate=False,
+        **UVICORN_OPTIONS,
     )
 
 

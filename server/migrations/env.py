@@ -1,10 +1,12 @@
+"""Autogenerate sees a model once a router in damla/routers.py imports it."""
+
 from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Enum
 
-import damla.routers  # noqa: F401 (registers every model)
+import damla.routers  # noqa: F401
 from damla.core.database import Base, create_database_engine
 from damla.core.settings import DatabaseSettings
 

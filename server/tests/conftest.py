@@ -1,4 +1,5 @@
 import logging
+from contextlib import contextmanager
 from uuid import uuid4
 
 import httpx
@@ -37,13 +38,26 @@ def _capture_logs(caplog):
     """Make caplog available to `pytest_runtest_call` in every test."""
 
 
-@pytest.fixture(scope="session")
-def database_url():
-    """A temporary database on the server of DATABASE_URL, one for each pytest process."""
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of a new database on the server of DATABASE_URL."""
     url = replace_database_name(DatabaseSettings().database_url, f"damla_test_{uuid4().hex}")
     create_database_if_missing(url)
     yield url
     drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """Each pytest process has its own database, so parallel runs do not interfere."""
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def empty_database_url():
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
