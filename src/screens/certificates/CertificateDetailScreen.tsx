@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { getCertificateOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { QueryContent } from '../../components/QueryContent';
+import { getAvailableData } from '../../components/queryState';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import type { ScreenProps } from '../../routes';
+import { CertificateCard } from './components/CertificateCard';
+import { CertificateLinkActions } from './components/CertificateLinkActions';
+import { CertificateSkeleton } from './components/CertificateSkeleton';
+import { ShareCertificateButton } from './components/ShareCertificateButton';
+
+export function CertificateDetailScreen({
+  route,
+}: ScreenProps<'CertificateDetail'>) {
+  const { t } = useTranslation('certificates');
+  const certificateQuery = useQuery(
+    getCertificateOptions({
+      path: { certificate_id: route.params.certificateId },
+    }),
+  );
+  const loadedCertificate = getAvailableData(certificateQuery);
+  const isShareable = loadedCertificate && !loadedCertificate.revoked;
+
+  return (
+    <ScreenLayout
+      isScrollable
+      title={t('detail.title')}
+      onRefresh={certificateQuery.refetch}
+      footer={
+        isShareable && (
+          <ShareCertificateButton certificate={loadedCertificate} />
+        )
+      }
+    >
+      <QueryContent query={certificateQuery} skeleton={<CertificateSkeleton />}>
+        {certificate => (
+          <>
+            {certificate.revoked && (
+              <NoticeBanner
+                tone="danger"
+                title={t('detail.revokedTitle')}
+                message={t('detail.revokedDescription', {
+                  issuer: certificate.issuerName,
+                })}
+              />
+            )}
+            <CertificateCard certificate={certificate} />
+            <CertificateLinkActions verifyUrl={certificate.verifyUrl} />
+          </>
+        )}
+      </QueryContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet, View } from 'react-native';
+import type { CertificateResponse } from '../../../api/generated';
+import { ChipRow } from '../../../components/ChipRow';
+import { ContentCard } from '../../../components/ContentCard';
+import { StatusTag } from '../../../components/StatusTag';
+import { ThemedIcon } from '../../../components/ThemedIcon';
+import { ThemedText } from '../../../components/ThemedText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacingScale } from '../../../theme/spacingScale';
+import { formatCertificateDates } from '../certificateText';
+import { CertificateEmblem } from './CertificateEmblem';
+import { CertificateStatusTag } from './CertificateStatusTag';
+
+export function CertificateRow({
+  certificate,
+}: {
+  certificate: CertificateResponse;
+}) {
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+
+  return (
+    <ContentCard
+      onPress={() =>
+        navigation.navigate('CertificateDetail', {
+          certificateId: certificate.id,
+        })
+      }
+      style={styles.card}
+    >
+      <CertificateEmblem isRevoked={certificate.revoked} size={52} />
+      <View style={styles.texts}>
+        <ThemedText variant="subheading" numberOfLines={3}>
+          {certificate.title}
+        </ThemedText>
+        <ThemedText color="secondary">{certificate.issuerName}</ThemedText>
+        <ThemedText variant="caption" color="caption">
+          {formatCertificateDates(certificate, formatters)}
+        </ThemedText>
+        <ChipRow style={styles.tags}>
+          <CertificateStatusTag isRevoked={certificate.revoked} />
+          <StatusTag
+            icon={Clock}
+            label={formatters.formatHours(certificate.hours)}
+          />
+        </ChipRow>
+      </View>
+      <ThemedIcon icon={ChevronRight} color="caption" />
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  texts: { flex: 1, gap: spacingScale.xxs },
+  tags: { marginTop: spacingScale.xs },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAuth } from '../../auth/useAuth';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacingScale } from '../../theme/spacingScale';
+import { IntroHeading } from './components/IntroHeading';
+import { LanguageButton } from './components/LanguageButton';
+import { SignInOptions } from './components/SignInOptions';
+import { IntroIllustration } from './illustrations/IntroIllustration';
+
+export function IntroScreen() {
+  const { t } = useTranslation('common');
+  const { isSessionExpired } = useAuth();
+  const styles = useStyles();
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <FocusedStatusBar />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <IntroHeading />
+        <View style={styles.illustration}>
+          <IntroIllustration />
+        </View>
+        <View style={styles.footer}>
+          <View style={styles.signInOptions}>
+            {isSessionExpired && (
+              <NoticeBanner
+                tone="warning"
+                message={t('errors.unauthenticated')}
+              />
+            )}
+            <SignInOptions />
+          </View>
+          <LanguageButton />
+        </View>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacingScale.lg,
+    paddingTop: spacingScale.md,
+  },
+  illustration: { flexGrow: 1, minHeight: 120, maxHeight: 234 },
+  footer: { paddingHorizontal: spacingScale.gutter },
+  signInOptions: { gap: spacingScale.md },
+}));

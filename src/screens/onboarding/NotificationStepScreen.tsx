@@ -1,0 +1,15 @@
+import { useAuth } from '../../auth/useAuth';
+import { PermissionStep } from './components/PermissionStep';
+import { NotificationIllustration } from './illustrations/NotificationIllustration';
+
+export function NotificationStepScreen() {
+  const { finishOnboarding } = useAuth();
+
+  return (
+    <PermissionStep
+      permission="notifications"
+      illustration={NotificationIllustration}
+      onDone={finishOnboarding}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Logo } from '../../../components/illustrations/Logo';
+import { ThemedText } from '../../../components/ThemedText';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { spacingScale } from '../../../theme/spacingScale';
+import { useTheme } from '../../../theme/useTheme';
+
+export function SignInProgress() {
+  const { t } = useTranslation('onboarding');
+  const { tones } = useTheme();
+  const message = t('link.progress');
+  useAnnouncement(message);
+
+  return (
+    <View style={styles.container}>
+      <Logo size={88} />
+      <ThemedText role="heading" variant="heading" isCentered>
+        {message}
+      </ThemedText>
+      <ActivityIndicator aria-hidden color={tones.brand.accent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacingScale.lg,
+  },
+});
