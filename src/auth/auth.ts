@@ -89,9 +89,9 @@ export function createAuth(
 
   async function endSession(isSessionExpired: boolean): Promise<void> {
     store.setState({ status: 'signedOut', session: null, isSessionExpired });
-    await stopSessionTasks();
+    // Before any await: clearing later would cancel the queries of the sign-in screens.
     queryClient.clear();
-    await removeSession(secureStorage);
+    await Promise.all([stopSessionTasks(), removeSession(secureStorage)]);
   }
 
   async function start(tasks: SessionTask[]): Promise<void> {

@@ -6,6 +6,7 @@ import type { TabRouteParams } from '../routes';
 import { BloodFeedScreen } from '../screens/blood/BloodFeedScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { GiveScreen } from '../screens/give/GiveScreen';
+import { MeScreen } from '../screens/me/MeScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRouteParams>();
@@ -20,6 +21,7 @@ export function TabNavigator() {
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Blood" component={BloodFeedScreen} />
       <Tab.Screen name="Give" component={GiveScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );
 }

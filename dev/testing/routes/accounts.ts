@@ -20,7 +20,7 @@ export function createUser(
     bloodTypeSource: 'manual',
     healthConsent: false,
     points: 0,
-    hours: 0,
+    hours: '0',
     streakDays: 0,
     lastActiveDate: null,
     pushToken: null,

@@ -1,33 +1,36 @@
 import type {
-  CityResponse,
+  CitySearchResult,
   ListCitiesData,
   ListCitiesResponse,
 } from '../../../src/api/generated';
 import type { InMemoryServer } from '../inMemoryServer';
 import { getPage } from '../responses';
 
-export const ISTANBUL: CityResponse = {
+export const ISTANBUL: CitySearchResult = {
   id: 'istanbul-tr',
   name: 'İstanbul',
   countryCode: 'TR',
+  countryName: 'Türkiye',
   lat: 41.01,
   lon: 28.95,
   timeZone: 'Europe/Istanbul',
 };
 
-export const ANKARA: CityResponse = {
+export const ANKARA: CitySearchResult = {
   id: 'ankara-tr',
   name: 'Ankara',
   countryCode: 'TR',
+  countryName: 'Türkiye',
   lat: 39.92,
   lon: 32.85,
   timeZone: 'Europe/Istanbul',
 };
 
-export const BERLIN: CityResponse = {
+export const BERLIN: CitySearchResult = {
   id: 'berlin-de',
   name: 'Berlin',
   countryCode: 'DE',
+  countryName: 'Germany',
   lat: 52.52,
   lon: 13.41,
   timeZone: 'Europe/Berlin',

@@ -1,0 +1,143 @@
+import moment from 'moment';
+import { createFormatters } from './formatters';
+import { toIsoDate, toIsoInstant } from './timeZones';
+import { activateLanguage, createI18n } from './translations';
+
+const ISTANBUL = 'Europe/Istanbul';
+const BERLIN = 'Europe/Berlin';
+
+async function loadFormatters(language = 'en', deviceTimeZone = ISTANBUL) {
+  const i18n = await createI18n();
+  await activateLanguage(i18n, language, { [language]: async () => ({}) });
+  return createFormatters(i18n.t, language, deviceTimeZone);
+}
+
+describe('times', () => {
+  test.each(['en', 'tr', 'ar'])(
+    '15:00Z in Istanbul is 18:00 in %s',
+    async language => {
+      const { formatTimeOfDay } = await loadFormatters(language);
+
+      expect(formatTimeOfDay('2027-01-16T15:00:00Z', ISTANBUL)).toBe('18:00');
+    },
+  );
+
+  test('an Istanbul time on a phone in Berlin names its zone', async () => {
+    const { formatDateTime } = await loadFormatters('en', BERLIN);
+
+    expect(formatDateTime('2027-01-16T15:00:00Z', ISTANBUL)).toBe(
+      'Sat 16 Jan, 18:00 (GMT+3)',
+    );
+  });
+
+  test('a zone with the same offset as the device is not named', async () => {
+    const { formatTimeOfDay } = await loadFormatters('en', 'Europe/Paris');
+
+    expect(formatTimeOfDay('2027-07-10T07:00:00Z', BERLIN)).toBe('09:00');
+  });
+
+  test('a range across a daylight saving transition shows both wall-clock times', async () => {
+    const { formatTimeRange } = await loadFormatters('en', BERLIN);
+
+    expect(
+      formatTimeRange('2027-03-28T00:30:00Z', '2027-03-28T01:30:00Z', BERLIN),
+    ).toBe('01:30 – 03:30');
+  });
+
+  test('relative time uses ASCII digits in Arabic', async () => {
+    const { formatRelativeTime } = await loadFormatters('ar');
+
+    expect(
+      formatRelativeTime('2027-01-16T15:00:00Z', '2027-01-16T15:08:00Z'),
+    ).toBe('منذ 8 دقائق');
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['en', 'Sunday 17 January'],
+    ['tr', '17 Ocak Pazar'],
+    ['ar', 'الأحد 17 يناير'],
+  ])('the calendar date is the city’s, in %s', async (language, expected) => {
+    const { formatCalendarDate } = await loadFormatters(language, 'UTC');
+
+    expect(formatCalendarDate('2027-01-16T21:30:00Z', ISTANBUL, 'long')).toBe(
+      expected,
+    );
+  });
+
+  test.each([
+    ['2027-01-16T20:59:00Z', 'Sat 16 Jan'],
+    ['2027-01-16T21:30:00Z', 'Sat 16 Jan – Sun 17 Jan'],
+  ])('a range that ends at %s reads %s', async (end, expected) => {
+    const { formatDateRange } = await loadFormatters();
+
+    expect(
+      formatDateRange('2027-01-16T06:30:00Z', end, ISTANBUL, 'short'),
+    ).toBe(expected);
+  });
+
+  test('ISO output stays ASCII while Arabic is active', async () => {
+    await loadFormatters('ar');
+    const instant = new Date('2027-01-16T15:00:00Z');
+
+    expect(toIsoInstant(instant)).toBe('2027-01-16T15:00:00.000Z');
+    expect(toIsoDate(instant, ISTANBUL)).toBe('2027-01-16');
+    expect(moment.utc(instant).format()).toBe('2027-01-16T15:00:00Z');
+  });
+});
+
+describe('quantities', () => {
+  test.each([
+    ['en', 1, '1 hour'],
+    ['en', '1.50', '1.5 hours'],
+    ['tr', 1.5, '1,5 saat'],
+    ['ar', 2, 'ساعتان'],
+  ])('%s formats %s hours as %s', async (language, hours, expected) => {
+    const { formatHours } = await loadFormatters(language);
+
+    expect(formatHours(hours)).toBe(expected);
+  });
+
+  test.each([
+    ['en', '₺1,486.50'],
+    ['tr', '₺1.486,50'],
+  ])('money uses the separators of %s', async (language, expected) => {
+    const { formatMoney } = await loadFormatters(language);
+
+    expect(formatMoney('1486.5', 'TRY')).toBe(expected);
+  });
+
+  test('the Turkish percent sign precedes the number', async () => {
+    const { formatPercent } = await loadFormatters('tr');
+
+    expect(formatPercent('4.25')).toBe('%4,25');
+  });
+});
+
+describe('blood types and phone numbers', () => {
+  test.each([
+    ['en', '0-', 'O−'],
+    ['tr', '0+', '0+'],
+    ['en', 'unknown', 'Unknown'],
+  ])('%s labels %s as %s', async (language, bloodType, expected) => {
+    const { formatBloodType } = await loadFormatters(language);
+
+    expect(formatBloodType(bloodType)).toBe(expected);
+  });
+
+  test('a screen reader gets the Rh factor as a word', async () => {
+    const { formatSpokenBloodType } = await loadFormatters();
+
+    expect(formatSpokenBloodType('B-')).toBe('B negative');
+  });
+
+  test('both are isolated left to right in Arabic', async () => {
+    const { formatBloodType, formatLeftToRight } = await loadFormatters('ar');
+
+    expect(formatBloodType('B-')).toBe('\u2066B−\u2069');
+    expect(formatLeftToRight('+90 501 234 56 78')).toBe(
+      '\u2066+90 501 234 56 78\u2069',
+    );
+  });
+});

@@ -1,0 +1,14 @@
+import { Language } from './generated';
+import { findBestLanguage, LANGUAGES } from './languages';
+
+test('the table lists the same languages as the server', () => {
+  expect(Object.keys(LANGUAGES).sort()).toEqual(Object.values(Language).sort());
+});
+
+test('the first translated device language is chosen', () => {
+  expect(findBestLanguage(['ja-JP', 'tr-TR', 'ar'])).toBe('tr');
+});
+
+test('English is chosen when no device language is translated', () => {
+  expect(findBestLanguage(['ja'])).toBe('en');
+});

@@ -1,0 +1,71 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { renderComponent } from '../../dev/testing/renderComponent';
+import { getRestartOptions, startRuntime } from '../../dev/testing/testRuntime';
+import { useTheme } from '../theme/useTheme';
+
+function ThemeSummary() {
+  const { colorScheme, isReducedMotion } = useTheme();
+  return (
+    <Text>{`${colorScheme}, ${isReducedMotion ? 'reduced' : 'full'} motion`}</Text>
+  );
+}
+
+test('a new install uses the language and direction of the device', async () => {
+  const { runtime, services } = await startRuntime({
+    isSignedIn: false,
+    language: 'ar',
+  });
+
+  expect(runtime.i18n.t('shell:tabs.Discover')).toBe('استكشف');
+  expect(services.localization.store.getState().layoutDirection).toBe('rtl');
+});
+
+test('choosing Arabic is saved before the direction change restarts the app', async () => {
+  const context = await startRuntime({ isSignedIn: false });
+  let restartOptions;
+  context.services.localization.store.subscribe(() => {
+    restartOptions = getRestartOptions(context);
+  });
+
+  await context.runtime.preferences.setLanguage('ar');
+  const { runtime, services } = await startRuntime(restartOptions);
+
+  expect(runtime.i18n.language).toBe('ar');
+  expect(services.localization.store.getState().layoutDirection).toBe('rtl');
+});
+
+test('a language change updates the profile’s locale', async () => {
+  const { runtime, server } = await startRuntime();
+
+  await runtime.preferences.setLanguage('tr');
+
+  await waitFor(() => expect(server.user.locale).toBe('tr'));
+});
+
+test('a language chosen offline reaches the profile after reconnecting', async () => {
+  const { runtime, server, services } = await startRuntime();
+  services.network.store.setState({ isConnected: false });
+  await runtime.preferences.setLanguage('tr');
+  expect(server.user.locale).toBe('en');
+
+  services.network.store.setState({ isConnected: true });
+
+  await waitFor(() => expect(server.user.locale).toBe('tr'));
+});
+
+test('the appearance preference overrides the system’s colour scheme', async () => {
+  const { runtime } = await renderComponent(<ThemeSummary />);
+
+  await act(() => runtime.preferences.setAppearance('dark'));
+
+  expect(screen.getByText('dark, full motion')).toBeOnTheScreen();
+});
+
+test('the reduced-motion preference reaches the theme', async () => {
+  const { runtime } = await renderComponent(<ThemeSummary />);
+
+  await act(() => runtime.preferences.setMotionReduced(true));
+
+  expect(screen.getByText('light, reduced motion')).toBeOnTheScreen();
+});
