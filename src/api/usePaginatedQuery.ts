@@ -32,7 +32,7 @@ type PaginatedQueryOptions<
     Key,
     PageParam
   >,
-  'initialPageParam' | 'getNextPageParam'
+  'initialPageParam' | 'getNextPageParam' | 'select'
 >;
 
 /** Page through a list route, given its generated `…InfiniteOptions`. */
