@@ -27,4 +27,12 @@ export default defineConfig([
       { name: 'zod', requests: false, responses: false },
     ],
   },
+  {
+    input,
+    output: { path: 'e2e/generated', header },
+    plugins: [
+      { name: '@hey-api/client-axios', throwOnError: true },
+      '@hey-api/sdk',
+    ],
+  },
 ]);

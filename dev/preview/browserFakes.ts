@@ -1,0 +1,44 @@
+import { createFakeServices, type FakeServices } from '../fakes';
+import { createFakeConfig } from '../fakes/config';
+import { getFakeStores } from './previewHandle';
+
+/** Keep every fake's state across a reload, which stands for an app restart. */
+function persistFakes(fakes: FakeServices): void {
+  for (const [name, store] of getFakeStores(fakes)) {
+    store.setState(JSON.parse(localStorage.getItem(name) ?? '{}'));
+    store.subscribe(state => localStorage.setItem(name, JSON.stringify(state)));
+  }
+}
+
+function connectFakesToBrowser({
+  links,
+  localization,
+  clipboard,
+}: FakeServices): void {
+  links.store.setState({ initialUrl: location.href });
+  history.replaceState(null, '', '/');
+  links.store.subscribe(({ openedUrls }, previousState) => {
+    const url = openedUrls.at(-1);
+    if (openedUrls !== previousState.openedUrls && url?.startsWith('http')) {
+      window.open(url, '_blank', 'noopener');
+    }
+  });
+
+  localization.store.setState({
+    deviceLanguages: navigator.languages.map(tag => tag.split('-')[0]),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+
+  clipboard.store.subscribe(({ text }) =>
+    navigator.clipboard.writeText(text ?? ''),
+  );
+}
+
+export function createBrowserFakes(): FakeServices {
+  const fakes = createFakeServices({
+    config: createFakeConfig({ apiUrl: import.meta.env.API_URL }),
+  });
+  persistFakes(fakes);
+  connectFakesToBrowser(fakes);
+  return fakes;
+}

@@ -1,0 +1,30 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* Fields draw their own focus border. */
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-safe-area-context reads its insets from this element's padding. */
+body > div[style*='safe-area-inset'] {
+  padding: 20px 0 0 !important;
+
+  @media (height > 700px) {
+    padding: 59px 0 34px !important;
+  }
+}

@@ -1,0 +1,51 @@
+import { defineConfig } from '@playwright/test';
+import path from 'node:path';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  getDatabaseUrl,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  ROOT_DIRECTORY,
+} from './support/environment';
+
+const serverOptions = {
+  cwd: ROOT_DIRECTORY,
+  timeout: 300_000,
+  env: {
+    DATABASE_URL: getDatabaseUrl('e2e'),
+    PORT: String(API_PORT),
+    PREVIEW_PORT: String(PREVIEW_PORT),
+  },
+};
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en',
+    timezoneId: 'Europe/Istanbul',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: [
+    {
+      ...serverOptions,
+      command: 'npm run dev:server -- --reset',
+      url: `${API_URL}/health`,
+    },
+    {
+      ...serverOptions,
+      command: 'npx vite build dev/preview && npx vite preview dev/preview',
+      url: PREVIEW_URL,
+    },
+  ],
+});

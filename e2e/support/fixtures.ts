@@ -1,0 +1,63 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import path from 'node:path';
+import { ROOT_DIRECTORY } from './environment';
+import { Phone } from './phone';
+import { loadTranslations, type Translate } from './translations';
+
+const TRANSITION_DURATION_MS = 500;
+
+interface Fixtures {
+  phone: Phone;
+  /** Another installation, for a second user. */
+  secondPhone: Phone;
+  /** The app's texts in the project's language. */
+  t: Translate;
+  /** Save the page as `screenshots/<project>/<name>.png`. */
+  saveScreenshot: (
+    name: string,
+    options?: { fullPage?: boolean },
+  ) => Promise<void>;
+}
+
+/** Call `provide` with a phone on `page`, and fail on an uncaught exception in the app. */
+async function providePhone(
+  page: Page,
+  provide: (phone: Phone) => Promise<void>,
+): Promise<void> {
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', error => uncaughtErrors.push(error));
+  await provide(new Phone(page));
+  expect(uncaughtErrors).toEqual([]);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  phone: ({ page }, provide) => providePhone(page, provide),
+
+  async secondPhone({ browser }, provide) {
+    const context = await browser.newContext();
+    await providePhone(await context.newPage(), provide);
+    await context.close();
+  },
+
+  async t({ locale }, provide) {
+    await provide(await loadTranslations('src/i18n/locales', locale ?? 'en'));
+  },
+
+  async saveScreenshot({ page }, provide, { project }) {
+    await provide(async (name, options) => {
+      await page.evaluate(() => document.fonts.ready);
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.screenshot({
+        ...options,
+        path: path.join(
+          ROOT_DIRECTORY,
+          'screenshots',
+          project.name,
+          `${name}.png`,
+        ),
+      });
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,27 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services';
+import { InfoRow } from '../InfoRow';
+import { TextLink } from '../TextLink';
+import { getDirectionsDestination, type Opportunity } from './opportunity';
+
+export function LocationRow({ opportunity }: { opportunity: Opportunity }) {
+  const { t } = useTranslation('opportunities');
+  const { links } = useServices();
+
+  return (
+    <InfoRow
+      icon={MapPin}
+      title={opportunity.address}
+      subtitle={opportunity.cityName}
+      trailing={
+        <TextLink
+          label={t('directions')}
+          onPress={() =>
+            links.openDirections(getDirectionsDestination(opportunity))
+          }
+        />
+      }
+    />
+  );
+}

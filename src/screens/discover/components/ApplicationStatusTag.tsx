@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import type { ApplicationStatus, ListingStatus } from '../../../api/generated';
+import { StatusTag } from '../../../components/StatusTag';
+import { ACTIVE_STATUSES, STATUS_TONES } from '../applicationStatus';
+
+interface ApplicationStatusTagProps {
+  status: ApplicationStatus;
+  listingStatus: ListingStatus;
+}
+
+export function ApplicationStatusTag({
+  status,
+  listingStatus,
+}: ApplicationStatusTagProps) {
+  const { t } = useTranslation('common');
+
+  return listingStatus === 'cancelled' && ACTIVE_STATUSES.includes(status) ? (
+    <StatusTag tone="danger" label={t('listingStatuses.cancelled')} />
+  ) : (
+    <StatusTag
+      tone={STATUS_TONES[status]}
+      label={t(`applicationStatuses.${status}`)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { ApplicationResponse } from '../../../api/generated';
+import type { StatusStepProps } from '../../../components/StatusStep';
+import { StatusTimeline } from '../../../components/StatusTimeline';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { getTimelineSteps } from '../timelineSteps';
+
+export function ApplicationTimeline({
+  application,
+}: {
+  application: ApplicationResponse;
+}) {
+  const { t } = useTranslation('discover');
+  const { formatDateTime } = useFormatters();
+  const steps = getTimelineSteps(application).map(
+    ({ name, status, occurredAt }): StatusStepProps => {
+      const date = occurredAt ? formatDateTime(occurredAt) : undefined;
+      return {
+        status,
+        title: t(`application.steps.${name}`),
+        subtitle:
+          status === 'current'
+            ? t(`application.explanations.${application.status}`)
+            : date,
+      };
+    },
+  );
+
+  return <StatusTimeline steps={steps} />;
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { ListingResponse } from '../../../api/generated';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { getCurrentApplication, STATUS_TONES } from '../applicationStatus';
+
+/** Explains a cancellation, or where the user's application stands. */
+export function ListingNotice({ listing }: { listing: ListingResponse }) {
+  const { t } = useTranslation(['discover', 'common']);
+  const navigation = useNavigation();
+  const application = getCurrentApplication(listing);
+
+  if (listing.status === 'cancelled') {
+    return <NoticeBanner tone="danger" message={t('listing.cancelled')} />;
+  }
+  if (!application) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      tone={
+        application.status === 'pending'
+          ? 'brand'
+          : STATUS_TONES[application.status]
+      }
+      title={t(`common:applicationStatuses.${application.status}`)}
+      message={t(`application.explanations.${application.status}`)}
+      action={{
+        label: t('listing.viewApplication'),
+        onPress: () =>
+          navigation.navigate('ApplicationDetail', {
+            applicationId: application.id,
+          }),
+      }}
+    />
+  );
+}
