@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from damla.core.body_limit import BodyLimitMiddleware
 from damla.core.database import create_database_engine, create_session_factory
 from damla.core.error_handlers import register_error_handlers
 from damla.core.openapi import describe_error_responses, get_operation_id
@@ -11,9 +12,6 @@ from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
 from damla.website.setup import install_website
-
-# An upload route raises this with its own `max_body_size`.
-MAX_BODY_BYTES = 1024 * 1024
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -23,7 +21,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         lifespan=_manage_resources,
         generate_unique_id_function=get_operation_id,
         responses=describe_error_responses(),
-        max_body_size=MAX_BODY_BYTES,
         redoc_url=None,
     )
     app.state.settings = settings
@@ -32,6 +29,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.session_factory = create_session_factory(app.state.engine, gateways)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,13 +1,12 @@
 """Writes openapi.json, from which the clients are generated. It needs no database."""
 
 import json
-from pathlib import Path
 
 from damla.app import create_app
 from dev.fakes import create_fake_gateways
-from dev.settings import create_dev_settings
+from dev.settings import SERVER_DIRECTORY, create_dev_settings
 
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
 
 def export_openapi() -> None:

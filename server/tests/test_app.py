@@ -4,7 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event
 
-from damla.app import MAX_BODY_BYTES
+from damla.core.body_limit import MAX_BODY_BYTES
 from dev.export_openapi import OPENAPI_PATH
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.concurrency import run_concurrently

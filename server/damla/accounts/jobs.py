@@ -15,6 +15,7 @@ from damla.accounts.sign_in_requests import (
 from damla.core.jobs import JobContext, define_job, enqueue_job
 from damla.core.rate_limits import RateLimitCounter
 from damla.core.tokens import generate_token, hash_token
+from damla.core.transactions import acquire_transaction_lock
 
 MAIL_RETRY_INTERVAL = timedelta(minutes=1)
 
@@ -23,9 +24,10 @@ MAIL_RETRY_INTERVAL = timedelta(minutes=1)
 def send_sign_in_mail(context: JobContext, request_id: int) -> None:
     """Generate the secrets here, so that neither the broker nor the database ever holds them."""
     session = context.session
-    request = session.scalar(
-        _select_unsent_requests(context.now).where(SignInRequest.id == request_id).with_for_update()
-    )
+    # A row lock instead would block POST /auth/verify for as long as the mail server takes.
+    lock_key = f"sign-in-mail:{request_id}"
+    acquire_transaction_lock(session, lock_key)
+    request = session.scalar(_select_unsent_requests(context.now).filter_by(id=request_id))
     if request is None:
         return
 
@@ -36,7 +38,8 @@ def send_sign_in_mail(context: JobContext, request_id: int) -> None:
     session.commit()
 
     # A concurrent run may have replaced the secrets since the commit; it then sends the mail.
-    session.refresh(request, with_for_update=True)
+    acquire_transaction_lock(session, lock_key)
+    session.refresh(request)
     if request.token_hash == hash_token(token):
         context.gateways.mail.send(build_sign_in_mail(request, token, code, context.settings))
         request.sent_at = context.now

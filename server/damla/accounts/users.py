@@ -41,5 +41,5 @@ def get_or_create_user(
 def suspend_user(session: Session, user: User, now: datetime) -> None:
     if user.is_admin:
         raise ForbiddenError(f"User {user.id} is an administrator and cannot be suspended")
-    user.suspended_at = user.suspended_at or now
     revoke_all_sessions(session, user.id)
+    user.suspended_at = user.suspended_at or now

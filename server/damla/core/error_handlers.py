@@ -58,13 +58,17 @@ def register_error_handlers(app: FastAPI) -> None:
 
 
 async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
-    error = _convert_exception(exception)
+    response = build_error_response(_convert_exception(exception))
+    if isinstance(exception, HTTPException):
+        response.headers.update(exception.headers or {})
+    return response
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
     body: dict[str, object] = {"code": error.code, "message": error.message}
     if error.fields:
         body["fields"] = error.fields
     response = JSONResponse(body, error.status_code)
-    if isinstance(exception, HTTPException):
-        response.headers.update(exception.headers or {})
     if isinstance(error, UnauthenticatedError):
         response.headers["WWW-Authenticate"] = "Bearer"
     return response

@@ -4,12 +4,11 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
-from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import Integer, Row, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Integer, Label, Row, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
@@ -60,11 +59,14 @@ class KeysetQuery:
     def __init__(
         self, statement: AnySelect, *sort_keys: SQLColumnExpression[Any], descending: bool = False
     ) -> None:
-        labels = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+        labels: list[Label[Any]] = [
+            key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
+        ]
         self._cursor_parameters = [
             bindparam(f"cursor_{label.name}", type_=label.type) for label in labels
         ]
-        self._cursor_adapter = _create_tuple_adapter(*(label.type.python_type for label in labels))
+        key_types: list[type] = [label.type.python_type for label in labels]
+        self._cursor_adapter = _create_tuple_adapter(*key_types)
         self._first_page_statement = (
             statement.add_columns(*labels)
             .order_by(*(key.desc() if descending else key for key in sort_keys))
@@ -118,4 +120,4 @@ class KeysetQuery:
 
 @cache
 def _create_tuple_adapter(*item_types: type) -> TypeAdapter[tuple[object, ...]]:
-    return TypeAdapter(GenericAlias(tuple, item_types))
+    return TypeAdapter(tuple[item_types])  # type: ignore[valid-type]

@@ -32,6 +32,7 @@ class UserResponse(ApiModel):
     hours: Decimal
     streak_days: int
     last_active_date: date | None
+    certificate_count: int
     push_token: str | None
     is_admin: bool
     created_at: datetime

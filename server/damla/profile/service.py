@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import BloodType, BloodTypeSource, User, UserSession
+from damla.certificates.service import count_valid_certificates
 from damla.cities.schemas import CityResponse
 from damla.cities.service import get_city
 from damla.impact.service import get_impact_summary
@@ -28,6 +29,7 @@ def get_profile(session: Session, user_session: UserSession, now: datetime) -> U
         hours=impact.hours,
         streak_days=impact.streak_days,
         last_active_date=impact.last_active_date,
+        certificate_count=count_valid_certificates(session, user.id),
         push_token=user_session.push_token,
         is_admin=user.is_admin,
         created_at=user.created_at,
