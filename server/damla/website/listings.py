@@ -1,0 +1,33 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Request
+from fastapi.responses import HTMLResponse
+from sqlalchemy.orm import joinedload
+
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
+from damla.core.images import build_image_url
+from damla.listings.models import Listing
+from damla.listings.rules import get_apply_refusal
+from damla.website.pages import render_not_found_page, render_page
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.api_route("/share/listing/{listing_id:uuid}", methods=["GET", "HEAD"])
+def show_listing_page(
+    request: Request, session: SessionDep, settings: SettingsDep, now: NowDep, listing_id: UUID
+) -> HTMLResponse:
+    listing = session.get(
+        Listing, listing_id, options=[joinedload(Listing.organisation), joinedload(Listing.city)]
+    )
+    if listing is None or not listing.organisation.verified:
+        return render_not_found_page(request)
+    free_slot_count = listing.slots - listing.filled
+    return render_page(
+        request,
+        "listing",
+        listing=listing,
+        cover_url=build_image_url(settings, listing.cover_key),
+        free_slot_count=free_slot_count,
+        apply_refusal=get_apply_refusal(listing.status, listing.end_at, free_slot_count, now),
+    )

@@ -1,0 +1,29 @@
+"""Fictional data for development, dated relative to the moment of seeding."""
+
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from dev.sample_data.applications import seed_applications
+from dev.sample_data.context import SeedContext
+from dev.sample_data.listings import seed_listings
+from dev.sample_data.organisations import has_sample_organisations, seed_organisations
+from dev.sample_data.users import seed_users
+
+# In dependency order: a step reads what earlier steps put in the context.
+SEED_STEPS = [
+    seed_users,
+    seed_organisations,
+    seed_listings,
+    seed_applications,
+]
+
+
+def seed_sample_data(session: Session, now: datetime) -> None:
+    """Add the sample data unless it is already there. The caller commits."""
+    if has_sample_organisations(session):
+        return
+    context = SeedContext(session, now)
+    for seed_step in SEED_STEPS:
+        seed_step(context)
+        session.flush()
