@@ -33,7 +33,6 @@ type DiscoverRouteParams = {
 };
 
 type MeRouteParams = {
-  ProfileForm: undefined;
   CertificateList: undefined;
   CertificateDetail: { certificateId: string };
 };

@@ -1,3 +1,5 @@
+/* eslint-env jest */
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

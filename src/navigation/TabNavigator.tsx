@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { TabRouteParams } from '../routes';
 import { BloodFeedScreen } from '../screens/blood/BloodFeedScreen';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { GiveScreen } from '../screens/give/GiveScreen';
 import { MeScreen } from '../screens/me/MeScreen';
@@ -18,6 +19,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Blood" component={BloodFeedScreen} />
       <Tab.Screen name="Give" component={GiveScreen} />

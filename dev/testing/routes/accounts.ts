@@ -21,6 +21,7 @@ export function createUser(
     healthConsent: false,
     points: 0,
     hours: '0',
+    certificateCount: 0,
     streakDays: 0,
     lastActiveDate: null,
     pushToken: null,
