@@ -1,12 +1,30 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
 import pytest
 
+from damla.impact.models import ActivityType
+from damla.impact.service import record_activity
 from tests.accounts.factories import create_user, get_auth_headers
+from tests.certificates.factories import create_certificate
 from tests.responses import get_field_errors
 
 
 @pytest.fixture
 def headers(session):
     return get_auth_headers(session, create_user(session))
+
+
+def test_profile_includes_streak_and_certificate_count(client, session, clock):
+    clock.set(datetime(2027, 3, 10, 12, tzinfo=UTC))
+    user = create_user(session)
+    record_activity(session, user.id, ActivityType.APPLICATION, uuid4(), clock.get_now())
+    create_certificate(session, user)
+
+    profile = client.get("/me", headers=get_auth_headers(session, user)).json()
+
+    assert (profile["streakDays"], profile["lastActiveDate"]) == (1, "2027-03-10")
+    assert profile["certificateCount"] == 1
 
 
 def test_update_changes_only_given_fields(client, headers):
