@@ -44,7 +44,8 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: 'npx vite build dev/preview && npx vite preview dev/preview',
+      command:
+        'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
       url: PREVIEW_URL,
     },
   ],
