@@ -1,14 +1,13 @@
 import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { useBottomPadding } from './useBottomPadding';
 
 /** Stays above the home indicator, and above the keyboard while it is open. */
 export function BottomActionBar({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, spacingScale.md);
+  const paddingBottom = useBottomPadding();
 
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacingScale.md }}>

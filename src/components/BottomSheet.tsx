@@ -1,5 +1,5 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,8 +25,8 @@ interface BottomSheetProps extends SheetContentProps {
  * context that its screen provides.
  */
 export function BottomSheet({ isOpen, ...contentProps }: BottomSheetProps) {
-  // Unmounting closes the modal with its animation. `dismiss()` is avoided,
-  // because calling it on a closed modal blocks the next `present()`.
+  // Each opening mounts a new modal, because `dismiss()` on a closed modal
+  // blocks its next `present()`.
   return isOpen ? <PresentedSheet {...contentProps} /> : null;
 }
 
@@ -37,10 +37,14 @@ function PresentedSheet(contentProps: SheetContentProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBackPress(onClose);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   function handleDismiss() {

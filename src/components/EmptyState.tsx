@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.md,
   },
   message: { width: '100%', maxWidth: 320 },
-  action: { minWidth: 128, maxWidth: '100%' },
+  action: { marginTop: spacingScale.xs, minWidth: 128, maxWidth: '100%' },
 });

@@ -35,12 +35,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: cornerRadii.full,
     borderWidth: 38,
     borderColor: colors.onFill,
-    opacity: 0.07,
+    opacity: 0.06,
   },
   innerDisc: {
     flex: 1,
     borderRadius: cornerRadii.full,
     backgroundColor: colors.onFill,
-    opacity: 0.55,
+    opacity: 0.7,
   },
 }));

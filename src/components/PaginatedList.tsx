@@ -40,7 +40,7 @@ type PaginatedListProps<Item> = {
   getItemKey?: (item: Item, index: number) => string;
 };
 
-/** A list with its loading, empty, error and offline states, refresh and paging. */
+/** A screen's list, with loading, empty, error and offline states, refresh and paging. */
 export function PaginatedList<Item extends object>({
   query,
   renderItem,
@@ -62,10 +62,19 @@ export function PaginatedList<Item extends object>({
   const hasData = getAvailableData(query) !== undefined;
   const hasBanner = hasData && (!isOnline || query.isRefetchError);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({ cancelRefetch: false });
+  async function loadNextPage() {
+    if (
+      !query.hasNextPage ||
+      query.isFetchingNextPage ||
+      query.isFetchNextPageError
+    ) {
+      return;
     }
+    if (query.isRefetching) {
+      // Joins the running refetch, which fetchNextPage would otherwise cancel.
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

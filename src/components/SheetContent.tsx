@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacingScale } from '../theme/spacingScale';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
+import { useBottomPadding } from './useBottomPadding';
 
 export interface SheetContentProps extends PropsWithChildren {
   title: string;
@@ -26,10 +26,7 @@ export function SheetContent({
   children,
 }: SheetContentProps) {
   const { t } = useTranslation('components');
-  const insets = useSafeAreaInsets();
-  const safeAreaPadding = {
-    paddingBottom: Math.max(insets.bottom, spacingScale.lg),
-  };
+  const safeAreaPadding = { paddingBottom: useBottomPadding() };
   const dialogProps = {
     role: 'dialog',
     'aria-label': title,

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
+import { isolateOppositeParagraphs } from './textDirection';
 
 export interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +24,12 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const { textStyles, foregroundColors, direction } = useTheme();
-  const needsIsolation = isLeftToRight && direction === 'rtl';
+
+  function preserveOrder(text: string): string {
+    return isLeftToRight && direction === 'rtl'
+      ? isolateLeftToRight(text)
+      : isolateOppositeParagraphs(text, direction);
+  }
 
   return (
     <Text
@@ -36,9 +42,7 @@ export function ThemedText({
         style,
       ]}
     >
-      {needsIsolation && typeof children === 'string'
-        ? isolateLeftToRight(children)
-        : children}
+      {typeof children === 'string' ? preserveOrder(children) : children}
     </Text>
   );
 }

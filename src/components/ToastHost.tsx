@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { spacingScale } from '../theme/spacingScale';
+import { controlSizes } from '../theme/controlSizes';
 import { useTheme } from '../theme/useTheme';
 import { toastRenderers } from './toastRenderers';
 
@@ -11,7 +11,8 @@ export function ToastHost() {
   return (
     <Toast
       config={toastRenderers}
-      topOffset={insets.top + spacingScale.sm}
+      // Below the navigation bar, so that the back button stays reachable.
+      topOffset={insets.top + controlSizes.height}
       animationConfig={{ type: 'timing', duration: animationDuration }}
     />
   );

@@ -1,7 +1,7 @@
 import type { Tone } from '@damla/common/palette';
+import { LETTERS_BY_DIRECTION } from './textDirection';
 
 const MONOGRAM_TONES: Tone[] = ['brand', 'success', 'warning', 'danger'];
-const ARABIC_LETTER = /[\u0600-\u06FF]/;
 const ZERO_WIDTH_NON_JOINER = '\u200C';
 
 /** Returns the first letter or digit of the first two words of `name`. */
@@ -11,7 +11,9 @@ export function getInitials(name: string): string {
     .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 2);
   // Joined Arabic letters would read as a word.
-  const separator = ARABIC_LETTER.test(name) ? ZERO_WIDTH_NON_JOINER : '';
+  const separator = LETTERS_BY_DIRECTION.rtl.test(name)
+    ? ZERO_WIDTH_NON_JOINER
+    : '';
   return initials.join(separator).toUpperCase();
 }
 
