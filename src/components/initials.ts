@@ -1,4 +1,5 @@
 import type { Tone } from '@damla/common/palette';
+import { computeChecksum } from '../utils/checksum';
 import { LETTERS_BY_DIRECTION } from './textDirection';
 
 const MONOGRAM_TONES: Tone[] = ['brand', 'success', 'warning', 'danger'];
@@ -18,9 +19,5 @@ export function getInitials(name: string): string {
 }
 
 export function getToneForName(name: string): Tone {
-  const checksum = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return MONOGRAM_TONES[checksum % MONOGRAM_TONES.length];
+  return MONOGRAM_TONES[computeChecksum(name) % MONOGRAM_TONES.length];
 }
