@@ -1,3 +1,4 @@
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 /* eslint-env jest */
 
 jest.mock('react-native-keyboard-controller', () =>
