@@ -46,7 +46,12 @@ export function FieldLayout({
             {message}
           </ThemedText>
           {counter ? (
-            <ThemedText variant="caption" color="caption" isLeftToRight>
+            <ThemedText
+              variant="caption"
+              color="caption"
+              isLeftToRight
+              style={styles.counter}
+            >
               {counter}
             </ThemedText>
           ) : null}
@@ -60,4 +65,5 @@ const styles = StyleSheet.create({
   field: { gap: spacingScale.sm },
   footer: { flexDirection: 'row', gap: spacingScale.xs },
   message: { flex: 1 },
+  counter: { marginStart: spacingScale.lg },
 });

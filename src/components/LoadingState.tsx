@@ -12,7 +12,7 @@ import { spacingScale } from '../theme/spacingScale';
 import { useTheme } from '../theme/useTheme';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_OPACITY = 0.55;
+const PULSE_OPACITY = 0.65;
 
 /** Repeats its skeleton `count` times as one pulsing element labelled "Loading". */
 export function LoadingState({
