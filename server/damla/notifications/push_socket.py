@@ -16,7 +16,7 @@ from damla.accounts.sessions import authenticate_session
 from damla.core.dependencies import open_session
 from damla.core.errors import UnauthenticatedError
 from damla.gateways.push import PushGateway
-from damla.gateways.subscriptions import PushItem, PushSignal, Subscription
+from damla.gateways.subscriptions import PushSignal, Subscription
 from damla.notifications.schemas import AuthenticationMessage, HeartbeatMessage, ReadyMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -75,14 +75,14 @@ class PushSocket:
                 asyncio.create_task(self._discard_client_messages()),
             ]
             try:
-                await asyncio.gather(*tasks)
+                await send_heartbeats_until_failure(subscription, tasks)
             finally:
                 for task in tasks:
                     task.cancel()
 
     async def _forward_messages(self, subscription: Subscription, token: str) -> None:
         while True:
-            match await get_item_or_heartbeat(subscription):
+            match await subscription.get():
                 case str(message):
                     await self.websocket.send_text(message)
                 case PushSignal.REAUTHENTICATE:
@@ -104,9 +104,13 @@ class PushSocket:
         return event.get("text") or ""
 
 
-async def get_item_or_heartbeat(subscription: Subscription) -> PushItem:
-    try:
-        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
-            return await subscription.get()
-    except TimeoutError:
-        return HEARTBEAT_JSON
+async def send_heartbeats_until_failure(
+    subscription: Subscription, tasks: list[asyncio.Task[None]]
+) -> None:
+    """Queue a heartbeat at every interval, and raise the first exception of `tasks`."""
+    while True:
+        failed_tasks, _ = await asyncio.wait(
+            tasks, timeout=HEARTBEAT_INTERVAL_SECONDS, return_when=asyncio.FIRST_EXCEPTION
+        )
+        await asyncio.gather(*failed_tasks)
+        subscription.put(HEARTBEAT_JSON)

@@ -41,7 +41,7 @@ class ReadyMessage(ApiModel):
 
 
 class HeartbeatMessage(ApiModel):
-    """Sent when the socket has been idle for the heartbeat interval."""
+    """Sent at every heartbeat interval, so that a client can detect a half-open connection."""
 
     type: Literal["heartbeat"] = "heartbeat"
 

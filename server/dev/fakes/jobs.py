@@ -3,7 +3,7 @@ import threading
 import time
 from collections import deque
 from collections.abc import Callable, Iterator
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import Future, ThreadPoolExecutor, wait
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -19,6 +19,7 @@ from dev.fakes.availability import FakeService
 
 WORKER_THREAD_COUNT = 2
 SCHEDULER_TICK_SECONDS = 1
+WAIT_TIMEOUT_SECONDS = 5
 
 logger = logging.getLogger(__name__)
 
@@ -51,12 +52,15 @@ class FakeJobGateway(FakeService):
         self._engine = create_database_engine(settings)
         self._inline_queue = ThreadLocalQueue()
         self._executor: ThreadPoolExecutor | None = None
+        self._pending_futures: set[Future[None]] = set()
 
     def enqueue(self, job_name: str, arguments: list[JsonValue]) -> None:
         self.check_availability()
         job = EnqueuedJob(job_name, arguments)
         if self._executor:
-            self._executor.submit(self._run_job, job)
+            future = self._executor.submit(self._run_job, job)
+            self._pending_futures.add(future)
+            future.add_done_callback(self._pending_futures.discard)
         else:
             self.enqueued.append(job)
             self._run_inline(job)
@@ -74,6 +78,9 @@ class FakeJobGateway(FakeService):
                 stop_event.set()
                 scheduler.join()
                 self._executor = None
+
+    def wait_for_pending_jobs(self) -> None:
+        wait(self._pending_futures.copy(), WAIT_TIMEOUT_SECONDS)
 
     def close(self) -> None:
         self._engine.dispose()
