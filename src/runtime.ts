@@ -69,7 +69,6 @@ export async function createAppRuntime(
     apiUrl,
     adapter: transports.httpAdapter,
     connectivity,
-    getLanguage: () => i18n.language,
     getSessionToken: () => auth.store.getState().session?.sessionToken,
     onSessionRejected: auth.expireSession,
   });
@@ -82,7 +81,10 @@ export async function createAppRuntime(
     preferences,
     pushGateway:
       transports.pushGateway ??
-      createWebSocketPushGateway(apiUrl, auth.expireSession),
+      createWebSocketPushGateway(apiUrl, {
+        onConnectionLost: connectivity.checkServer,
+        onSessionRejected: auth.expireSession,
+      }),
     queryClient,
     services,
     sharedItems: createSharedItems(),

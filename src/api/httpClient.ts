@@ -15,7 +15,6 @@ interface HttpClientOptions {
   apiUrl: string;
   adapter?: AxiosAdapter;
   connectivity: ConnectivityMonitor;
-  getLanguage(): string;
   getSessionToken(): string | undefined;
   onSessionRejected(sessionToken: string): void;
 }
@@ -29,7 +28,6 @@ export function configureHttpClient({
   apiUrl,
   adapter,
   connectivity,
-  getLanguage,
   getSessionToken,
   onSessionRejected,
 }: HttpClientOptions): void {
@@ -59,7 +57,6 @@ export function configureHttpClient({
     if (sessionToken && !request.headers.has('Authorization')) {
       request.headers.set(getAuthHeaders(sessionToken));
     }
-    request.headers.set('Accept-Language', getLanguage());
     return request;
   });
 

@@ -6,7 +6,7 @@ const READY = { type: 'ready', heartbeatIntervalSeconds: 25 };
 let sockets;
 let gateway;
 let unregister;
-let onSessionRejected;
+let callbacks;
 
 class FakeWebSocket {
   send = jest.fn();
@@ -29,11 +29,8 @@ beforeEach(() => {
   global.WebSocket = FakeWebSocket;
   onlineManager.setOnline(true);
   sockets = [];
-  onSessionRejected = jest.fn();
-  gateway = createWebSocketPushGateway(
-    'https://damla.example',
-    onSessionRejected,
-  );
+  callbacks = { onConnectionLost: jest.fn(), onSessionRejected: jest.fn() };
+  gateway = createWebSocketPushGateway('https://damla.example', callbacks);
   unregister = gateway.register('token');
 });
 
@@ -100,11 +97,17 @@ test('a socket that misses two heartbeats is replaced', () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('a lost connection is reported', () => {
+  sockets[0].onclose({ code: 1006 });
+
+  expect(callbacks.onConnectionLost).toHaveBeenCalledTimes(1);
+});
+
 test('a rejected session is reported and not retried', () => {
   sockets[0].onclose({ code: 4401 });
   jest.advanceTimersByTime(60_000);
 
-  expect(onSessionRejected).toHaveBeenCalledWith('token');
+  expect(callbacks.onSessionRejected).toHaveBeenCalledWith('token');
   expect(sockets).toHaveLength(1);
 });
 

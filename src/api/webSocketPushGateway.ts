@@ -8,11 +8,15 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const MAX_MISSED_HEARTBEATS = 2;
 
-interface ConnectionOptions {
+interface ConnectionCallbacks {
+  onConnectionLost(): void;
+  onSessionRejected(sessionToken: string): void;
+}
+
+interface ConnectionOptions extends ConnectionCallbacks {
   url: string;
   sessionToken: string;
   onMessage: PushListener;
-  onSessionRejected(sessionToken: string): void;
 }
 
 /** Keep one authenticated socket open. Returns the function that closes it permanently. */
@@ -20,6 +24,7 @@ function maintainConnection({
   url,
   sessionToken,
   onMessage,
+  onConnectionLost,
   onSessionRejected,
 }: ConnectionOptions): () => void {
   let socket: WebSocket | null = null;
@@ -46,6 +51,7 @@ function maintainConnection({
       getBackoffDelay(failedAttemptCount, MAX_RECONNECT_DELAY_MS),
     );
     failedAttemptCount += 1;
+    onConnectionLost();
   }
 
   function handleMessage(message: PushMessage): void {
@@ -98,7 +104,7 @@ function maintainConnection({
 
 export function createWebSocketPushGateway(
   apiUrl: string,
-  onSessionRejected: (sessionToken: string) => void,
+  callbacks: ConnectionCallbacks,
 ): PushGateway {
   const listeners = new Set<PushListener>();
 
@@ -108,7 +114,7 @@ export function createWebSocketPushGateway(
         url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
         sessionToken,
         onMessage: message => listeners.forEach(listener => listener(message)),
-        onSessionRejected,
+        ...callbacks,
       }),
     onReceive(listener) {
       listeners.add(listener);
