@@ -41,6 +41,7 @@ router = APIRouter(prefix="/dev", tags=["dev"], dependencies=[Depends(require_lo
 def list_sent_mail(request: Request, to: EmailAddress | None = None) -> Page[SentMail]:
     """The latest mail, newest first."""
     gateways: FakeGateways = request.app.state.gateways
+    gateways.jobs.wait_for_pending_jobs()
     messages = [message for message in reversed(gateways.mail.messages) if to in (None, message.to)]
     items = [SentMail.model_validate(message) for message in messages[:MAX_PAGE_SIZE]]
     return Page(items=items, next_cursor=None)

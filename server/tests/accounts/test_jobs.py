@@ -85,6 +85,18 @@ def test_mail_is_sent_after_smtp_outage(client, gateways, clock):
     assert verify_token(client, read_sign_in_secrets(message).token).status_code == 200
 
 
+def test_mail_is_sent_after_broker_outage(client, gateways, clock, caplog):
+    gateways.jobs.is_available = False
+    assert request_mail(client).status_code == 202
+    caplog.clear()
+    gateways.jobs.is_available = True
+    clock.advance(minutes=1)
+
+    gateways.jobs.enqueue(retry_unsent_sign_in_mail.name, [])
+
+    assert len(gateways.mail.messages) == 1
+
+
 def test_cleanup_keeps_unexpired_rows(client, gateways, session):
     create_expiring_rows(client)
 

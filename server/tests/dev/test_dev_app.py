@@ -69,3 +69,12 @@ def test_cors_allows_only_preview(monkeypatch, origin, expected_status):
     response = TestClient(create_dev_app()).options("/me", headers=headers)
 
     assert response.status_code == expected_status
+
+
+def test_mailbox_includes_mail_of_job_still_running(monkeypatch, database_url, engine):
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+    with TestClient(create_dev_app(), client=("127.0.0.1", 50000)) as client:
+        request_mail(client)
+
+        assert len(client.get("/dev/mail").json()["items"]) == 1
