@@ -44,7 +44,7 @@ test('disables a write, with a reason, while offline', async () => {
 
   expect(getButton()).toBeDisabled();
   expect(
-    screen.getByText("Available when you're back online"),
+    screen.getByText('Available when you’re back online'),
   ).toBeOnTheScreen();
 });
 

@@ -63,7 +63,7 @@ test('retries a failed next page from the footer', async () => {
     TIMEOUT_ERROR,
     createPage('second'),
   );
-  await screen.findByText("Couldn't load more");
+  await screen.findByText('Couldn’t load more');
 
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
@@ -85,7 +85,7 @@ test('keeps cached rows under the offline banner', async () => {
 
   act(() => services.network.store.setState({ isConnected: false }));
 
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByText('first')).toBeOnTheScreen();
 });
 

@@ -51,7 +51,7 @@ test('explains that nothing is cached when opened offline', async () => {
 
   await renderComponent(<Detail queryFn={jest.fn()} />, { services });
 
-  expect(screen.getByText(/isn't saved on your phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t saved on your phone/)).toBeOnTheScreen();
 });
 
 test('keeps cached content under the offline banner', async () => {
@@ -68,7 +68,7 @@ test('keeps cached content when a refetch fails', async () => {
 
   await act(() => runtime.queryClient.refetchQueries());
 
-  expect(await screen.findByText("Couldn't refresh")).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
   expect(screen.getByText('Oaks')).toBeOnTheScreen();
 });
 
