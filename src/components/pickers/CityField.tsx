@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CityResponse } from '../../api/generated';
 import { SelectField } from '../SelectField';
@@ -10,11 +10,21 @@ interface CityFieldProps {
   onChange: (city: CityResponse) => void;
   hint?: string;
   error?: string;
+  /** A form focuses its first invalid field, which here opens the picker. */
+  ref?: Ref<{ focus(): void }>;
 }
 
-export function CityField({ value, onChange, hint, error }: CityFieldProps) {
+export function CityField({
+  value,
+  onChange,
+  hint,
+  error,
+  ref,
+}: CityFieldProps) {
   const { t } = useTranslation('pickers');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+  useImperativeHandle(ref, () => ({ focus: openPicker }));
 
   return (
     <>
@@ -25,7 +35,7 @@ export function CityField({ value, onChange, hint, error }: CityFieldProps) {
         value={value?.name}
         hint={hint}
         error={error}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       />
       <CityPickerSheet
         isOpen={isPickerOpen}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Skill } from '../../api/generated';
+import { toggleValue } from '../../utils/toggleValue';
 import { ChipRow } from '../ChipRow';
 import { ChoiceChip } from '../ChoiceChip';
 
@@ -11,14 +12,6 @@ interface SkillChipsProps {
 export function SkillChips({ value, onChange }: SkillChipsProps) {
   const { t } = useTranslation('common');
 
-  function toggleSkill(skill: Skill) {
-    onChange(
-      value.includes(skill)
-        ? value.filter(selectedSkill => selectedSkill !== skill)
-        : [...value, skill],
-    );
-  }
-
   return (
     <ChipRow>
       {Object.values(Skill).map(skill => (
@@ -26,7 +19,7 @@ export function SkillChips({ value, onChange }: SkillChipsProps) {
           key={skill}
           label={t(`skills.${skill}`)}
           isSelected={value.includes(skill)}
-          onPress={() => toggleSkill(skill)}
+          onPress={() => onChange(toggleValue(value, skill))}
         />
       ))}
     </ChipRow>

@@ -28,6 +28,7 @@ export function ProfileFields({ control }: Pick<ProfileForm, 'control'>) {
         name="city"
         render={({ field, fieldState }) => (
           <CityField
+            ref={field.ref}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}

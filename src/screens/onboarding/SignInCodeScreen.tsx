@@ -1,4 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -45,7 +44,6 @@ export function SignInCodeScreen({
       />
       <GroupedCard>
         <ListRow
-          icon={Mail}
           title={formatLeftToRight(email)}
           trailing={
             <TextLink

@@ -31,7 +31,7 @@ export function CertificateRow({
       }
       style={styles.card}
     >
-      <CertificateEmblem isRevoked={certificate.revoked} size={52} />
+      <CertificateEmblem isRevoked={certificate.revoked} size={44} />
       <View style={styles.texts}>
         <ThemedText variant="subheading" numberOfLines={3}>
           {certificate.title}

@@ -52,5 +52,9 @@ export function IllustratedHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacingScale.xs },
+  heading: {
+    alignItems: 'center',
+    gap: spacingScale.sm,
+    paddingBottom: spacingScale.xs,
+  },
 });

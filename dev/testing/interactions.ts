@@ -1,0 +1,11 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+/** Wait for the button whose accessible name matches `name`, then press it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Wait for the radio option whose accessible name matches `name`, then press it. */
+export async function selectOption(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
