@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 
 from damla.core.settings import Settings
-
 from damla.gateways import Gateways
 from damla.gateways.storage import StorageGateway
 from dev.fakes.cache import FakeCacheGateway
