@@ -1,5 +1,5 @@
 from babel import Locale
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session
 
 from damla.cities.models import City
@@ -28,7 +28,9 @@ def search_cities(
     """Order the matches by match rank, then `preferred_country_code`, then population."""
     statement = select(City)
     if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(City.search_vector, search_query))
+        statement = statement.where(
+            match_search_query(City.search_vector, search_query), _build_phrase_match(search_text)
+        )
     country_rank = case((City.country_code == preferred_country_code, 0), else_=1)
     query = KeysetQuery(
         statement, _build_match_rank(search_text), country_rank, -City.population, City.id
@@ -41,6 +43,13 @@ def _build_search_result(city: City, language: Language) -> CitySearchResult:
     return CitySearchResult(
         **CityResponse.model_validate(city).model_dump(), country_name=country_name
     )
+
+
+def _build_phrase_match(search_text: str) -> ColumnElement[bool]:
+    """Require the words in one name; `search_vector` also matches them across different names."""
+    alternate_names = func.array_to_string(City.normalized_alternate_names, "| ")
+    all_names = func.concat(" ", City.normalized_name, "| ", alternate_names)
+    return all_names.contains(f" {normalize_search_text(search_text)}")
 
 
 def _build_match_rank(search_text: str) -> ColumnElement[int]:

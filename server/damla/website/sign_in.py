@@ -8,5 +8,5 @@ router = APIRouter(include_in_schema=False)
 
 @router.api_route("/sign-in", methods=["GET", "HEAD"])
 def show_sign_in_page(request: Request) -> HTMLResponse:
-    """The landing page of a sign-in link. The token is in the fragment, so it never arrives here."""
+    """The landing page of a sign-in link, whose token is in the fragment and is not sent here."""
     return render_page(request, "sign_in")

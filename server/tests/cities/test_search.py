@@ -54,6 +54,11 @@ def test_largest_prefix_match_ranks_first(client):
     assert search_city_ids(client, q="ber")[0] == "berlin-de"
 
 
+def test_words_must_occur_in_the_same_name(client):
+    """San Francisco has the alternate names New Albion and Yerba Buena."""
+    assert "san-francisco-us" not in search_city_ids(client, q="new y")
+
+
 def test_preferred_country_breaks_tie_between_namesakes(client):
     assert search_city_ids(client, q="london", countryCode="CA")[:2] == ["london-ca", "london-gb"]
 

@@ -23,13 +23,16 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 16px;
+  gap: 8px;
   width: 100%;
   margin-top: 8px;
   padding-top: 20px;
   border-top: 1px solid var(--border);
   text-align: start;
+}
+
+.certificate-details dl {
+  flex: 1 1 7.5rem;
 }
 
 .certificate-details dt {

@@ -76,9 +76,9 @@
 }
 
 .tag {
-  padding: 4px 12px;
+  padding: 5px 10px;
   border-radius: 16px;
-  font-size: 0.875rem;
+  font-size: 0.75rem;
 }
 
 .user-text {

@@ -61,8 +61,7 @@ small {
     ),
     var(--header);
   color: var(--on-brand);
-  font-size: 1.375rem;
-  font-weight: 600;
+  font: 600 1.375rem Poppins, sans-serif;
 }
 
 .site-header img {
