@@ -34,7 +34,7 @@ export default defineConfig({
     timezoneId: 'Europe/Istanbul',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: [
     {

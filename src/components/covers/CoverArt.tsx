@@ -23,7 +23,7 @@ const COVERS: Record<
   { Scene: ComponentType<CoverSceneProps>; hues: CoverHue[] }
 > = {
   animals: { Scene: AnimalsScene, hues: ['blue', 'mint', 'rose'] },
-  community: { Scene: CommunityScene, hues: ['violet', 'blue', 'mint'] },
+  community: { Scene: CommunityScene, hues: ['violet', 'blue', 'rose'] },
   culture: { Scene: CultureScene, hues: ['violet', 'rose', 'amber'] },
   disaster_relief: {
     Scene: DisasterReliefScene,

@@ -1,0 +1,118 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createServer } from '../../../dev/testing/createServer';
+import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  addListingRoutes,
+  createListing,
+} from '../../../dev/testing/routes/listings';
+import * as availabilityTag from './components/AvailabilityTag';
+
+async function renderFeed(listings = [createListing()]) {
+  const server = createServer();
+  addListingRoutes(server, listings);
+  const context = await renderApp({ server });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  const getLastQuery = () =>
+    server.getRequests('GET', '/listings').at(-1).query;
+  return { ...context, getLastQuery };
+}
+
+test('the feed starts with the city and skills of the profile', async () => {
+  const { getLastQuery } = await renderFeed();
+
+  expect(getLastQuery().get('city')).toBe('istanbul-tr');
+  expect(getLastQuery().getAll('skills')).toEqual(['gardening', 'teaching']);
+});
+
+test('turning My skills off keeps the city filter', async () => {
+  const { getLastQuery } = await renderFeed();
+
+  fireEvent.press(screen.getByText('My skills'));
+
+  await waitFor(() => expect(String(getLastQuery())).toBe('city=istanbul-tr'));
+});
+
+test('Saved requests saved listings of every city and skill', async () => {
+  const { getLastQuery } = await renderFeed();
+
+  fireEvent.press(screen.getByText('Saved'));
+
+  await waitFor(() => expect(String(getLastQuery())).toBe('saved=true'));
+});
+
+test('a category from the filter sheet reaches the request', async () => {
+  const { getLastQuery } = await renderFeed();
+
+  fireEvent.press(screen.getByLabelText('Filters'));
+  fireEvent.press(await screen.findByText('Animals'));
+
+  await waitFor(() => expect(getLastQuery().get('categories')).toBe('animals'));
+});
+
+test('search text reaches the request', async () => {
+  const { getLastQuery } = await renderFeed();
+
+  fireEvent.changeText(screen.getByLabelText('Search volunteering'), 'oak');
+
+  await waitFor(() => expect(getLastQuery().get('q')).toBe('oak'));
+});
+
+test('a keystroke re-renders no row', async () => {
+  const renderRowTag = jest.spyOn(availabilityTag, 'AvailabilityTag');
+  await renderFeed();
+  expect(renderRowTag).toHaveBeenCalled();
+  renderRowTag.mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Search volunteering'), 'o');
+
+  expect(renderRowTag).not.toHaveBeenCalled();
+});
+
+test('an empty filtered feed offers to clear the filters', async () => {
+  await renderFeed([]);
+
+  fireEvent.press(screen.getByText('Clear filters'));
+
+  expect(await screen.findByText('Try another city')).toBeOnTheScreen();
+});
+
+test('the bookmark fills before the server answers', async () => {
+  const { server } = await renderFeed();
+  server.on(
+    'PUT',
+    '/saved-items/{item_type}/{item_id}',
+    () => new Promise(() => {}),
+  );
+
+  fireEvent.press(screen.getByLabelText('Save Plant 500 oaks'));
+
+  expect(
+    await screen.findByLabelText('Remove Plant 500 oaks from saved'),
+  ).toBeOnTheScreen();
+});
+
+test('a failed save restores the bookmark', async () => {
+  const { server } = await renderFeed();
+  server.respondWithError(
+    'PUT',
+    '/saved-items/{item_type}/{item_id}',
+    500,
+    'internal_error',
+  );
+
+  fireEvent.press(screen.getByLabelText('Save Plant 500 oaks'));
+  await screen.findByText(/Something went wrong/);
+
+  expect(await screen.findByLabelText('Save Plant 500 oaks')).toBeOnTheScreen();
+});
+
+test('an opened link appears under Shared with You', async () => {
+  const { services } = await renderFeed();
+
+  await act(async () =>
+    services.links.receiveUrl(`damla://share/listing/${createListing().id}`),
+  );
+  fireEvent.press(await screen.findByLabelText('Back'));
+
+  expect(await screen.findByText('Shared with You')).toBeOnTheScreen();
+});

@@ -1,0 +1,112 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createServer } from '../../../dev/testing/createServer';
+import { renderScreen } from '../../../dev/testing/renderApp';
+import {
+  addListingRoutes,
+  createListing,
+} from '../../../dev/testing/routes/listings';
+
+async function renderListing(overrides = {}, server = createServer()) {
+  const listing = createListing(overrides);
+  addListingRoutes(server, [listing]);
+  const context = await renderScreen(
+    'ListingDetail',
+    { listingId: listing.id },
+    { server },
+  );
+  await screen.findByText('About');
+  return context;
+}
+
+test('a full listing disables Apply with a reason', async () => {
+  await renderListing({ filled: 20, applyRefusal: 'listing_full' });
+
+  const button = screen.getByRole('button', { name: 'Apply', disabled: true });
+
+  expect(screen.getByText(button.props.accessibilityHint)).toBeOnTheScreen();
+});
+
+test('Apply is disabled offline', async () => {
+  const { services } = await renderListing();
+
+  await act(async () =>
+    services.network.store.setState({ isConnected: false }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('a user who withdrew can apply again', async () => {
+  await renderListing({ application: { id: '1', status: 'withdrawn' } });
+
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+});
+
+test.each([
+  [true, { lat: 40.95, lon: 29.23 }],
+  [false, { address: 'Aydos Forest, İstanbul' }],
+])(
+  'with hasExactLocation=%s, directions lead to %j',
+  async (hasExactLocation, expectedDestination) => {
+    const { services } = await renderListing({ hasExactLocation });
+
+    fireEvent.press(screen.getByText('Directions'));
+
+    expect(services.links.store.getState().openedDirections).toEqual([
+      expectedDestination,
+    ]);
+  },
+);
+
+test('Share passes the public link to the share sheet', async () => {
+  const { services } = await renderListing();
+
+  fireEvent.press(screen.getByLabelText('Share'));
+
+  expect(services.sharing.store.getState().sharedContents).toMatchObject([
+    { url: createListing().shareUrl },
+  ]);
+});
+
+test('Translate shows the description in the language of the app', async () => {
+  await renderListing({ language: 'tr', description: 'Eldivenler bizden.' });
+
+  fireEvent.press(screen.getByText('Translate'));
+
+  expect(await screen.findByText('[EN] Eldivenler bizden.')).toBeOnTheScreen();
+});
+
+test('Translate explains an unsupported language', async () => {
+  await renderListing({ language: 'ha' });
+
+  fireEvent.press(screen.getByText('Translate'));
+
+  expect(await screen.findByText(/can’t translate/)).toBeOnTheScreen();
+});
+
+test('the weather strip marks the day of the listing', async () => {
+  const server = createServer();
+  server.on('GET', '/weather', () => ({
+    days: [
+      {
+        date: '2027-01-16',
+        condition: 'rain',
+        minTemperatureC: 4,
+        maxTemperatureC: 9,
+      },
+    ],
+    attribution: { name: 'Forecasts', url: 'https://example.org' },
+  }));
+
+  await renderListing({}, server);
+
+  expect(
+    await screen.findByLabelText('On the day, Sat 16 Jan: Rain, up to 9°'),
+  ).toBeOnTheScreen();
+});
+
+test('a removed listing shows the not-found state', async () => {
+  await renderScreen('ListingDetail', { listingId: createListing().id });
+
+  expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+});
