@@ -119,13 +119,21 @@ def fetch_managed_applications(
     page: PageParams,
 ) -> Page[ManagedApplicationResponse]:
     """In the order in which the volunteers applied."""
-    statement = SELECT_MANAGED_APPLICATIONS.where(Listing.organisation_id == organisation_id)
+    statement = select(Application.id).join(Listing).filter_by(organisation_id=organisation_id)
     if filters.listing_id is not None:
         statement = statement.where(Listing.id == filters.listing_id)
     if filters.status:
         statement = statement.where(Application.status.in_(filters.status))
-    query = KeysetQuery(statement, Application.applied_at, Application.id)
-    return query.fetch_page(session, page, partial(_build_application_response, settings))
+    sort_keys = (Application.applied_at, Application.id)
+    # Paging ids first limits the joins and each applicant's history to the rows of one page.
+    id_page = KeysetQuery(statement, *sort_keys).fetch_page(session, page, lambda row: row.id)
+    rows = session.execute(
+        SELECT_MANAGED_APPLICATIONS.where(Application.id.in_(id_page.items)).order_by(*sort_keys)
+    )
+    return Page(
+        items=[_build_application_response(settings, row) for row in rows],
+        next_cursor=id_page.next_cursor,
+    )
 
 
 def _build_listing_response(settings: Settings, row: AnyRow) -> ManagedListingResponse:

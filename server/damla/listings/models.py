@@ -34,6 +34,7 @@ class Listing(Opportunity):
         CheckConstraint("filled BETWEEN 0 AND slots", name="filled_within_slots"),
         CheckConstraint("start_at < end_at", name="start_before_end"),
         # With end_at in the index, the feed skips ended listings without reading their rows.
+        # Search scans it too: a GIN index would collect the matches of all cities and past dates.
         Index(
             "ix_listings_feed",
             "city_id",
@@ -44,7 +45,6 @@ class Listing(Opportunity):
         ),
         Index(None, "organisation_id", "start_at", "id"),
         Index(None, "lat", "lon"),
-        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     skills: Mapped[list[Skill]] = mapped_column(ARRAY(create_enum_type(Skill)), server_default="{}")

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
@@ -21,7 +21,7 @@ router = APIRouter()
 router.include_router(manage_router.router)
 
 
-@router.get("/listings", tags=["listings"])
+@router.get("/listings", tags=["listings"], response_model=Page[ListingResponse])
 def list_listings(
     filters: FeedFiltersDep,
     page: PageParamsDep,
@@ -29,8 +29,10 @@ def list_listings(
     session: SessionDep,
     settings: SettingsDep,
     now: NowDep,
-) -> Page[ListingResponse]:
-    return fetch_feed(session, settings, user, filters, page, now)
+) -> Response:
+    feed = fetch_feed(session, settings, user, filters, page, now)
+    # A returned model would be validated a second time, which costs another thread switch.
+    return Response(feed.model_dump_json(by_alias=True), media_type="application/json")
 
 
 @router.get("/listings/{listing_id}", tags=["listings"])

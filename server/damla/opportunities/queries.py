@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
 from sqlalchemy.orm import aliased
 
 from damla.cities.models import City
@@ -70,8 +70,7 @@ def build_search_condition(
     organisation_ids = select(organisation.id).where(
         match_search_query(organisation.search_vector, search_query)
     )
-    # Unlike IN (subquery), = ANY (array) lets PostgreSQL use an index for each side of the OR.
     return or_(
         match_search_query(model.search_vector, search_query),
-        model.organisation_id == any_(func.array(organisation_ids.scalar_subquery())),
+        model.organisation_id.in_(organisation_ids),
     )
