@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -12,8 +12,9 @@ const renderCodeScreen = (server = createServer()) =>
 
 const findCodeField = () => screen.findByLabelText('Sign-in code');
 
-async function pasteCode(text) {
-  await userEvent.paste(await findCodeField(), text);
+/** `userEvent` reads the field after typing, by when a complete code has unmounted it. */
+async function enterCode(text) {
+  await fireEventAsync.changeText(await findCodeField(), text);
 }
 
 /** Advance the clock but not the timers, as time spent in the mail app does. */
@@ -35,8 +36,9 @@ test('repeats the address that the mail was sent to', async () => {
 
 test('the sixth digit signs a returning user in with one request', async () => {
   const { server } = await renderCodeScreen();
+  await enterCode('12345');
 
-  await userEvent.type(await findCodeField(), '123456');
+  await enterCode('123456');
 
   expect(await screen.findByRole('tab', { name: 'Me' })).toBeOnTheScreen();
   expect(server.getRequests('POST', '/auth/verify')).toMatchObject([
@@ -47,7 +49,7 @@ test('the sixth digit signs a returning user in with one request', async () => {
 test('a new user continues to the profile step', async () => {
   await renderCodeScreen(createServer(createNewUser()));
 
-  await pasteCode('123456');
+  await enterCode('123456');
 
   expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
 });
@@ -57,7 +59,7 @@ test.each(['123 456', '١٢٣٤٥٦', '۱۲۳۴۵۶'])(
   async text => {
     const { server } = await renderCodeScreen();
 
-    await pasteCode(text);
+    await enterCode(text);
 
     await screen.findByRole('tab', { name: 'Me' });
     expect(server.getRequests('POST', '/auth/verify')).toMatchObject([
@@ -68,7 +70,7 @@ test.each(['123 456', '١٢٣٤٥٦', '۱۲۳۴۵۶'])(
 
 test('an incomplete code is not sent', async () => {
   const { server } = await renderCodeScreen();
-  await pasteCode('123');
+  await enterCode('123');
 
   await pressButton('Sign in');
 
@@ -87,7 +89,7 @@ test.each([
     const { server } = await renderCodeScreen();
     server.respondWithError('POST', '/auth/verify', status, errorCode);
 
-    await pasteCode('123456');
+    await enterCode('123456');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   },
@@ -97,7 +99,7 @@ test('clears a rejected code', async () => {
   const { server } = await renderCodeScreen();
   server.respondWithError('POST', '/auth/verify', 422, 'sign_in_code_invalid');
 
-  await pasteCode('123456');
+  await enterCode('123456');
 
   await screen.findByRole('alert');
   expect(await findCodeField()).toHaveDisplayValue('');
@@ -107,7 +109,7 @@ test('keeps the code after a timeout', async () => {
   const { server } = await renderCodeScreen();
   server.respondWithTimeout('POST', '/auth/verify');
 
-  await pasteCode('123456');
+  await enterCode('123456');
 
   await screen.findByRole('alert');
   expect(await findCodeField()).toHaveDisplayValue('123456');

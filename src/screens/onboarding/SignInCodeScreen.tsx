@@ -1,9 +1,8 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { CodeField } from '../../components/CodeField';
-import { GroupedCard } from '../../components/GroupedCard';
-import { ListRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextLink } from '../../components/TextLink';
 import { ThemedText } from '../../components/ThemedText';
@@ -37,23 +36,20 @@ export function SignInCodeScreen({
         />
       }
     >
-      <IllustratedHeading
-        illustration={OpenMailIllustration}
-        title={t('code.title')}
-        description={t('code.description')}
-      />
-      <GroupedCard>
-        <ListRow
-          title={formatLeftToRight(email)}
-          trailing={
-            <TextLink
-              label={t('code.change')}
-              aria-label={t('code.changeEmail')}
-              onPress={navigation.goBack}
-            />
-          }
+      <View>
+        <IllustratedHeading
+          illustration={OpenMailIllustration}
+          title={t('code.title')}
+          description={t('code.description')}
         />
-      </GroupedCard>
+        <TextLink
+          variant="labelStrong"
+          label={formatLeftToRight(email)}
+          aria-label={t('code.changeEmail', { email })}
+          trailingIcon={Pencil}
+          onPress={navigation.goBack}
+        />
+      </View>
       <CodeField
         autoFocus
         label={t('code.label')}

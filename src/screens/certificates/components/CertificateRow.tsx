@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import type { CertificateResponse } from '../../../api/generated';
 import { ChipRow } from '../../../components/ChipRow';
 import { ContentCard } from '../../../components/ContentCard';
 import { StatusTag } from '../../../components/StatusTag';
-import { ThemedIcon } from '../../../components/ThemedIcon';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
@@ -48,13 +46,12 @@ export function CertificateRow({
           />
         </ChipRow>
       </View>
-      <ThemedIcon icon={ChevronRight} color="caption" />
     </ContentCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  card: { flexDirection: 'row', gap: spacingScale.md },
   texts: { flex: 1, gap: spacingScale.xxs },
   tags: { marginTop: spacingScale.xs },
 });
