@@ -8,7 +8,16 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import Integer, Label, Row, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import (
+    Connection,
+    Integer,
+    Label,
+    Row,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    tuple_,
+)
 from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
@@ -79,7 +88,7 @@ class KeysetQuery:
 
     def fetch_page(
         self,
-        session: Session,
+        session: Session | Connection,
         page: PageParams,
         convert_row: Callable[[AnyRow], ItemT],
         parameters: Mapping[str, object] | None = None,
@@ -95,7 +104,7 @@ class KeysetQuery:
         )
 
     def _fetch_rows(
-        self, session: Session, cursor: str | None, parameters: dict[str, object]
+        self, session: Session | Connection, cursor: str | None, parameters: dict[str, object]
     ) -> Sequence[AnyRow]:
         if not cursor:
             return session.execute(self._first_page_statement, parameters).all()

@@ -79,7 +79,8 @@ def fetch_feed(
     if "saved" not in filters and "organisation_id" not in filters:
         filters = {"city_id": user.city_id, **filters}
     return _build_feed_query(frozenset(filters)).fetch_page(
-        session,
+        # The statement selects no entity, so its rows can bypass the ORM's result processing.
+        session.connection(),
         page,
         lambda row: ListingResponse.model_validate(convert_listing_row(settings, row, now)),
         {**filters, "user_id": user.id, "now": now},
