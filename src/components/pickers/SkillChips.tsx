@@ -5,7 +5,7 @@ import { ChipRow } from '../ChipRow';
 import { ChoiceChip } from '../ChoiceChip';
 
 interface SkillChipsProps {
-  value: readonly Skill[];
+  value: Skill[];
   onChange: (skills: Skill[]) => void;
 }
 
