@@ -11,6 +11,11 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 
+// The first render of a screen also evaluates its modules.
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 15_000,
+});
+
 // The cache's garbage-collection timers must not keep Jest's process alive.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),

@@ -8,7 +8,7 @@ export function CommunityScene({ palette }: CoverSceneProps) {
 
   return (
     <>
-      <Circle cx={84} cy={104} r={24} fill={artwork.gold} />
+      <Circle cx={150} cy={112} r={22} fill={artwork.gold} />
       <Cloud x={262} y={90} scale={0.8} />
       <Path
         d="M20 158v-34h26v-16h22v50h10V96l12-22 12 22v62h12v-40h30v40h16v-26a30 30 0 0 1 60 0v26h6V88l4-14 4 14v70h18v-52h28v-8h22v60h12v-38h34v-18h22v56Z"

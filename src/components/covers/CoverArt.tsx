@@ -23,7 +23,7 @@ const COVERS: Record<
   { Scene: ComponentType<CoverSceneProps>; hues: CoverHue[] }
 > = {
   animals: { Scene: AnimalsScene, hues: ['blue', 'mint', 'rose'] },
-  community: { Scene: CommunityScene, hues: ['violet', 'blue', 'rose'] },
+  community: { Scene: CommunityScene, hues: ['violet', 'blue'] },
   culture: { Scene: CultureScene, hues: ['violet', 'rose', 'amber'] },
   disaster_relief: {
     Scene: DisasterReliefScene,
@@ -58,6 +58,7 @@ export const CoverArt = memo(function CoverArtView({
   const { Scene, hues } = COVERS[category];
   const checksum = computeChecksum(itemId);
   const palette = coverPalettes[hues[checksum % hues.length]][colorScheme];
+  const isMirrored = Math.floor(checksum / hues.length) % 2 === 1;
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -72,7 +73,7 @@ export const CoverArt = memo(function CoverArtView({
           fill="none"
           strokeLinecap="round"
           strokeLinejoin="round"
-          transform={checksum % 2 === 0 ? 'scale(1)' : MIRROR_TRANSFORM}
+          transform={isMirrored ? MIRROR_TRANSFORM : 'scale(1)'}
         >
           <Scene palette={palette} />
         </G>

@@ -26,7 +26,7 @@ export const coverPalettes = {
   },
   amber: {
     light: createPalette('#FEF3C7', '#FDE68A', '#FCD34D', '#FBBF24'),
-    dark: createPalette('#382A0C', '#4D3910', '#684B12', '#8A6114'),
+    dark: createPalette('#1E2440', '#2F3660', '#8F6A2A', '#B07F26'),
   },
   violet: {
     light: createPalette('#E0DEFF', '#C2BCFF', '#8678F9', '#6D60FF'),
@@ -38,7 +38,7 @@ export const coverPalettes = {
   },
   rose: {
     light: createPalette('#FFE4E6', '#FECDD3', '#FDA4AF', '#FB8C9B'),
-    dark: createPalette('#3F1620', '#571D2B', '#732536', '#8F2D43'),
+    dark: createPalette('#331A42', '#4A245C', '#6B2F72', '#8A3A80'),
   },
 };
 

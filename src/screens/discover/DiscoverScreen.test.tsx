@@ -11,7 +11,9 @@ async function renderFeed(listings = [createListing()]) {
   const server = createServer();
   addListingRoutes(server, listings);
   const context = await renderApp({ server });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen(),
+  );
   const getLastQuery = () =>
     server.getRequests('GET', '/listings').at(-1).query;
   return { ...context, getLastQuery };
