@@ -29,6 +29,14 @@ class BloodTypeSource(StrEnum):
     HEALTH = "health"
 
 
+class AlertScope(StrEnum):
+    """The cities whose blood requests alert a user."""
+
+    ALL_CITIES = "all_cities"
+    OWN_CITY = "own_city"
+    OFF = "off"
+
+
 class SignInClient(StrEnum):
     APP = "app"
     PANEL = "panel"
@@ -62,6 +70,11 @@ class User(Base):
         Computed("COALESCE(health_blood_type, manual_blood_type)", persisted=True)
     )
 
+    alert_scope: Mapped[AlertScope] = mapped_column(server_default=AlertScope.ALL_CITIES.value)
+    is_alert_mail_enabled: Mapped[bool] = mapped_column(server_default=false())
+    # Only blood requests created from this time on alert the user. A pause sets it in the future.
+    alerts_enabled_at: Mapped[datetime | None]
+
     is_admin: Mapped[bool] = mapped_column(server_default=false())
     suspended_at: Mapped[datetime | None]
     inbox_read_at: Mapped[datetime | None]
@@ -72,6 +85,18 @@ class User(Base):
     @property
     def blood_type_source(self) -> BloodTypeSource:
         return BloodTypeSource.HEALTH if self.health_blood_type else BloodTypeSource.MANUAL
+
+
+class UserBlock(Base):
+    __tablename__ = "user_blocks"
+
+    blocker_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+    )
+    blocked_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[CreatedAt]
 
 
 class UserSession(Base):

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Request, Response
 
 from damla.accounts import oauth, sessions, sign_in_requests, users
+from damla.accounts.blocks_router import router as blocks_router
 from damla.accounts.cookies import delete_session_cookie, set_session_cookie
 from damla.accounts.dependencies import UserSessionDep, require_admin
 from damla.accounts.jobs import send_sign_in_mail
@@ -113,3 +114,4 @@ def _deliver_session_token(
 router = APIRouter()
 router.include_router(auth_router)
 router.include_router(admin_router)
+router.include_router(blocks_router)

@@ -60,8 +60,9 @@ def define_job(
 
 def load_jobs() -> list[AnyJob]:
     """Import every domain's jobs.py, and return all registered jobs."""
-    for path in sorted(PACKAGE_DIRECTORY.glob("*/jobs.py")):
-        importlib.import_module(f"damla.{path.parent.name}.jobs")
+    for path in sorted(PACKAGE_DIRECTORY.rglob("jobs.py")):
+        package_name = ".".join(path.parent.relative_to(PACKAGE_DIRECTORY).parts)
+        importlib.import_module(f"damla.{package_name}.jobs")
     return list(_jobs_by_name.values())
 
 

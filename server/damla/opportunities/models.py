@@ -43,6 +43,8 @@ class Opportunity(Base):
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     created_at: Mapped[CreatedAt]
+    # Set when an administrator removes it, which also cancels it.
+    removed_at: Mapped[datetime | None]
 
     @declared_attr
     @classmethod
