@@ -44,6 +44,7 @@ def run_dev_server(
         port=server.port,
         reload=reload,
         reload_dirs=[str(SERVER_DIRECTORY / name) for name in ("damla", "dev") if reload],
+        log_level="warning",
         **UVICORN_OPTIONS,
     )
 
