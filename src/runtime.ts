@@ -47,6 +47,7 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     () => startProfileLocaleSync(runtime),
     ({ user }) => startPushTokenSync(runtime, user),
     runtime.sharedItems.startPersistence,
+    () => runtime.services.files.eraseTemporaryFiles,
   ];
 }
 

@@ -2,6 +2,7 @@ import type { Services } from '../../src/services';
 import { createFakeClipboard } from './clipboard';
 import { createFakeConfig } from './config';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
+import { createFakeFiles } from './files';
 import { createFakeLinks } from './links';
 import { createFakeLocalization } from './localization';
 import { createFakeLocation } from './location';
@@ -17,6 +18,7 @@ function createDefaultFakes() {
     clipboard: createFakeClipboard(),
     config: createFakeConfig(),
     DatePicker: FakeDatePicker,
+    files: createFakeFiles(),
     keyValueStorage: createFakeStorage(),
     links: createFakeLinks(),
     localization: createFakeLocalization(),

@@ -1,5 +1,7 @@
+import type { DownloadedFile } from '../../src/services';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { createFakeConfig } from '../fakes/config';
+import { createFakeFiles } from '../fakes/files';
 import { getFakeStores } from './previewHandle';
 
 /** Keep every fake's state across a reload, which stands for an app restart. */
@@ -34,9 +36,18 @@ function connectFakesToBrowser({
   );
 }
 
+function downloadInBrowser({ name, mimeType, content }: DownloadedFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 export function createBrowserFakes(): FakeServices {
   const fakes = createFakeServices({
     config: createFakeConfig({ apiUrl: import.meta.env.API_URL }),
+    files: createFakeFiles(downloadInBrowser),
   });
   persistFakes(fakes);
   connectFakesToBrowser(fakes);

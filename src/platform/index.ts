@@ -1,5 +1,6 @@
 import type { AppConfig, Services } from '../services';
 import { clipboard } from './clipboard';
+import { files } from './files';
 import { keyValueStorage, platformStorage } from './keyValueStorage';
 import { links } from './links';
 import { createLocalization } from './localization';
@@ -19,6 +20,7 @@ export function createNativeServices(config: AppConfig): Services {
     clipboard,
     config,
     DatePicker: ModalDatePicker,
+    files,
     keyValueStorage,
     links,
     localization: createLocalization(platformStorage),

@@ -7,6 +7,7 @@ import {
 import type { ClipboardService } from './clipboard';
 import type { AppConfig } from './config';
 import type { DatePickerProps } from './datePicker';
+import type { FilesService } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LinksService } from './links';
 import type { LocalizationService } from './localization';
@@ -23,6 +24,7 @@ export interface Services {
   clipboard: ClipboardService;
   config: AppConfig;
   DatePicker: ComponentType<DatePickerProps>;
+  files: FilesService;
   keyValueStorage: KeyValueStorage;
   links: LinksService;
   localization: LocalizationService;

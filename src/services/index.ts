@@ -1,6 +1,7 @@
 export type * from './clipboard';
 export type * from './config';
 export type * from './datePicker';
+export type * from './files';
 export type * from './keyValueStorage';
 export type * from './links';
 export type * from './localization';
