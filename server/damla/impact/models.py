@@ -46,6 +46,7 @@ class Activity(Base):
     title: Mapped[str | None]
     category: Mapped[Category | None]
     city_id: Mapped[str | None] = mapped_column(ForeignKey(City.id))
+    address: Mapped[str | None]
     organisation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Organisation.id, ondelete="SET NULL"), index=True
     )

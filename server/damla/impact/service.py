@@ -39,6 +39,7 @@ class Award:
     title: str
     category: Category
     city_id: str
+    address: str
     organisation_id: UUID
 
 

@@ -14,7 +14,7 @@ const renderMe = overrides =>
 test('displays the statistics of the profile', async () => {
   await renderMe({
     points: 1240,
-    hours: '38.50',
+    hours: 38.5,
     streakDays: 5,
     certificateCount: 7,
   });
