@@ -3,6 +3,7 @@
 from damla.accounts.router import router as accounts_router
 from damla.certificates.router import router as certificates_router
 from damla.cities.router import router as cities_router
+from damla.communities.router import router as communities_router
 from damla.core.uploads import router as uploads_router
 from damla.inbox.router import router as inbox_router
 from damla.listings.router import router as listings_router
@@ -18,6 +19,7 @@ ROUTERS = [
     accounts_router,
     certificates_router,
     cities_router,
+    communities_router,
     inbox_router,
     listings_router,
     notifications_router,

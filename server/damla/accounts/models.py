@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, false
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, false, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -74,6 +74,8 @@ class User(Base):
     is_alert_mail_enabled: Mapped[bool] = mapped_column(server_default=false())
     # Only blood requests created from this time on alert the user. A pause sets it in the future.
     alerts_enabled_at: Mapped[datetime | None]
+
+    show_on_leaderboards: Mapped[bool] = mapped_column(server_default=true())
 
     is_admin: Mapped[bool] = mapped_column(server_default=false())
     suspended_at: Mapped[datetime | None]

@@ -18,6 +18,7 @@ def award_completion(session: Session, listing: Listing, user: User, now: dateti
         title=listing.title,
         category=listing.category,
         city_id=listing.city_id,
+        address=listing.address,
         organisation_id=listing.organisation_id,
     )
     record_activity(session, user.id, ActivityType.COMPLETION, listing.id, now, award)

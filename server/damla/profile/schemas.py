@@ -1,5 +1,4 @@
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -29,10 +28,12 @@ class UserResponse(ApiModel):
     blood_type_source: BloodTypeSource
     health_consent: bool
     points: int
-    hours: Decimal
+    hours: float
     streak_days: int
     last_active_date: date | None
     certificate_count: int
+    community_ids: list[UUID]
+    show_on_leaderboards: bool
     push_token: str | None
     is_admin: bool
     created_at: datetime
@@ -44,6 +45,7 @@ class UpdateProfileRequest(ApiModel):
     skills: Omittable[Annotated[list[Skill], Field(max_length=len(Skill))]] = None
     locale: Omittable[Language] = None
     health_consent: Omittable[bool] = None
+    show_on_leaderboards: Omittable[bool] = None
 
 
 class BloodTypeRequest(ApiModel):

@@ -6,6 +6,7 @@ from damla.accounts.models import BloodType, BloodTypeSource, User, UserSession
 from damla.certificates.service import count_valid_certificates
 from damla.cities.schemas import CityResponse
 from damla.cities.service import get_city
+from damla.communities.members import list_community_ids
 from damla.impact.service import get_impact_summary
 from damla.profile.errors import HealthConsentRequiredError
 from damla.profile.schemas import UpdateProfileRequest, UserResponse
@@ -30,6 +31,8 @@ def get_profile(session: Session, user_session: UserSession, now: datetime) -> U
         streak_days=impact.streak_days,
         last_active_date=impact.last_active_date,
         certificate_count=count_valid_certificates(session, user.id),
+        community_ids=list_community_ids(session, user.id),
+        show_on_leaderboards=user.show_on_leaderboards,
         push_token=user_session.push_token,
         is_admin=user.is_admin,
         created_at=user.created_at,
@@ -46,6 +49,8 @@ def update_profile(session: Session, user: User, changes: UpdateProfileRequest) 
         user.skills = list(dict.fromkeys(changes.skills))
     if changes.locale is not None:
         user.locale = changes.locale
+    if changes.show_on_leaderboards is not None:
+        user.show_on_leaderboards = changes.show_on_leaderboards
     if changes.health_consent is not None:
         user.health_consent = changes.health_consent
     if not user.health_consent:

@@ -12,6 +12,7 @@ def create_award(session, **overrides):
         "title": "Moda shore clean-up",
         "category": Category.ENVIRONMENT,
         "city_id": "istanbul-tr",
+        "address": "Moda Pier, Kadıköy",
         "organisation_id": create_organisation(session).id,
     }
     return Award(**defaults | overrides)
