@@ -1,0 +1,97 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from damla.accounts.dependencies import CurrentUserDep
+from damla.blood import queries, responses, service
+from damla.blood.dependencies import OwnRequestDep, ViewerDep, VisibleRequestDep
+from damla.blood.notifications import BLOOD_TAG
+from damla.blood.schemas import (
+    BloodRequestCreate,
+    BloodRequestDetail,
+    BloodRequestSummary,
+    BloodRequestUpdate,
+    BloodResponseDetail,
+)
+from damla.core.dependencies import NowDep, SessionDep
+from damla.core.pagination import Page, PageParamsDep
+
+router = APIRouter(prefix="/blood-requests", tags=[BLOOD_TAG])
+
+
+@router.get("")
+def list_blood_requests(
+    page: PageParamsDep, viewer: ViewerDep, session: SessionDep
+) -> Page[BloodRequestSummary]:
+    """Open requests: compatible first, then the caller's city, then the earliest deadline."""
+    return queries.fetch_requests(session, viewer, queries.FEED_QUERY, page)
+
+
+@router.post("", status_code=201)
+def create_blood_request(
+    body: BloodRequestCreate, viewer: ViewerDep, session: SessionDep
+) -> BloodRequestDetail:
+    request = service.create_blood_request(session, viewer.user, body, viewer.now)
+    return queries.fetch_request_detail(session, viewer, request.id)
+
+
+@router.get("/own")
+def list_own_blood_requests(
+    page: PageParamsDep, viewer: ViewerDep, session: SessionDep
+) -> Page[BloodRequestSummary]:
+    """The caller's requests: open ones first, then the newest."""
+    return queries.fetch_requests(session, viewer, queries.OWN_REQUESTS_QUERY, page)
+
+
+@router.get("/answered")
+def list_answered_blood_requests(
+    page: PageParamsDep, viewer: ViewerDep, session: SessionDep
+) -> Page[BloodRequestSummary]:
+    """The requests that the caller responded to: open ones first, then the newest."""
+    return queries.fetch_requests(session, viewer, queries.ANSWERED_REQUESTS_QUERY, page)
+
+
+@router.get("/{request_id}")
+def get_blood_request(
+    request_id: UUID, viewer: ViewerDep, session: SessionDep
+) -> BloodRequestDetail:
+    return queries.fetch_request_detail(session, viewer, request_id)
+
+
+@router.patch("/{request_id}")
+def update_blood_request(
+    request: OwnRequestDep, body: BloodRequestUpdate, viewer: ViewerDep, session: SessionDep
+) -> BloodRequestDetail:
+    service.update_blood_request(session, request, body, viewer.now)
+    return queries.fetch_request_detail(session, viewer, request.id)
+
+
+@router.get("/{request_id}/responses")
+def list_blood_responses(
+    request: OwnRequestDep, page: PageParamsDep, session: SessionDep
+) -> Page[BloodResponseDetail]:
+    return responses.fetch_responses(session, request.id, page)
+
+
+@router.post(
+    "/{request_id}/responses",
+    status_code=201,
+    responses={200: {"model": BloodResponseDetail, "description": "Already responded"}},
+)
+def respond_to_blood_request(
+    request: VisibleRequestDep,
+    http_response: Response,
+    user: CurrentUserDep,
+    session: SessionDep,
+    now: NowDep,
+) -> BloodResponseDetail:
+    is_new_offer = responses.offer_help(session, request, user.id, now)
+    http_response.status_code = 201 if is_new_offer else 200
+    return responses.fetch_response(session, request.id, user.id)
+
+
+@router.delete("/{request_id}/responses/me", status_code=204)
+def withdraw_blood_response(
+    request: VisibleRequestDep, user: CurrentUserDep, session: SessionDep, now: NowDep
+) -> None:
+    responses.withdraw_response(session, request, user.id, now)
