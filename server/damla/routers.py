@@ -1,6 +1,7 @@
 """The router of each domain. Importing them also registers every model and error code."""
 
 from damla.accounts.router import router as accounts_router
+from damla.blood.router import router as blood_router
 from damla.certificates.router import router as certificates_router
 from damla.cities.router import router as cities_router
 from damla.communities.router import router as communities_router
@@ -17,6 +18,7 @@ from damla.website.router import router as website_router
 
 ROUTERS = [
     accounts_router,
+    blood_router,
     certificates_router,
     cities_router,
     communities_router,
