@@ -19,6 +19,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-google-signin/*',
   '@react-native-ml-kit/*',
   '@rnmapbox/*',
+  '@sayem314/*',
   'react-native-*',
   '!react-native-gesture-handler',
   '!react-native-keyboard-controller',

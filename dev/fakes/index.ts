@@ -3,15 +3,19 @@ import { createFakeClipboard } from './clipboard';
 import { createFakeConfig } from './config';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
 import { createFakeFiles } from './files';
+import { createFakeHaptics } from './haptics';
 import { createFakeLinks } from './links';
 import { createFakeLocalization } from './localization';
 import { createFakeLocation } from './location';
 import { createFakeNetwork } from './network';
+import { createFakeNfc } from './nfc';
 import { createFakeNotifications } from './notifications';
+import { createFakeScanner } from './scanner';
 import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
 import { createFakeStorage } from './storage';
 import { createFakeTranslation } from './translation';
+import { createFakeWakeLock } from './wakeLock';
 
 function createDefaultFakes() {
   return {
@@ -19,16 +23,20 @@ function createDefaultFakes() {
     config: createFakeConfig(),
     DatePicker: FakeDatePicker,
     files: createFakeFiles(),
+    haptics: createFakeHaptics(),
     keyValueStorage: createFakeStorage(),
     links: createFakeLinks(),
     localization: createFakeLocalization(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
+    nfc: createFakeNfc(),
     notifications: createFakeNotifications(),
+    scanner: createFakeScanner(),
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),
     translation: createFakeTranslation(),
+    wakeLock: createFakeWakeLock(),
   } satisfies Services;
 }
 

@@ -2,6 +2,8 @@ import type { DownloadedFile } from '../../src/services';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { createFakeConfig } from '../fakes/config';
 import { createFakeFiles } from '../fakes/files';
+import { createFakeScanner } from '../fakes/scanner';
+import { fetchDevItems, SAMPLE_CODES_PATH } from './controls/devApi';
 import { getFakeStores } from './previewHandle';
 
 /** Keep every fake's state across a reload, which stands for an app restart. */
@@ -47,6 +49,7 @@ function downloadInBrowser({ name, mimeType, content }: DownloadedFile): void {
 export function createBrowserFakes(): FakeServices {
   const fakes = createFakeServices({
     config: createFakeConfig({ apiUrl: import.meta.env.API_URL }),
+    scanner: createFakeScanner(() => fetchDevItems(SAMPLE_CODES_PATH)),
     files: createFakeFiles(downloadInBrowser),
   });
   persistFakes(fakes);

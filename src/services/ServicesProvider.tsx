@@ -8,16 +8,20 @@ import type { ClipboardService } from './clipboard';
 import type { AppConfig } from './config';
 import type { DatePickerProps } from './datePicker';
 import type { FilesService } from './files';
+import type { HapticsService } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LinksService } from './links';
 import type { LocalizationService } from './localization';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
+import type { NfcService } from './nfc';
 import type { NotificationsService } from './notifications';
+import type { ScannerService } from './scanner';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
 import type { TranslationService } from './translation';
+import type { WakeLockService } from './wakeLock';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
@@ -25,16 +29,20 @@ export interface Services {
   config: AppConfig;
   DatePicker: ComponentType<DatePickerProps>;
   files: FilesService;
+  haptics: HapticsService;
   keyValueStorage: KeyValueStorage;
   links: LinksService;
   localization: LocalizationService;
   location: LocationService;
   network: NetworkService;
+  nfc: NfcService;
   notifications: NotificationsService;
+  scanner: ScannerService;
   secureStorage: SecureStorage;
   sharing: SharingService;
   socialSignIn: SocialSignInService;
   translation: TranslationService;
+  wakeLock: WakeLockService;
 }
 
 const ServicesContext = createContext<Services | null>(null);

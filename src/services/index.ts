@@ -2,17 +2,21 @@ export type * from './clipboard';
 export type * from './config';
 export type * from './datePicker';
 export type * from './files';
+export type * from './haptics';
 export type * from './keyValueStorage';
 export type * from './links';
 export type * from './localization';
 export type * from './location';
 export type * from './network';
+export type * from './nfc';
 export type * from './notifications';
 export type * from './permissions';
+export type * from './scanner';
 export type * from './secureStorage';
 export type * from './sharing';
 export type * from './socialSignIn';
 export type * from './translation';
+export type * from './wakeLock';
 export {
   ServicesProvider,
   useServices,

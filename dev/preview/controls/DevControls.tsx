@@ -2,6 +2,7 @@ import type { PreviewHandle } from '../previewHandle';
 import { DeviceSwitches } from './DeviceSwitches';
 import { FakeStates } from './FakeStates';
 import { Mailbox } from './Mailbox';
+import { ScanControls } from './ScanControls';
 import { TestLogins } from './TestLogins';
 
 export function DevControls(preview: PreviewHandle) {
@@ -10,6 +11,7 @@ export function DevControls(preview: PreviewHandle) {
       <TestLogins {...preview} />
       <Mailbox {...preview} />
       <DeviceSwitches {...preview} />
+      <ScanControls {...preview} />
       <FakeStates {...preview} />
     </>
   );
