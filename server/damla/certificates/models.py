@@ -3,11 +3,12 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, false
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from damla.accounts.models import User
 from damla.core.database import Base, UuidPrimaryKey
+from damla.core.languages import DEFAULT_LANGUAGE, Language
 from damla.organisations.models import Organisation
 
 
@@ -21,6 +22,9 @@ class Certificate(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "source_id"),
         Index(None, "organisation_id", "issued_at", "id"),
+        Index(
+            "ix_certificates_unrendered", "issued_at", postgresql_where=text("rendered_at IS NULL")
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -32,9 +36,12 @@ class Certificate(Base):
     verify_code: Mapped[str] = mapped_column(unique=True)
     issued_at: Mapped[datetime]
     revoked: Mapped[bool] = mapped_column(server_default=false())
+    # When the job stored the PDF, which is in `language`.
+    rendered_at: Mapped[datetime | None]
 
     # A snapshot at `issued_at`: later edits of the profile or the source do not change it.
     holder_name: Mapped[str]
+    language: Mapped[Language] = mapped_column(server_default=DEFAULT_LANGUAGE.value)
     issuer_name: Mapped[str]
     title: Mapped[str]
     start_at: Mapped[datetime]

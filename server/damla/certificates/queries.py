@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -35,6 +36,15 @@ def fetch_certificate_page(
     return query.fetch_page(
         session, page, lambda row: build_certificate_response(row.Certificate, settings)
     )
+
+
+def list_valid_certificates(session: Session, user_id: UUID) -> Sequence[Certificate]:
+    """The most recent work first."""
+    return session.scalars(
+        select(Certificate)
+        .filter_by(user_id=user_id, revoked=False)
+        .order_by(Certificate.start_at.desc(), Certificate.id)
+    ).all()
 
 
 def find_verification(

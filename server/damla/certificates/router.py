@@ -1,19 +1,18 @@
-from uuid import UUID
-
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from damla.accounts.dependencies import CurrentUserDep
+from damla.certificates import download_router
+from damla.certificates.dependencies import HeldCertificateDep, IssuedCertificateDep
 from damla.certificates.models import Certificate
-from damla.certificates.queries import fetch_certificate, fetch_certificate_page
+from damla.certificates.queries import fetch_certificate_page
 from damla.certificates.schemas import CertificateResponse, build_certificate_response
 from damla.certificates.service import mark_certificate_revoked
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
 from damla.organisations.dependencies import ManagedOrganisationDep
-from damla.organisations.models import Membership
 
 router = APIRouter(tags=["certificates"])
+router.include_router(download_router.router)
 
 
 @router.get("/certificates")
@@ -25,10 +24,7 @@ def list_certificates(
 
 
 @router.get("/certificates/{certificate_id}")
-def get_certificate(
-    session: SessionDep, settings: SettingsDep, user: CurrentUserDep, certificate_id: UUID
-) -> CertificateResponse:
-    certificate = fetch_certificate(session, Certificate.user_id == user.id, certificate_id)
+def get_certificate(certificate: HeldCertificateDep, settings: SettingsDep) -> CertificateResponse:
     return build_certificate_response(certificate, settings)
 
 
@@ -45,15 +41,8 @@ def list_issued_certificates(
 
 @router.post("/manage/certificates/{certificate_id}/revoke", tags=["manage"])
 def revoke_certificate(
-    session: SessionDep,
-    settings: SettingsDep,
-    user: CurrentUserDep,
-    now: NowDep,
-    certificate_id: UUID,
+    certificate: IssuedCertificateDep, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> CertificateResponse:
     """Final and idempotent. The holder is notified."""
-    managed_organisation_ids = select(Membership.organisation_id).filter_by(user_id=user.id)
-    scope = Certificate.organisation_id.in_(managed_organisation_ids)
-    certificate = fetch_certificate(session, scope, certificate_id)
     mark_certificate_revoked(session, certificate, now)
     return build_certificate_response(certificate, settings)

@@ -9,10 +9,14 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.certificates.codes import VERIFY_CODE_LENGTH
+from damla.certificates.errors import IssuerNotVerifiedError
+from damla.certificates.files import build_pdf_key
 from damla.certificates.models import Certificate, CertificateSourceType, CertificateTombstone
 from damla.core.codes import generate_code
+from damla.core.file_deletion import schedule_file_deletion
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
+from damla.organisations.models import Organisation
 
 
 @dataclass(frozen=True)
@@ -34,11 +38,14 @@ def issue_certificate(
     session: Session, user: User, work: CompletedWork, now: datetime
 ) -> Certificate:
     """Issue a certificate, or return the one that `user` has for this source, even if revoked."""
+    if not session.get_one(Organisation, work.organisation_id).verified:
+        raise IssuerNotVerifiedError(f"Organisation {work.organisation_id} is not verified")
     certificate = session.scalar(
         insert(Certificate)
         .values(
             user_id=user.id,
             holder_name=user.display_name,
+            language=user.locale,
             verify_code=generate_code(VERIFY_CODE_LENGTH),
             issued_at=now,
             **asdict(work),
@@ -79,6 +86,7 @@ def erase_certificate(session: Session, certificate: Certificate) -> None:
     session.add(CertificateTombstone(verify_code=certificate.verify_code))
     session.delete(certificate)
     session.flush()
+    schedule_file_deletion(session, build_pdf_key(certificate.id))
     publish_change(session, [certificate.user_id], ["certificates"], certificate.id)
 
 

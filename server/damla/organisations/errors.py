@@ -11,3 +11,7 @@ class AlreadyMemberError(ConflictError):
 
 class OrganisationTypeLockedError(ConflictError):
     code = "organisation_type_locked"
+
+
+class OrganisationNameLockedError(ConflictError):
+    code = "organisation_name_locked"

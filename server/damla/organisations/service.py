@@ -9,7 +9,7 @@ from damla.core.errors import NotFoundError
 from damla.core.idempotency import find_previously_created
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
-from damla.organisations.errors import OrganisationTypeLockedError
+from damla.organisations.errors import OrganisationNameLockedError, OrganisationTypeLockedError
 from damla.organisations.members import (
     build_is_member_condition,
     list_member_ids,
@@ -55,6 +55,13 @@ def register_organisation(
 def update_organisation(
     session: Session, organisation: Organisation, body: OrganisationUpdate
 ) -> None:
+    # Without the lock, an edit could pass these checks while the verification commits.
+    session.refresh(organisation, with_for_update={"key_share": True})
+    # Certificates and listings show the name with a verified mark.
+    if organisation.verified and body.name not in (None, organisation.name):
+        raise OrganisationNameLockedError(
+            f"Organisation {organisation.id} was verified with name {organisation.name!r}"
+        )
     # The type decides who can receive donations, so it is part of what was verified.
     if organisation.verified and body.type not in (None, organisation.type):
         raise OrganisationTypeLockedError(

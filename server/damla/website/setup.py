@@ -5,11 +5,11 @@ from fastapi.staticfiles import StaticFiles
 
 from damla.core.error_handlers import handle_exception
 from damla.core.errors import NotFoundError
+from damla.core.pdf.fonts import FONTS_DIRECTORY
 from damla.website.negotiation import is_html_preferred
 from damla.website.pages import render_not_found_page
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
-FONTS_DIRECTORY = Path(__file__).parent.parent / "fonts"
 
 
 def install_website(app: FastAPI) -> None:

@@ -61,11 +61,25 @@ def test_user_lists_only_own_organisations(session, client, organisation, owner_
 
 
 def test_owner_edits_profile(client, manage_path, owner_headers):
-    changes = {"name": "Roots", "city": "ankara-tr", "websiteUrl": "https://roots.example/"}
+    changes = {"description": "Oaks", "city": "ankara-tr", "websiteUrl": "https://roots.example/"}
 
     client.patch(manage_path, json=changes, headers=owner_headers)
 
     assert client.get(manage_path, headers=owner_headers).json().items() >= changes.items()
+
+
+def test_name_is_fixed_while_verified(client, manage_path, owner_headers):
+    response = client.patch(manage_path, json={"name": "Blue Coast Society"}, headers=owner_headers)
+
+    assert get_error(response) == (409, "organisation_name_locked")
+
+
+def test_unverified_organisation_can_be_renamed(client, organisation, manage_path, owner_headers):
+    organisation.verified = False
+
+    response = client.patch(manage_path, json={"name": "Roots"}, headers=owner_headers)
+
+    assert response.json()["name"] == "Roots"
 
 
 def test_type_is_fixed_after_verification(client, manage_path, owner_headers):
