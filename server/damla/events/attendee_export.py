@@ -1,0 +1,55 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import case
+from sqlalchemy.orm import Session
+
+from damla.accounts.models import User
+from damla.core.csv_export import CsvRow
+from damla.core.languages import Language
+from damla.core.translations import translate
+from damla.events.attendees import IS_REGISTERED, select_attendees
+from damla.events.codes import format_ticket_code
+from damla.events.models import Event, Registration
+
+COLUMN_KEYS = ("name", "ticketCode", "status", "role", "registeredAt", "checkedInAt", "method")
+
+
+def build_attendee_table(session: Session, event: Event, language: Language) -> list[CsvRow]:
+    """Return a header, the attendees by name, then the waitlist in order. Times are the city's."""
+    time_zone = ZoneInfo(event.city.time_zone)
+
+    def get_label(key: str) -> str:
+        return translate(language, f"events:export.{key}")
+
+    def localize_time(instant: datetime | None) -> datetime | None:
+        return instant.astimezone(time_zone) if instant else None
+
+    attendees = session.execute(
+        select_attendees(event.id)
+        .with_only_columns(
+            User.display_name,
+            Registration.ticket_code,
+            Registration.status,
+            Registration.is_volunteer,
+            Registration.created_at,
+            Registration.checked_in_at,
+            Registration.method,
+        )
+        .order_by(
+            case((IS_REGISTERED, User.display_name)).nulls_last(), Registration.sequence_number
+        )
+    )
+    rows: list[CsvRow] = [
+        (
+            attendee.display_name,
+            format_ticket_code(attendee.ticket_code),
+            get_label("checkedIn" if attendee.checked_in_at else attendee.status),
+            get_label("volunteer" if attendee.is_volunteer else "attendee"),
+            localize_time(attendee.created_at),
+            localize_time(attendee.checked_in_at),
+            get_label(f"methods.{attendee.method}") if attendee.method else None,
+        )
+        for attendee in attendees
+    ]
+    return [[get_label(f"columns.{key}") for key in COLUMN_KEYS], *rows]

@@ -1,0 +1,69 @@
+"""Events as their organisation sees them."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy.orm import Session
+
+from damla.core.pagination import AnyRow, Page, PageParams
+from damla.core.search import SearchText, build_search_query, match_search_query
+from damla.core.settings import Settings
+from damla.events.attendees import CONDITIONS_BY_GROUP, AttendeeGroup
+from damla.events.models import Event, EventStaff, EventStatus, Registration
+from damla.events.queries import SELECT_EVENTS, build_schedule_query, convert_event_row
+from damla.events.schemas import ManagedEventResponse
+
+
+@dataclass(frozen=True)
+class ManagedEventFilters:
+    status: EventStatus | None = None
+    ended: bool | None = None
+    q: SearchText = ""
+
+
+def _select_attendee_count(group: AttendeeGroup) -> ScalarSelect[int]:
+    conditions = (Registration.event_id == Event.id, CONDITIONS_BY_GROUP[group])
+    return select(func.count()).where(*conditions).scalar_subquery()
+
+
+_STAFF_IDS = select(EventStaff.user_id).where(
+    EventStaff.event_id == Event.id, EventStaff.user_id.is_not(None)
+)
+SELECT_MANAGED_EVENTS = SELECT_EVENTS.add_columns(
+    Event.created_at,
+    func.array(_STAFF_IDS.scalar_subquery()).label("staff_ids"),
+    _select_attendee_count(AttendeeGroup.REGISTERED).label("registered_count"),
+    _select_attendee_count(AttendeeGroup.CHECKED_IN).label("checked_in_count"),
+    _select_attendee_count(AttendeeGroup.WAITLISTED).label("waitlisted_count"),
+)
+
+
+def fetch_managed_event(
+    session: Session, settings: Settings, event_id: UUID
+) -> ManagedEventResponse:
+    row = session.execute(SELECT_MANAGED_EVENTS.where(Event.id == event_id)).one()
+    return _build_response(settings, row)
+
+
+def fetch_managed_events(
+    session: Session,
+    settings: Settings,
+    organisation_id: UUID,
+    filters: ManagedEventFilters,
+    page: PageParams,
+    now: datetime,
+) -> Page[ManagedEventResponse]:
+    statement = SELECT_MANAGED_EVENTS.where(Event.organisation_id == organisation_id)
+    if filters.status is not None:
+        statement = statement.where(Event.status == filters.status)
+    if search_query := build_search_query(filters.q):
+        statement = statement.where(match_search_query(Event.search_vector, search_query))
+    query = build_schedule_query(statement, filters.ended, now)
+    return query.fetch_page(session, page, partial(_build_response, settings))
+
+
+def _build_response(settings: Settings, row: AnyRow) -> ManagedEventResponse:
+    return ManagedEventResponse(**convert_event_row(settings, row))

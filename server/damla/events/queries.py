@@ -1,0 +1,163 @@
+"""Events and registrations as a volunteer sees them, with `user_id` as a statement parameter."""
+
+from datetime import datetime
+from enum import StrEnum
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, or_, select
+from sqlalchemy.orm import Bundle, Session, aliased
+
+from damla.certificates.models import Certificate
+from damla.core.errors import NotFoundError
+from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
+from damla.core.settings import Settings
+from damla.events.access import build_is_staff_condition, select_staffed_event_ids
+from damla.events.models import Event, Registration, RegistrationStatus
+from damla.events.rules import ACTIVE_STATUSES, CHECKIN_OPENS_BEFORE_START
+from damla.events.schemas import EventResponse, RegistrationResponse
+from damla.opportunities.queries import convert_opportunity_row, select_opportunities
+from damla.organisations.models import Organisation
+from damla.saved_items.models import SavedItemType
+from damla.saved_items.service import build_is_saved_condition
+
+
+class EventRelation(StrEnum):
+    SAVED = "saved"
+    STAFFED = "staffed"
+
+
+def _build_waitlist_position() -> ColumnElement[int]:
+    other = aliased(Registration)
+    position = select(func.count()).where(
+        other.event_id == Registration.event_id,
+        other.status == RegistrationStatus.WAITLISTED,
+        other.sequence_number <= Registration.sequence_number,
+    )
+    return case((Registration.status == RegistrationStatus.WAITLISTED, position.scalar_subquery()))
+
+
+USER_ID = bindparam("user_id", type_=Uuid[UUID]())
+IS_SAVED = build_is_saved_condition(USER_ID, SavedItemType.EVENT, Event.id)
+IS_ACTIVE_REGISTRATION = Registration.status != RegistrationStatus.CANCELLED
+CONDITIONS_BY_RELATION: dict[EventRelation, ColumnElement[bool]] = {
+    EventRelation.SAVED: IS_SAVED,
+    EventRelation.STAFFED: Event.id.in_(select_staffed_event_ids(USER_ID)),
+}
+
+REGISTRATION_COLUMNS = (
+    Registration.id,
+    Registration.event_id,
+    Registration.user_id,
+    Registration.status,
+    Registration.ticket_code,
+    Registration.is_volunteer,
+    Registration.checked_in_at,
+    Registration.method,
+    Registration.checkin_requested_at,
+    Registration.created_at,
+    _build_waitlist_position().label("waitlist_position"),
+)
+SELECT_EVENTS = select_opportunities(Event).add_columns(
+    Event.status, Event.capacity, (Event.capacity - Event.taken_seat_count).label("free_seat_count")
+)
+SELECT_USER_EVENTS = (
+    SELECT_EVENTS.add_columns(
+        IS_SAVED.label("is_saved"),
+        build_is_staff_condition(USER_ID).label("is_staff"),
+        Certificate.id.label("certificate_id"),
+        Bundle("registration", *REGISTRATION_COLUMNS),
+    )
+    .outerjoin(
+        Registration, and_(Registration.event_id == Event.id, Registration.user_id == USER_ID)
+    )
+    .outerjoin(Certificate, and_(Certificate.source_id == Event.id, Certificate.user_id == USER_ID))
+    .where(Event.removed_at.is_(None))
+)
+SELECT_VISIBLE_EVENT = SELECT_USER_EVENTS.where(
+    # A ticket stays readable when its organisation loses its verification.
+    Event.id == bindparam("event_id"),
+    or_(Organisation.verified, IS_ACTIVE_REGISTRATION),
+)
+SELECT_REGISTRATION = SELECT_USER_EVENTS.where(Registration.id == bindparam("registration_id"))
+
+
+def convert_event_row(settings: Settings, row: AnyRow) -> dict[str, Any]:
+    """Return the fields of BaseEventResponse for a row of SELECT_EVENTS."""
+    return convert_opportunity_row(settings, row) | {
+        "checkin_opens_at": row.start_at - CHECKIN_OPENS_BEFORE_START,
+        "share_url": f"{settings.public_url}/share/event/{row.id}",
+    }
+
+
+def convert_user_event_row(settings: Settings, row: AnyRow) -> dict[str, Any]:
+    """Return the fields of EventResponse for a row of SELECT_USER_EVENTS."""
+    is_active = row.registration.status in ACTIVE_STATUSES
+    registration = row.registration._asdict() if is_active else None
+    return convert_event_row(settings, row) | {"registration": registration}
+
+
+def build_schedule_query(statement: AnySelect, ended: bool | None, now: datetime) -> KeysetQuery:
+    """Latest start first, or earliest first when `ended` is False."""
+    if ended is not None:
+        statement = statement.where(Event.end_at <= now if ended else Event.end_at > now)
+    return KeysetQuery(statement, Event.start_at, Event.id, descending=ended is not False)
+
+
+def fetch_event(
+    session: Session, settings: Settings, event_id: UUID, user_id: UUID
+) -> EventResponse:
+    parameters = {"event_id": event_id, "user_id": user_id}
+    row = session.execute(SELECT_VISIBLE_EVENT, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError(f"No published event has id {event_id}")
+    return _build_event_response(settings, row)
+
+
+def fetch_related_events(
+    session: Session,
+    settings: Settings,
+    user_id: UUID,
+    relation: EventRelation,
+    page: PageParams,
+    now: datetime,
+) -> Page[EventResponse]:
+    statement = SELECT_USER_EVENTS.where(Organisation.verified, CONDITIONS_BY_RELATION[relation])
+    return build_schedule_query(statement, ended=False, now=now).fetch_page(
+        session, page, partial(_build_event_response, settings), {"user_id": user_id}
+    )
+
+
+def fetch_registration(
+    session: Session, settings: Settings, registration: Registration
+) -> RegistrationResponse:
+    parameters = {"registration_id": registration.id, "user_id": registration.user_id}
+    row = session.execute(SELECT_REGISTRATION, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError(f"Event {registration.event_id} was removed")
+    return _build_registration_response(settings, row)
+
+
+def fetch_user_registrations(
+    session: Session,
+    settings: Settings,
+    user_id: UUID,
+    ended: bool | None,
+    page: PageParams,
+    now: datetime,
+) -> Page[RegistrationResponse]:
+    query = build_schedule_query(SELECT_USER_EVENTS.where(IS_ACTIVE_REGISTRATION), ended, now)
+    return query.fetch_page(
+        session, page, partial(_build_registration_response, settings), {"user_id": user_id}
+    )
+
+
+def _build_event_response(settings: Settings, row: AnyRow) -> EventResponse:
+    return EventResponse(**convert_user_event_row(settings, row))
+
+
+def _build_registration_response(settings: Settings, row: AnyRow) -> RegistrationResponse:
+    return RegistrationResponse(
+        **row.registration._asdict(), event=_build_event_response(settings, row)
+    )

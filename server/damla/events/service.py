@@ -1,0 +1,72 @@
+"""What every change to an event or to its registrations needs."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from damla.core.errors import NotFoundError
+from damla.events.access import list_staff_user_ids
+from damla.events.models import Event, Registration, RegistrationStatus
+from damla.notifications.service import notify_users, publish_change
+from damla.notifications.types import NotificationType
+from damla.organisations.models import Organisation
+
+SELECT_PUBLISHED_EVENT = (
+    select(Event)
+    .join(Organisation)
+    .where(Event.id == bindparam("event_id"), Event.removed_at.is_(None), Organisation.verified)
+)
+
+
+def get_published_event(session: Session, event_id: UUID) -> Event:
+    event = session.scalar(SELECT_PUBLISHED_EVENT, {"event_id": event_id})
+    if event is None:
+        raise NotFoundError(f"No published event has id {event_id}")
+    return event
+
+
+def lock_event(session: Session, event: Event) -> None:
+    """Lock and re-read `event`. Take this lock before that of a listing or a registration.
+
+    It prevents two registrations from taking the last seat, and two cancellations from promoting
+    the same person.
+    """
+    session.flush()
+    session.refresh(event, with_for_update={"key_share": True})
+
+
+def list_attendee_ids(
+    session: Session, event: Event, *statuses: RegistrationStatus
+) -> Sequence[UUID]:
+    return session.scalars(
+        select(Registration.user_id).where(
+            Registration.event_id == event.id, Registration.status.in_(statuses)
+        )
+    ).all()
+
+
+def notify_about_event(
+    session: Session,
+    event: Event,
+    user_ids: Collection[UUID],
+    notification_type: NotificationType,
+    now: datetime,
+) -> None:
+    notify_users(
+        session,
+        user_ids,
+        notification_type,
+        event.id,
+        now,
+        title=event.title,
+        organisation_name=event.organisation.name,
+    )
+
+
+def publish_event_change(session: Session, event: Event, attendee_ids: Collection[UUID]) -> None:
+    """Refresh the open screens of `attendee_ids` and of the event's staff."""
+    publish_change(session, attendee_ids, ["events", "registrations"], event.id)
+    publish_change(session, list_staff_user_ids(session, event), ["events", "attendees"], event.id)
