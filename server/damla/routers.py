@@ -6,6 +6,7 @@ from damla.certificates.router import router as certificates_router
 from damla.cities.router import router as cities_router
 from damla.communities.router import router as communities_router
 from damla.core.uploads import router as uploads_router
+from damla.events.router import router as events_router
 from damla.inbox.router import router as inbox_router
 from damla.listings.router import router as listings_router
 from damla.notifications.router import router as notifications_router
@@ -22,6 +23,7 @@ ROUTERS = [
     certificates_router,
     cities_router,
     communities_router,
+    events_router,
     inbox_router,
     listings_router,
     notifications_router,

@@ -36,6 +36,7 @@ export function createListing(
     points: 80,
     slots: 20,
     filled: 17,
+    eventId: null,
     status: 'open',
     isSaved: false,
     application: null,

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_
+from sqlalchemy import and_, func
 from sqlalchemy.orm import Bundle, Session
 
 from damla.certificates.models import Certificate
@@ -35,7 +35,10 @@ SELECT_APPLICATIONS = (
     .join(Application, Application.listing_id == Listing.id)
     .outerjoin(
         Certificate,
-        and_(Certificate.user_id == Application.user_id, Certificate.source_id == Listing.id),
+        and_(
+            Certificate.user_id == Application.user_id,
+            Certificate.source_id == func.coalesce(Listing.event_id, Listing.id),
+        ),
     )
 )
 

@@ -12,6 +12,9 @@ from damla.listings.models import Listing
 
 def award_completion(session: Session, listing: Listing, user: User, now: datetime) -> None:
     """Record the points and issue the certificate. Unique constraints make each happen once."""
+    # With the event as their source, this completion and the check-in share one award.
+    source_id = listing.event_id or listing.id
+    source_type = CertificateSourceType.EVENT if listing.event_id else CertificateSourceType.LISTING
     award = Award(
         points=listing.points,
         hours=listing.hours,
@@ -21,10 +24,10 @@ def award_completion(session: Session, listing: Listing, user: User, now: dateti
         address=listing.address,
         organisation_id=listing.organisation_id,
     )
-    record_activity(session, user.id, ActivityType.COMPLETION, listing.id, now, award)
+    record_activity(session, user.id, ActivityType.COMPLETION, source_id, now, award)
     work = CompletedWork(
-        source_type=CertificateSourceType.LISTING,
-        source_id=listing.id,
+        source_type=source_type,
+        source_id=source_id,
         organisation_id=listing.organisation_id,
         issuer_name=listing.organisation.name,
         title=listing.title,

@@ -21,6 +21,10 @@ class ListingNotStartedError(ConflictError):
     code = "listing_not_started"
 
 
+class ListingEventLockedError(ConflictError):
+    code = "listing_event_locked"
+
+
 class AlreadyAppliedError(ConflictError):
     code = "already_applied"
 

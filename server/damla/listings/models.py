@@ -2,13 +2,14 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from damla.accounts.models import User
 from damla.core.database import Base, CreatedAt, UuidPrimaryKey, create_enum_type
 from damla.core.taxonomy import Skill
+from damla.events.models import Event
 from damla.opportunities.models import Opportunity
 from damla.saved_items.models import SavedItemType
 from damla.saved_items.service import register_saved_item_type
@@ -52,6 +53,11 @@ class Listing(Opportunity):
     # The number of accepted and completed applications.
     filled: Mapped[int] = mapped_column(server_default="0")
     status: Mapped[ListingStatus] = mapped_column(server_default=ListingStatus.OPEN.value)
+    event_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Event.id, ondelete="SET NULL"), index=True
+    )
+
+    event: Mapped[Event | None] = relationship()
 
 
 class Application(Base):
@@ -76,6 +82,7 @@ class Application(Base):
     rejected_at: Mapped[datetime | None]
     withdrawn_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
+    is_completed_by_checkin: Mapped[bool] = mapped_column(server_default=false())
 
     listing: Mapped[Listing] = relationship()
     user: Mapped[User] = relationship()

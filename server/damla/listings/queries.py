@@ -27,7 +27,7 @@ IS_SAVED = build_is_saved_condition(USER_ID, SavedItemType.LISTING, Listing.id)
 
 SELECT_LISTING_SUMMARIES = select_opportunity_summaries(Listing).add_columns(Listing.status)
 SELECT_LISTINGS = select_opportunities(Listing).add_columns(
-    Listing.status, Listing.skills, Listing.slots, Listing.filled
+    Listing.status, Listing.skills, Listing.slots, Listing.filled, Listing.event_id
 )
 SELECT_PUBLISHED_LISTINGS = (
     SELECT_LISTINGS.add_columns(

@@ -32,6 +32,7 @@ class ListingCreate(OpportunityCreate):
     description: RequiredDescription
     skills: SkillList
     slots: Slots
+    event_id: UUID | None = None
 
 
 class ListingUpdate(OpportunityUpdate):
@@ -39,6 +40,7 @@ class ListingUpdate(OpportunityUpdate):
     skills: Omittable[SkillList] = None
     slots: Omittable[Slots] = None
     status: Omittable[ListingStatus] = None
+    event_id: UUID | None = None
 
 
 class ListingSummary(OpportunitySummary):
@@ -50,6 +52,7 @@ class BaseListingResponse(OpportunityResponse):
     skills: list[Skill]
     slots: int
     filled: int
+    event_id: UUID | None = Field(description="The event for which acceptance registers the user.")
 
 
 class ApplicationSummary(ApiModel):

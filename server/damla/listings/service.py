@@ -10,6 +10,8 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.core.errors import FieldReason, InvalidFieldError, NotFoundError
 from damla.core.idempotency import find_previously_created
+from damla.events.service import lock_event
+from damla.listings.event_link import link_listing_to_event, release_linked_registrations
 from damla.listings.models import Application, Listing, ListingStatus
 from damla.listings.rules import ACTIVE_STATUSES, validate_not_cancelled
 from damla.listings.schemas import ListingCreate, ListingUpdate
@@ -33,8 +35,10 @@ def lock_listing(session: Session, listing: Listing) -> None:
     """Lock and re-read `listing`. Every change to it or to its applications starts with this.
 
     The lock prevents two acceptances from taking the last slot, and two decisions on one
-    application from both reading its old status.
+    application from both reading its old status. A linked event is locked first, as in a check-in.
     """
+    if listing.event is not None:
+        lock_event(session, listing.event)
     session.flush()
     session.refresh(listing, with_for_update={"key_share": True})
 
@@ -54,6 +58,7 @@ def create_listing(
     )
     session.add(listing)
     session.flush()
+    link_listing_to_event(session, listing, body.event_id)
     publish_listing_change(session, listing, applicant_ids=[])
     return listing
 
@@ -69,6 +74,8 @@ def update_listing(session: Session, listing: Listing, body: ListingUpdate, now:
             "slots", FieldReason.TOO_SMALL, f"slots {body.slots} is below filled {listing.filled}"
         )
 
+    if "event_id" in body.model_fields_set:
+        link_listing_to_event(session, listing, body.event_id)
     has_time_or_location_changed = update_opportunity(session, listing, body, now)
     changes = body.model_dump(include={"skills", "slots", "status"}, exclude_unset=True)
     for name, value in changes.items():
@@ -76,6 +83,7 @@ def update_listing(session: Session, listing: Listing, body: ListingUpdate, now:
 
     applicant_ids = _list_active_applicant_ids(session, listing)
     if listing.status is ListingStatus.CANCELLED:
+        release_linked_registrations(session, listing, applicant_ids, now)
         notify_about_listing(
             session, listing, applicant_ids, NotificationType.LISTING_CANCELLED, now
         )

@@ -3,10 +3,11 @@
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from damla.events.models import Event
 from damla.listings.models import Listing
 from damla.weather.errors import WeatherLocationNotFoundError
 
-MODELS_WITH_FORECAST = (Listing,)
+MODELS_WITH_FORECAST = (Listing, Event)
 
 
 def validate_forecast_location(session: Session, lat: float, lon: float) -> None:
