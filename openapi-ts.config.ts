@@ -1,7 +1,18 @@
-import { defineConfig } from '@hey-api/openapi-ts';
+import { defineConfig, type UserConfig } from '@hey-api/openapi-ts';
 
 const input = './server/openapi.json';
 const header = ['// @ts-nocheck'];
+const reactClientPlugins: UserConfig['plugins'] = [
+  { name: '@hey-api/client-axios', throwOnError: true },
+  { name: '@hey-api/typescript', enums: 'javascript' },
+  '@hey-api/sdk',
+  {
+    name: '@tanstack/react-query',
+    queryKeys: { tags: true },
+    infiniteQueryKeys: { tags: true },
+  },
+  { name: 'zod', requests: false, responses: false },
+];
 
 export default defineConfig([
   {
@@ -15,17 +26,12 @@ export default defineConfig([
     parser: {
       filters: { tags: { exclude: ['manage', 'admin'] }, orphans: true },
     },
-    plugins: [
-      { name: '@hey-api/client-axios', throwOnError: true },
-      { name: '@hey-api/typescript', enums: 'javascript' },
-      '@hey-api/sdk',
-      {
-        name: '@tanstack/react-query',
-        queryKeys: { tags: true },
-        infiniteQueryKeys: { tags: true },
-      },
-      { name: 'zod', requests: false, responses: false },
-    ],
+    plugins: reactClientPlugins,
+  },
+  {
+    input,
+    output: { path: 'panel/src/api/generated', header },
+    plugins: reactClientPlugins,
   },
   {
     input,

@@ -9,7 +9,7 @@ import {
 import { configureHttpClient } from './api/httpClient';
 import { startCachePersistence } from './api/persistedCache';
 import type { PushGateway } from './api/pushGateway';
-import { createQueryClient } from './api/queryClient';
+import { createAppQueryClient } from './api/queryClient';
 import { createWebSocketPushGateway } from './api/webSocketPushGateway';
 import { type Auth, createAuth } from './auth/auth';
 import type { SessionTask } from './auth/sessionTasks';
@@ -62,7 +62,7 @@ export async function createAppRuntime(
     loadPreferences(services, i18n),
     startIncomingLinks(services),
   ]);
-  const queryClient = createQueryClient();
+  const queryClient = createAppQueryClient();
   const connectivity = startConnectivityMonitor(services.network);
   const auth = createAuth(services, queryClient);
 

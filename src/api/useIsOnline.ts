@@ -1,9 +1,1 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-
-/** False while the device has no network or the server is unreachable. */
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () =>
-    onlineManager.isOnline(),
-  );
-}
+export * from '@damla/common/api/useIsOnline';

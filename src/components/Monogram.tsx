@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { getDiscStyle, type DiscShape } from './discStyle';
-import { getInitials, getToneForName } from './initials';
+import { getInitials, getToneForName } from '@damla/common/initials';
 import { ThemedText } from './ThemedText';
 
 const FONT_SIZE_RATIO = 0.33;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
-import { createQrPath } from './qrPath';
+import { createQrPath } from '@damla/common/qrPath';
 
 interface QrCodeProps {
   value: string;

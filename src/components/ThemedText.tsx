@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
-import { isolateOppositeParagraphs } from './textDirection';
+import { isolateOppositeParagraphs } from '@damla/common/textDirection';
 
 export interface ThemedTextProps extends TextProps {
   variant?: TextVariant;

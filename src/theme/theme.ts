@@ -9,7 +9,7 @@ import {
   type Palette,
   type Tone,
 } from '@damla/common/palette';
-import { artworkColors, type ArtworkColors } from './artworkColors';
+import { artworkColors, type ArtworkColors } from '@damla/common/artworkColors';
 import { createTextStyles, type TextStyles } from './textStyles';
 
 const ANIMATION_DURATION_MS = 220;

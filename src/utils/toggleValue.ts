@@ -1,6 +1,1 @@
-/** Return `values` without `value` if it is present, and with it otherwise. */
-export function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value)
-    ? values.filter(other => other !== value)
-    : [...values, value];
-}
+export * from '@damla/common/toggleValue';

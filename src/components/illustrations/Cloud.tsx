@@ -1,3 +1,4 @@
+import { artworkPaths } from '@damla/common/artworkPaths';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { getPlacementTransform, type ScenePartProps } from './placement';
@@ -9,7 +10,7 @@ export function Cloud({ color, ...placement }: ScenePartProps) {
   return (
     <Path
       transform={getPlacementTransform(placement)}
-      d="M0 0a9 9 0 0 1 11-9 14 14 0 0 1 27-2A11 11 0 0 1 52 0Z"
+      d={artworkPaths.cloud}
       fill={color ?? artwork.cloud}
     />
   );

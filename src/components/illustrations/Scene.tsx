@@ -1,3 +1,4 @@
+import { artworkPaths } from '@damla/common/artworkPaths';
 import type { PropsWithChildren } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
@@ -20,10 +21,7 @@ export function Scene({
       viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
     >
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path
-          d="M20 130C-4 60 50 20 96 30 140-10 226 30 202 130Z"
-          fill={artwork.backdrop}
-        />
+        <Path d={artworkPaths.backdrop} fill={artwork.backdrop} />
         <Path d="M10 130h200" stroke={artwork.outline} strokeWidth={3} />
         {children}
       </G>

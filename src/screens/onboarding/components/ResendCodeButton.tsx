@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ActionButton } from '../../../components/ActionButton';
 import { showToast } from '../../../components/showToast';
-import { useCountdown } from '../hooks/useCountdown';
+import { useCountdown } from '@damla/common/useCountdown';
 import { useSignInMail } from '../hooks/useSignInMail';
 
 export const RESEND_DELAY_SECONDS = 45;
