@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../routes';
 import { CertificateCard } from './components/CertificateCard';
 import { CertificateLinkActions } from './components/CertificateLinkActions';
 import { CertificateSkeleton } from './components/CertificateSkeleton';
+import { DownloadCertificateButton } from './components/DownloadCertificateButton';
 import { ShareCertificateButton } from './components/ShareCertificateButton';
 
 export function CertificateDetailScreen({
@@ -28,6 +29,11 @@ export function CertificateDetailScreen({
       isScrollable
       title={t('detail.title')}
       onRefresh={certificateQuery.refetch}
+      actions={
+        isShareable && (
+          <DownloadCertificateButton certificate={loadedCertificate} />
+        )
+      }
       footer={
         isShareable && (
           <ShareCertificateButton certificate={loadedCertificate} />

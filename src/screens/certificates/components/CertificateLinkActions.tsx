@@ -1,28 +1,21 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
 import { showToast } from '../../../components/showToast';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { useServices } from '../../../services';
+import { VolunteerRecordRow } from './VolunteerRecordRow';
 
 export function CertificateLinkActions({ verifyUrl }: { verifyUrl: string }) {
   const { t } = useTranslation('certificates');
-  const getErrorMessage = useErrorMessage();
-  const { clipboard, links } = useServices();
+  const { clipboard } = useServices();
+  const { openUrl } = useOpenLink();
 
   function copyLink() {
     clipboard.copyText(verifyUrl);
     showToast({ message: t('detail.linkCopied') });
-  }
-
-  function openLink() {
-    links
-      .openUrl(verifyUrl)
-      .catch(error =>
-        showToast({ tone: 'danger', message: getErrorMessage(error) }),
-      );
   }
 
   return (
@@ -37,8 +30,9 @@ export function CertificateLinkActions({ verifyUrl }: { verifyUrl: string }) {
         icon={Globe}
         title={t('detail.openPage')}
         subtitle={t('detail.openPageHint')}
-        onPress={openLink}
+        onPress={() => openUrl(verifyUrl)}
       />
+      <VolunteerRecordRow />
     </GroupedCard>
   );
 }

@@ -1,0 +1,37 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from damla.accounts import personal_data as accounts
+from damla.blood import personal_data as blood
+from damla.certificates import personal_data as certificates
+from damla.core.schemas import ApiModel
+from damla.events import personal_data as events
+from damla.listings import personal_data as listings
+from damla.organisations import personal_data as organisations
+from damla.saved_items import personal_data as saved_items
+
+
+class PersonalDataExport(ApiModel):
+    exported_at: datetime
+    account: accounts.AccountExport
+    applications: list[listings.ExportedApplication]
+    blood: blood.BloodExport
+    certificates: list[certificates.ExportedCertificate]
+    events: events.EventsPersonalData
+    organisations: list[organisations.ExportedMembership]
+    saved_items: list[saved_items.ExportedSavedItem]
+
+
+def export_account(session: Session, user_id: UUID, now: datetime) -> PersonalDataExport:
+    return PersonalDataExport(
+        exported_at=now,
+        account=accounts.export_personal_data(session, user_id),
+        applications=listings.export_personal_data(session, user_id),
+        blood=blood.export_personal_data(session, user_id),
+        certificates=certificates.export_personal_data(session, user_id),
+        events=events.export_personal_data(session, user_id),
+        organisations=organisations.export_personal_data(session, user_id),
+        saved_items=saved_items.export_personal_data(session, user_id),
+    )

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BloodType } from '../../api/generated';
+import { setBloodTypeMutation } from '../../api/generated/@tanstack/react-query.gen';
+import { useCurrentUser } from '../../auth/useCurrentUser';
+import { ActionButton } from '../../components/ActionButton';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { BloodTypePicker } from '../../components/pickers/BloodTypePicker';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { showToast } from '../../components/showToast';
+import { ThemedText } from '../../components/ThemedText';
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { HealthConsentSection } from './components/HealthConsentSection';
+
+export function BloodTypeFormScreen() {
+  const { t } = useTranslation('settings');
+  const user = useCurrentUser();
+  // Until the user selects one, the picker follows the profile, which withdrawing consent can change.
+  const [selectedType, setSelectedType] = useState<BloodType>();
+  const bloodType = selectedType ?? user.bloodType;
+  const isChanged = bloodType !== user.bloodType;
+  const { discardDialog } = useDiscardConfirmation(isChanged);
+  const { mutate, isPending } = useMutation({
+    ...setBloodTypeMutation(),
+    meta: { invalidates: ['me', 'blood'] },
+    onSuccess() {
+      setSelectedType(undefined);
+      showToast({ message: t('bloodType.saved') });
+    },
+  });
+
+  return (
+    <ScreenLayout
+      isScrollable
+      title={t('bloodType.title')}
+      footer={
+        isChanged && (
+          <ActionButton
+            requiresNetwork
+            label={t('save')}
+            isLoading={isPending}
+            onPress={() => mutate({ body: { bloodType, source: 'manual' } })}
+          />
+        )
+      }
+    >
+      <ThemedText color="secondary">{t('bloodType.description')}</ThemedText>
+      {user.bloodTypeSource === 'health' && (
+        <NoticeBanner message={t('bloodType.fromHealth')} />
+      )}
+      <BloodTypePicker
+        hasUnknownOption
+        value={bloodType}
+        onChange={setSelectedType}
+      />
+      <HealthConsentSection />
+      {discardDialog}
+    </ScreenLayout>
+  );
+}
