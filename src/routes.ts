@@ -37,10 +37,18 @@ type MeRouteParams = {
   CertificateDetail: { certificateId: string };
 };
 
+type SettingsRouteParams = {
+  Preferences: undefined;
+  ProfileForm: undefined;
+  BloodTypeForm: undefined;
+  DeleteAccount: undefined;
+};
+
 export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 } & SignInRouteParams &
   OnboardingRouteParams &
+  SettingsRouteParams &
   DiscoverRouteParams &
   MeRouteParams;
 

@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from damla.accounts.deleted_users import register_deleted_user_handler
 from damla.core.body_limit import BodyLimitMiddleware
 from damla.core.database import create_database_engine, create_session_factory
 from damla.core.error_handlers import register_error_handlers
@@ -31,6 +32,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
+    register_deleted_user_handler(app)
     for router in ROUTERS:
         app.include_router(router)
     install_website(app)

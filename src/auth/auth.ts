@@ -1,6 +1,6 @@
 import { noop, type QueryClient, QueryObserver } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getMe, signOut as revokeSession } from '../api/generated';
+import { deleteMe, getMe, signOut as revokeSession } from '../api/generated';
 import { getMeOptions } from '../api/generated/@tanstack/react-query.gen';
 import { getAuthHeaders } from '../api/httpClient';
 import type { Services } from '../services';
@@ -34,6 +34,8 @@ export interface Auth {
   finishOnboarding(): void;
   /** End the session and erase the user's data from the device. Works offline. */
   signOut(): Promise<void>;
+  /** Delete the account on the server, then end the session and erase its data from the device. */
+  deleteAccount(): Promise<void>;
   /** End a session that the server rejected, and keep the user's storage for their return. */
   expireSession(sessionToken: string): Promise<void>;
 }
@@ -124,6 +126,12 @@ export function createAuth(
     }
   }
 
+  async function deleteAccount(): Promise<void> {
+    await deleteMe();
+    await endSession(false);
+    await eraseUserData(keyValueStorage);
+  }
+
   async function expireSession(sessionToken: string): Promise<void> {
     // A late 401 for an earlier token must not end the current session.
     if (sessionToken === store.getState().session?.sessionToken) {
@@ -139,6 +147,7 @@ export function createAuth(
     start: tasks => runExclusive(() => start(tasks)),
     signIn: sessionToken => runExclusive(() => signIn(sessionToken)),
     signOut: () => runExclusive(signOut),
+    deleteAccount: () => runExclusive(deleteAccount),
     expireSession: sessionToken =>
       runExclusive(() => expireSession(sessionToken)),
     finishOnboarding() {

@@ -3,6 +3,7 @@ import { useTheme } from '../theme/useTheme';
 import { discoverStack } from './discoverStack';
 import { meStack } from './meStack';
 import { onboardingStack } from './onboardingStack';
+import { settingsStack } from './settingsStack';
 import { signInStack } from './signInStack';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -27,6 +28,7 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {discoverStack}
           {meStack}
+          {settingsStack}
         </>
       )}
     </Stack.Navigator>

@@ -20,7 +20,9 @@ def provide_user_session(
     token = credentials.credentials if credentials else read_session_cookie(request)
     if not token:
         raise UnauthenticatedError("The request has no bearer token and no session cookie")
-    return authenticate_session(session, token, now)
+    user_session = authenticate_session(session, token, now)
+    request.state.user_id = user_session.user_id
+    return user_session
 
 
 UserSessionDep = Annotated[UserSession, Depends(provide_user_session)]

@@ -1,9 +1,16 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import Select, delete, select
 
-from damla.accounts.mail import build_sign_in_mail
-from damla.accounts.models import OAuthNonce, SignInRequest, UsedIdToken, UserSession
+from damla.accounts.mail import build_deletion_mail, build_sign_in_mail
+from damla.accounts.models import (
+    OAuthNonce,
+    PendingTokenRevocation,
+    SignInRequest,
+    UsedIdToken,
+    UserSession,
+)
 from damla.accounts.oauth import USED_ID_TOKEN_RETENTION
 from damla.accounts.sessions import SESSION_IDLE_TIMEOUT
 from damla.accounts.sign_in_requests import (
@@ -18,6 +25,7 @@ from damla.core.tokens import generate_token, hash_token
 from damla.core.transactions import acquire_transaction_lock
 
 MAIL_RETRY_INTERVAL = timedelta(minutes=1)
+REVOCATION_RETRY_INTERVAL = timedelta(hours=1)
 
 
 @define_job()
@@ -41,7 +49,11 @@ def send_sign_in_mail(context: JobContext, request_id: int) -> None:
     acquire_transaction_lock(session, lock_key)
     session.refresh(request)
     if request.token_hash == hash_token(token):
-        context.gateways.mail.send(build_sign_in_mail(request, token, code, context.settings))
+        context.gateways.mail.send(
+            build_deletion_mail(request, code)
+            if request.is_for_deletion
+            else build_sign_in_mail(request, token, code, context.settings)
+        )
         request.sent_at = context.now
 
 
@@ -63,6 +75,21 @@ def delete_expired_sign_in_data(context: JobContext) -> None:
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
     ):
         context.session.execute(statement)
+
+
+@define_job()
+def revoke_apple_token(context: JobContext, revocation_id: UUID) -> None:
+    revocation = context.session.get(PendingTokenRevocation, revocation_id, with_for_update=True)
+    if revocation and context.gateways.apple:
+        context.gateways.apple.revoke_token(revocation.refresh_token, revocation.client_id)
+        context.session.delete(revocation)
+
+
+@define_job(interval=REVOCATION_RETRY_INTERVAL)
+def retry_token_revocations(context: JobContext) -> None:
+    is_overdue = PendingTokenRevocation.created_at <= context.now - REVOCATION_RETRY_INTERVAL
+    for revocation in context.session.scalars(select(PendingTokenRevocation).where(is_overdue)):
+        enqueue_job(context.session, revoke_apple_token, revocation.id)
 
 
 def _select_unsent_requests(now: datetime) -> Select[SignInRequest]:

@@ -8,24 +8,38 @@ from damla.core.templates import MailAction, MailCode, MailContent, render_mail
 from damla.core.translations import translate
 from damla.gateways.mail import MailMessage
 
+LIFETIME_MINUTES = SIGN_IN_REQUEST_LIFETIME // timedelta(minutes=1)
+
 
 def build_sign_in_mail(
     request: SignInRequest, token: str, code: str, settings: Settings
 ) -> MailMessage:
     t = partial(translate, request.locale)
     base_url = settings.panel_url if request.client is SignInClient.PANEL else settings.public_url
-    lifetime_minutes = SIGN_IN_REQUEST_LIFETIME // timedelta(minutes=1)
     content = MailContent(
         subject=t("accounts:signInMail.subject"),
         heading=t("accounts:signInMail.heading"),
         paragraphs=[
             t(f"accounts:signInMail.instructions.{request.client}"),
-            t("accounts:signInMail.expiry", count=lifetime_minutes),
+            t("accounts:signInMail.expiry", count=LIFETIME_MINUTES),
         ],
         # A browser never sends the fragment, so the token reaches no server log or proxy.
         action=MailAction(t("accounts:signInMail.action"), f"{base_url}/sign-in#token={token}"),
         code=MailCode(t("accounts:signInMail.codeLabel"), code),
         footnote=t("accounts:signInMail.footnote"),
+    )
+    mail = render_mail(request.locale, content)
+    return MailMessage(request.email, mail.subject, mail.text, mail.html)
+
+
+def build_deletion_mail(request: SignInRequest, code: str) -> MailMessage:
+    t = partial(translate, request.locale)
+    content = MailContent(
+        subject=t("accounts:deletionMail.subject"),
+        heading=t("accounts:deletionMail.heading"),
+        paragraphs=[t("accounts:deletionMail.instructions")],
+        code=MailCode(t("accounts:deletionMail.codeLabel", count=LIFETIME_MINUTES), code),
+        footnote=t("accounts:deletionMail.footnote"),
     )
     mail = render_mail(request.locale, content)
     return MailMessage(request.email, mail.subject, mail.text, mail.html)

@@ -125,6 +125,8 @@ class SignInRequest(Base):
     email: Mapped[str] = mapped_column(index=True)
     locale: Mapped[Language]
     client: Mapped[SignInClient]
+    # The website's deletion form proves ownership of the address with the same code and limits.
+    is_for_deletion: Mapped[bool] = mapped_column(server_default=false())
     token_hash: Mapped[str | None] = mapped_column(unique=True)
     code_hash: Mapped[str | None]
     wrong_code_count: Mapped[int] = mapped_column(server_default="0")
@@ -144,6 +146,17 @@ class OAuthAccount(Base):
     refresh_token: Mapped[str | None]
 
     user: Mapped[User] = relationship()
+
+
+class PendingTokenRevocation(Base):
+    """The Apple refresh token of a deleted account, kept until Apple has revoked it."""
+
+    __tablename__ = "pending_token_revocations"
+
+    id: Mapped[UuidPrimaryKey]
+    client_id: Mapped[str]
+    refresh_token: Mapped[str]
+    created_at: Mapped[datetime]
 
 
 class OAuthNonce(Base):

@@ -15,7 +15,7 @@ MAX_DISPLAY_NAME_LENGTH = 80
 MAX_CREDENTIAL_LENGTH = 8192
 
 
-def _normalize_sign_in_code(text: str) -> str:
+def normalize_sign_in_code(text: str) -> str:
     code = re.sub(r"[\s-]", "", normalize_digits(text))
     if len(code) != CODE_LENGTH or not code.isdecimal():
         raise ValueError(f"code must have {CODE_LENGTH} digits")
@@ -30,7 +30,7 @@ EmailAddress = Annotated[
 ]
 DisplayName = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)]
 Credential = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_CREDENTIAL_LENGTH)]
-SignInCode = Annotated[Credential, AfterValidator(_normalize_sign_in_code)]
+SignInCode = Annotated[Credential, AfterValidator(normalize_sign_in_code)]
 
 
 class SignInMailRequest(ApiModel):

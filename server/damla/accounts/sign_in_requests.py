@@ -77,6 +77,12 @@ def redeem_link_token(session: Session, token: str, now: datetime) -> User:
 def redeem_code(
     session: Session, email: str, code: str, secret_key: SecretStr, now: datetime
 ) -> User:
+    return _complete_request(session, verify_code(session, email, code, secret_key, now), now)
+
+
+def verify_code(
+    session: Session, email: str, code: str, secret_key: SecretStr, now: datetime
+) -> SignInRequest:
     """Only the newest mail's code works, so that more mails do not improve the odds of a guess."""
     _lock_address(session, email)
     if _count_wrong_codes(session, email, now) >= MAX_WRONG_CODES_PER_DAY:
@@ -101,7 +107,7 @@ def redeem_code(
         raise SignInCodeInvalidError(
             f"code is wrong: attempt {request.wrong_code_count} of {MAX_ATTEMPTS_PER_CODE}"
         )
-    return _complete_request(session, request, now)
+    return request
 
 
 def _lock_address(session: Session, email: str) -> None:

@@ -58,9 +58,13 @@ def remove_member(session: Session, caller: Membership, user_id: UUID) -> None:
     session.delete(membership)
 
 
-def _lock_membership(session: Session, organisation_id: UUID, user_id: UUID) -> Membership:
-    # Prevents two owners who leave at once from each seeing the other as the remaining owner.
+def lock_members(session: Session, organisation_id: UUID) -> None:
+    """Prevents two owners who leave at once from each seeing the other as the remaining owner."""
     acquire_transaction_lock(session, f"members:{organisation_id}")
+
+
+def _lock_membership(session: Session, organisation_id: UUID, user_id: UUID) -> Membership:
+    lock_members(session, organisation_id)
     membership = session.get(Membership, (organisation_id, user_id), populate_existing=True)
     if membership is None:
         raise NotFoundError(f"User {user_id} is not a member of organisation {organisation_id}")

@@ -1,8 +1,12 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from damla.accounts.dependencies import UserSessionDep
+from damla.accounts.cookies import delete_session_cookie
+from damla.accounts.dependencies import CurrentUserDep, UserSessionDep
 from damla.accounts.sessions import move_push_token
 from damla.core.dependencies import NowDep, SessionDep
+from damla.core.downloads import build_download_headers
+from damla.profile.deletion import delete_account
+from damla.profile.export import PersonalDataExport, export_account
 from damla.profile.schemas import (
     BloodTypeRequest,
     PushTokenRequest,
@@ -25,6 +29,21 @@ def update_me(
 ) -> UserResponse:
     update_profile(session, user_session.user, body)
     return get_profile(session, user_session, now)
+
+
+@router.delete("", status_code=204)
+def delete_me(user: CurrentUserDep, response: Response, session: SessionDep, now: NowDep) -> None:
+    """Erase the account. Its certificates verify as revoked, and its donations stay anonymous."""
+    delete_account(session, user.id, now)
+    delete_session_cookie(response)
+
+
+@router.get("/export")
+def export_me(
+    user: CurrentUserDep, response: Response, session: SessionDep, now: NowDep
+) -> PersonalDataExport:
+    response.headers.update(build_download_headers("damla-data.json"))
+    return export_account(session, user.id, now)
 
 
 @router.put("/blood-type")

@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacingScale } from '../../theme/spacingScale';
 import { IntroHeading } from './components/IntroHeading';
 import { LanguageButton } from './components/LanguageButton';
+import { LegalLinks } from './components/LegalLinks';
 import { SignInOptions } from './components/SignInOptions';
 import { IntroIllustration } from './illustrations/IntroIllustration';
 
@@ -37,7 +38,10 @@ export function IntroScreen() {
             )}
             <SignInOptions />
           </View>
-          <LanguageButton />
+          <View style={styles.links}>
+            <LanguageButton />
+            <LegalLinks />
+          </View>
         </View>
       </ScrollView>
     </SafeAreaView>
@@ -55,4 +59,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   illustration: { flexGrow: 1, minHeight: 120, maxHeight: 234 },
   footer: { paddingHorizontal: spacingScale.gutter },
   signInOptions: { gap: spacingScale.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacingScale.xl,
+  },
 }));
