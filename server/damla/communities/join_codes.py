@@ -8,6 +8,7 @@ from damla.communities.models import Community
 from damla.core.codes import generate_code, normalize_code
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.core.settings import Settings
+from damla.core.tokens import hash_with_key
 from damla.organisations.models import Organisation
 
 JOIN_CODE_LENGTH = 8
@@ -24,14 +25,14 @@ def build_invite_url(settings: Settings, join_code: str) -> str:
 
 
 def resolve_join_code(
-    session: Session, code: str, limit: RateLimit, subject: str, now: datetime
+    session: Session, settings: Settings, code: str, limit: RateLimit, subject: str, now: datetime
 ) -> Community:
     """Count a wrong `code` against `subject`, who is refused every code once `limit` is reached.
 
     Commits `session` before raising JoinCodeInvalidError, whose rollback would lose the count.
     """
     with session.begin_nested() as counted_attempt:
-        enforce_rate_limit(session, limit, subject, now)
+        enforce_rate_limit(session, limit, hash_with_key(subject, settings.secret_key), now)
         community = session.scalar(
             select(Community)
             .join(Community.organisation)

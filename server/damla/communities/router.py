@@ -27,7 +27,7 @@ def get_community_invite(
     code: str, user: CurrentUserDep, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> CommunityResponse:
     """The community that `code` would join."""
-    community = resolve_join_code(session, code, WRONG_CODES_PER_USER, str(user.id), now)
+    community = resolve_join_code(session, settings, code, WRONG_CODES_PER_USER, str(user.id), now)
     return queries.fetch_community(session, settings, community.id)
 
 
@@ -39,7 +39,9 @@ def join_community(
     settings: SettingsDep,
     now: NowDep,
 ) -> CommunityResponse:
-    community = resolve_join_code(session, body.code, WRONG_CODES_PER_USER, str(user.id), now)
+    community = resolve_join_code(
+        session, settings, body.code, WRONG_CODES_PER_USER, str(user.id), now
+    )
     members.add_member(session, community.id, user.id, now)
     return queries.fetch_community(session, settings, community.id)
 

@@ -2,7 +2,6 @@ from dataclasses import asdict, dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -11,7 +10,10 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.cities.models import City
 from damla.core.taxonomy import Category
+from damla.impact.badges import award_badges, revoke_badges
 from damla.impact.models import Activity, ActivityType, ImpactTotals
+from damla.impact.periods import get_local_date
+from damla.impact.scores import add_to_scores, subtract_from_scores
 from damla.impact.streaks import is_streak_active
 from damla.impact.totals import lock_totals, refresh_totals
 
@@ -67,18 +69,21 @@ def record_activity(
     """
     lock_totals(session, user_id)
     time_zone = session.execute(SELECT_TIME_ZONE, {"user_id": user_id}).scalar_one()
+    local_date = get_local_date(occurred_at, time_zone)
     values: dict[str, object] = {
         "user_id": user_id,
         "type": activity_type,
         "source_id": source_id,
         "occurred_at": occurred_at,
-        "local_date": _get_local_date(occurred_at, time_zone),
+        "local_date": local_date,
     }
     is_awarded = award is not None and _insert_activity(session, values | asdict(award))
     # An action whose award was already granted still counts towards the streak.
     is_inserted = is_awarded or _insert_activity(session, values)
+    if award is not None and is_awarded:
+        add_to_scores(session, user_id, local_date, award.points, award.hours)
     if is_inserted:
-        refresh_totals(session, user_id)
+        award_badges(session, user_id, refresh_totals(session, user_id), occurred_at)
     return is_inserted if award is None else is_awarded
 
 
@@ -87,10 +92,15 @@ def remove_activity(
 ) -> None:
     """Reverse `record_activity`, after which the same action can be recorded again."""
     lock_totals(session, user_id)
-    session.execute(
-        delete(Activity).filter_by(user_id=user_id, type=activity_type, source_id=source_id)
-    )
-    refresh_totals(session, user_id)
+    removed = session.execute(
+        delete(Activity)
+        .filter_by(user_id=user_id, type=activity_type, source_id=source_id)
+        .returning(Activity.local_date, Activity.points, Activity.hours)
+    ).one_or_none()
+    if removed is None:
+        return
+    subtract_from_scores(session, user_id, removed.local_date, removed.points, removed.hours)
+    revoke_badges(session, user_id, refresh_totals(session, user_id))
 
 
 def get_impact_summary(session: Session, user_id: UUID, now: datetime) -> ImpactSummary:
@@ -98,7 +108,7 @@ def get_impact_summary(session: Session, user_id: UUID, now: datetime) -> Impact
     if row is None:
         return ImpactSummary()
     time_zone, totals = row
-    is_active = is_streak_active(totals.last_active_date, _get_local_date(now, time_zone))
+    is_active = is_streak_active(totals.last_active_date, get_local_date(now, time_zone))
     return ImpactSummary(
         points=totals.points,
         hours=totals.hours,
@@ -110,7 +120,3 @@ def get_impact_summary(session: Session, user_id: UUID, now: datetime) -> Impact
 
 def _insert_activity(session: Session, values: dict[str, object]) -> bool:
     return session.connection().scalar(INSERT_ACTIVITY, values) is not None
-
-
-def _get_local_date(instant: datetime, time_zone: str) -> date:
-    return instant.astimezone(ZoneInfo(time_zone)).date()

@@ -1,0 +1,96 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, insert, select, update
+from sqlalchemy.orm import Session
+
+from damla.impact.metrics import Metrics, fetch_metrics
+from damla.impact.models import Badge, BadgeCode
+from damla.impact.schemas import BadgeResponse
+from damla.notifications.models import Notification
+from damla.notifications.service import notify_users
+from damla.notifications.types import NotificationType
+
+INSERT_BADGE = insert(Badge).returning(Badge.id)
+
+
+@dataclass(frozen=True)
+class BadgeRule:
+    get_value: Callable[[Metrics], int]
+    target: int
+
+    def is_met(self, metrics: Metrics) -> bool:
+        return self.get_value(metrics) >= self.target
+
+
+# In display order. The badges' translated descriptions state these targets.
+BADGE_RULES = {
+    BadgeCode.FIRST_STEP: BadgeRule(lambda metrics: metrics.activity_count, 1),
+    BadgeCode.HELPING_HAND: BadgeRule(lambda metrics: metrics.award_count, 3),
+    BadgeCode.LIFELINE: BadgeRule(lambda metrics: metrics.blood_response_count, 1),
+    BadgeCode.KIND_SHOPPER: BadgeRule(lambda metrics: metrics.shop_count, 3),
+    BadgeCode.ON_A_ROLL: BadgeRule(lambda metrics: metrics.streaks.best_streak_days, 3),
+    BadgeCode.REGULAR: BadgeRule(lambda metrics: metrics.check_in_count, 5),
+    BadgeCode.TIME_GIVER: BadgeRule(lambda metrics: int(metrics.hours), 10),
+    BadgeCode.ALL_ROUNDER: BadgeRule(lambda metrics: metrics.category_count, 4),
+    BadgeCode.EXPLORER: BadgeRule(lambda metrics: metrics.city_count, 3),
+    BadgeCode.UNSTOPPABLE: BadgeRule(lambda metrics: metrics.streaks.best_streak_days, 14),
+    BadgeCode.DEVOTED: BadgeRule(lambda metrics: int(metrics.hours), 50),
+    BadgeCode.CHANGEMAKER: BadgeRule(lambda metrics: metrics.points, 1000),
+}
+
+
+def award_badges(session: Session, user_id: UUID, metrics: Metrics, earned_at: datetime) -> None:
+    """Add each badge whose rule `metrics` newly meets. Requires `lock_totals`."""
+    for code, rule in BADGE_RULES.items():
+        if code in metrics.badge_codes or not rule.is_met(metrics):
+            continue
+        values = {"user_id": user_id, "code": code, "earned_at": earned_at}
+        badge_id = session.connection().execute(INSERT_BADGE, values).scalar_one()
+        notify_users(
+            session, [user_id], NotificationType.BADGE_EARNED, badge_id, earned_at, code=code
+        )
+
+
+def revoke_badges(session: Session, user_id: UUID, metrics: Metrics) -> None:
+    """Delete each badge whose rule `metrics` no longer meets, with its notification."""
+    codes = [code for code in metrics.badge_codes if not BADGE_RULES[code].is_met(metrics)]
+    if not codes:
+        return
+    badge_ids = session.scalars(
+        delete(Badge).where(Badge.user_id == user_id, Badge.code.in_(codes)).returning(Badge.id)
+    ).all()
+    session.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id, Notification.item_id.in_(badge_ids)
+        )
+    )
+
+
+def list_badges(session: Session, user_id: UUID) -> list[BadgeResponse]:
+    metrics = fetch_metrics(session, user_id)
+    badges = session.scalars(select(Badge).filter_by(user_id=user_id))
+    badges_by_code = {badge.code: badge for badge in badges}
+    return [_build_response(code, badges_by_code.get(code), metrics) for code in BADGE_RULES]
+
+
+def mark_badge_celebrated(session: Session, user_id: UUID, code: BadgeCode, now: datetime) -> None:
+    session.execute(
+        update(Badge)
+        .filter_by(user_id=user_id, code=code, celebrated_at=None)
+        .values(celebrated_at=now)
+    )
+
+
+def _build_response(code: BadgeCode, badge: Badge | None, metrics: Metrics) -> BadgeResponse:
+    rule = BADGE_RULES[code]
+    return BadgeResponse(
+        code=code,
+        id=badge.id if badge else None,
+        earned_at=badge.earned_at if badge else None,
+        is_new=badge is not None and badge.celebrated_at is None,
+        progress=min(rule.get_value(metrics), rule.target),
+        target=rule.target,
+    )
