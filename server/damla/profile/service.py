@@ -7,6 +7,7 @@ from damla.certificates.service import count_valid_certificates
 from damla.cities.schemas import CityResponse
 from damla.cities.service import get_city
 from damla.communities.members import list_community_ids
+from damla.impact.scores import update_score_visibility
 from damla.impact.service import get_impact_summary
 from damla.profile.errors import HealthConsentRequiredError
 from damla.profile.schemas import UpdateProfileRequest, UserResponse
@@ -55,6 +56,7 @@ def update_profile(session: Session, user: User, changes: UpdateProfileRequest) 
         user.health_consent = changes.health_consent
     if not user.health_consent:
         user.health_blood_type = None
+    update_score_visibility(session, user.id)
     session.flush()
 
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from dev.sample_data.applications import seed_applications
+from dev.sample_data.communities import seed_communities, seed_community_scores
 from dev.sample_data.context import SeedContext
 from dev.sample_data.listings import seed_listings
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
@@ -14,8 +15,10 @@ from dev.sample_data.users import seed_users
 SEED_STEPS = [
     seed_users,
     seed_organisations,
+    seed_communities,
     seed_listings,
     seed_applications,
+    seed_community_scores,
 ]
 
 

@@ -1,4 +1,3 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -8,15 +7,9 @@ from damla.impact.models import ActivityType
 from damla.impact.service import ImpactSummary, get_impact_summary, record_activity, remove_activity
 from tests.accounts.factories import create_user
 from tests.concurrency import run_concurrently
-from tests.impact.factories import create_award
+from tests.impact.factories import NOW, create_award
 
-NOW = datetime(2027, 3, 10, 12, tzinfo=UTC)
 EVENT_ID = uuid4()
-
-
-@pytest.fixture
-def user(session):
-    return create_user(session)
 
 
 @pytest.fixture
