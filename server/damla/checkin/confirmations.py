@@ -1,0 +1,66 @@
+"""Check-in by hand, and an attendee's request for it."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from damla.checkin.errors import UnknownTicketError
+from damla.checkin.rules import validate_checkin
+from damla.checkin.service import (
+    publish_checkin_change,
+    record_checkin,
+    share_lock_event,
+)
+from damla.core.rate_limits import RateLimit, enforce_rate_limit
+from damla.events.access import list_staff_user_ids
+from damla.events.models import CheckinMethod, Registration
+from damla.events.service import notify_about_event
+from damla.notifications.types import NotificationType
+
+# Each request notifies all staff, and can be repeated after they decline it.
+REQUESTS_PER_REGISTRATION = RateLimit("checkin_requests", max_count=3, window=timedelta(days=1))
+
+
+def check_in_manually(session: Session, registration: Registration, now: datetime) -> None:
+    """Check in the locked `registration`. After the event, the check-in is dated to its end."""
+    event = registration.event
+    checked_in_at = min(now, event.end_at)
+    validate_checkin(registration, event, checked_in_at, now)
+    record_checkin(session, event, registration, CheckinMethod.MANUAL, checked_in_at)
+    notify_attendee(session, registration, NotificationType.CHECKIN_CONFIRMED, now)
+
+
+def request_confirmation(
+    session: Session, user_id: UUID, ticket_code: str, now: datetime
+) -> Registration:
+    """Ask staff to confirm, since a ticket code proves no presence. A retry changes nothing."""
+    registration = session.scalar(
+        select(Registration).filter_by(user_id=user_id, ticket_code=ticket_code)
+    )
+    if registration is None:
+        raise UnknownTicketError(f"ticketCode matches no registration of user {user_id}")
+    event = share_lock_event(session, registration.event_id)
+    session.refresh(registration, with_for_update={"key_share": True})
+    validate_checkin(registration, event, min(now, event.end_at), now)
+    if registration.checkin_requested_at is None:
+        enforce_rate_limit(session, REQUESTS_PER_REGISTRATION, str(registration.id), now)
+        registration.checkin_requested_at = now
+        staff_ids = list_staff_user_ids(session, event)
+        notify_about_event(session, event, staff_ids, NotificationType.CHECKIN_REQUESTED, now)
+        publish_checkin_change(session, event, [user_id])
+    return registration
+
+
+def decline_confirmation(session: Session, registration: Registration, now: datetime) -> None:
+    if registration.checkin_requested_at is not None:
+        registration.checkin_requested_at = None
+        notify_attendee(session, registration, NotificationType.CHECKIN_DECLINED, now)
+
+
+def notify_attendee(
+    session: Session, registration: Registration, notification_type: NotificationType, now: datetime
+) -> None:
+    notify_about_event(session, registration.event, [registration.user_id], notification_type, now)
+    publish_checkin_change(session, registration.event, [registration.user_id])

@@ -1,0 +1,37 @@
+"""Rules that need no database."""
+
+from datetime import datetime, timedelta
+
+from damla.checkin.errors import CheckinUndoneError, NotRegisteredError, OutsideCheckinWindowError
+from damla.events.errors import AlreadyCheckedInError
+from damla.events.models import Event, Registration, RegistrationStatus
+from damla.events.rules import CHECKIN_OPENS_BEFORE_START, validate_not_cancelled
+
+# For this long after the end, staff can upload scans and confirm attendees by hand.
+CORRECTION_PERIOD = timedelta(days=7)
+
+
+def validate_checkin(
+    registration: Registration, event: Event, arrived_at: datetime, now: datetime
+) -> None:
+    """Check, in this order: registration, already checked in, window."""
+    if registration.status is not RegistrationStatus.REGISTERED:
+        raise NotRegisteredError(f"Registration {registration.id} is {registration.status}")
+    if registration.checked_in_at is not None:
+        raise AlreadyCheckedInError(
+            f"Registration {registration.id} was checked in at {registration.checked_in_at}"
+        )
+    validate_not_cancelled(event)
+    opens_at = event.start_at - CHECKIN_OPENS_BEFORE_START
+    if not opens_at <= arrived_at <= event.end_at:
+        raise OutsideCheckinWindowError(
+            f"{arrived_at} is not between {opens_at} and {event.end_at}"
+        )
+    if now > event.end_at + CORRECTION_PERIOD:
+        raise OutsideCheckinWindowError(f"Event {event.id} ended over {CORRECTION_PERIOD} ago")
+
+
+def validate_scanned_after_undo(registration: Registration, scanned_at: datetime) -> None:
+    undone_at = registration.checkin_undone_at
+    if undone_at is not None and scanned_at < undone_at:
+        raise CheckinUndoneError(f"The scan at {scanned_at} precedes the undo at {undone_at}")

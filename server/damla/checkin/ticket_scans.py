@@ -1,0 +1,67 @@
+"""Tickets that staff scanned, possibly days ago on a phone without signal."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy.orm import Session, selectinload
+
+from damla.checkin.attendees import build_attendee
+from damla.checkin.rules import validate_checkin, validate_scanned_after_undo
+from damla.checkin.schemas import TicketScan, TicketScanResult, TicketScanStatus
+from damla.checkin.service import (
+    LOCK_REGISTRATIONS,
+    publish_checkin_change,
+    record_checkin,
+    share_lock_event,
+)
+from damla.core.errors import ApiError
+from damla.events.models import Event, Registration
+from damla.events.service import notify_about_event
+from damla.notifications.types import NotificationType
+
+
+def record_ticket_scans(
+    session: Session, event: Event, scans: Sequence[TicketScan], now: datetime
+) -> list[TicketScanResult]:
+    """Return one result for each of `scans`. A refused scan does not affect the others."""
+    share_lock_event(session, event.id)
+    registrations = session.scalars(
+        LOCK_REGISTRATIONS.where(
+            Registration.event_id == event.id,
+            Registration.ticket_code.in_({scan.ticket_code for scan in scans}),
+        ).options(selectinload(Registration.user))
+    ).all()
+
+    results = [
+        TicketScanResult(
+            ticket_code=scan.ticket_code, status=TicketScanStatus.UNKNOWN_TICKET, attendee=None
+        )
+        for scan in scans
+    ]
+    checked_in_user_ids = []
+    for registration in registrations:
+        for scan, result in zip(scans, results, strict=True):
+            if scan.ticket_code != registration.ticket_code:
+                continue
+            result.status = _apply_scan(session, event, registration, scan, now)
+            result.attendee = build_attendee(registration)
+            if result.status is TicketScanStatus.CHECKED_IN:
+                checked_in_user_ids.append(registration.user_id)
+
+    notify_about_event(session, event, checked_in_user_ids, NotificationType.CHECKIN_CONFIRMED, now)
+    publish_checkin_change(session, event, checked_in_user_ids)
+    return results
+
+
+def _apply_scan(
+    session: Session, event: Event, registration: Registration, scan: TicketScan, now: datetime
+) -> TicketScanStatus:
+    # The phone's clock may be ahead of the server's.
+    scanned_at = min(scan.scanned_at, now)
+    try:
+        validate_checkin(registration, event, scanned_at, now)
+        validate_scanned_after_undo(registration, scanned_at)
+    except ApiError as error:
+        return TicketScanStatus(error.code)
+    record_checkin(session, event, registration, scan.method, scanned_at)
+    return TicketScanStatus.CHECKED_IN
