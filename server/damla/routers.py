@@ -3,6 +3,7 @@
 from damla.accounts.router import router as accounts_router
 from damla.blood.router import router as blood_router
 from damla.certificates.router import router as certificates_router
+from damla.checkin.router import router as checkin_router
 from damla.cities.router import router as cities_router
 from damla.communities.router import router as communities_router
 from damla.core.uploads import router as uploads_router
@@ -22,6 +23,7 @@ ROUTERS = [
     accounts_router,
     blood_router,
     certificates_router,
+    checkin_router,
     cities_router,
     communities_router,
     events_router,

@@ -13,6 +13,7 @@ from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.errors import ForbiddenError
 from damla.core.pagination import MAX_PAGE_SIZE, Page
 from damla.core.schemas import ApiModel
+from dev.checkin_codes import SampleCode, list_sample_codes
 from dev.fakes import FakeGateways
 from dev.logins import ADMIN_EMAIL, SAMPLE_LOGINS, SampleLogin
 
@@ -63,6 +64,11 @@ def create_dev_session(
     if body.client is SignInClient.PANEL:
         set_session_cookie(response, session_token, settings)
     return SessionResponse(session_token=session_token)
+
+
+@router.get("/checkin-codes")
+def list_checkin_codes(session: SessionDep, settings: SettingsDep, now: NowDep) -> Page[SampleCode]:
+    return Page(items=list_sample_codes(session, settings, now), next_cursor=None)
 
 
 @router.get("/logins")
