@@ -1,0 +1,18 @@
+import { MultiSelect, type MultiSelectProps } from '@mantine/core';
+import type { FieldValues } from 'react-hook-form';
+import { type FieldProps, useFieldProps } from './useFieldProps';
+
+export function MultiSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, Output, MultiSelectProps>) {
+  return (
+    <MultiSelect
+      searchable
+      checkIconPosition="right"
+      {...inputProps}
+      {...useFieldProps(control, name)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import '@mantine/core/styles.layer.css';
+import '@mantine/charts/styles.layer.css';
+import '@mantine/dates/styles.layer.css';
+import '@mantine/notifications/styles.layer.css';
+import './theme/global.css';
+import { createQueryClient } from '@damla/common/api/queryClient';
+import { createI18n } from '@damla/common/translations';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { I18nextProvider } from 'react-i18next';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import { configureHttpClient } from './api/httpClient';
+import { restoreLanguage } from './i18n/language';
+import { routes } from './routes';
+import { redirectToSignIn } from './session/redirectToSignIn';
+import { registerFonts } from './theme/fonts';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+const UNUSED_QUERY_LIFETIME_MS = 10 * 60_000;
+
+async function startPanel(container: HTMLElement): Promise<void> {
+  registerFonts();
+  const i18n = await createI18n();
+  await restoreLanguage(i18n);
+  const queryClient = createQueryClient(UNUSED_QUERY_LIFETIME_MS);
+  const router = createBrowserRouter(routes, {
+    basename: import.meta.env.BASE_URL,
+  });
+  configureHttpClient({ onSessionRejected: () => redirectToSignIn(router) });
+
+  createRoot(container).render(
+    <StrictMode>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <RouterProvider router={router} />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </StrictMode>,
+  );
+}
+
+startPanel(document.getElementById('root')!);

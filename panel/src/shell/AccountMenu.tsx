@@ -1,0 +1,89 @@
+import {
+  Menu,
+  Text,
+  UnstyledButton,
+  useMantineColorScheme,
+} from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useMutation } from '@tanstack/react-query';
+import { Check, LogOut, Monitor, Moon, Pencil, Sun } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useHref } from 'react-router';
+import { signOutMutation } from '../api/generated/@tanstack/react-query.gen';
+import { getAccountName } from '../components/AccountCell';
+import { LanguageMenu } from '../components/LanguageMenu';
+import { Monogram } from '../components/Monogram';
+import { SIGN_IN_PATH } from '../session/redirectToSignIn';
+import { useSession } from '../session/useSession';
+import { DisplayNameDialog } from './DisplayNameDialog';
+import classes from './shell.module.css';
+
+const COLOR_SCHEMES = [
+  { scheme: 'auto', icon: Monitor },
+  { scheme: 'light', icon: Sun },
+  { scheme: 'dark', icon: Moon },
+] as const;
+
+export function AccountMenu() {
+  const { t } = useTranslation('shell');
+  const { user } = useSession();
+  const { colorScheme, setColorScheme } = useMantineColorScheme();
+  const [isEditingName, nameDialog] = useDisclosure();
+  const signInUrl = useHref(SIGN_IN_PATH);
+  const signOut = useMutation({
+    ...signOutMutation(),
+    // Loading a new document leaves nothing of the session in memory.
+    onSuccess: () => window.location.replace(signInUrl),
+  });
+  const name = getAccountName(user);
+
+  return (
+    <div className={classes.account}>
+      <Menu position="top-start" width={240}>
+        <Menu.Target>
+          <UnstyledButton
+            className={classes.link}
+            px={6}
+            title={t('account.label')}
+          >
+            <Monogram name={name} />
+            <Text fw={500} truncate dir="auto">
+              {name}
+            </Text>
+          </UnstyledButton>
+        </Menu.Target>
+        <Menu.Dropdown>
+          <Menu.Label>{t('account.appearance')}</Menu.Label>
+          {COLOR_SCHEMES.map(({ scheme, icon: Icon }) => (
+            <Menu.Item
+              key={scheme}
+              leftSection={<Icon />}
+              rightSection={scheme === colorScheme && <Check />}
+              aria-current={scheme === colorScheme}
+              onClick={() => setColorScheme(scheme)}
+            >
+              {t(`account.colorSchemes.${scheme}`)}
+            </Menu.Item>
+          ))}
+          <Menu.Divider />
+          <Menu.Label>
+            <bdi>{user.email}</bdi>
+          </Menu.Label>
+          <Menu.Item leftSection={<Pencil />} onClick={nameDialog.open}>
+            {t('account.editName')}
+          </Menu.Item>
+          <Menu.Item
+            color="danger"
+            c="danger"
+            leftSection={<LogOut />}
+            onClick={() => signOut.mutate({})}
+          >
+            {t('account.signOut')}
+          </Menu.Item>
+        </Menu.Dropdown>
+      </Menu>
+      <LanguageMenu />
+      {isEditingName && <DisplayNameDialog onClose={nameDialog.close} />}
+    </div>
+  );
+}

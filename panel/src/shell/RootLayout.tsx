@@ -1,0 +1,31 @@
+import { useUnhandledMutationErrors } from '@damla/common/api/useUnhandledMutationErrors';
+import { Progress } from '@mantine/core';
+import { ModalsProvider } from '@mantine/modals';
+import { Notifications } from '@mantine/notifications';
+import { useTranslation } from 'react-i18next';
+import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
+import { showErrorToast } from '../components/showToast';
+import classes from './shell.module.css';
+
+export function RootLayout() {
+  const { t } = useTranslation('components');
+  const isLoadingPage = useNavigation().state === 'loading';
+  useUnhandledMutationErrors(showErrorToast);
+
+  return (
+    <ModalsProvider>
+      {isLoadingPage && (
+        <Progress
+          className={classes.pageProgress}
+          value={100}
+          size="xs"
+          animated
+          aria-label={t('loading')}
+        />
+      )}
+      <Outlet />
+      <Notifications position="bottom-center" />
+      <ScrollRestoration />
+    </ModalsProvider>
+  );
+}

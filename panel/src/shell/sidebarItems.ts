@@ -1,0 +1,57 @@
+import {
+  Award,
+  BadgeCheck,
+  CalendarDays,
+  Flag,
+  HandHeart,
+  Inbox,
+  LayoutDashboard,
+  type LucideIcon,
+  Settings,
+  UserRoundX,
+  UsersRound,
+} from 'lucide-react';
+import type { OrganisationType } from '../api/generated';
+import type { shell } from '../i18n/locales/en';
+
+export interface SidebarItem {
+  /** Relative to the organisation, or to /admin in `ADMIN_SECTION`. */
+  path: string;
+  labelKey: keyof typeof shell.pages;
+  icon: LucideIcon;
+  /** Defaults to every type. */
+  organisationTypes?: OrganisationType[];
+}
+
+export interface SidebarSection {
+  titleKey?: keyof typeof shell.sections;
+  items: SidebarItem[];
+}
+
+export const ORGANISATION_SECTIONS: SidebarSection[] = [
+  {
+    items: [
+      { path: 'overview', labelKey: 'overview', icon: LayoutDashboard },
+      { path: 'listings', labelKey: 'listings', icon: HandHeart },
+      { path: 'applicants', labelKey: 'applicants', icon: Inbox },
+      { path: 'events', labelKey: 'events', icon: CalendarDays },
+      { path: 'certificates', labelKey: 'certificates', icon: Award },
+    ],
+  },
+];
+
+export const SETTINGS_SECTION: SidebarSection = {
+  items: [
+    { path: 'team', labelKey: 'team', icon: UsersRound },
+    { path: 'settings', labelKey: 'settings', icon: Settings },
+  ],
+};
+
+export const ADMIN_SECTION: SidebarSection = {
+  titleKey: 'administration',
+  items: [
+    { path: 'verification', labelKey: 'verification', icon: BadgeCheck },
+    { path: 'reports', labelKey: 'contentReports', icon: Flag },
+    { path: 'accounts', labelKey: 'accounts', icon: UserRoundX },
+  ],
+};

@@ -1,0 +1,50 @@
+.button {
+  --button-height-sm: 2.75rem;
+  --button-height-xs: 2.25rem;
+  font-weight: 600;
+}
+
+.input {
+  --input-height-sm: 2.75rem;
+
+  &[data-variant='default'] {
+    --input-bg: var(--damla-card);
+    --input-bd-focus: var(--mantine-color-brand-outline);
+  }
+
+  &[data-variant='default']:not([data-error]) {
+    --input-bd: var(--damla-fieldBorder);
+  }
+}
+
+.checkbox:not(:checked, [data-indeterminate], :disabled) {
+  border-color: var(--damla-fieldBorder);
+}
+
+.inputLabel {
+  margin-bottom: 0.375rem;
+  font-weight: 500;
+}
+
+.inputNote {
+  margin-top: 0.375rem;
+  line-height: 1.4;
+}
+
+.menuItem {
+  min-height: 2.5rem;
+  border-radius: 0.5rem;
+}
+
+.modalTitle {
+  font-size: 1.125rem;
+  font-weight: 600;
+  line-height: 1.4;
+}
+
+@media (pointer: coarse) {
+  .button,
+  .menuItem {
+    min-height: 2.75rem;
+  }
+}
