@@ -38,14 +38,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
     .map(name => `src/${name}`),
 }));
 
-const screenAreaZones = readdirSync(path.join(__dirname, 'src/screens')).map(
-  area => ({
-    target: `src/screens/${area}`,
-    from: 'src/screens',
+function getAreaZones(areasDirectory) {
+  return readdirSync(path.join(__dirname, areasDirectory)).map(area => ({
+    target: `${areasDirectory}/${area}`,
+    from: areasDirectory,
     except: [area],
-    message: 'Move code that two screen areas share to src/components.',
-  }),
-);
+    message: 'Move code that two areas share to components.',
+  }));
+}
 
 const lucideBarrel = {
   name: 'lucide-react-native',
@@ -79,7 +79,9 @@ module.exports = {
             basePath: __dirname,
             zones: [
               ...layerZones,
-              ...screenAreaZones,
+              ...getAreaZones('src/screens'),
+              ...getAreaZones('panel/src/pages'),
+              { target: 'panel/src/!(pages)/**', from: 'panel/src/pages' },
               { target: '.', from: ['dev', 'e2e'] },
               { target: ['common', 'panel'], from: 'src' },
               { target: ['common', 'src'], from: 'panel' },

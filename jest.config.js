@@ -11,7 +11,12 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/common', '<rootDir>/dev'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/common',
+    '<rootDir>/dev',
+    '<rootDir>/panel/src',
+  ],
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

@@ -5,6 +5,7 @@ import {
   API_URL,
   findChromium,
   getDatabaseUrl,
+  PANEL_DIRECTORY,
   PREVIEW_PORT,
   PREVIEW_URL,
   ROOT_DIRECTORY,
@@ -17,6 +18,9 @@ const serverOptions = {
     DATABASE_URL: getDatabaseUrl('e2e'),
     PORT: String(API_PORT),
     PREVIEW_PORT: String(PREVIEW_PORT),
+    // The API serves the panel, as in production.
+    PANEL_PORT: String(API_PORT),
+    PANEL_DIRECTORY,
   },
 };
 
@@ -39,7 +43,7 @@ export default defineConfig({
   webServer: [
     {
       ...serverOptions,
-      command: 'npm run dev:server -- --reset',
+      command: 'mkdir -p "$PANEL_DIRECTORY" && npm run dev:server -- --reset',
       url: `${API_URL}/health`,
     },
     {

@@ -1,16 +1,41 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 import baseConfig from '../playwright.config';
+import { DESKTOP_VIEWPORT } from '../support/panel';
+
+const PANEL_FILES = '**/screenshots/panel/*.screenshots.ts';
+
+const phoneProjects: Project[] = [
+  { name: 'light' },
+  { name: 'dark', use: { colorScheme: 'dark' } },
+  { name: 'arabic', use: { locale: 'ar' } },
+  {
+    name: 'small',
+    use: { locale: 'tr', viewport: { width: 320, height: 568 } },
+  },
+];
+
+const panelProjects: Project[] = [
+  { name: 'panel-light', use: { viewport: DESKTOP_VIEWPORT } },
+  {
+    name: 'panel-dark',
+    use: { viewport: DESKTOP_VIEWPORT, colorScheme: 'dark' },
+  },
+  { name: 'panel-arabic', use: { viewport: DESKTOP_VIEWPORT, locale: 'ar' } },
+  {
+    name: 'panel-tablet',
+    use: {
+      viewport: { width: 820, height: 1180 },
+      locale: 'tr',
+      hasTouch: true,
+    },
+  },
+];
 
 export default defineConfig({
   ...baseConfig,
   testMatch: '*.screenshots.ts',
   projects: [
-    { name: 'light' },
-    { name: 'dark', use: { colorScheme: 'dark' } },
-    { name: 'arabic', use: { locale: 'ar' } },
-    {
-      name: 'small',
-      use: { locale: 'tr', viewport: { width: 320, height: 568 } },
-    },
+    ...phoneProjects.map(project => ({ ...project, testIgnore: PANEL_FILES })),
+    ...panelProjects.map(project => ({ ...project, testMatch: PANEL_FILES })),
   ],
 });

@@ -8,6 +8,12 @@ export const PREVIEW_PORT = API_PORT + 1;
 
 export const API_URL = `http://localhost:${API_PORT}`;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+export const PANEL_URL = `${API_URL}/panel`;
+
+export const PANEL_DIRECTORY = path.join(
+  ROOT_DIRECTORY,
+  'test-results/panel-build',
+);
 
 /** Return `DATABASE_URL` with `suffix` appended to its database name. */
 export function getDatabaseUrl(suffix: string): string {

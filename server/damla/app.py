@@ -12,6 +12,7 @@ from damla.core.openapi import describe_error_responses, get_operation_id
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
+from damla.website.panel import install_panel
 from damla.website.setup import install_website
 
 
@@ -36,6 +37,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     install_website(app)
+    if settings.panel_directory:
+        install_panel(app, settings.panel_directory)
     return app
 
 

@@ -64,6 +64,7 @@ def _seed_database(settings: Settings) -> None:
 
 def _print_addresses(settings: Settings) -> None:
     typer.echo(f"Preview        {settings.app_link_base}")
+    typer.echo(f"Panel          {settings.panel_url}/")
     typer.echo(f"API            {settings.public_url}")
     typer.echo(f"API reference  {settings.public_url}/docs")
 

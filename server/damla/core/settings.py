@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, DirectoryPath, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from damla.gateways.settings import GatewaySettings
@@ -33,5 +33,6 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings, GatewaySettings):
     public_url: BaseUrl
     panel_url: BaseUrl
+    panel_directory: DirectoryPath | None = None
     app_link_base: str = "damla://"
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)

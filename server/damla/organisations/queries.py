@@ -42,7 +42,9 @@ def build_managed_organisation_response(
     settings: Settings, membership: Membership
 ) -> ManagedOrganisationResponse:
     response = build_organisation_response(settings, membership.organisation)
-    return ManagedOrganisationResponse(**dict(response), role=membership.role)
+    return ManagedOrganisationResponse(
+        **dict(response), role=membership.role, time_zone=membership.organisation.city.time_zone
+    )
 
 
 def build_member_response(membership: Membership) -> MemberResponse:

@@ -52,6 +52,7 @@ class OrganisationResponse(OrganisationSummary):
 
 class ManagedOrganisationResponse(OrganisationResponse):
     role: MemberRole
+    time_zone: str
 
 
 class AdminOrganisationResponse(OrganisationResponse):
