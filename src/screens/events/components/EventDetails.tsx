@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { EventResponse } from '../../../api/generated';
+import { getEventState } from '../../../components/events/eventState';
+import { TicketCard } from '../../../components/events/TicketCard';
+import { WeatherStrip } from '../../../components/opportunities/WeatherStrip';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { ThemedText } from '../../../components/ThemedText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacingScale } from '../../../theme/spacingScale';
+import { CancelRegistrationButton } from './CancelRegistrationButton';
+import { EventActionRow } from './EventActionRow';
+import { EventFacts } from './EventFacts';
+import { EventNotice } from './EventNotice';
+import { StaffCard } from './StaffCard';
+
+export function EventDetails({
+  event,
+  now,
+}: {
+  event: EventResponse;
+  now: number;
+}) {
+  const { t } = useTranslation(['events', 'common']);
+  const { formatDateRange, formatTimeRange } = useFormatters();
+  const { startAt, endAt, timeZone, registration } = event;
+  const state = getEventState(event, now);
+  const isOver = state === 'cancelled' || Date.parse(endAt) <= now;
+  const schedule = t('common:dateAndTime', {
+    date: formatDateRange(startAt, endAt, timeZone, 'short'),
+    time: formatTimeRange(startAt, endAt, timeZone),
+  });
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <ThemedText role="heading" variant="title">
+          {event.title}
+        </ThemedText>
+        <ThemedText color="secondary">{schedule}</ThemedText>
+        <ThemedText
+          selectable
+          color="secondary"
+        >{`${event.address} · ${event.cityName}`}</ThemedText>
+      </View>
+      {state !== 'cancelled' && (
+        <EventActionRow event={event} hasEnded={isOver} />
+      )}
+      <EventNotice event={event} state={state} />
+      {event.isStaff && state !== 'cancelled' && (
+        <StaffCard eventId={event.id} />
+      )}
+      {registration?.status === 'registered' && !isOver && (
+        <TicketCard event={event} registration={registration} />
+      )}
+      {event.description !== '' && (
+        <View style={styles.about}>
+          <SectionHeader title={t('detail.about')} />
+          <ThemedText selectable color="secondary">
+            {event.description}
+          </ThemedText>
+        </View>
+      )}
+      <EventFacts event={event} />
+      {!isOver && <WeatherStrip opportunity={event} />}
+      {registration && state === 'registered' && (
+        <CancelRegistrationButton
+          eventId={event.id}
+          registration={registration}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacingScale.xxs },
+  about: { gap: spacingScale.sm },
+});

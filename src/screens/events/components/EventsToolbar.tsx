@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { spacingScale } from '../../../theme/spacingScale';
+import type { RadiusKm } from '../searchRadius';
+import { RadiusSheet } from './RadiusSheet';
+import { ToolbarButton } from './ToolbarButton';
+
+const MIN_WIDTH_FOR_TWO_LABELS = 370;
+
+interface EventsToolbarProps extends Pick<ViewProps, 'onLayout'> {
+  radiusKm: RadiusKm;
+  isAroundCityCentre: boolean;
+  onChangeRadius: (radiusKm: RadiusKm) => void;
+}
+
+export function EventsToolbar({
+  radiusKm,
+  isAroundCityCentre,
+  onChangeRadius,
+  onLayout,
+}: EventsToolbarProps) {
+  const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const { cityDetails } = useCurrentUser();
+  const [isChoosingRadius, setIsChoosingRadius] = useState(false);
+  const centreName = isAroundCityCentre
+    ? cityDetails?.name
+    : t('nearby.nearYou');
+
+  return (
+    <View
+      style={[styles.toolbar, { paddingTop: insets.top + spacingScale.sm }]}
+      onLayout={onLayout}
+    >
+      <ToolbarButton
+        icon={isAroundCityCentre ? MapPin : Navigation}
+        label={`${centreName} · ${t('distance', { km: radiusKm })}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsChoosingRadius(true)}
+      />
+      <ToolbarButton
+        icon={Ticket}
+        label={t('tickets.title')}
+        isLabelHidden={width / fontScale < MIN_WIDTH_FOR_TWO_LABELS}
+        onPress={() => navigation.navigate('TicketList')}
+      />
+      <RadiusSheet
+        isOpen={isChoosingRadius}
+        value={radiusKm}
+        onChange={onChangeRadius}
+        onClose={() => setIsChoosingRadius(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacingScale.sm,
+    paddingHorizontal: spacingScale.lg,
+    paddingBottom: spacingScale.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchIllustration } from '../../../components/illustrations/SearchIllustration';
+import { MAX_RADIUS_KM, type RadiusKm } from '../searchRadius';
+
+interface NearbyEmptyStateProps {
+  radiusKm: RadiusKm;
+  onChangeRadius: (radiusKm: RadiusKm) => void;
+}
+
+export function NearbyEmptyState({
+  radiusKm,
+  onChangeRadius,
+}: NearbyEmptyStateProps) {
+  const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const action =
+    radiusKm < MAX_RADIUS_KM
+      ? {
+          label: t('nearby.widen', { km: MAX_RADIUS_KM }),
+          onPress: () => onChangeRadius(MAX_RADIUS_KM),
+        }
+      : {
+          label: t('nearby.discover'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+        };
+
+  return (
+    <EmptyState
+      illustration={<SearchIllustration />}
+      title={t('nearby.emptyTitle', { km: radiusKm })}
+      message={t('nearby.emptyMessage')}
+      action={action}
+    />
+  );
+}
