@@ -13,10 +13,18 @@ import {
 /**
  * In English: short `Sat 16 Jan`, long `Saturday 16 January`, full
  * `16 January 2027`, dayMonth `16 Jan`, weekday `Sat`, month `January`,
- * monthYear `January 2027`.
+ * day `16`, shortMonth `Jan`, monthYear `January 2027`.
  */
 export type DateStyle =
-  'short' | 'long' | 'full' | 'dayMonth' | 'weekday' | 'month' | 'monthYear';
+  | 'short'
+  | 'long'
+  | 'full'
+  | 'dayMonth'
+  | 'weekday'
+  | 'month'
+  | 'day'
+  | 'shortMonth'
+  | 'monthYear';
 
 /**
  * Every `timeZone` parameter is a city's IANA zone and defaults to the device's.

@@ -16,6 +16,7 @@ type Destination = {
 const ITEM_ROUTES = {
   application: applicationId => ['ApplicationDetail', { applicationId }],
   certificate: certificateId => ['CertificateDetail', { certificateId }],
+  event: eventId => ['EventDetail', { eventId }],
   listing: listingId => ['ListingDetail', { listingId }],
   organisation: organisationId => ['OrganisationDetail', { organisationId }],
 } satisfies Record<string, (id: string) => Destination>;

@@ -32,6 +32,11 @@ type DiscoverRouteParams = {
   ApplicationDetail: { applicationId: string };
 };
 
+type EventsRouteParams = {
+  EventDetail: { eventId: string };
+  TicketList: undefined;
+};
+
 type MeRouteParams = {
   CertificateList: undefined;
   CertificateDetail: { certificateId: string };
@@ -50,6 +55,7 @@ export type RootRouteParams = {
   OnboardingRouteParams &
   SettingsRouteParams &
   DiscoverRouteParams &
+  EventsRouteParams &
   MeRouteParams;
 
 /** A screen's props: `route.params`, and a `navigation` that has `replace` and `popTo`. */

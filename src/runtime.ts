@@ -15,15 +15,18 @@ import { type Auth, createAuth } from './auth/auth';
 import type { SessionTask } from './auth/sessionTasks';
 import { loadPreferences, type Preferences } from './preferences/preferences';
 import type { Services } from './services';
+import { type CalendarSync, createCalendarSync } from './sync/calendarSync';
 import { type IncomingLinks, startIncomingLinks } from './sync/incomingLinks';
 import { startLiveUpdates } from './sync/liveUpdates';
 import { startProfileLocaleSync } from './sync/profileLocale';
 import { startPushTokenSync } from './sync/pushToken';
 import { createSharedItems, type SharedItems } from './sync/sharedItems';
+import { startTicketSync } from './sync/tickets';
 
 /** The app's state outside React, which screens and background tasks share. Create one per process. */
 export interface AppRuntime {
   auth: Auth;
+  calendarSync: CalendarSync;
   connectivity: ConnectivityMonitor;
   i18n: I18n;
   incomingLinks: IncomingLinks;
@@ -46,6 +49,8 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     ({ sessionToken }) => startLiveUpdates(runtime, sessionToken),
     () => startProfileLocaleSync(runtime),
     ({ user }) => startPushTokenSync(runtime, user),
+    () => startTicketSync(runtime),
+    runtime.calendarSync.start,
     runtime.sharedItems.startPersistence,
     () => runtime.services.files.eraseTemporaryFiles,
   ];
@@ -76,6 +81,7 @@ export async function createAppRuntime(
 
   const runtime: AppRuntime = {
     auth,
+    calendarSync: createCalendarSync(services.calendar, queryClient),
     connectivity,
     i18n,
     incomingLinks,

@@ -13,6 +13,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** False keeps the result out of the offline cache. */
       isPersisted?: boolean;
+      /** True keeps the result in a full offline cache, in preference to newer ones. */
+      isPersistedFirst?: boolean;
     };
     mutationMeta: {
       /** OpenAPI tags of the queries to refetch before the mutation settles. */

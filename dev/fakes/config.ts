@@ -9,6 +9,7 @@ export function createFakeConfig(
     googleIosClientId: '',
     appleServicesId: '',
     appleRedirectUrl: '',
+    mapboxAccessToken: '',
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services';
+import { createFakeCalendar } from './calendar';
 import { createFakeClipboard } from './clipboard';
 import { createFakeConfig } from './config';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
@@ -7,9 +8,11 @@ import { createFakeHaptics } from './haptics';
 import { createFakeLinks } from './links';
 import { createFakeLocalization } from './localization';
 import { createFakeLocation } from './location';
+import { createFakeMap } from './map/createFakeMap';
 import { createFakeNetwork } from './network';
 import { createFakeNfc } from './nfc';
 import { createFakeNotifications } from './notifications';
+import { createFakePhotos } from './photos';
 import { createFakeScanner } from './scanner';
 import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
@@ -19,6 +22,7 @@ import { createFakeWakeLock } from './wakeLock';
 
 function createDefaultFakes() {
   return {
+    calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     config: createFakeConfig(),
     DatePicker: FakeDatePicker,
@@ -28,9 +32,11 @@ function createDefaultFakes() {
     links: createFakeLinks(),
     localization: createFakeLocalization(),
     location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     nfc: createFakeNfc(),
     notifications: createFakeNotifications(),
+    photos: createFakePhotos(),
     scanner: createFakeScanner(),
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),

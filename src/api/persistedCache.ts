@@ -60,13 +60,23 @@ function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-/** Serialise the most recently updated queries that fit in `MAX_CACHE_CHARACTERS`. */
+function comparePriority(
+  first: DehydratedQuery,
+  second: DehydratedQuery,
+): number {
+  const getRank = ({ meta }: DehydratedQuery) =>
+    meta?.isPersistedFirst ? 0 : 1;
+  return (
+    getRank(first) - getRank(second) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+/** Serialise the queries of highest priority that fit in `MAX_CACHE_CHARACTERS`. */
 function serializeCache(cache: PersistedClient): string {
   const candidates = cache.clientState.queries
     .map(toStoredQuery)
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    );
+    .sort(comparePriority);
 
   const queries: DehydratedQuery[] = [];
   let remainingCharacters = MAX_CACHE_CHARACTERS;

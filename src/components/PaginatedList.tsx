@@ -8,10 +8,11 @@ import {
   useCallback,
   useContext,
   useRef,
+  type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/useIsOnline';
 import type { PaginatedQuery } from '../api/usePaginatedQuery';
 import { spacingScale } from '../theme/spacingScale';
@@ -38,6 +39,8 @@ type PaginatedListProps<Item> = {
   skeleton?: ReactNode;
   /** Defaults to the item's `id`, or its index. */
   getItemKey?: (item: Item, index: number) => string;
+  /** Replaces the scroll view, as a list inside a sheet must. */
+  scrollComponent?: ComponentType<ScrollViewProps>;
 };
 
 /** A screen's list, with loading, empty, error and offline states, refresh and paging. */
@@ -49,6 +52,7 @@ export function PaginatedList<Item extends object>({
   subheader,
   skeleton = <SkeletonRow />,
   getItemKey = getDefaultItemKey,
+  scrollComponent,
 }: PaginatedListProps<Item>) {
   const { contentPadding, hasTabHeader } = useContext(ScreenBodyContext);
   const isOnline = useIsOnline();
@@ -82,6 +86,7 @@ export function PaginatedList<Item extends object>({
       ref={listRef}
       data={hasData ? query.items : []}
       renderItem={renderRow}
+      renderScrollComponent={scrollComponent}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponent={

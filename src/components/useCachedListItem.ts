@@ -5,6 +5,7 @@ import type { Page } from '../api/usePaginatedQuery';
 export function useCachedListItem<Item extends { id: string }>(
   operationId: string,
   itemId: string,
+  idField: keyof Item = 'id',
 ): { data: Item; dataUpdatedAt: number } | undefined {
   const listQueries = useQueryClient()
     .getQueryCache()
@@ -15,7 +16,7 @@ export function useCachedListItem<Item extends { id: string }>(
       const pages = (state.data as InfiniteData<Page<Item>> | undefined)?.pages;
       const data = pages
         ?.flatMap(page => page.items)
-        .find(item => item.id === itemId);
+        .find(item => item[idField] === itemId);
       return data ? [{ data, dataUpdatedAt: state.dataUpdatedAt }] : [];
     })
     .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)

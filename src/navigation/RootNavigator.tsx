@@ -1,6 +1,7 @@
 import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { discoverStack } from './discoverStack';
+import { eventsStack } from './eventsStack';
 import { meStack } from './meStack';
 import { onboardingStack } from './onboardingStack';
 import { settingsStack } from './settingsStack';
@@ -27,6 +28,7 @@ export function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {discoverStack}
+          {eventsStack}
           {meStack}
           {settingsStack}
         </>

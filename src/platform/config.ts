@@ -25,5 +25,6 @@ export function readAppConfig({
     googleIosClientId: Config.GOOGLE_IOS_CLIENT_ID ?? '',
     appleServicesId: Config.APPLE_SERVICES_ID ?? '',
     appleRedirectUrl: Config.APPLE_REDIRECT_URI ?? '',
+    mapboxAccessToken: Config.MAPBOX_ACCESS_TOKEN ?? '',
   };
 }

@@ -1,4 +1,5 @@
 import type { AppConfig, Services } from '../services';
+import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -6,10 +7,12 @@ import { keyValueStorage, platformStorage } from './keyValueStorage';
 import { links } from './links';
 import { createLocalization } from './localization';
 import { createLocation } from './location';
+import { createMap } from './map/createMap';
 import { ModalDatePicker } from './ModalDatePicker';
 import { createNetwork } from './network';
 import { nfc } from './nfc';
 import { createNotifications } from './notifications';
+import { photos } from './photos';
 import { scanner } from './scanner';
 import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -21,6 +24,7 @@ export { readAppConfig } from './config';
 
 export function createNativeServices(config: AppConfig): Services {
   return {
+    calendar,
     clipboard,
     config,
     DatePicker: ModalDatePicker,
@@ -30,9 +34,11 @@ export function createNativeServices(config: AppConfig): Services {
     links,
     localization: createLocalization(platformStorage),
     location: createLocation(platformStorage),
+    map: createMap(config.mapboxAccessToken),
     network: createNetwork(),
     nfc,
     notifications: createNotifications(platformStorage),
+    photos,
     scanner,
     secureStorage: createSecureStorage(platformStorage),
     sharing,

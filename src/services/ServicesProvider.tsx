@@ -4,6 +4,7 @@ import {
   type ComponentType,
   type PropsWithChildren,
 } from 'react';
+import type { CalendarService } from './calendar';
 import type { ClipboardService } from './clipboard';
 import type { AppConfig } from './config';
 import type { DatePickerProps } from './datePicker';
@@ -13,9 +14,11 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { LinksService } from './links';
 import type { LocalizationService } from './localization';
 import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { NfcService } from './nfc';
 import type { NotificationsService } from './notifications';
+import type { PhotosService } from './photos';
 import type { ScannerService } from './scanner';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
@@ -25,6 +28,7 @@ import type { WakeLockService } from './wakeLock';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
+  calendar: CalendarService;
   clipboard: ClipboardService;
   config: AppConfig;
   DatePicker: ComponentType<DatePickerProps>;
@@ -34,9 +38,11 @@ export interface Services {
   links: LinksService;
   localization: LocalizationService;
   location: LocationService;
+  map: MapService;
   network: NetworkService;
   nfc: NfcService;
   notifications: NotificationsService;
+  photos: PhotosService;
   scanner: ScannerService;
   secureStorage: SecureStorage;
   sharing: SharingService;

@@ -7,4 +7,6 @@ export interface AppConfig {
   /** Services ID and redirect URL of Apple's web flow, which Android uses. */
   appleServicesId: string;
   appleRedirectUrl: string;
+  /** A public token. Empty hides the map. */
+  mapboxAccessToken: string;
 }

@@ -1,3 +1,4 @@
+export type * from './calendar';
 export type * from './clipboard';
 export type * from './config';
 export type * from './datePicker';
@@ -7,10 +8,12 @@ export type * from './keyValueStorage';
 export type * from './links';
 export type * from './localization';
 export type * from './location';
+export type * from './map';
 export type * from './network';
 export type * from './nfc';
 export type * from './notifications';
 export type * from './permissions';
+export type * from './photos';
 export type * from './scanner';
 export type * from './secureStorage';
 export type * from './sharing';

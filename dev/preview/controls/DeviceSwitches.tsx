@@ -36,6 +36,7 @@ function reinstallApp() {
 
 export function DeviceSwitches({ fakes }: PreviewHandle) {
   const { isConnected } = useStore(fakes.network.store);
+  const { areTilesFailing } = useStore(fakes.map.store);
 
   return (
     <section>
@@ -52,6 +53,13 @@ export function DeviceSwitches({ fakes }: PreviewHandle) {
           }
         >
           {isConnected ? 'Go offline' : 'Go online'}
+        </button>
+        <button
+          onClick={() =>
+            fakes.map.store.setState({ areTilesFailing: !areTilesFailing })
+          }
+        >
+          {areTilesFailing ? 'Restore map tiles' : 'Fail map tiles'}
         </button>
         <button onClick={restartApp}>Restart</button>
         <button onClick={reinstallApp}>Reinstall</button>

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ListingResponse } from '../../../api/generated';
 import { ActionButton } from '../../../components/ActionButton';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { ThemedText } from '../../../components/ThemedText';
-import { spacingScale } from '../../../theme/spacingScale';
+import { AvailabilityBar } from '../../../components/opportunities/AvailabilityBar';
 import { canWithdraw, getCurrentApplication } from '../applicationStatus';
 import { WithdrawButton } from './WithdrawButton';
 
@@ -18,19 +15,13 @@ export function ListingActionBar({ listing }: { listing: ListingResponse }) {
       : t('listing.refusalTags.listing_full');
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.slots}>
-        <ThemedText variant="labelStrong">{slotsLabel}</ThemedText>
-        <ProgressBar
-          value={listing.filled}
-          max={listing.slots}
-          label={slotsLabel}
-        />
-      </View>
-      <View style={styles.action}>
-        <ListingAction listing={listing} />
-      </View>
-    </View>
+    <AvailabilityBar
+      label={slotsLabel}
+      takenCount={listing.filled}
+      capacity={listing.slots}
+    >
+      <ListingAction listing={listing} />
+    </AvailabilityBar>
   );
 }
 
@@ -70,9 +61,3 @@ function ListingAction({ listing }: { listing: ListingResponse }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacingScale.gutter },
-  slots: { flex: 6, gap: spacingScale.xs, paddingTop: spacingScale.md },
-  action: { flex: 11 },
-});

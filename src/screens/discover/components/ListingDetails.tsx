@@ -12,6 +12,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
 import type { Listing } from '../hooks/useListing';
 import { useListingTranslation } from '../hooks/useListingTranslation';
+import { LinkedEventRow } from './LinkedEventRow';
 import { ListingAbout } from './ListingAbout';
 import { ListingNotice } from './ListingNotice';
 
@@ -46,6 +47,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
       <View style={styles.rows}>
         <ScheduleRow opportunity={listing} />
         <LocationRow opportunity={listing} />
+        {listing.eventId && <LinkedEventRow eventId={listing.eventId} />}
         <WeatherStrip opportunity={listing} />
       </View>
       <ListingAbout {...translation} />

@@ -1,6 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getListingOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import {
+  getEventOptions,
+  getListingOptions,
+} from '../../../api/generated/@tanstack/react-query.gen';
 import { ListingCategoryIcon } from '../../../components/ListingCategoryIcon';
 import type { OpportunitySummary } from '../../../components/opportunities/opportunity';
 import {
@@ -29,6 +32,11 @@ export function useSharedPreviews(): SharedPreview[] {
   const getIds = (type: ItemType) =>
     items.filter(item => item.type === type).map(item => item.id);
 
+  const eventQueries = useQueries({
+    queries: getIds('event').map(id =>
+      getEventOptions({ path: { event_id: id } }),
+    ),
+  });
   const listingQueries = useQueries({
     queries: getIds('listing').map(id =>
       getListingOptions({ path: { listing_id: id } }),
@@ -45,7 +53,10 @@ export function useSharedPreviews(): SharedPreview[] {
     };
   }
 
-  const descriptions = getLoadedItems(listingQueries).map(describeOpportunity);
+  const descriptions = [
+    ...getLoadedItems(listingQueries),
+    ...getLoadedItems(eventQueries),
+  ].map(describeOpportunity);
 
   return items.flatMap(item => {
     const description = descriptions.find(({ id }) => id === item.id);
