@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from damla.accounts.models import BloodType, User
 from damla.cities.models import City
+from damla.communities.models import Community
 from damla.core.database import Base, CreatedAt, UuidPrimaryKey
 
 
@@ -68,3 +69,19 @@ class BloodResponse(Base):
     offered_at: Mapped[datetime] = mapped_column(server_default=func.now())
     offer_count: Mapped[int] = mapped_column(server_default="1")
     withdrawn_at: Mapped[datetime | None]
+
+
+class BloodRequestPin(Base):
+    """A community's feed shows a request for as long as any member's pin of it remains."""
+
+    __tablename__ = "blood_request_pins"
+
+    community_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Community.id, ondelete="CASCADE"), primary_key=True
+    )
+    request_id: Mapped[UUID] = mapped_column(
+        ForeignKey(BloodRequest.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )

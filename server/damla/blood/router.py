@@ -1,9 +1,10 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Query, Response
 
 from damla.accounts.dependencies import CurrentUserDep
-from damla.blood import queries, responses, service
+from damla.blood import pins, queries, responses, service
 from damla.blood.dependencies import OwnRequestDep, ViewerDep, VisibleRequestDep
 from damla.blood.notifications import BLOOD_TAG
 from damla.blood.schemas import (
@@ -12,7 +13,9 @@ from damla.blood.schemas import (
     BloodRequestSummary,
     BloodRequestUpdate,
     BloodResponseDetail,
+    CommunityPinState,
 )
+from damla.communities.dependencies import JoinedCommunityIdDep
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.pagination import Page, PageParamsDep
 
@@ -21,9 +24,16 @@ router = APIRouter(prefix="/blood-requests", tags=[BLOOD_TAG])
 
 @router.get("")
 def list_blood_requests(
-    page: PageParamsDep, viewer: ViewerDep, session: SessionDep
+    page: PageParamsDep,
+    viewer: ViewerDep,
+    session: SessionDep,
+    community_id: Annotated[
+        UUID | None, Query(alias="communityId", description="Only the requests pinned there.")
+    ] = None,
 ) -> Page[BloodRequestSummary]:
     """Open requests: compatible first, then the caller's city, then the earliest deadline."""
+    if community_id:
+        return pins.fetch_pinned_requests(session, viewer, community_id, page)
     return queries.fetch_requests(session, viewer, queries.FEED_QUERY, page)
 
 
@@ -95,3 +105,28 @@ def withdraw_blood_response(
     request: VisibleRequestDep, user: CurrentUserDep, session: SessionDep, now: NowDep
 ) -> None:
     responses.withdraw_response(session, request, user.id, now)
+
+
+@router.get("/{request_id}/pins")
+def list_blood_request_pins(
+    request: VisibleRequestDep, page: PageParamsDep, user: CurrentUserDep, session: SessionDep
+) -> Page[CommunityPinState]:
+    return pins.fetch_pin_states(session, request.id, user.id, page)
+
+
+@router.put("/{request_id}/pins/{community_id}", status_code=204)
+def pin_blood_request(
+    request: VisibleRequestDep,
+    joined_community_id: JoinedCommunityIdDep,
+    user: CurrentUserDep,
+    session: SessionDep,
+    now: NowDep,
+) -> None:
+    pins.pin_request(session, request, joined_community_id, user.id, now)
+
+
+@router.delete("/{request_id}/pins/{community_id}", status_code=204)
+def unpin_blood_request(
+    request: VisibleRequestDep, community_id: UUID, user: CurrentUserDep, session: SessionDep
+) -> None:
+    pins.unpin_request(session, request, community_id, user.id)

@@ -97,3 +97,11 @@ class BloodResponseDetail(ApiModel):
     display_name: str
     created_at: datetime
     offered_at: datetime
+
+
+class CommunityPinState(ApiModel):
+    """One of the caller's communities, and whether the caller pinned the request there."""
+
+    community_id: UUID
+    community_name: str
+    is_pinned: bool
