@@ -12,6 +12,7 @@ ANTIGENS_BY_BLOOD_TYPE: dict[BloodType, set[str]] = {
     BloodType.O_POSITIVE: {"D"},
     BloodType.O_NEGATIVE: set(),
 }
+KNOWN_BLOOD_TYPES = list(ANTIGENS_BY_BLOOD_TYPE)
 
 
 def is_compatible(donor_type: BloodType, recipient_type: BloodType) -> bool:

@@ -5,9 +5,11 @@ from fastapi import APIRouter, Query, Response
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.blood import pins, queries, responses, service
+from damla.blood.compatibility import KNOWN_BLOOD_TYPES, list_recipient_types
 from damla.blood.dependencies import OwnRequestDep, ViewerDep, VisibleRequestDep
 from damla.blood.notifications import BLOOD_TAG
 from damla.blood.schemas import (
+    BloodCompatibility,
     BloodRequestCreate,
     BloodRequestDetail,
     BloodRequestSummary,
@@ -59,6 +61,12 @@ def list_answered_blood_requests(
 ) -> Page[BloodRequestSummary]:
     """The requests that the caller responded to: open ones first, then the newest."""
     return queries.fetch_requests(session, viewer, queries.ANSWERED_REQUESTS_QUERY, page)
+
+
+@router.get("/compatibility")
+async def get_blood_compatibility() -> BloodCompatibility:
+    table = {donor_type: list_recipient_types(donor_type) for donor_type in KNOWN_BLOOD_TYPES}
+    return BloodCompatibility(recipient_types_by_donor=table)
 
 
 @router.get("/{request_id}")

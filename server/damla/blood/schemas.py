@@ -105,3 +105,7 @@ class CommunityPinState(ApiModel):
     community_id: UUID
     community_name: str
     is_pinned: bool
+
+
+class BloodCompatibility(ApiModel):
+    recipient_types_by_donor: dict[BloodType, list[BloodType]]
