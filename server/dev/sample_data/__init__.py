@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from dev.sample_data.applications import seed_applications
+from dev.sample_data.blood import seed_blood_requests
 from dev.sample_data.communities import seed_communities, seed_community_scores
 from dev.sample_data.context import SeedContext
 from dev.sample_data.listings import seed_listings
@@ -18,6 +19,7 @@ SEED_STEPS = [
     seed_communities,
     seed_listings,
     seed_applications,
+    seed_blood_requests,
     seed_community_scores,
 ]
 
