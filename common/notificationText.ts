@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import { isolateText } from './bidi';
+import type { Formatters } from './formatters';
+import type { BadgeCode, BloodType, NotificationResponse } from './generated';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+type Translate = TFunction<'common'>;
+
+/** Translate the `code` or `count` of the types that display one. */
+function describeValues(
+  { type, itemType, code, count, bloodAlert }: NotificationResponse,
+  t: Translate,
+  formatters: Formatters,
+): string | null {
+  if (bloodAlert && count) {
+    const { neededBy, timeZone } = bloodAlert;
+    const deadline = formatters.formatDateTime(neededBy, timeZone);
+    return t('notifications.unitsBy', { count, deadline });
+  }
+  if (itemType === 'blood_request' && code) {
+    return formatters.formatBloodType(code as BloodType);
+  }
+  if (itemType === 'badge' && code) {
+    return t(`badges.${code as BadgeCode}.name`);
+  }
+  if (itemType === 'grant' && count) {
+    return t('notifications.daysLeft', { count });
+  }
+  if (type === 'checkin_confirmed' && count) {
+    return t('units.points', { count });
+  }
+  return null;
+}
+
+/** Return the sentence for the notification's type, and a body that names its item. */
+export function describeNotification(
+  notification: NotificationResponse,
+  t: Translate,
+  formatters: Formatters,
+): NotificationText {
+  const { type, title, organisationName, body, code, bloodAlert } =
+    notification;
+  const summary = [
+    title && isolateText(title),
+    organisationName && isolateText(organisationName),
+    describeValues(notification, t, formatters),
+  ];
+
+  return {
+    title: t(`notifications.titles.${type}`, {
+      bloodType: bloodAlert && formatters.formatBloodType(code as BloodType),
+      city: bloodAlert?.cityName,
+    }),
+    body: [summary.filter(Boolean).join(' · '), body]
+      .filter(Boolean)
+      .join('\n'),
+  };
+}

@@ -1,0 +1,51 @@
+from functools import partial
+from uuid import UUID
+
+from damla.blood.alerts.unsubscribe import build_unsubscribe_url
+from damla.blood.formatting import format_blood_type
+from damla.blood.models import BloodRequest
+from damla.blood.queries import build_share_url
+from damla.core.formatting import format_calendar_date, format_time_of_day
+from damla.core.languages import Language
+from damla.core.settings import Settings
+from damla.core.templates import MailAction, MailContent, render_mail
+from damla.core.translations import resolve_language, translate
+from damla.gateways.mail import MailMessage
+
+
+def build_alert_mail(
+    request: BloodRequest, user_id: UUID, email: str, locale: Language, settings: Settings
+) -> MailMessage:
+    language = resolve_language(locale)
+    t = partial(translate, language)
+    city = request.city
+    unsubscribe_url = build_unsubscribe_url(user_id, language, settings)
+    heading = t(
+        "alerts:mail.heading",
+        bloodType=format_blood_type(request.blood_type, language),
+        city=city.name,
+    )
+    content = MailContent(
+        subject=heading,
+        heading=heading,
+        paragraphs=[
+            f"{request.hospital_name}\n{request.address}",
+            t(
+                "alerts:mail.deadline",
+                count=request.units,
+                date=format_calendar_date(request.needed_by, city.time_zone, language),
+                time=format_time_of_day(request.needed_by, city.time_zone, language),
+            ),
+            t("alerts:mail.match"),
+        ],
+        action=MailAction(t("alerts:mail.action"), build_share_url(settings, request.id)),
+        footnote=t("alerts:mail.footnote"),
+        footnote_link=MailAction(t("alerts:mail.unsubscribe"), unsubscribe_url),
+    )
+    mail = render_mail(language, content)
+    # RFC 8058: a mail client unsubscribes with one POST request.
+    headers = {
+        "List-Unsubscribe": f"<{unsubscribe_url}>",
+        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+    }
+    return MailMessage(email, mail.subject, mail.text, mail.html, headers)

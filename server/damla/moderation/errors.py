@@ -1,0 +1,5 @@
+from damla.core.errors import ConflictError
+
+
+class ReportAlreadyResolvedError(ConflictError):
+    code = "report_already_resolved"

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../services';
+
+/** `status` is read again whenever the app returns from the system settings. */
+export function useNotificationPermission() {
+  const { notifications } = useServices();
+  const { data: status, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: notifications.getPermissionStatus,
+    networkMode: 'always',
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
+
+  async function requestPermission(): Promise<void> {
+    await notifications.requestPermission();
+    await refetch();
+  }
+
+  return { status, requestPermission };
+}

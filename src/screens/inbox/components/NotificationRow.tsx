@@ -1,0 +1,72 @@
+import { describeNotification } from '@damla/common/notificationText';
+import Monitor from 'lucide-react-native/icons/monitor';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { NotificationResponse } from '../../../api/generated';
+import { ContentCard } from '../../../components/ContentCard';
+import { IconCaption } from '../../../components/IconCaption';
+import { StatusTag } from '../../../components/StatusTag';
+import { ThemedText } from '../../../components/ThemedText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useOpenItem } from '../../../itemRoutes';
+import {
+  getNotificationTarget,
+  isPanelNotification,
+} from '../../../sync/notifications/notificationTarget';
+import { spacingScale } from '../../../theme/spacingScale';
+import { NotificationIcon } from './NotificationIcon';
+
+interface NotificationRowProps {
+  notification: NotificationResponse;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: NotificationRowProps) {
+  const { t } = useTranslation('inbox');
+  const { t: translateCommon } = useTranslation('common');
+  const formatters = useFormatters();
+  const openItem = useOpenItem();
+  const target = getNotificationTarget(notification);
+  const { title, body } = describeNotification(
+    notification,
+    translateCommon,
+    formatters,
+  );
+  // A device clock that runs behind must not date a notification in the future.
+  const createdAt = Math.min(Date.parse(notification.createdAt), Date.now());
+
+  return (
+    <ContentCard
+      onPress={target ? () => openItem(target.type, target.id) : undefined}
+      style={styles.card}
+    >
+      <NotificationIcon type={notification.type} />
+      <View style={styles.texts}>
+        <ThemedText variant={isNew ? 'labelStrong' : 'label'}>
+          {title}
+        </ThemedText>
+        {body ? <ThemedText color="secondary">{body}</ThemedText> : null}
+        {isPanelNotification(notification) && (
+          <IconCaption icon={Monitor} text={t('inPanel')} />
+        )}
+        <View style={styles.footer}>
+          <ThemedText variant="caption" color="caption">
+            {formatters.formatRelativeTime(createdAt)}
+          </ThemedText>
+          {isNew && <StatusTag label={t('new')} />}
+        </View>
+      </View>
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacingScale.md },
+  texts: { flex: 1, gap: spacingScale.xxs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,15 @@
+import { noop } from '@tanstack/react-query';
+import type { Cleanup } from '../auth/sessionTasks';
+import type { AppRuntime } from '../runtime';
+
+/** The work of one background fetch. Each step does nothing while no user is signed in. */
+export async function runBackgroundSync(runtime: AppRuntime): Promise<void> {
+  await runtime.notificationDelivery.catchUp();
+}
+
+export function scheduleBackgroundSync(runtime: AppRuntime): Cleanup {
+  runtime.services.backgroundWork.schedulePeriodicTask(() =>
+    runBackgroundSync(runtime),
+  );
+  return noop;
+}
