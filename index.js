@@ -6,8 +6,13 @@ import { use } from 'react';
 import { AppRegistry, Platform } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
-import { createNativeServices, readAppConfig } from './src/platform';
+import {
+  createNativeServices,
+  readAppConfig,
+  registerHeadlessTasks,
+} from './src/platform';
 import { createAppRuntime } from './src/runtime';
+import { runBackgroundSync } from './src/sync/backgroundSync';
 
 /** The API of `npm run dev`, as the Android emulator or the iOS simulator addresses it. */
 const LOCAL_API_URL =
@@ -25,3 +30,4 @@ function AppRoot() {
 }
 
 AppRegistry.registerComponent(appName, () => AppRoot);
+registerHeadlessTasks(async () => runBackgroundSync(await runtimePromise));

@@ -18,6 +18,7 @@ const ITEM_ROUTES = {
   certificate: certificateId => ['CertificateDetail', { certificateId }],
   event: eventId => ['EventDetail', { eventId }],
   listing: listingId => ['ListingDetail', { listingId }],
+  notification: () => ['Inbox', undefined],
   organisation: organisationId => ['OrganisationDetail', { organisationId }],
 } satisfies Record<string, (id: string) => Destination>;
 
@@ -34,6 +35,7 @@ function createOpenAction(
   const focusedRoute = routes[index];
   // `navigate` would replace the other item, and Back could not return to it.
   const isOtherItemOpen =
+    params !== undefined &&
     focusedRoute.name === name &&
     !Object.values(focusedRoute.params ?? {}).includes(id);
   return isOtherItemOpen

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReportedItemType } from './api/generated';
 
 export type TabRouteParams = {
   Discover: undefined;
@@ -21,6 +22,16 @@ type OnboardingRouteParams = {
   BloodTypeStep: undefined;
   LocationStep: undefined;
   NotificationStep: undefined;
+};
+
+type InboxRouteParams = {
+  Inbox: undefined;
+  AlertPreferences: undefined;
+};
+
+type ModerationRouteParams = {
+  ReportForm: { itemType: ReportedItemType; itemId: string };
+  BlockedUsers: undefined;
 };
 
 type DiscoverRouteParams = {
@@ -52,6 +63,8 @@ type SettingsRouteParams = {
 export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 } & SignInRouteParams &
+  InboxRouteParams &
+  ModerationRouteParams &
   OnboardingRouteParams &
   SettingsRouteParams &
   DiscoverRouteParams &

@@ -15,9 +15,18 @@ import { type Auth, createAuth } from './auth/auth';
 import type { SessionTask } from './auth/sessionTasks';
 import { loadPreferences, type Preferences } from './preferences/preferences';
 import type { Services } from './services';
+import { scheduleBackgroundSync } from './sync/backgroundSync';
 import { type CalendarSync, createCalendarSync } from './sync/calendarSync';
 import { type IncomingLinks, startIncomingLinks } from './sync/incomingLinks';
 import { startLiveUpdates } from './sync/liveUpdates';
+import {
+  type BackgroundConnection,
+  createBackgroundConnection,
+} from './sync/notifications/backgroundConnection';
+import {
+  createNotificationDelivery,
+  type NotificationDelivery,
+} from './sync/notifications/notificationDelivery';
 import { startProfileLocaleSync } from './sync/profileLocale';
 import { startPushTokenSync } from './sync/pushToken';
 import { createSharedItems, type SharedItems } from './sync/sharedItems';
@@ -26,10 +35,12 @@ import { startTicketSync } from './sync/tickets';
 /** The app's state outside React, which screens and background tasks share. Create one per process. */
 export interface AppRuntime {
   auth: Auth;
+  backgroundConnection: BackgroundConnection;
   calendarSync: CalendarSync;
   connectivity: ConnectivityMonitor;
   i18n: I18n;
   incomingLinks: IncomingLinks;
+  notificationDelivery: NotificationDelivery;
   preferences: Preferences;
   pushGateway: PushGateway;
   queryClient: QueryClient;
@@ -47,6 +58,9 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
   return [
     ({ storage }) => startCachePersistence(runtime.queryClient, storage),
     ({ sessionToken }) => startLiveUpdates(runtime, sessionToken),
+    ({ storage }) => runtime.notificationDelivery.start(runtime, storage),
+    runtime.backgroundConnection.start,
+    () => scheduleBackgroundSync(runtime),
     () => startProfileLocaleSync(runtime),
     ({ user }) => startPushTokenSync(runtime, user),
     () => startTicketSync(runtime),
@@ -81,10 +95,12 @@ export async function createAppRuntime(
 
   const runtime: AppRuntime = {
     auth,
+    backgroundConnection: createBackgroundConnection(services, i18n),
     calendarSync: createCalendarSync(services.calendar, queryClient),
     connectivity,
     i18n,
     incomingLinks,
+    notificationDelivery: createNotificationDelivery(),
     preferences,
     pushGateway:
       transports.pushGateway ??

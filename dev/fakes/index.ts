@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services';
+import { createFakeBackgroundWork } from './backgroundWork';
 import { createFakeCalendar } from './calendar';
 import { createFakeClipboard } from './clipboard';
 import { createFakeConfig } from './config';
@@ -22,6 +23,7 @@ import { createFakeWakeLock } from './wakeLock';
 
 function createDefaultFakes() {
   return {
+    backgroundWork: createFakeBackgroundWork(),
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     config: createFakeConfig(),

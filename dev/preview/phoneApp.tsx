@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { App } from '../../src/App';
 import { createAppRuntime } from '../../src/runtime';
 import { createBrowserFakes } from './browserFakes';
+import { NotificationBanner } from './NotificationBanner';
 import type { PreviewHandle } from './previewHandle';
 
 // @gorhom/bottom-sheet calls this method, which react-native-web has under its older name.
@@ -26,6 +27,7 @@ function PhoneApp({ fakes, runtime }: PreviewHandle) {
   return (
     <View {...{ dir }} style={styles.root}>
       <App runtime={runtime} />
+      <NotificationBanner fakes={fakes} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
   createUser,
 } from './routes/accounts';
 import { addCityRoutes } from './routes/cities';
+import { addAlertRoutes, addInboxRoutes } from './routes/notifications';
 
 export const PUBLIC_URL = 'https://damla.example';
 
@@ -28,5 +29,7 @@ export function createServer(user = createUser()): TestServer {
   addSignInRoutes(server);
   addProfileRoutes(server, user);
   addCityRoutes(server);
+  addInboxRoutes(server);
+  addAlertRoutes(server);
   return Object.assign(server, { user });
 }

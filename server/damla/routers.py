@@ -1,6 +1,7 @@
 """The router of each domain. Importing them also registers every model and error code."""
 
 from damla.accounts.router import router as accounts_router
+from damla.blood.alerts.router import router as blood_alerts_router
 from damla.blood.router import router as blood_router
 from damla.certificates.router import router as certificates_router
 from damla.checkin.router import router as checkin_router
@@ -11,6 +12,7 @@ from damla.events.router import router as events_router
 from damla.impact.router import router as impact_router
 from damla.inbox.router import router as inbox_router
 from damla.listings.router import router as listings_router
+from damla.moderation.router import router as moderation_router
 from damla.notifications.router import router as notifications_router
 from damla.organisations.router import router as organisations_router
 from damla.profile.router import router as profile_router
@@ -21,6 +23,7 @@ from damla.website.router import router as website_router
 
 ROUTERS = [
     accounts_router,
+    blood_alerts_router,
     blood_router,
     certificates_router,
     checkin_router,
@@ -30,6 +33,7 @@ ROUTERS = [
     impact_router,
     inbox_router,
     listings_router,
+    moderation_router,
     notifications_router,
     organisations_router,
     profile_router,

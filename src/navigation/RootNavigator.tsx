@@ -2,7 +2,9 @@ import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
+import { inboxStack } from './inboxStack';
 import { meStack } from './meStack';
+import { moderationStack } from './moderationStack';
 import { onboardingStack } from './onboardingStack';
 import { settingsStack } from './settingsStack';
 import { signInStack } from './signInStack';
@@ -29,7 +31,9 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {discoverStack}
           {eventsStack}
+          {inboxStack}
           {meStack}
+          {moderationStack}
           {settingsStack}
         </>
       )}

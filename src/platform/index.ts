@@ -1,4 +1,5 @@
 import type { AppConfig, Services } from '../services';
+import { createBackgroundWork } from './backgroundWork';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { files } from './files';
@@ -20,10 +21,12 @@ import { createSocialSignIn } from './socialSignIn';
 import { createTranslation } from './translation/createTranslation';
 import { createWakeLock } from './wakeLock';
 
+export { registerHeadlessTasks } from './backgroundWork';
 export { readAppConfig } from './config';
 
 export function createNativeServices(config: AppConfig): Services {
   return {
+    backgroundWork: createBackgroundWork(),
     calendar,
     clipboard,
     config,

@@ -4,6 +4,7 @@ import {
   type ComponentType,
   type PropsWithChildren,
 } from 'react';
+import type { BackgroundWorkService } from './backgroundWork';
 import type { CalendarService } from './calendar';
 import type { ClipboardService } from './clipboard';
 import type { AppConfig } from './config';
@@ -28,6 +29,7 @@ import type { WakeLockService } from './wakeLock';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
+  backgroundWork: BackgroundWorkService;
   calendar: CalendarService;
   clipboard: ClipboardService;
   config: AppConfig;

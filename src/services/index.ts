@@ -1,3 +1,4 @@
+export type * from './backgroundWork';
 export type * from './calendar';
 export type * from './clipboard';
 export type * from './config';

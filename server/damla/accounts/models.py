@@ -2,7 +2,17 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, false, true
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    false,
+    text,
+    true,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -53,6 +63,13 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("health_consent OR health_blood_type IS NULL", name="health_consent"),
+        Index(
+            "ix_users_alert_mail", "city_id", "id", postgresql_where=text("is_alert_mail_enabled")
+        ),
+        # These three serve the administrators' user list.
+        Index(None, "created_at", "id"),
+        Index("ix_users_email_prefix", "email", postgresql_ops={"email": "text_pattern_ops"}),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,12 +1,11 @@
 from datetime import timedelta
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request, Response
 
-from damla.accounts import oauth, sessions, sign_in_requests, users
+from damla.accounts import oauth, sessions, sign_in_requests
 from damla.accounts.blocks_router import router as blocks_router
 from damla.accounts.cookies import delete_session_cookie, set_session_cookie
-from damla.accounts.dependencies import UserSessionDep, require_admin
+from damla.accounts.dependencies import UserSessionDep
 from damla.accounts.jobs import send_sign_in_mail
 from damla.accounts.models import SignInClient
 from damla.accounts.schemas import (
@@ -27,9 +26,6 @@ from damla.core.tokens import hash_with_key
 SIGN_IN_IP_LIMIT = RateLimit("sign-in per IP address", max_count=2000, window=timedelta(hours=1))
 
 auth_router = APIRouter(prefix="/auth", tags=["auth"])
-admin_router = APIRouter(
-    prefix="/admin/users", tags=["admin", "users"], dependencies=[Depends(require_admin)]
-)
 
 
 def enforce_ip_limit(
@@ -92,17 +88,6 @@ def sign_out(user_session: UserSessionDep, response: Response, session: SessionD
     delete_session_cookie(response)
 
 
-@admin_router.put("/{user_id}/suspension", status_code=204)
-def suspend_user(user_id: UUID, session: SessionDep, now: NowDep) -> None:
-    """Sign the user out everywhere, and refuse their sign-ins."""
-    users.suspend_user(session, users.get_user(session, user_id), now)
-
-
-@admin_router.delete("/{user_id}/suspension", status_code=204)
-def reinstate_user(user_id: UUID, session: SessionDep) -> None:
-    users.get_user(session, user_id).suspended_at = None
-
-
 def _deliver_session_token(
     session_token: str, client: SignInClient, response: Response, settings: Settings
 ) -> SessionResponse:
@@ -113,5 +98,4 @@ def _deliver_session_token(
 
 router = APIRouter()
 router.include_router(auth_router)
-router.include_router(admin_router)
 router.include_router(blocks_router)

@@ -41,6 +41,7 @@ class MailContent:
     action: MailAction | None = None
     code: MailCode | None = None
     footnote: str | None = None
+    footnote_link: MailAction | None = None
 
 
 @dataclass(frozen=True)

@@ -63,7 +63,9 @@ def fetch_user_applications(
     statuses: list[ApplicationStatus] | None,
     page: PageParams,
 ) -> Page[ApplicationResponse]:
-    statement = SELECT_APPLICATIONS.where(Application.user_id == user_id)
+    statement = SELECT_APPLICATIONS.where(
+        Application.user_id == user_id, Listing.removed_at.is_(None)
+    )
     if statuses:
         statement = statement.where(Application.status.in_(statuses))
     query = KeysetQuery(statement, Application.applied_at, Application.id, descending=True)

@@ -38,7 +38,7 @@ SELECT_PUBLISHED_LISTINGS = (
     .outerjoin(
         Application, and_(Application.listing_id == Listing.id, Application.user_id == USER_ID)
     )
-    .where(Organisation.verified)
+    .where(Organisation.verified, Listing.removed_at.is_(None))
 )
 SELECT_PUBLISHED_LISTING = SELECT_PUBLISHED_LISTINGS.where(Listing.id == bindparam("listing_id"))
 SELECT_OVERLAPPING_LISTING = (

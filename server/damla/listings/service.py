@@ -24,7 +24,9 @@ from damla.organisations.models import Organisation
 
 def get_published_listing(session: Session, listing_id: UUID) -> Listing:
     listing = session.scalar(
-        select(Listing).join(Organisation).where(Listing.id == listing_id, Organisation.verified)
+        select(Listing)
+        .join(Organisation)
+        .where(Listing.id == listing_id, Organisation.verified, Listing.removed_at.is_(None))
     )
     if listing is None:
         raise NotFoundError(f"No published listing has id {listing_id}")
@@ -89,6 +91,17 @@ def update_listing(session: Session, listing: Listing, body: ListingUpdate, now:
         )
     elif has_time_or_location_changed:
         notify_about_listing(session, listing, applicant_ids, NotificationType.LISTING_CHANGED, now)
+    publish_listing_change(session, listing, applicant_ids)
+
+
+def remove_listing(session: Session, listing: Listing, now: datetime) -> None:
+    """Cancel and hide `listing` on an administrator's decision."""
+    lock_listing(session, listing)
+    listing.status = ListingStatus.CANCELLED
+    listing.removed_at = now
+    applicant_ids = _list_active_applicant_ids(session, listing)
+    user_ids = [*applicant_ids, *list_member_ids(session, listing.organisation_id)]
+    notify_about_listing(session, listing, user_ids, NotificationType.LISTING_REMOVED, now)
     publish_listing_change(session, listing, applicant_ids)
 
 

@@ -8,6 +8,13 @@ from damla.core.schemas import ApiModel, SingleLineText
 from damla.notifications.types import NotificationItemType, NotificationType, get_item_type
 
 
+class BloodAlertDetails(ApiModel):
+    city: str
+    city_name: str
+    time_zone: str
+    needed_by: datetime
+
+
 class NotificationResponse(ApiModel):
     """An inbox item, and the message that pushes it. Clients translate a sentence for `type`."""
 
@@ -22,6 +29,9 @@ class NotificationResponse(ApiModel):
         default=None, description="An enum value that clients translate: a badge or a blood type"
     )
     count: int | None = Field(default=None, description="Points, units or remaining days")
+    blood_alert: BloodAlertDetails | None = Field(
+        default=None, description="Only for blood_request_created"
+    )
 
     @computed_field  # type: ignore[prop-decorator]
     @property

@@ -3,6 +3,7 @@ from fastapi import APIRouter, Response
 from damla.accounts.cookies import delete_session_cookie
 from damla.accounts.dependencies import CurrentUserDep, UserSessionDep
 from damla.accounts.sessions import move_push_token
+from damla.blood.alerts.preferences import prevent_alert_replay
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.downloads import build_download_headers
 from damla.profile.deletion import delete_account
@@ -27,7 +28,8 @@ def get_me(user_session: UserSessionDep, session: SessionDep, now: NowDep) -> Us
 def update_me(
     body: UpdateProfileRequest, user_session: UserSessionDep, session: SessionDep, now: NowDep
 ) -> UserResponse:
-    update_profile(session, user_session.user, body)
+    with prevent_alert_replay(user_session.user, now):
+        update_profile(session, user_session.user, body)
     return get_profile(session, user_session, now)
 
 
@@ -50,7 +52,8 @@ def export_me(
 def set_blood_type(
     body: BloodTypeRequest, user_session: UserSessionDep, session: SessionDep, now: NowDep
 ) -> UserResponse:
-    update_blood_type(session, user_session.user, body.blood_type, body.source)
+    with prevent_alert_replay(user_session.user, now):
+        update_blood_type(session, user_session.user, body.blood_type, body.source)
     return get_profile(session, user_session, now)
 
 

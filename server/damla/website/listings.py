@@ -20,7 +20,7 @@ def show_listing_page(
     listing = session.get(
         Listing, listing_id, options=[joinedload(Listing.organisation), joinedload(Listing.city)]
     )
-    if listing is None or not listing.organisation.verified:
+    if listing is None or listing.removed_at or not listing.organisation.verified:
         return render_not_found_page(request)
     free_slot_count = listing.slots - listing.filled
     return render_page(

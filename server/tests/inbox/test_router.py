@@ -27,6 +27,8 @@ def test_inbox_item_has_text_parameters(client, session):
             "body": None,
             "code": None,
             "count": None,
+            "bloodAlert": None,
+            "isRead": False,
         }
     ]
 

@@ -1,4 +1,6 @@
 import { useAuth } from '../../auth/useAuth';
+import { GroupedCard } from '../../components/GroupedCard';
+import { AlertMailSwitch } from '../../components/notifications/AlertMailSwitch';
 import { PermissionStep } from './components/PermissionStep';
 import { NotificationIllustration } from './illustrations/NotificationIllustration';
 
@@ -10,6 +12,10 @@ export function NotificationStepScreen() {
       permission="notifications"
       illustration={NotificationIllustration}
       onDone={finishOnboarding}
-    />
+    >
+      <GroupedCard>
+        <AlertMailSwitch />
+      </GroupedCard>
+    </PermissionStep>
   );
 }

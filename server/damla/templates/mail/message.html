@@ -29,6 +29,9 @@
         {% if content.footnote %}
         <p style="margin:24px 0 0;color:#6B7280;font-size:14px;line-height:20px">{{ content.footnote }}</p>
         {% endif %}
+        {% if content.footnote_link %}
+        <p style="margin:8px 0 0;font-size:14px"><a href="{{ content.footnote_link.url }}" style="color:#5243C9">{{ content.footnote_link.label }}</a></p>
+        {% endif %}
       </td>
     </tr>
     <tr>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { IconButton } from '../../../components/IconButton';
+import { InboxButton } from '../../../components/notifications/InboxButton';
 import { CityPickerSheet } from '../../../components/pickers/CityPickerSheet';
 import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
@@ -28,6 +29,7 @@ export function DiscoverHeader({ filters, onChange }: ListingFilterProps) {
           'aria-label': t('feed.changeCity', { city: cityName }),
           onPress: () => setOpenSheet('city'),
         }}
+        actions={<InboxButton />}
       >
         <SearchField
           variant="raised"

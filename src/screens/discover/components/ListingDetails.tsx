@@ -2,6 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
+import { ReportButton } from '../../../components/moderation/ReportButton';
 import { LocationRow } from '../../../components/opportunities/LocationRow';
 import { OrganisationLink } from '../../../components/opportunities/OrganisationLink';
 import { PointsTag } from '../../../components/opportunities/PointsTag';
@@ -51,6 +52,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
         <WeatherStrip opportunity={listing} />
       </View>
       <ListingAbout {...translation} />
+      <ReportButton itemType="listing" itemId={listing.id} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoticeBanner } from '../../../components/NoticeBanner';
@@ -9,7 +10,7 @@ import {
 } from './IllustratedHeading';
 import { StepLayout } from './StepLayout';
 
-interface PermissionStepProps {
+interface PermissionStepProps extends PropsWithChildren {
   permission: 'location' | 'notifications';
   illustration: IllustratedHeadingProps['illustration'];
   /** Called on Skip, and after the system prompt whatever its result. */
@@ -21,6 +22,7 @@ export function PermissionStep({
   permission,
   illustration,
   onDone,
+  children,
 }: PermissionStepProps) {
   const { t } = useTranslation('onboarding');
   const permissionService = useServices()[permission];
@@ -44,6 +46,7 @@ export function PermissionStep({
           description={t(`${permission}.description`)}
         />
       </View>
+      {children}
       <NoticeBanner
         tone="neutral"
         icon={ShieldCheck}
