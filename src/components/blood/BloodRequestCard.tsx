@@ -1,0 +1,72 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenItem } from '../../itemRoutes';
+import { spacingScale } from '../../theme/spacingScale';
+import { ActionButton } from '../ActionButton';
+import { ContentCard } from '../ContentCard';
+import { PressableSurface } from '../PressableSurface';
+import { OfferHelpButton } from './OfferHelpButton';
+import { RequestOverview, type RequestProps } from './RequestOverview';
+import { ShareRequestButton } from './ShareRequestButton';
+
+export function BloodRequestCard({ request }: RequestProps) {
+  const openItem = useOpenItem();
+
+  return (
+    <ContentCard
+      role="group"
+      aria-label={request.hospitalName}
+      isPadded={false}
+    >
+      <PressableSurface
+        style={styles.overview}
+        onPress={() => openItem('blood-request', request.id)}
+      >
+        <RequestOverview request={request} />
+      </PressableSurface>
+      {request.status === 'open' && (
+        <View style={styles.actions}>
+          <View style={styles.mainAction}>
+            <MainAction request={request} />
+          </View>
+          <ShareRequestButton request={request} variant="outline" />
+        </View>
+      )}
+    </ContentCard>
+  );
+}
+
+function MainAction({ request }: RequestProps) {
+  const { t } = useTranslation('blood');
+  const openItem = useOpenItem();
+  const openDetail = (id: string) => openItem('blood-request', id);
+
+  if (!request.isOwn && !request.hasResponded) {
+    return (
+      <OfferHelpButton request={request} size="small" onOffered={openDetail} />
+    );
+  }
+  return (
+    <ActionButton
+      size="small"
+      variant="tinted"
+      {...(request.isOwn
+        ? { label: t('actions.seeDonors'), icon: Users, tone: 'danger' }
+        : { label: t('actions.coming'), icon: CircleCheck, tone: 'success' })}
+      onPress={() => openDetail(request.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { padding: spacingScale.lg },
+  actions: {
+    flexDirection: 'row',
+    gap: spacingScale.sm,
+    margin: spacingScale.lg,
+    marginTop: -spacingScale.xs,
+  },
+  mainAction: { flex: 1 },
+});

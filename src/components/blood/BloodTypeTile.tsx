@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import type { BloodType } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useTheme } from '../../theme/useTheme';
+import { type DiscShape, getDiscStyle } from '../discStyle';
+import { ThemedText } from '../ThemedText';
+
+const FONT_SIZE_RATIO = 0.35;
+
+interface BloodTypeTileProps {
+  bloodType: BloodType;
+  variant?: 'solid' | 'tinted' | 'muted';
+  size?: number;
+  shape?: DiscShape;
+}
+
+export function BloodTypeTile({
+  bloodType,
+  variant = 'solid',
+  size = 44,
+  shape = 'rounded',
+}: BloodTypeTileProps) {
+  const { formatBloodType, formatSpokenBloodType } = useFormatters();
+  const { tones } = useTheme();
+  const colorsByVariant = {
+    solid: ['onFill', tones.danger.fill],
+    tinted: ['danger', tones.danger.tint],
+    muted: ['neutral', tones.neutral.tint],
+  } as const;
+  const [color, backgroundColor] = colorsByVariant[variant];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatSpokenBloodType(bloodType)}
+      style={getDiscStyle(size, shape, backgroundColor)}
+    >
+      <ThemedText
+        variant="display"
+        color={color}
+        allowFontScaling={false}
+        style={{
+          fontSize: Math.round(size * FONT_SIZE_RATIO),
+          lineHeight: size,
+        }}
+      >
+        {formatBloodType(bloodType)}
+      </ThemedText>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { isolateText } from '@damla/common/bidi';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BloodRequestSummary } from '../../api/generated';
+import { spacingScale } from '../../theme/spacingScale';
+import { ProgressBar } from '../ProgressBar';
+import { ThemedText } from '../ThemedText';
+import { BloodTypeTile } from './BloodTypeTile';
+import { RequestStatusTag } from './RequestStatusTag';
+import { useElapsedTime } from './useElapsedTime';
+
+export interface RequestProps {
+  request: BloodRequestSummary;
+}
+
+/** The content of a request's card: type, hospital, progress and deadline. */
+export function RequestOverview({ request }: RequestProps) {
+  const { t } = useTranslation('blood');
+  const donorCountLabel = useDonorCountLabel(request);
+  const isOpen = request.status === 'open';
+
+  return (
+    <View style={styles.overview}>
+      <View style={styles.heading}>
+        <BloodTypeTile
+          bloodType={request.bloodType}
+          variant={isOpen ? 'solid' : 'muted'}
+          size={56}
+        />
+        <View style={styles.titles}>
+          <ThemedText variant="subheading" numberOfLines={3}>
+            {request.hospitalName}
+          </ThemedText>
+          <PostedCaption request={request} />
+        </View>
+      </View>
+      {isOpen && (
+        <ProgressBar
+          tone="danger"
+          value={request.responderCount}
+          max={request.units}
+          label={t('responders.title')}
+        />
+      )}
+      <View style={styles.facts}>
+        <ThemedText variant="caption" color="secondary">
+          {`${t('units', { count: request.units })} · ${donorCountLabel}`}
+        </ThemedText>
+        <RequestStatusTag request={request} hasCountdown />
+      </View>
+    </View>
+  );
+}
+
+export function useDonorCountLabel({
+  status,
+  responderCount: count,
+}: BloodRequestSummary): string {
+  const { t } = useTranslation('blood');
+  if (status !== 'open') {
+    return t('donors.answered', { count });
+  }
+  return count > 0 ? t('donors.coming', { count }) : t('donors.noneYet');
+}
+
+function PostedCaption({ request }: RequestProps) {
+  const { t } = useTranslation('blood');
+  const time = useElapsedTime(request.createdAt);
+
+  return (
+    <ThemedText variant="caption" color="caption">
+      {t('posted', { city: isolateText(request.cityDetails.name), time })}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacingScale.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  titles: { flex: 1, gap: spacingScale.xxs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacingScale.sm,
+  },
+});

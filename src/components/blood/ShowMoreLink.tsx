@@ -1,0 +1,19 @@
+import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
+import { useTranslation } from 'react-i18next';
+import { NextPageFooter } from '../NextPageFooter';
+import { TextLink } from '../TextLink';
+
+/** Paging for a list that is one section of a scrolling page. */
+export function ShowMoreLink<Item>({ query }: { query: PaginatedQuery<Item> }) {
+  const { t } = useTranslation('blood');
+  const isIdle = !query.isFetchingNextPage && !query.isFetchNextPageError;
+
+  return query.hasNextPage && isIdle ? (
+    <TextLink
+      label={t('actions.showMore')}
+      onPress={() => query.fetchNextPage()}
+    />
+  ) : (
+    <NextPageFooter query={query} />
+  );
+}

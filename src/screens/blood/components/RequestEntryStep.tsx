@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { FieldLayout } from '../../../components/FieldLayout';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { BloodTypePicker } from '../../../components/pickers/BloodTypePicker';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { useOwnOpenRequests } from '../hooks/useOwnOpenRequests';
+import type { RequestFormControl } from '../hooks/useRequestForm';
+import { RequestFields } from './RequestFields';
+
+// The server enforces the limit; the warning only spares the user a form that it would refuse.
+const MAX_OPEN_REQUESTS = 3;
+
+interface RequestEntryStepProps {
+  control: RequestFormControl;
+  onContinue: () => void;
+}
+
+export function RequestEntryStep({
+  control,
+  onContinue,
+}: RequestEntryStepProps) {
+  const { t } = useTranslation(['blood', 'common']);
+  const navigation = useNavigation();
+  const isAtLimit = useOwnOpenRequests().length >= MAX_OPEN_REQUESTS;
+  const { field, fieldState } = useController({ control, name: 'bloodType' });
+
+  return (
+    <ScreenLayout
+      title={t('form.title')}
+      isScrollable
+      footer={
+        <ActionButton
+          label={t('form.review')}
+          tone="danger"
+          onPress={onContinue}
+        />
+      }
+    >
+      {isAtLimit && (
+        <NoticeBanner
+          tone="warning"
+          message={t('common:errors.open_request_limit_reached')}
+          action={{
+            label: t('history.title'),
+            onPress: () => navigation.navigate('BloodRequestHistory'),
+          }}
+        />
+      )}
+      <FieldLayout
+        label={t('form.bloodType')}
+        error={fieldState.error?.message}
+      >
+        <BloodTypePicker value={field.value} onChange={field.onChange} />
+      </FieldLayout>
+      <RequestFields control={control} />
+    </ScreenLayout>
+  );
+}

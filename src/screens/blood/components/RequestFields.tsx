@@ -1,0 +1,70 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/FormTextField';
+import { CityField } from '../../../components/pickers/CityField';
+import type { RequestFormControl } from '../hooks/useRequestForm';
+import { serverFields } from '../requestSchema';
+import { DeadlineField } from './DeadlineField';
+import { UnitsField } from './UnitsField';
+
+/** Every field that can still be edited after publishing. */
+export function RequestFields({ control }: { control: RequestFormControl }) {
+  const { t } = useTranslation('blood');
+  const units = useController({ control, name: 'units' });
+  const city = useController({ control, name: 'city' });
+  const neededBy = useController({ control, name: 'neededBy' });
+
+  return (
+    <>
+      <UnitsField value={units.field.value} onChange={units.field.onChange} />
+      <FormTextField
+        control={control}
+        name="hospitalName"
+        label={t('form.hospitalName')}
+        placeholder={t('form.hospitalNamePlaceholder')}
+        maxLength={serverFields.hospitalName.maxLength ?? undefined}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('form.address')}
+        placeholder={t('form.addressPlaceholder')}
+        maxLength={serverFields.address.maxLength ?? undefined}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <CityField
+        value={city.field.value}
+        onChange={city.field.onChange}
+        error={city.fieldState.error?.message}
+      />
+      <DeadlineField
+        value={neededBy.field.value}
+        onChange={neededBy.field.onChange}
+        timeZone={city.field.value?.timeZone}
+        error={neededBy.fieldState.error?.message}
+      />
+      <FormTextField
+        control={control}
+        name="contactPhone"
+        label={t('form.contactPhone')}
+        hint={t('detail.phonePrivacy')}
+        maxLength={serverFields.contactPhone.maxLength ?? undefined}
+        inputMode="tel"
+        autoComplete="tel"
+        isLeftToRight
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
+        hint={t('form.noteHint')}
+        maxLength={serverFields.note.unwrap().unwrap().maxLength ?? undefined}
+        hasCounter
+        multiline
+      />
+    </>
+  );
+}

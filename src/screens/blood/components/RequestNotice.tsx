@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import {
+  type RequestProps,
+  useDonorCountLabel,
+} from '../../../components/blood/RequestOverview';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { DetailSection } from './DetailSection';
+
+/** How a request ended, or the state of its responses. */
+export function RequestNotice({ request }: RequestProps) {
+  const { t } = useTranslation('blood');
+  const { status } = request;
+
+  if (request.isRemoved) {
+    return (
+      <NoticeBanner
+        tone="warning"
+        title={t('closed.removedTitle')}
+        message={t('closed.removedMessage')}
+      />
+    );
+  }
+  if (status !== 'open') {
+    return (
+      <NoticeBanner
+        tone={status === 'fulfilled' ? 'success' : 'neutral'}
+        title={t(`closed.titles.${status}`)}
+        message={t(
+          request.isOwn ? 'closed.creatorMessage' : 'closed.donorMessage',
+        )}
+      />
+    );
+  }
+  return request.hasResponded ? (
+    <ResponseConfirmation request={request} />
+  ) : (
+    <DonorProgress request={request} />
+  );
+}
+
+function ResponseConfirmation({ request }: RequestProps) {
+  const { t } = useTranslation('blood');
+  useAnnouncement(t('detail.respondedTitle'));
+
+  return (
+    <NoticeBanner
+      tone="success"
+      title={t('detail.respondedTitle')}
+      message={t('detail.respondedMessage', { count: request.responderCount })}
+    />
+  );
+}
+
+function DonorProgress({ request }: RequestProps) {
+  const label = useDonorCountLabel(request);
+  useAnnouncement(label);
+
+  return (
+    <DetailSection title={label}>
+      <ProgressBar
+        tone="danger"
+        value={request.responderCount}
+        max={request.units}
+        label={label}
+      />
+    </DetailSection>
+  );
+}
