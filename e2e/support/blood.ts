@@ -9,6 +9,8 @@ import {
 } from '../generated';
 import { type Account, createVolunteer } from './api';
 import { addHoursToNow, createUniqueName } from './organisations';
+import type { Phone } from './phone';
+import type { Translate } from './translations';
 
 export async function createDonor(
   bloodType: BloodType,
@@ -49,4 +51,26 @@ export async function offerHelp(
     client: donor.client,
     path: { request_id: request.id },
   });
+}
+
+/** Fill the required fields of the open form, for A+ blood within 12 hours. */
+export async function fillRequestForm(
+  phone: Phone,
+  t: Translate,
+  hospitalName: string,
+): Promise<void> {
+  const texts = {
+    hospitalName,
+    address: 'Rıhtım Cd. 14, Kadıköy',
+    contactPhone: '0501 234 56 78',
+  };
+  await phone
+    .getControl(t('common:bloodTypes.positive', { group: 'A' }), 'radio')
+    .click();
+  await phone
+    .getControl(t('blood:deadline.hours', { count: 12 }), 'radio')
+    .click();
+  for (const [field, text] of Object.entries(texts)) {
+    await phone.getControl(t(`blood:form.${field}`), 'textbox').fill(text);
+  }
 }

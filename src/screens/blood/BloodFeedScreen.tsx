@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../auth/useCurrentUser';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingActionButton } from '../../components/FloatingActionButton';
 import { IconButton } from '../../components/IconButton';
+import { NotificationsDeniedBanner } from '../../components/notifications/NotificationsDeniedBanner';
 import { PaginatedList } from '../../components/PaginatedList';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
@@ -52,6 +53,7 @@ export function BloodFeedScreen() {
             <DonorCard />
           </TabHeader>
         }
+        subheader={<NotificationsDeniedBanner />}
         renderItem={renderFeedRow}
         skeleton={<RequestSkeleton />}
         emptyState={
@@ -61,7 +63,7 @@ export function BloodFeedScreen() {
             message={t('feed.emptyMessage')}
             action={{
               label: t('feed.emptyAction'),
-              onPress: () => navigation.navigate('BloodTypeForm'),
+              onPress: () => navigation.navigate('AlertPreferences'),
             }}
           />
         }

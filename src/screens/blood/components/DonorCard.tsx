@@ -8,6 +8,7 @@ import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { BloodTypeTile } from '../../../components/blood/BloodTypeTile';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
+import { useAlertStatusLabel } from '../../../components/notifications/useAlertStatusLabel';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 /** Whom the user can give to and whether alerts are on, or a prompt for their unknown type. */
@@ -34,7 +35,8 @@ function KnownTypeRow({ bloodType }: { bloodType: BloodType }) {
         <BloodTypeTile bloodType={bloodType} variant="tinted" shape="circle" />
       }
       title={useRecipientsLabel(bloodType)}
-      onPress={() => navigation.navigate('BloodTypeForm')}
+      subtitle={useAlertStatusLabel()}
+      onPress={() => navigation.navigate('AlertPreferences')}
     />
   );
 }

@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { RequestStatusTag } from '../../../components/blood/RequestStatusTag';
+import { BlockUserButton } from '../../../components/moderation/BlockUserButton';
+import { ReportButton } from '../../../components/moderation/ReportButton';
 import type { BloodRequest } from '../hooks/useBloodRequest';
 import { CloseRequestButton } from './CloseRequestButton';
 import { ContactCard } from './ContactCard';
@@ -9,6 +13,7 @@ import { RequestNotice } from './RequestNotice';
 import { ResponderList } from './ResponderList';
 
 export function RequestDetails({ request }: { request: BloodRequest }) {
+  const navigation = useNavigation();
   const isOpen = request.status === 'open';
 
   return (
@@ -28,6 +33,15 @@ export function RequestDetails({ request }: { request: BloodRequest }) {
       {request.isOwn && isOpen && (
         <CloseRequestButton requestId={request.id} status="cancelled" />
       )}
+      {!request.isOwn && request.creatorId ? (
+        <View>
+          <ReportButton itemType="blood_request" itemId={request.id} />
+          <BlockUserButton
+            userId={request.creatorId}
+            onBlocked={navigation.goBack}
+          />
+        </View>
+      ) : null}
     </>
   );
 }

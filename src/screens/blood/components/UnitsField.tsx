@@ -56,7 +56,8 @@ export function UnitsField({ value, onChange }: UnitsFieldProps) {
 
 const styles = StyleSheet.create({
   stepper: {
-    paddingHorizontal: spacingScale.xs,
+    paddingStart: spacingScale.xs,
+    paddingEnd: spacingScale.xs,
     paddingVertical: spacingScale.xs,
   },
   button: { borderRadius: cornerRadii.md },

@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createServer } from '../../../dev/testing/createServer';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderScreen } from '../../../dev/testing/renderApp';
+import { createUser } from '../../../dev/testing/routes/accounts';
+import {
+  addBloodRoutes,
+  createBloodRequest,
+} from '../../../dev/testing/routes/blood';
+
+function renderFeed(requests, bloodType = 'A+') {
+  const server = createServer(createUser({ bloodType }));
+  addBloodRoutes(server, requests);
+  server.on('GET', '/blood-requests/compatibility', () => ({
+    recipientTypesByDonor: {
+      'A+': ['A+', 'AB+'],
+      'AB+': ['AB+'],
+      'B+': ['B+', 'AB+'],
+    },
+  }));
+  return renderScreen('Tabs', { screen: 'Blood' }, { server });
+}
+
+test('own requests come first and once, then matches, then the other calls', async () => {
+  await renderFeed([
+    createBloodRequest({ hospitalName: 'Hospital 2' }),
+    createBloodRequest({ hospitalName: 'Hospital 1', isOwn: true }),
+    createBloodRequest({ hospitalName: 'Hospital 3' }),
+    createBloodRequest({ hospitalName: 'Hospital 4', isMatch: false }),
+  ]);
+  await screen.findByText('Other calls');
+
+  const texts = screen.getAllByText(
+    /^(Hospital \d|Your open requests|You are a match|Other calls)$/,
+  );
+
+  expect(texts.map(text => text.props.children)).toEqual([
+    'Your open requests',
+    'Hospital 1',
+    'You are a match',
+    'Hospital 2',
+    'Hospital 3',
+    'Other calls',
+    'Hospital 4',
+  ]);
+});
+
+test('the donor card names the types that the user can give to', async () => {
+  await renderFeed([]);
+
+  expect(await screen.findByText('You can give to A+, AB+')).toBeOnTheScreen();
+});
+
+test('a user of unknown type sees every call and is asked for the type', async () => {
+  await renderFeed([createBloodRequest({ isMatch: false })], 'unknown');
+
+  expect(await screen.findByText('Open calls')).toBeOnTheScreen();
+  expect(screen.getByText('Add your blood type')).toBeOnTheScreen();
+});
+
+test('one tap on "I can help" responds and opens the contact phone', async () => {
+  await renderFeed([createBloodRequest()]);
+
+  await pressButton('I can help');
+
+  expect(await screen.findByText('+90 501 234 56 78')).toBeOnTheScreen();
+  expect(screen.getByText('They know you’re coming')).toBeOnTheScreen();
+});
+
+test('responding and creating are disabled offline', async () => {
+  const { services } = await renderFeed([createBloodRequest()]);
+  await screen.findByText('I can help');
+
+  await act(async () =>
+    services.network.store.setState({ isConnected: false }),
+  );
+
+  expect(screen.getByRole('button', { name: 'I can help' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Create request' })).toBeDisabled();
+});
+
+test('My requests separates posted requests from answered ones', async () => {
+  await renderFeed([
+    createBloodRequest({
+      hospitalName: 'Posted',
+      isOwn: true,
+      status: 'expired',
+    }),
+    createBloodRequest({
+      hospitalName: 'Answered',
+      hasResponded: true,
+      status: 'fulfilled',
+    }),
+  ]);
+  await pressButton('My requests');
+  await screen.findByText('Posted');
+
+  fireEvent.press(screen.getByText('I answered'));
+
+  expect(await screen.findByText('Answered')).toBeOnTheScreen();
+  expect(screen.queryByText('Posted')).toBeNull();
+});

@@ -1,0 +1,187 @@
+import { toIsoDate } from '@damla/common/timeZones';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import moment from 'moment';
+import { createServer } from '../../../dev/testing/createServer';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderScreen } from '../../../dev/testing/renderApp';
+import {
+  addBloodRoutes,
+  CONTACT_PHONE,
+  createBloodRequest,
+} from '../../../dev/testing/routes/blood';
+
+const CREATE_URL = '/blood-requests';
+
+async function renderFilledForm(language = 'en') {
+  const server = createServer();
+  addBloodRoutes(server, []);
+  const { runtime } = await renderScreen('BloodRequestForm', undefined, {
+    server,
+    language,
+  });
+  const { t } = runtime.i18n;
+  const typeText = (field, text) =>
+    fireEvent.changeText(screen.getByLabelText(t(`blood:form.${field}`)), text);
+
+  fireEvent.press(await screen.findByText(/^\W*B−/));
+  fireEvent.press(screen.getByLabelText(t('blood:form.moreUnits')));
+  typeText('hospitalName', ' Shore  Hospital ');
+  typeText('address', 'Rıhtım Cd. 14');
+  fireEvent.press(screen.getByText(t('blood:deadline.hours', { count: 12 })));
+  typeText('contactPhone', '0501 234 56 78');
+
+  async function publishForm() {
+    fireEvent.press(screen.getByText(t('blood:form.review')));
+    fireEvent.press(await screen.findByText(t('blood:review.publish')));
+  }
+  const getBodies = () =>
+    server.getRequests('POST', CREATE_URL).map(({ body }) => body);
+  return { server, typeText, publishForm, getBodies };
+}
+
+async function renderOwnRequest(overrides = {}) {
+  const server = createServer();
+  const request = createBloodRequest({
+    isOwn: true,
+    contactPhone: CONTACT_PHONE,
+    ...overrides,
+  });
+  addBloodRoutes(server, [request]);
+  await renderScreen(
+    'BloodRequestDetail',
+    { requestId: request.id },
+    { server },
+  );
+}
+
+test('the reviewed form is published with normalised values', async () => {
+  const { publishForm, getBodies } = await renderFilledForm();
+
+  await publishForm();
+
+  await screen.findByText('Your call is out');
+  expect(getBodies()).toMatchObject([
+    {
+      bloodType: 'B-',
+      units: 2,
+      hospitalName: 'Shore Hospital',
+      city: 'istanbul-tr',
+      contactPhone: CONTACT_PHONE,
+    },
+  ]);
+});
+
+test('a form submitted in Arabic sends the deadline as ASCII ISO 8601', async () => {
+  const { publishForm, getBodies } = await renderFilledForm('ar');
+
+  await publishForm();
+
+  await waitFor(() => expect(getBodies()).toHaveLength(1));
+  expect(getBodies()[0].neededBy).toMatch(/^[0-9-]{10}T[0-9:.]{12}Z$/);
+});
+
+test('an empty form names every missing field', async () => {
+  await renderScreen('BloodRequestForm', undefined);
+
+  await pressButton('Review request');
+
+  const alerts = await screen.findAllByText(/^(Choose|Enter) .*\.$/);
+  expect(new Set(alerts.map(alert => alert.props.children))).toEqual(
+    new Set([
+      'Choose the patient’s blood type.',
+      'Enter the hospital’s name.',
+      'Enter the street or district.',
+      'Choose a time within the next 7 days.',
+      'Enter a full phone number that donors can dial directly.',
+    ]),
+  );
+});
+
+test('a deadline 8 days ahead does not reach the review', async () => {
+  await renderFilledForm();
+  await pressButton(/^Needed by/);
+  fireEvent.press(
+    screen.getByLabelText(
+      toIsoDate(moment().add(8, 'days'), 'Europe/Istanbul'),
+    ),
+  );
+  fireEvent.press(screen.getByText('Set time'));
+
+  await pressButton('Review request');
+
+  await screen.findAllByText('Choose a time within the next 7 days.');
+  expect(screen.queryByText('Check and publish')).toBeNull();
+});
+
+test('a phone that the server refuses returns to the form with its text', async () => {
+  const { server, publishForm } = await renderFilledForm();
+  server.respondWithError('POST', CREATE_URL, 422, 'validation_failed', {
+    contactPhone: 'invalid',
+  });
+
+  await publishForm();
+
+  const phoneField = await screen.findByHintText(/Enter a full phone number/);
+  expect(phoneField).toHaveDisplayValue('0501 234 56 78');
+});
+
+test('a retry after a timeout repeats the id', async () => {
+  const { server, publishForm, getBodies } = await renderFilledForm();
+  server.respondWithTimeout('POST', CREATE_URL);
+  await publishForm();
+  await screen.findByText(/taking too long/);
+
+  await pressButton('Publish and alert donors');
+
+  await waitFor(() => expect(getBodies()).toHaveLength(2));
+  expect(getBodies()[1].id).toBe(getBodies()[0].id);
+});
+
+test('a draft corrected after a timeout gets a new id', async () => {
+  const { server, typeText, publishForm, getBodies } = await renderFilledForm();
+  server.respondWithTimeout('POST', CREATE_URL);
+  await publishForm();
+  await screen.findByText(/taking too long/);
+
+  await pressButton('Change something');
+  typeText('address', 'Rıhtım Cd. 41');
+  await publishForm();
+
+  await waitFor(() => expect(getBodies()).toHaveLength(2));
+  expect(getBodies()[1].id).not.toBe(getBodies()[0].id);
+});
+
+test('a user with 3 open requests is warned before typing', async () => {
+  const server = createServer();
+  addBloodRoutes(
+    server,
+    Array.from({ length: 3 }, () => createBloodRequest({ isOwn: true })),
+  );
+
+  await renderScreen('BloodRequestForm', undefined, { server });
+
+  expect(
+    await screen.findByText(/already have 3 open requests/),
+  ).toBeOnTheScreen();
+});
+
+test('a repost keeps the details and asks for a new deadline', async () => {
+  await renderOwnRequest({ status: 'expired' });
+
+  await pressButton('Post again');
+
+  expect(await screen.findByLabelText('Contact phone')).toHaveDisplayValue(
+    '+90 501 234 56 78',
+  );
+  expect(screen.getByText('Choose a time')).toBeOnTheScreen();
+});
+
+test('an edit returns to the request, which shows the change', async () => {
+  await renderOwnRequest();
+  await pressButton('Edit request');
+
+  await pressButton('One unit more');
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('4 units needed')).toBeOnTheScreen();
+});
