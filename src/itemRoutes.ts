@@ -15,6 +15,7 @@ type Destination = {
 /** The screen of each kind of item that a link, a notification or a list can open. */
 const ITEM_ROUTES = {
   application: applicationId => ['ApplicationDetail', { applicationId }],
+  'blood-request': requestId => ['BloodRequestDetail', { requestId }],
   certificate: certificateId => ['CertificateDetail', { certificateId }],
   event: eventId => ['EventDetail', { eventId }],
   listing: listingId => ['ListingDetail', { listingId }],

@@ -34,6 +34,14 @@ type ModerationRouteParams = {
   BlockedUsers: undefined;
 };
 
+type BloodRouteParams = {
+  BloodRequestDetail: { requestId: string };
+  BloodRequestForm: { repostedRequestId: string } | undefined;
+  BloodRequestPublished: { requestId: string };
+  BloodRequestEdit: { requestId: string };
+  BloodRequestHistory: undefined;
+};
+
 type DiscoverRouteParams = {
   ListingDetail: { listingId: string };
   OrganisationDetail: { organisationId: string };
@@ -65,6 +73,7 @@ export type RootRouteParams = {
 } & SignInRouteParams &
   InboxRouteParams &
   ModerationRouteParams &
+  BloodRouteParams &
   OnboardingRouteParams &
   SettingsRouteParams &
   DiscoverRouteParams &

@@ -1,5 +1,6 @@
 import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
+import { bloodStack } from './bloodStack';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
 import { inboxStack } from './inboxStack';
@@ -29,6 +30,7 @@ export function RootNavigator() {
       {status === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          {bloodStack}
           {discoverStack}
           {eventsStack}
           {inboxStack}

@@ -1,9 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BloodRequestSummary } from '../../../api/generated';
 import {
+  getBloodRequestOptions,
   getEventOptions,
   getListingOptions,
 } from '../../../api/generated/@tanstack/react-query.gen';
+import { BloodTypeTile } from '../../../components/blood/BloodTypeTile';
 import { ListingCategoryIcon } from '../../../components/ListingCategoryIcon';
 import type { OpportunitySummary } from '../../../components/opportunities/opportunity';
 import {
@@ -27,11 +31,17 @@ function getLoadedItems<Item>(queries: QueryState<Item>[]): Item[] {
 
 /** Describe the shared items that still exist, newest first. */
 export function useSharedPreviews(): SharedPreview[] {
+  const { t } = useTranslation('blood');
   const { items } = useSharedItems();
-  const { formatCalendarDate } = useFormatters();
+  const { formatBloodType, formatCalendarDate } = useFormatters();
   const getIds = (type: ItemType) =>
     items.filter(item => item.type === type).map(item => item.id);
 
+  const bloodRequestQueries = useQueries({
+    queries: getIds('blood-request').map(id =>
+      getBloodRequestOptions({ path: { request_id: id } }),
+    ),
+  });
   const eventQueries = useQueries({
     queries: getIds('event').map(id =>
       getEventOptions({ path: { event_id: id } }),
@@ -53,10 +63,23 @@ export function useSharedPreviews(): SharedPreview[] {
     };
   }
 
+  function describeBloodRequest(request: BloodRequestSummary) {
+    const { id, bloodType, hospitalName } = request;
+    return {
+      id,
+      title: t('share.subject', { bloodType: formatBloodType(bloodType) }),
+      icon: <BloodTypeTile bloodType={bloodType} />,
+      subtitle: hospitalName,
+    };
+  }
+
   const descriptions = [
-    ...getLoadedItems(listingQueries),
-    ...getLoadedItems(eventQueries),
-  ].map(describeOpportunity);
+    ...getLoadedItems(listingQueries).map(describeOpportunity),
+    ...getLoadedItems(eventQueries).map(describeOpportunity),
+    ...getLoadedItems(bloodRequestQueries)
+      .filter(request => request.status === 'open')
+      .map(describeBloodRequest),
+  ];
 
   return items.flatMap(item => {
     const description = descriptions.find(({ id }) => id === item.id);
