@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
+from damla.blood.alerts.service import publish_blood_alert
 from damla.blood.errors import DailyRequestLimitReachedError, OpenRequestLimitReachedError
 from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.blood.notifications import notify_participants, publish_request_change
@@ -56,6 +57,7 @@ def create_blood_request(
     )
     session.add(request)
     session.flush()
+    publish_blood_alert(session, request)
     publish_request_change(session, request)
     return request
 
