@@ -1,0 +1,129 @@
+"""Reads of brands and products."""
+
+from uuid import UUID
+
+from sqlalchemy import Numeric, func, select
+from sqlalchemy.orm import Session, contains_eager
+
+from damla.core.images import build_image_url
+from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
+from damla.core.search import build_search_query, match_search_query
+from damla.core.settings import Settings
+from damla.giving.brands import build_donation_rate
+from damla.giving.manage_schemas import ManagedBrandResponse, ManagedProductResponse
+from damla.giving.models import Brand, BrandCategory, Product
+from damla.giving.money import calculate_share
+from damla.giving.schemas import BrandResponse, GivingParty, ProductResponse
+from damla.organisations.models import Organisation
+
+MAX_DONATION_RATE = func.greatest(
+    build_donation_rate(),
+    select(func.max(Product.donation_rate_pct))
+    .where(Product.brand_id == Brand.id)
+    .scalar_subquery(),
+    type_=Numeric,
+)
+SELECT_BRANDS = (
+    select(
+        Brand,
+        build_donation_rate().label("donation_rate_pct"),
+        MAX_DONATION_RATE.label("max_donation_rate_pct"),
+    )
+    .join(Brand.organisation)
+    .options(contains_eager(Brand.organisation))
+)
+
+
+def build_brand_party(settings: Settings, brand: Brand) -> GivingParty:
+    logo_url = build_image_url(settings, brand.organisation.logo_key)
+    return GivingParty(id=brand.id, name=brand.name, logo_url=logo_url)
+
+
+def fetch_brand(session: Session, settings: Settings, brand: Brand) -> BrandResponse:
+    row = session.execute(SELECT_BRANDS.where(Brand.id == brand.id)).one()
+    return _convert_brand_row(settings, row)
+
+
+def fetch_managed_brand(session: Session, settings: Settings, brand: Brand) -> ManagedBrandResponse:
+    response = fetch_brand(session, settings, brand)
+    return ManagedBrandResponse(**dict(response), api_key_created_at=brand.api_key_created_at)
+
+
+def fetch_brands(
+    session: Session,
+    settings: Settings,
+    search_text: str,
+    category: BrandCategory | None,
+    page: PageParams,
+) -> Page[BrandResponse]:
+    statement = SELECT_BRANDS.where(Organisation.verified)
+    if category:
+        statement = statement.where(Brand.category == category)
+    if search_query := build_search_query(search_text):
+        statement = statement.where(match_search_query(Brand.search_vector, search_query))
+    return KeysetQuery(statement, MAX_DONATION_RATE, Brand.id, descending=True).fetch_page(
+        session, page, lambda row: _convert_brand_row(settings, row)
+    )
+
+
+def fetch_products(
+    session: Session, settings: Settings, search_text: str, brand_id: UUID | None, page: PageParams
+) -> Page[ProductResponse]:
+    statement = (
+        _select_products(search_text, brand_id)
+        .join(Product.brand)
+        .join(Brand.organisation)
+        .where(Organisation.verified)
+        .options(contains_eager(Product.brand).contains_eager(Brand.organisation))
+    )
+    query = KeysetQuery(statement, Product.donation_rate_pct, Product.id, descending=True)
+    return query.fetch_page(session, page, lambda row: _convert_product(settings, row.Product))
+
+
+def fetch_managed_products(
+    session: Session, brand: Brand, search_text: str, page: PageParams
+) -> Page[ManagedProductResponse]:
+    query = KeysetQuery(_select_products(search_text, brand.id), Product.name, Product.id)
+    return query.fetch_page(
+        session, page, lambda row: ManagedProductResponse.model_validate(row.Product)
+    )
+
+
+def _select_products(search_text: str, brand_id: UUID | None) -> AnySelect:
+    statement = select(Product)
+    if brand_id:
+        statement = statement.where(Product.brand_id == brand_id)
+    if search_query := build_search_query(search_text):
+        statement = statement.where(match_search_query(Product.search_vector, search_query))
+    return statement
+
+
+def _convert_brand_row(settings: Settings, row: AnyRow) -> BrandResponse:
+    brand: Brand = row.Brand
+    return BrandResponse(
+        **dict(build_brand_party(settings, brand)),
+        org_id=brand.organisation_id,
+        description=brand.organisation.description,
+        category=brand.category,
+        tracking_base_url=brand.tracking_base_url,
+        currency=brand.currency,
+        commission_rate_pct=brand.commission_rate_pct,
+        share_pct=brand.share_pct,
+        donation_rate_pct=row.donation_rate_pct,
+        max_donation_rate_pct=row.max_donation_rate_pct,
+        payout_term_days=brand.payout_term_days,
+    )
+
+
+def _convert_product(settings: Settings, product: Product) -> ProductResponse:
+    currency = product.brand.currency
+    return ProductResponse(
+        id=product.id,
+        brand_id=product.brand_id,
+        brand=build_brand_party(settings, product.brand),
+        name=product.name,
+        price=product.price,
+        currency=currency,
+        donation_rate_pct=product.donation_rate_pct,
+        estimated_donation=calculate_share(product.price, product.donation_rate_pct, currency),
+    )

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BrandResponse } from '../../../api/generated';
+import { ContentCard } from '../../../components/ContentCard';
+import { Monogram } from '../../../components/Monogram';
+import { StatusTag } from '../../../components/StatusTag';
+import { ThemedText } from '../../../components/ThemedText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+
+interface BrandCardProps {
+  brand: BrandResponse;
+  layout: 'tile' | 'row';
+}
+
+export function BrandCard({ brand, layout }: BrandCardProps) {
+  const { t } = useTranslation(['give', 'common']);
+  const { formatPercent } = useFormatters();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <ContentCard
+      style={isLargeText ? styles.tile : styles[layout]}
+      onPress={() => navigation.navigate('BrandDetail', { brandId: brand.id })}
+    >
+      <Monogram name={brand.name} imageUrl={brand.logoUrl} />
+      <View style={styles.texts}>
+        <ThemedText variant="subheading" numberOfLines={2}>
+          {brand.name}
+        </ThemedText>
+        <ThemedText variant="caption" color="caption">
+          {t(`common:brandCategories.${brand.category}`)}
+        </ThemedText>
+      </View>
+      <View>
+        <StatusTag
+          tone="success"
+          label={t('brands.givesUpTo', {
+            rate: formatPercent(brand.maxDonationRatePct),
+          })}
+        />
+      </View>
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: spacingScale.sm, padding: spacingScale.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
+});
