@@ -36,12 +36,23 @@ export function createFormatters(
     });
   }
 
-  function formatMoney(amount: Numeric, currency: string): string {
+  function formatMoney(
+    amount: Numeric,
+    currency: string,
+    minimumFractionDigits?: number,
+  ): string {
     return formatLocalNumber(Number(amount), language, {
       style: 'currency',
       currency,
       currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits,
     });
+  }
+
+  /** Like `formatMoney`, but a whole `amount` has no decimals. */
+  function formatShortMoney(amount: Numeric, currency: string): string {
+    const isWhole = Number.isInteger(Number(amount));
+    return formatMoney(amount, currency, isWhole ? 0 : undefined);
   }
 
   function formatHours(hours: Numeric): string {
@@ -76,6 +87,7 @@ export function createFormatters(
     formatNumber,
     formatPercent,
     formatMoney,
+    formatShortMoney,
     formatHours,
     formatBloodType,
     formatSpokenBloodType,

@@ -17,6 +17,7 @@ const ITEM_ROUTES = {
   application: applicationId => ['ApplicationDetail', { applicationId }],
   'blood-request': requestId => ['BloodRequestDetail', { requestId }],
   certificate: certificateId => ['CertificateDetail', { certificateId }],
+  donation: donationId => ['DonationDetail', { donationId }],
   event: eventId => ['EventDetail', { eventId }],
   listing: listingId => ['ListingDetail', { listingId }],
   notification: () => ['Inbox', undefined],

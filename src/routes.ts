@@ -68,6 +68,15 @@ type SettingsRouteParams = {
   DeleteAccount: undefined;
 };
 
+type GiveRouteParams = {
+  BrandList: undefined;
+  BrandDetail: { brandId: string };
+  ProductCompare: undefined;
+  DonationList: undefined;
+  DonationDetail: { donationId: string };
+  GivingGuide: undefined;
+};
+
 export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 } & SignInRouteParams &
@@ -77,6 +86,7 @@ export type RootRouteParams = {
   OnboardingRouteParams &
   SettingsRouteParams &
   DiscoverRouteParams &
+  GiveRouteParams &
   EventsRouteParams &
   MeRouteParams;
 

@@ -9,6 +9,7 @@ from damla.cities.router import router as cities_router
 from damla.communities.router import router as communities_router
 from damla.core.uploads import router as uploads_router
 from damla.events.router import router as events_router
+from damla.giving.router import router as giving_router
 from damla.impact.router import router as impact_router
 from damla.inbox.router import router as inbox_router
 from damla.listings.router import router as listings_router
@@ -31,6 +32,7 @@ ROUTERS = [
     communities_router,
     events_router,
     impact_router,
+    giving_router,
     inbox_router,
     listings_router,
     moderation_router,

@@ -16,6 +16,7 @@ from damla.core.schemas import ApiModel
 from dev.checkin_codes import SampleCode, list_sample_codes
 from dev.fakes import FakeGateways
 from dev.logins import ADMIN_EMAIL, SAMPLE_LOGINS, SampleLogin
+from dev.shop.router import router as shop_router
 
 
 class SentMail(ApiModel):
@@ -36,6 +37,7 @@ def require_loopback_client(request: Request) -> None:
 
 
 router = APIRouter(prefix="/dev", tags=["dev"], dependencies=[Depends(require_loopback_client)])
+router.include_router(shop_router)
 
 
 @router.get("/mail")

@@ -4,6 +4,7 @@ import { bloodStack } from './bloodStack';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
 import { inboxStack } from './inboxStack';
+import { giveStack } from './giveStack';
 import { meStack } from './meStack';
 import { moderationStack } from './moderationStack';
 import { onboardingStack } from './onboardingStack';
@@ -34,6 +35,7 @@ export function RootNavigator() {
           {discoverStack}
           {eventsStack}
           {inboxStack}
+          {giveStack}
           {meStack}
           {moderationStack}
           {settingsStack}

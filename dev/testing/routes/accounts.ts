@@ -19,6 +19,7 @@ export function createUser(
     bloodType: '0-',
     bloodTypeSource: 'manual',
     healthConsent: false,
+    chosenNgoId: null,
     points: 0,
     hours: 0,
     communityIds: [],

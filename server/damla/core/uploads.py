@@ -1,4 +1,4 @@
-"""Receiving and serving images. An upload route sets `max_body_size=MAX_UPLOAD_BODY_BYTES`."""
+"""Uploads, and serving images. An upload route sets `max_body_size=MAX_UPLOAD_BODY_BYTES`."""
 
 from typing import Annotated, Literal
 from uuid import UUID
@@ -20,14 +20,24 @@ IMAGE_HEADERS = {
 router = APIRouter(include_in_schema=False)
 
 
-def provide_uploaded_image(file: UploadFile) -> EncodedImage:
+def _validate_upload_size(file: UploadFile) -> None:
     if file.size and file.size > MAX_UPLOAD_BYTES:
         message = f"file has {file.size} bytes; the limit is {MAX_UPLOAD_BYTES}"
         raise PayloadTooLargeError(message, {"file": FieldReason.TOO_LARGE})
+
+
+def provide_uploaded_image(file: UploadFile) -> EncodedImage:
+    _validate_upload_size(file)
     return reencode_image(file.file)
 
 
+def provide_uploaded_content(file: UploadFile) -> bytes:
+    _validate_upload_size(file)
+    return file.file.read()
+
+
 ImageUploadDep = Annotated[EncodedImage, Depends(provide_uploaded_image)]
+FileUploadDep = Annotated[bytes, Depends(provide_uploaded_content)]
 
 
 @router.get("/images/{image_id:uuid}.{extension}")

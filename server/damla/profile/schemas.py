@@ -27,6 +27,7 @@ class UserResponse(ApiModel):
     blood_type: BloodType
     blood_type_source: BloodTypeSource
     health_consent: bool
+    chosen_ngo_id: UUID | None
     points: int
     hours: float
     streak_days: int

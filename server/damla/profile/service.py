@@ -7,6 +7,7 @@ from damla.certificates.service import count_valid_certificates
 from damla.cities.schemas import CityResponse
 from damla.cities.service import get_city
 from damla.communities.members import list_community_ids
+from damla.giving.ngos import find_chosen_ngo
 from damla.impact.scores import update_score_visibility
 from damla.impact.service import get_impact_summary
 from damla.profile.errors import HealthConsentRequiredError
@@ -16,6 +17,7 @@ from damla.profile.schemas import UpdateProfileRequest, UserResponse
 def get_profile(session: Session, user_session: UserSession, now: datetime) -> UserResponse:
     user = user_session.user
     impact = get_impact_summary(session, user.id, now)
+    chosen_ngo = find_chosen_ngo(session, user.id)
     return UserResponse(
         id=user.id,
         email=user.email,
@@ -27,6 +29,7 @@ def get_profile(session: Session, user_session: UserSession, now: datetime) -> U
         blood_type=user.blood_type,
         blood_type_source=user.blood_type_source,
         health_consent=user.health_consent,
+        chosen_ngo_id=chosen_ngo.id if chosen_ngo else None,
         points=impact.points,
         hours=impact.hours,
         streak_days=impact.streak_days,

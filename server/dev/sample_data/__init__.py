@@ -8,6 +8,7 @@ from dev.sample_data.applications import seed_applications
 from dev.sample_data.blood import seed_blood_requests
 from dev.sample_data.communities import seed_communities, seed_community_scores
 from dev.sample_data.context import SeedContext
+from dev.sample_data.giving import seed_giving
 from dev.sample_data.listings import seed_listings
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
 from dev.sample_data.users import seed_users
@@ -17,6 +18,7 @@ SEED_STEPS = [
     seed_users,
     seed_organisations,
     seed_communities,
+    seed_giving,
     seed_listings,
     seed_applications,
     seed_blood_requests,

@@ -23,7 +23,7 @@ def has_sample_organisations(session: Session) -> bool:
 
 
 def seed_organisations(context: SeedContext) -> None:
-    for key, record in load_records("organisations.toml", OrganisationRecord).items():
+    for key, record in load_records("organisations*.toml", OrganisationRecord).items():
         owner = add_user(context, record.owner_email, record.owner_name)
         body = OrganisationCreate.model_validate({**dict(record), "id": build_sample_id(key)})
         created_at = context.get_past_instant(ACCOUNT_AGE_DAYS if record.verified else 1)
