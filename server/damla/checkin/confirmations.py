@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from damla.checkin.errors import UnknownTicketError
-from damla.checkin.rules import validate_checkin
+from damla.checkin.rules import get_checkin_time, validate_checkin
 from damla.checkin.service import (
     publish_checkin_change,
     record_checkin,
@@ -24,9 +24,9 @@ REQUESTS_PER_REGISTRATION = RateLimit("checkin_requests", max_count=3, window=ti
 
 
 def check_in_manually(session: Session, registration: Registration, now: datetime) -> None:
-    """Check in the locked `registration`. After the event, the check-in is dated to its end."""
+    """Check in the locked `registration`."""
     event = registration.event
-    checked_in_at = min(now, event.end_at)
+    checked_in_at = get_checkin_time(event, CheckinMethod.MANUAL, now)
     validate_checkin(registration, event, checked_in_at, now)
     record_checkin(session, event, registration, CheckinMethod.MANUAL, checked_in_at)
     notify_attendee(session, registration, NotificationType.CHECKIN_CONFIRMED, now)
@@ -43,7 +43,7 @@ def request_confirmation(
         raise UnknownTicketError(f"ticketCode matches no registration of user {user_id}")
     event = share_lock_event(session, registration.event_id)
     session.refresh(registration, with_for_update={"key_share": True})
-    validate_checkin(registration, event, min(now, event.end_at), now)
+    validate_checkin(registration, event, get_checkin_time(event, CheckinMethod.MANUAL, now), now)
     if registration.checkin_requested_at is None:
         enforce_rate_limit(session, REQUESTS_PER_REGISTRATION, str(registration.id), now)
         registration.checkin_requested_at = now

@@ -4,11 +4,16 @@ from datetime import datetime, timedelta
 
 from damla.checkin.errors import CheckinUndoneError, NotRegisteredError, OutsideCheckinWindowError
 from damla.events.errors import AlreadyCheckedInError
-from damla.events.models import Event, Registration, RegistrationStatus
+from damla.events.models import CheckinMethod, Event, Registration, RegistrationStatus
 from damla.events.rules import CHECKIN_OPENS_BEFORE_START, validate_not_cancelled
 
 # For this long after the end, staff can upload scans and confirm attendees by hand.
 CORRECTION_PERIOD = timedelta(days=7)
+
+
+def get_checkin_time(event: Event, method: CheckinMethod, acted_at: datetime) -> datetime:
+    """Staff can confirm someone by hand after the event, which dates the check-in to its end."""
+    return min(acted_at, event.end_at) if method is CheckinMethod.MANUAL else acted_at
 
 
 def validate_checkin(

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session, selectinload
 
 from damla.checkin.attendees import build_attendee
-from damla.checkin.rules import validate_checkin, validate_scanned_after_undo
+from damla.checkin.rules import get_checkin_time, validate_checkin, validate_scanned_after_undo
 from damla.checkin.schemas import TicketScan, TicketScanResult, TicketScanStatus
 from damla.checkin.service import (
     LOCK_REGISTRATIONS,
@@ -58,10 +58,11 @@ def _apply_scan(
 ) -> TicketScanStatus:
     # The phone's clock may be ahead of the server's.
     scanned_at = min(scan.scanned_at, now)
+    checked_in_at = get_checkin_time(event, scan.method, scanned_at)
     try:
-        validate_checkin(registration, event, scanned_at, now)
+        validate_checkin(registration, event, checked_in_at, now)
         validate_scanned_after_undo(registration, scanned_at)
     except ApiError as error:
         return TicketScanStatus(error.code)
-    record_checkin(session, event, registration, scan.method, scanned_at)
+    record_checkin(session, event, registration, scan.method, checked_in_at)
     return TicketScanStatus.CHECKED_IN

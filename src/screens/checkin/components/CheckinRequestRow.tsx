@@ -1,0 +1,64 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
+import { useMutation } from '@tanstack/react-query';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import type { CheckinAttendee } from '../../../api/generated';
+import { declineCheckinRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
+import { ActionButton } from '../../../components/ActionButton';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useManualCheckin } from '../hooks/useManualCheckin';
+
+interface CheckinRequestRowProps {
+  eventId: string;
+  attendee: CheckinAttendee;
+}
+
+export function CheckinRequestRow({
+  eventId,
+  attendee,
+}: CheckinRequestRowProps) {
+  const { t } = useTranslation('staff');
+  const { formatRelativeTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const checkInAttendee = useManualCheckin(eventId);
+  const decline = useMutation({
+    ...declineCheckinRequestMutation(),
+    meta: { invalidates: ['attendees'] },
+  });
+  const { id, displayName: name, checkinRequestedAt } = attendee;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        checkinRequestedAt ? formatRelativeTime(checkinRequestedAt) : undefined
+      }
+      trailing={
+        <>
+          {isOnline && (
+            <IconButton
+              icon={X}
+              label={t('requests.declineName', { name })}
+              color="caption"
+              disabled={decline.isPending}
+              onPress={() =>
+                decline.mutate({
+                  path: { event_id: eventId, registration_id: id },
+                })
+              }
+            />
+          )}
+          <ActionButton
+            label={t('requests.confirm')}
+            aria-label={t('requests.confirmName', { name })}
+            variant="tinted"
+            size="small"
+            onPress={() => checkInAttendee(attendee)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useRuntime } from '../../../runtimeContext';
+import type { VibrationPattern } from '../../../services';
+import type { QueuedTicketScan } from '../../../sync/checkin/ticketRules';
+import type { TicketResult } from '../../../sync/checkin/ticketScans';
+
+export function getResultTone({ status }: TicketResult): VibrationPattern {
+  if (status === 'checked_in') {
+    return 'success';
+  }
+  return status === 'already_checked_in' || status === 'unverified'
+    ? 'warning'
+    : 'danger';
+}
+
+export function useTicketScanner(eventId: string) {
+  const { t } = useTranslation('staff');
+  const { services, ticketScans } = useRuntime();
+  const [result, setResult] = useState<TicketResult | null>(null);
+  const scanCount = useRef(0);
+
+  async function scanTicket(text: string, method: QueuedTicketScan['method']) {
+    const scanNumber = ++scanCount.current;
+    // The previous person's result must not be mistaken for this ticket's.
+    setResult(null);
+    const newResult = await ticketScans.scanTicket(eventId, text, method);
+    if (scanNumber === scanCount.current) {
+      setResult(newResult);
+      services.haptics.vibrate(getResultTone(newResult));
+      AccessibilityInfo.announceForAccessibility(
+        `${t(`results.${newResult.status}.title`)} ${newResult.attendee?.displayName ?? ''}`,
+      );
+    }
+  }
+
+  return { result, scanTicket, clearResult: () => setResult(null) };
+}
