@@ -31,6 +31,7 @@ const lightColors = {
   headerDanger: '#C81E3A',
   headerControl: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(17, 24, 39, 0.5)',
+  cameraBackground: '#05070D',
   qrModule: '#111827',
   qrBackground: '#FFFFFF',
 };

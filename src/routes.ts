@@ -56,6 +56,26 @@ type EventsRouteParams = {
   TicketList: undefined;
 };
 
+export interface CheckinResult {
+  eventId: string;
+  /** A scan's status, `other_event`, or `requested` after ticket code entry. */
+  status: string;
+  payload?: string;
+  method?: 'qr' | 'nfc';
+  awardedPoints?: number;
+}
+
+type CheckinRouteParams = {
+  /** Without `eventId`, the scanner accepts the code of any event. */
+  Checkin: { eventId?: string };
+  CheckinResult: CheckinResult;
+  StaffCheckin: { eventId: string };
+  TicketScanner: { eventId: string };
+  AttendeeList: { eventId: string; isSearching?: boolean };
+  CheckinCode: { eventId: string };
+  CheckinTags: { eventId: string };
+};
+
 type MeRouteParams = {
   CertificateList: undefined;
   CertificateDetail: { certificateId: string };
@@ -88,6 +108,7 @@ export type RootRouteParams = {
   DiscoverRouteParams &
   GiveRouteParams &
   EventsRouteParams &
+  CheckinRouteParams &
   MeRouteParams;
 
 /** A screen's props: `route.params`, and a `navigation` that has `replace` and `popTo`. */

@@ -17,6 +17,15 @@ import { loadPreferences, type Preferences } from './preferences/preferences';
 import type { Services } from './services';
 import { scheduleBackgroundSync } from './sync/backgroundSync';
 import { type CalendarSync, createCalendarSync } from './sync/calendarSync';
+import {
+  type AttendeeLists,
+  createAttendeeLists,
+} from './sync/checkin/attendeeLists';
+import { createScanQueue, type ScanQueue } from './sync/checkin/scanQueue';
+import {
+  createTicketScans,
+  type TicketScans,
+} from './sync/checkin/ticketScans';
 import { type IncomingLinks, startIncomingLinks } from './sync/incomingLinks';
 import { startLiveUpdates } from './sync/liveUpdates';
 import {
@@ -34,6 +43,7 @@ import { startTicketSync } from './sync/tickets';
 
 /** The app's state outside React, which screens and background tasks share. Create one per process. */
 export interface AppRuntime {
+  attendeeLists: AttendeeLists;
   auth: Auth;
   backgroundConnection: BackgroundConnection;
   calendarSync: CalendarSync;
@@ -44,8 +54,10 @@ export interface AppRuntime {
   preferences: Preferences;
   pushGateway: PushGateway;
   queryClient: QueryClient;
+  scanQueue: ScanQueue;
   services: Services;
   sharedItems: SharedItems;
+  ticketScans: TicketScans;
 }
 
 /** How the runtime reaches the server. The defaults use the network. */
@@ -66,6 +78,9 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     () => startTicketSync(runtime),
     runtime.calendarSync.start,
     runtime.sharedItems.startPersistence,
+    runtime.attendeeLists.start,
+    runtime.scanQueue.start,
+    runtime.ticketScans.start,
     () => runtime.services.files.eraseTemporaryFiles,
   ];
 }
@@ -84,6 +99,7 @@ export async function createAppRuntime(
   const queryClient = createAppQueryClient();
   const connectivity = startConnectivityMonitor(services.network);
   const auth = createAuth(services, queryClient);
+  const attendeeLists = createAttendeeLists(queryClient);
 
   configureHttpClient({
     apiUrl,
@@ -94,6 +110,7 @@ export async function createAppRuntime(
   });
 
   const runtime: AppRuntime = {
+    attendeeLists,
     auth,
     backgroundConnection: createBackgroundConnection(services, i18n),
     calendarSync: createCalendarSync(services.calendar, queryClient),
@@ -109,8 +126,10 @@ export async function createAppRuntime(
         onSessionRejected: auth.expireSession,
       }),
     queryClient,
+    scanQueue: createScanQueue(queryClient),
     services,
     sharedItems: createSharedItems(),
+    ticketScans: createTicketScans(attendeeLists),
   };
   await auth.start(getSessionTasks(runtime));
   return runtime;

@@ -14,6 +14,7 @@ interface SuccessLayoutProps
   extends Omit<SuccessEmblemProps, 'size'>, PropsWithChildren {
   title: string;
   message?: string;
+  emblemSize?: number;
   footer: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function SuccessLayout({
   message,
   icon,
   tone,
+  emblemSize,
   footer,
   children,
 }: SuccessLayoutProps) {
@@ -34,7 +36,7 @@ export function SuccessLayout({
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar />
       <ScreenBody isScrollable topInset={spacingScale.xxl}>
-        <SuccessEmblem icon={icon} tone={tone} />
+        <SuccessEmblem icon={icon} tone={tone} size={emblemSize} />
         <View>
           <ThemedText role="heading" variant="headline" isCentered>
             {title}

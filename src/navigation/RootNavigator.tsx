@@ -1,6 +1,7 @@
 import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { bloodStack } from './bloodStack';
+import { checkinStack } from './checkinStack';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
 import { inboxStack } from './inboxStack';
@@ -32,6 +33,7 @@ export function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {bloodStack}
+          {checkinStack}
           {discoverStack}
           {eventsStack}
           {inboxStack}

@@ -9,6 +9,7 @@ import { EventsScreen } from '../screens/events/EventsScreen';
 import { GiveScreen } from '../screens/give/GiveScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { TabBar } from './TabBar';
+import { useQueuedScanResults } from './useQueuedScanResults';
 
 const Tab = createBottomTabNavigator<TabRouteParams>();
 
@@ -17,6 +18,8 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useQueuedScanResults();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Discover" component={DiscoverScreen} />
