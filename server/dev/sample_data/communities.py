@@ -1,7 +1,6 @@
 from pydantic import BaseModel
 
 from damla.communities.models import Community, CommunityMember
-from damla.impact.jobs import build_community_scores_insert
 from dev.sample_data.context import SeedContext, build_sample_id, load_records
 
 COMMUNITY_AGE_DAYS = 180
@@ -38,7 +37,3 @@ def seed_communities(context: SeedContext) -> None:
             )
             for user_index, user in enumerate(users)
         )
-
-
-def seed_community_scores(context: SeedContext) -> None:
-    context.session.execute(build_community_scores_insert(context.now))

@@ -1,69 +1,91 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton, selectOption } from '../../../dev/testing/interactions';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { createUser } from '../../../dev/testing/routes/accounts';
+import { addImpactRoutes } from '../../../dev/testing/routes/impact';
 
-const renderMe = overrides =>
-  renderScreen(
-    'Tabs',
-    { screen: 'Me' },
-    { server: createServer(createUser(overrides)) },
-  );
+function renderMe(fixtures, server = createServer()) {
+  addImpactRoutes(server, fixtures);
+  return renderScreen('Tabs', { screen: 'Me' }, { server });
+}
 
-test('displays the statistics of the profile', async () => {
-  await renderMe({
-    points: 1240,
-    hours: 38.5,
-    streakDays: 5,
-    certificateCount: 7,
-  });
+test('the header displays points, hours, and confirmed plus paid-out donations', async () => {
+  const server = createServer(createUser({ points: 1240, hours: 38.5 }));
+  server.on('GET', '/donations/summary', () => ({
+    totals: [{ currency: 'TRY', confirmed: '400.40', paidOut: '86.00' }],
+  }));
 
-  expect(await screen.findByText('1,240')).toBeOnTheScreen();
+  await renderMe({}, server);
+
+  expect(await screen.findByText('₺486')).toBeOnTheScreen();
+  expect(screen.getByText('1,240')).toBeOnTheScreen();
   expect(screen.getByText('38.5')).toBeOnTheScreen();
-  expect(screen.getByText('5')).toBeOnTheScreen();
-  expect(screen.getByText('7 earned')).toBeOnTheScreen();
 });
 
-test.each(['Certificates', 'My applications'])(
-  'the row "%s" opens its screen',
-  async title => {
-    await renderMe();
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with today active=%s, the streak card displays %i hints',
+  async (isActive, expectedCount) => {
+    const week = [{ date: '2027-01-08', isToday: true, isActive }];
 
-    await pressButton(new RegExp(title));
+    await renderMe({ overview: { streakDays: 5, week } });
 
-    expect(
-      await screen.findByRole('heading', { name: title }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('5-day streak')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/To make today count/)).toHaveLength(
+      expectedCount,
+    );
   },
 );
 
-test('selecting a language translates the screen and updates the profile', async () => {
-  const { server } = await renderMe();
+test.each([
+  [2, '2nd'],
+  [11, '11th'],
+])('rank %i is displayed as %s', async (rank, expectedText) => {
+  await renderMe({ overview: { standing: { rank, name: 'İzmir' } } });
 
-  await pressButton(/Language/);
-  await selectOption('Türkçe');
-
-  expect(await screen.findByText('Etki puanı')).toBeOnTheScreen();
-  await waitFor(() => expect(server.user.locale).toBe('tr'));
+  expect(await screen.findByText(`${expectedText} in İzmir`)).toBeOnTheScreen();
 });
 
-test('confirming sign-out revokes the session and returns to the intro', async () => {
-  const { server } = await renderMe();
+test.each([
+  'Settings',
+  'Certificates',
+  'Leaderboard',
+  'Communities',
+  'My applications',
+])('"%s" opens its screen', async title => {
+  await renderMe();
 
-  await pressButton(/^Sign out/);
-  await pressButton('Yes, sign out');
+  await pressButton(new RegExp(title));
 
-  expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
-  expect(server.getRequests('DELETE', '/auth/session')).toHaveLength(1);
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
-test('cancelling sign-out keeps the session', async () => {
-  const { runtime } = await renderMe();
+test('the points history lists each award', async () => {
+  const award = {
+    id: '1',
+    title: 'Moda shore clean-up',
+    category: 'environment',
+    localDate: '2027-01-02',
+    points: 50,
+    hours: 3,
+  };
+  await renderMe({ awards: [award] });
 
-  await pressButton(/^Sign out/);
-  await pressButton('Stay signed in');
+  await pressButton(/Points history/);
 
-  expect(screen.queryByText('Sign out of Damla?')).not.toBeOnTheScreen();
-  expect(runtime.auth.store.getState().status).toBe('signedIn');
+  expect(await screen.findByText('2 January 2027 · 3 hours')).toBeOnTheScreen();
+  expect(screen.getByText('+50')).toBeOnTheScreen();
+});
+
+test('the links stay available when the overview fails to load', async () => {
+  const server = createServer(createUser({ certificateCount: 7 }));
+  server.respondWithError('GET', '/impact', 500, 'internal_error');
+
+  await renderScreen('Tabs', { screen: 'Me' }, { server });
+
+  expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /7 earned/ })).toBeEnabled();
 });

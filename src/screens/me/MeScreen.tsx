@@ -1,20 +1,49 @@
-import { useQuery } from '@tanstack/react-query';
-import { getMeOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { StaleDataBanner } from '../../components/StaleDataBanner';
+import { invalidateTags } from '@damla/common/api/invalidation';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { getImpactOverviewOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { QueryContent } from '../../components/QueryContent';
+import { Skeleton } from '../../components/Skeleton';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
-import { AccountSection } from './components/AccountSection';
+import { cornerRadii } from '../../theme/cornerRadii';
+import { BadgeRowSkeleton } from './badges/BadgeRowSkeleton';
+import { FeaturedBadges } from './badges/FeaturedBadges';
+import { ImpactLinks } from './components/ImpactLinks';
 import { ProfileHeader } from './components/ProfileHeader';
+import { StreakCard } from './components/StreakCard';
 import { VolunteeringSection } from './components/VolunteeringSection';
 
+const SCREEN_TAGS = ['me', 'impact', 'communities', 'donations'];
+
 export function MeScreen() {
-  const profileQuery = useQuery(getMeOptions());
+  const queryClient = useQueryClient();
+  const overviewQuery = useQuery(getImpactOverviewOptions());
 
   return (
-    <TabScreenLayout isScrollable onRefresh={profileQuery.refetch}>
+    <TabScreenLayout
+      isScrollable
+      onRefresh={() => invalidateTags(queryClient, SCREEN_TAGS)}
+    >
       <ProfileHeader />
-      <StaleDataBanner query={profileQuery} />
+      <QueryContent query={overviewQuery} skeleton={<OverviewSkeleton />}>
+        {overview => (
+          <>
+            <StreakCard overview={overview} />
+            <FeaturedBadges />
+          </>
+        )}
+      </QueryContent>
+      <ImpactLinks overview={overviewQuery.data} />
       <VolunteeringSection />
-      <AccountSection />
     </TabScreenLayout>
+  );
+}
+
+function OverviewSkeleton() {
+  return (
+    <>
+      <Skeleton height={104} radius={cornerRadii.lg} />
+      <Skeleton width={96} height={26} />
+      <BadgeRowSkeleton />
+    </>
   );
 }

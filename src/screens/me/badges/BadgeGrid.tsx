@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { BadgeResponse } from '../../../api/generated';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { ThemedText } from '../../../components/ThemedText';
+import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { BadgeArtwork } from './BadgeArtwork';
+import { useBadgeTexts } from './useBadgeTexts';
+
+interface BadgeGridProps {
+  badges: BadgeResponse[];
+  /** Four smaller tiles per row, of which a locked one displays only its progress. */
+  isCompact?: boolean;
+}
+
+export function BadgeGrid({ badges, isCompact = false }: BadgeGridProps) {
+  const regularWidth = isCompact ? '25%' : '33.3%';
+  const width = useIsLargeText() ? '50%' : regularWidth;
+
+  return (
+    <View style={styles.grid}>
+      {badges.map(badge => (
+        <View key={badge.code} style={{ width }}>
+          <BadgeTile badge={badge} isCompact={isCompact} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function BadgeTile({
+  badge,
+  isCompact,
+}: {
+  badge: BadgeResponse;
+  isCompact: boolean;
+}) {
+  const navigation = useNavigation();
+  const { name, progressText, accessibleName } = useBadgeTexts(badge);
+  const isLocked = !badge.earnedAt;
+
+  return (
+    <PressableSurface
+      aria-label={accessibleName}
+      onPress={() =>
+        navigation.navigate('BadgeDetail', { codeOrId: badge.code })
+      }
+      style={styles.tile}
+    >
+      <BadgeArtwork
+        code={badge.code}
+        size={isCompact ? 64 : 80}
+        isLocked={isLocked}
+        hasLockIcon={isLocked && isCompact}
+      />
+      {!(isLocked && isCompact) && (
+        <ThemedText
+          variant={isCompact ? 'caption' : 'captionStrong'}
+          color={isCompact ? 'secondary' : 'text'}
+          isCentered
+        >
+          {name}
+        </ThemedText>
+      )}
+      {isLocked && !isCompact && (
+        <View aria-hidden style={styles.progress}>
+          <ProgressBar value={badge.progress} max={badge.target} label={name} />
+        </View>
+      )}
+      {isLocked && (
+        <ThemedText variant="caption" color="caption" isCentered>
+          {progressText}
+        </ThemedText>
+      )}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacingScale.lg },
+  tile: { alignItems: 'center', gap: spacingScale.xs },
+  progress: { width: 64 },
+});

@@ -1,0 +1,67 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { BadgeResponse } from '../../../api/generated';
+import {
+  listBadgesOptions,
+  markBadgeCelebratedMutation,
+} from '../../../api/generated/@tanstack/react-query.gen';
+import { useBadges } from './useBadges';
+
+/** Lets a screen transition end first. */
+export const CELEBRATION_DELAY_MS = 700;
+export const CELEBRATION_DURATION_MS = 5000;
+
+/** Return each new badge in turn. A badge counts as celebrated as soon as it is returned. */
+export function useBadgeCelebration() {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  // This hook mounts on every navigation. The server's `change` message invalidates the query.
+  const { data: badges } = useBadges({ staleTime: Infinity });
+  const [displayedBadge, setDisplayedBadge] = useState<BadgeResponse | null>(
+    null,
+  );
+  const { mutate: markCelebrated } = useMutation({
+    ...markBadgeCelebratedMutation(),
+    meta: { isErrorHandled: true },
+    onMutate: ({ path }) =>
+      queryClient.setQueryData(
+        listBadgesOptions().queryKey,
+        page =>
+          page && {
+            ...page,
+            items: page.items.map(badge =>
+              badge.code === path.code ? { ...badge, isNew: false } : badge,
+            ),
+          },
+      ),
+  });
+  const nextBadge =
+    isOnline && !displayedBadge
+      ? badges?.find(badge => badge.isNew)
+      : undefined;
+
+  useEffect(() => {
+    if (!nextBadge) {
+      return;
+    }
+    const timer = setTimeout(() => {
+      setDisplayedBadge(nextBadge);
+      markCelebrated({ path: { code: nextBadge.code } });
+    }, CELEBRATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [markCelebrated, nextBadge]);
+
+  useEffect(() => {
+    if (!displayedBadge) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setDisplayedBadge(null),
+      CELEBRATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [displayedBadge]);
+
+  return { badge: displayedBadge, dismissBadge: () => setDisplayedBadge(null) };
+}

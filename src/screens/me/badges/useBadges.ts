@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import type { BadgeResponse, ListBadgesResponse } from '../../../api/generated';
+import { listBadgesOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { isKnownBadge } from './badgeAppearance';
+
+function selectKnownBadges(page: ListBadgesResponse): BadgeResponse[] {
+  return page.items.filter(badge => isKnownBadge(badge.code));
+}
+
+export function useBadges(options?: { staleTime: number }) {
+  return useQuery({
+    ...listBadgesOptions(),
+    ...options,
+    select: selectKnownBadges,
+  });
+}

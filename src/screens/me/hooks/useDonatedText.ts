@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { getGivingSummaryOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+const MIN_ROUNDED_AMOUNT = 100;
+const UNKNOWN_AMOUNT_TEXT = '–';
+
+/** Format the confirmed and paid-out donations in the user's most used currency. */
+export function useDonatedText(): string {
+  const { formatShortMoney, formatNumber } = useFormatters();
+  const { data: summary } = useQuery(getGivingSummaryOptions());
+  if (!summary) {
+    return UNKNOWN_AMOUNT_TEXT;
+  }
+  const [totals] = summary.totals;
+  if (!totals) {
+    return formatNumber(0);
+  }
+  const amount = Number(totals.confirmed) + Number(totals.paidOut);
+  return formatShortMoney(
+    amount >= MIN_ROUNDED_AMOUNT ? Math.floor(amount) : amount,
+    totals.currency,
+  );
+}

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import type { RecapInterval } from '../../../api/generated';
+import { ThemedText } from '../../../components/ThemedText';
+import { cornerRadii } from '../../../theme/cornerRadii';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { spacingScale } from '../../../theme/spacingScale';
+import { MAX_HEADER_FONT_SCALE } from '../../../theme/textStyles';
+import { WeekdayInitial } from '../components/WeekdayInitial';
+import { useRecapFormatters } from './useRecapFormatters';
+
+const DAYS_PER_WEEK = 7;
+
+/** A month in weeks from Monday. A day with hours is filled, and one with other activity is tinted. */
+export function CalendarChart({ intervals }: { intervals: RecapInterval[] }) {
+  const { formatIntervals } = useRecapFormatters();
+  const styles = useStyles();
+  const leadingCellCount =
+    (new Date(intervals[0].startDate).getUTCDay() + DAYS_PER_WEEK - 1) %
+    DAYS_PER_WEEK;
+  const mondayIndex = DAYS_PER_WEEK - leadingCellCount;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatIntervals(intervals, 'long')}
+      style={styles.grid}
+    >
+      {intervals
+        .slice(mondayIndex, mondayIndex + DAYS_PER_WEEK)
+        .map(({ startDate }) => (
+          <View key={startDate} style={styles.cell}>
+            <WeekdayInitial date={startDate} />
+          </View>
+        ))}
+      {Array.from({ length: leadingCellCount }, (_, index) => (
+        <View key={index} style={styles.cell} />
+      ))}
+      {intervals.map(({ startDate, activityCount, hours }, index) => (
+        <View key={startDate} style={styles.cell}>
+          <View
+            style={[
+              styles.day,
+              activityCount > 0 && styles.activeDay,
+              hours > 0 && styles.dayWithHours,
+            ]}
+          >
+            <ThemedText
+              variant="captionStrong"
+              color={hours > 0 ? 'onFill' : 'secondary'}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {index + 1}
+            </ThemedText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '14.28%', padding: spacingScale.xxs },
+  day: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: cornerRadii.md,
+    backgroundColor: colors.muted,
+  },
+  activeDay: {
+    borderWidth: 1.5,
+    borderColor: tones.brand.accent,
+    backgroundColor: tones.brand.tint,
+  },
+  dayWithHours: { borderWidth: 0, backgroundColor: tones.brand.fill },
+}));
