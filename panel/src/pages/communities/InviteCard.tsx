@@ -1,0 +1,58 @@
+import { Button, CopyButton, Stack, Text } from '@mantine/core';
+import { Check, Copy, RefreshCw } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { type CommunityResponse, rotateJoinCode } from '../../api/generated';
+import { openConfirmDialog } from '../../components/confirmDialog';
+import { QrCode } from '../../components/QrCode';
+import { SectionCard } from '../../components/SectionCard';
+
+export function InviteCard({ community }: { community: CommunityResponse }) {
+  const { t } = useTranslation('communities');
+
+  function confirmRotation() {
+    openConfirmDialog({
+      icon: RefreshCw,
+      title: t('rotate.title'),
+      message: t('rotate.message'),
+      confirmLabel: t('rotate.action'),
+      sendRequest: () =>
+        rotateJoinCode({ path: { community_id: community.id } }),
+      invalidates: ['communities'],
+      successMessage: t('rotate.done'),
+    });
+  }
+
+  return (
+    <SectionCard
+      title={t('invite.title')}
+      description={t('invite.description')}
+    >
+      <Stack gap="sm">
+        <Stack align="center" gap="xs">
+          <QrCode
+            value={community.inviteUrl}
+            label={t('invite.qrLabel')}
+            size={184}
+          />
+          <Text fz="xl" fw={600} lts={3} dir="ltr">
+            {community.joinCode}
+          </Text>
+        </Stack>
+        <CopyButton value={community.inviteUrl}>
+          {({ copied, copy }) => (
+            <Button leftSection={copied ? <Check /> : <Copy />} onClick={copy}>
+              {t(copied ? 'invite.copied' : 'invite.copy')}
+            </Button>
+          )}
+        </CopyButton>
+        <Button
+          variant="default"
+          leftSection={<RefreshCw />}
+          onClick={confirmRotation}
+        >
+          {t('rotate.action')}
+        </Button>
+      </Stack>
+    </SectionCard>
+  );
+}
