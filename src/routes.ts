@@ -77,6 +77,17 @@ type CheckinRouteParams = {
 };
 
 type MeRouteParams = {
+  PointsHistory: undefined;
+  BadgeList: undefined;
+  BadgeDetail: { codeOrId: string };
+  Recap: { period?: string };
+  ImpactMap: undefined;
+  /** `scope` is `city`, `communities` or a community's id. */
+  Leaderboard: { scope?: string; period?: 'month' | 'all_time' };
+  CommunityList: undefined;
+  CommunityJoinForm: undefined;
+  CommunityInvite: { code: string };
+  CommunityDetail: { communityId: string };
   CertificateList: undefined;
   CertificateDetail: { certificateId: string };
 };

@@ -1,14 +1,144 @@
-import { createSession } from '../support/api';
+import { getImpactOverview } from '../generated';
+import { createSession, createVolunteer } from '../support/api';
+import { awardPoints } from '../support/communities';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { createVerifiedOrganisation } from '../support/organisations';
 
-test('Me tab', async ({ phone, t, saveScreenshot }) => {
-  await phone.launchAs(await createSession('deniz@example.org'));
-  await phone.getControl(t('shell:tabs.Me'), 'tab').click();
-  await saveScreenshot('me');
+test.describe('sample volunteer', () => {
+  test.beforeEach(async ({ phone, t }) => {
+    await phone.launchAs(await createSession('deniz@example.org'));
+    await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+    await phone.getControl(t('me:badges.viewAll')).waitFor();
+  });
 
-  await phone.setFakeState('network', { isConnected: false });
-  await saveScreenshot('me-offline');
+  test('Me tab, badges, points and map', async ({
+    phone,
+    t,
+    saveScreenshot,
+  }) => {
+    const goBack = () => phone.getControl(t('components:back')).click();
+    await saveScreenshot('me');
 
-  await phone.getControl(t('me:signOut.action')).click();
-  await saveScreenshot('me-sign-out');
+    await phone.getControl(t('me:badges.viewAll')).click();
+    await saveScreenshot('me-badges');
+    await phone.getControl(t('common:badges.first_step.name')).click();
+    await saveScreenshot('me-badge-earned');
+    await goBack();
+    await phone.getControl(t('common:badges.unstoppable.name')).click();
+    await saveScreenshot('me-badge-locked');
+    await goBack();
+    await goBack();
+
+    await phone.getControl(t('me:map.title')).click();
+    await phone.getText(t('me:map.credit')).waitFor();
+    await saveScreenshot('me-map');
+    await phone.getControl('Bursa', 'radio').click();
+    await saveScreenshot('me-map-city');
+    await goBack();
+
+    await phone.getControl(t('me:points.title')).click();
+    await saveScreenshot('me-points');
+    await goBack();
+    await phone.setFakeState('network', { isConnected: false });
+    await saveScreenshot('me-offline');
+  });
+
+  test('recaps', async ({ phone, t, saveScreenshot }) => {
+    const { client } = await createSession('deniz@example.org');
+    const { latestRecap } = (await getImpactOverview({ client })).data;
+    const nextButton = phone.getControl(t('me:recap.nextPage'));
+    await phone
+      .getControl(
+        t('me:recap.activityCount', { count: latestRecap?.activityCount }),
+      )
+      .click();
+    await nextButton.waitFor();
+    await saveScreenshot('me-recap');
+    await nextButton.click();
+    await saveScreenshot('me-recap-calendar');
+
+    await phone.getText(new RegExp(`^${t('me:recap.year')}$`)).click();
+    for (const pageName of ['year', 'activities', 'causes', 'badges']) {
+      await nextButton.click();
+      await saveScreenshot(`me-recap-${pageName}`);
+    }
+    await phone.getText(new RegExp(`^${t('me:recap.month')}$`)).click();
+    await phone.getControl(/\d{4}/).click();
+    await saveScreenshot('me-recap-periods');
+  });
+
+  test('leaderboards', async ({ phone, t, saveScreenshot }) => {
+    await phone.getControl(t('me:leaderboard.title')).click();
+    await saveScreenshot('me-leaderboard');
+    await phone.getText(t('me:leaderboard.periods.all_time')).click();
+    await phone.getControl('stanbul', 'radio').click();
+    await saveScreenshot('me-leaderboard-city');
+    await phone.getControl(t('me:leaderboard.allCommunities'), 'radio').click();
+    await saveScreenshot('me-leaderboard-communities');
+  });
+
+  test('communities', async ({ phone, t, saveScreenshot }) => {
+    await phone.getControl(t('communities:title')).click();
+    await saveScreenshot('community-list');
+    await phone.getControl('Campus Volunteers').click();
+    await phone.getText(t('communities:totals.title')).waitFor();
+    await saveScreenshot('community');
+    await phone.getControl(t('communities:leave.action')).click();
+    await saveScreenshot('community-leave');
+    await phone.getControl(t('communities:leave.cancel')).click();
+    await phone.getControl(t('communities:invite.action')).click();
+    await saveScreenshot('community-share');
+  });
 });
+
+test('empty states and first badge', async ({ phone, t, saveScreenshot }) => {
+  const volunteer = await createVolunteer({ city: 'sinop-tr' });
+  await phone.launchAs(volunteer);
+  await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+  await phone.getText(t('me:streak.start')).waitFor();
+  await saveScreenshot('me-empty');
+  for (const topic of ['recap', 'leaderboard', 'map', 'points']) {
+    await phone.getControl(t(`me:${topic}.title`)).click();
+    await phone.getText(t(`me:${topic}.emptyTitle`)).waitFor();
+    await saveScreenshot(`me-empty-${topic}`);
+    await phone.getControl(t('components:back')).click();
+  }
+  await phone.getControl(t('communities:title')).click();
+  await saveScreenshot('community-list-empty');
+
+  await awardPoints(await createVerifiedOrganisation(), volunteer, 40);
+  await phone.getText(t('me:badges.celebration')).waitFor();
+  await saveScreenshot('me-badge-celebration');
+});
+
+test('invitations', async ({ page, phone, t, saveScreenshot }) => {
+  await page.goto(`${API_URL}/share/invite/WAVE2345`);
+  await saveScreenshot('website-invite');
+  await page.goto(`${API_URL}/share/invite/00000000`);
+  await saveScreenshot('website-invite-refused');
+
+  await phone.launchAs(await createVolunteer());
+  await phone.openItem('invite', '00000000');
+  await phone.getText(t('communities:join.invalidTitle')).waitFor();
+  await saveScreenshot('community-invite-refused');
+
+  await phone.getControl(t('communities:join.title')).click();
+  const codeField = phone.getControl(t('communities:join.code'), 'textbox');
+  await codeField.fill('WAVE0000');
+  await codeField.press('Enter');
+  await saveScreenshot('community-code-error');
+  await codeField.fill('wave 2345');
+  await codeField.press('Enter');
+  await phone.getControl(t('communities:join.action')).waitFor();
+  await saveScreenshot('community-invite');
+});
+
+for (const failure of ['pending', 'error'] as const) {
+  test(`overview request ${failure}`, async ({ phone, t, saveScreenshot }) => {
+    await phone.breakRequests('/impact', failure);
+    await phone.launchAs(await createVolunteer());
+    await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+    await saveScreenshot(`me-${failure}`);
+  });
+}

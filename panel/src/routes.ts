@@ -24,6 +24,16 @@ function definePage(
 const organisationRoutes: RouteObject[] = [
   { index: true, Component: () => null, loader: () => replace('overview') },
   definePage(
+    'communities',
+    async () =>
+      (await import('./pages/communities/CommunityListPage')).CommunityListPage,
+  ),
+  definePage(
+    'communities/:communityId',
+    async () =>
+      (await import('./pages/communities/CommunityPage')).CommunityPage,
+  ),
+  definePage(
     'team',
     async () => (await import('./pages/team/TeamPage')).TeamPage,
   ),

@@ -2,6 +2,7 @@ import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { bloodStack } from './bloodStack';
 import { checkinStack } from './checkinStack';
+import { CelebrationLayout } from './CelebrationLayout';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
 import { inboxStack } from './inboxStack';
@@ -22,6 +23,7 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
+      layout={props => <CelebrationLayout {...props} />}
       screenOptions={{
         headerShown: false,
         animation: isReducedMotion ? 'none' : 'default',

@@ -7,10 +7,13 @@ const LINK_ORIGIN = /^(?:damla:\/\/|https?:\/\/[^/]+)\/?/i;
 const SIGN_IN_PATH = /^sign-in\/?(?:\?[^#]*)?#token=([\w-]+)/;
 const SHARE_PATH = /^share\/([\w-]+)\/([\w-]+)\/?(?:[?#]|$)/;
 
-export const itemReferenceSchema = z.object({
-  type: z.enum(ITEM_TYPES),
-  id: z.guid(),
-});
+/** The `id` of an invite is its join code. */
+export const itemReferenceSchema = z
+  .object({
+    type: z.enum(ITEM_TYPES),
+    id: z.string(),
+  })
+  .refine(({ type, id }) => type === 'invite' || z.regexes.guid.test(id));
 
 export type ItemReference = z.infer<typeof itemReferenceSchema>;
 

@@ -4,6 +4,7 @@ import {
   CalendarDays,
   Flag,
   HandHeart,
+  HeartHandshake,
   Inbox,
   LayoutDashboard,
   type LucideIcon,
@@ -36,6 +37,7 @@ export const ORGANISATION_SECTIONS: SidebarSection[] = [
       { path: 'applicants', labelKey: 'applicants', icon: Inbox },
       { path: 'events', labelKey: 'events', icon: CalendarDays },
       { path: 'certificates', labelKey: 'certificates', icon: Award },
+      { path: 'communities', labelKey: 'communities', icon: HeartHandshake },
     ],
   },
 ];

@@ -6,9 +6,10 @@ from sqlalchemy.orm import Session
 
 from dev.sample_data.applications import seed_applications
 from dev.sample_data.blood import seed_blood_requests
-from dev.sample_data.communities import seed_communities, seed_community_scores
+from dev.sample_data.communities import seed_communities
 from dev.sample_data.context import SeedContext
 from dev.sample_data.giving import seed_giving
+from dev.sample_data.impact import seed_impact
 from dev.sample_data.listings import seed_listings
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
 from dev.sample_data.users import seed_users
@@ -22,7 +23,7 @@ SEED_STEPS = [
     seed_listings,
     seed_applications,
     seed_blood_requests,
-    seed_community_scores,
+    seed_impact,
 ]
 
 
