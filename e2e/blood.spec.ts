@@ -4,6 +4,7 @@ import {
   createDonor,
   fillRequestForm,
   offerHelp,
+  openRequestForm,
   publishBloodRequest,
 } from './support/blood';
 import { expect, test } from './support/fixtures';
@@ -42,9 +43,7 @@ test('a deadline 8 days ahead is rejected by the form and by the server', async 
   const localDate = new Date(neededBy).toLocaleDateString('en-CA', {
     timeZone: 'Europe/Istanbul',
   });
-  await phone.launchAs(creator);
-  await phone.getControl('Blood', 'tab').click();
-  await phone.getControl('Create request').click();
+  await openRequestForm(phone, t, creator);
   await fillRequestForm(phone, t, 'Bosphorus Hospital');
 
   await phone.getControl('Needed by').click();
@@ -68,9 +67,7 @@ test('a requester publishes a call, watches a donor answer, and closes it', asyn
   t,
 }) => {
   const hospitalName = createUniqueName('Lakeside Hospital');
-  await phone.launchAs(await createVolunteer({ city: 'van-tr' }));
-  await phone.getControl('Blood', 'tab').click();
-  await phone.getControl('Create request').click();
+  await openRequestForm(phone, t, await createVolunteer({ city: 'van-tr' }));
   await fillRequestForm(phone, t, hospitalName);
   await phone.getControl('Review request').click();
   await phone.getControl('Publish and alert donors').click();

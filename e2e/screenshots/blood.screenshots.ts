@@ -4,6 +4,7 @@ import {
   createDonor,
   fillRequestForm,
   offerHelp,
+  openRequestForm,
   publishBloodRequest,
 } from '../support/blood';
 import { test } from '../support/fixtures';
@@ -80,6 +81,7 @@ test('answering a blood call', async ({ phone, t, saveScreenshot }) => {
   const creator = await createVolunteer({ city: 'bursa-tr' });
   const request = await publishBloodRequest(creator, {
     hospitalName: 'Silk Road Hospital',
+    address: 'Çekirge Cd. 19, Osmangazi',
     note: NOTE,
   });
   await offerHelp(await createVolunteer(), request);
@@ -120,6 +122,7 @@ test('an incompatible call with long texts', async ({
     bloodType: 'AB-',
     units: 10,
     city: 'berlin-de',
+    address: 'Uferstraße 12',
     hospitalName:
       'Universitätsklinikum für Kinderkardiologie und Transfusionsmedizin am Spreebogen',
   });
@@ -129,15 +132,16 @@ test('an incompatible call with long texts', async ({
   await saveScreenshot('blood-detail-incompatible');
 });
 
-test('publishing a blood call', async ({ phone, t, saveScreenshot }) => {
-  await phone.launchAs(await createVolunteer());
-  await phone.getControl(t('shell:tabs.Blood'), 'tab').click();
-  await phone.getControl(t('blood:actions.create')).click();
+test('an empty blood form', async ({ phone, t, saveScreenshot }) => {
+  await openRequestForm(phone, t, await createVolunteer());
   await saveScreenshot('blood-form');
 
   await phone.getControl(t('blood:form.review')).click();
   await saveScreenshot('blood-form-errors');
+});
 
+test('publishing a blood call', async ({ phone, t, saveScreenshot }) => {
+  await openRequestForm(phone, t, await createVolunteer());
   await fillRequestForm(phone, t, 'Marmara Shore Hospital');
   await phone.getControl(t('blood:form.note'), 'textbox').fill(NOTE);
   await saveScreenshot('blood-form-filled');

@@ -53,6 +53,16 @@ export async function offerHelp(
   });
 }
 
+export async function openRequestForm(
+  phone: Phone,
+  t: Translate,
+  creator: Account,
+): Promise<void> {
+  await phone.launchAs(creator);
+  await phone.getControl(t('shell:tabs.Blood'), 'tab').click();
+  await phone.getControl(t('blood:actions.create')).click();
+}
+
 /** Fill the required fields of the open form, for A+ blood within 12 hours. */
 export async function fillRequestForm(
   phone: Phone,

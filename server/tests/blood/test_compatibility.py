@@ -39,3 +39,10 @@ def test_27_of_64_pairs_are_compatible():
 def test_unknown_type_is_compatible_with_nothing():
     assert list_recipient_types(BloodType.UNKNOWN) == []
     assert BloodType.UNKNOWN not in list_donor_types(BloodType.AB_POSITIVE)
+
+
+def test_route_serves_the_recipient_types_of_each_known_type(client):
+    table = client.get("/blood-requests/compatibility").json()["recipientTypesByDonor"]
+
+    assert sorted(table) == sorted(RECIPIENTS)
+    assert table["B+"] == ["B+", "AB+"]

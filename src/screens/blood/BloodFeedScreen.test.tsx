@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
-import { createUser } from '../../../dev/testing/routes/accounts';
+import {
+  createUser,
+  SESSION_TOKEN,
+} from '../../../dev/testing/routes/accounts';
 import {
   addBloodRoutes,
   createBloodRequest,
@@ -65,6 +68,28 @@ test('one tap on "I can help" responds and opens the contact phone', async () =>
 
   expect(await screen.findByText('+90 501 234 56 78')).toBeOnTheScreen();
   expect(screen.getByText('They know you’re coming')).toBeOnTheScreen();
+});
+
+test('a call appears in the feed when its alert arrives', async () => {
+  const requests = [];
+  const { pushGateway } = await renderFeed(requests);
+  await screen.findByText('No blood calls right now');
+  const request = createBloodRequest({ units: 7 });
+  requests.push(request);
+
+  await act(async () =>
+    pushGateway.send(SESSION_TOKEN, {
+      type: 'blood_request_created',
+      id: request.id,
+      itemId: request.id,
+      itemType: 'blood_request',
+      title: request.hospitalName,
+      code: request.bloodType,
+      createdAt: request.createdAt,
+    }),
+  );
+
+  expect(await screen.findByText('7 units · No donors yet')).toBeOnTheScreen();
 });
 
 test('responding and creating are disabled offline', async () => {

@@ -72,7 +72,7 @@ function EditForm({
         title={t('edit.fixedType')}
         subtitle={t('edit.fixedTypeHint')}
       />
-      <RequestFields control={form.control} />
+      <RequestFields form={form} />
       {form.discardDialog}
     </ScreenLayout>
   );

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { updateBloodRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ActionButton } from '../../../components/ActionButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { showToast } from '../../../components/showToast';
 
 const APPEARANCES = {
   fulfilled: { icon: CircleCheck, tone: 'success', variant: 'solid' },
@@ -29,7 +28,6 @@ export function CloseRequestButton({
   const closing = useMutation({
     ...updateBloodRequestMutation(),
     meta: { invalidates: ['blood'] },
-    onSuccess: () => showToast({ tone: 'success', message: t('close.done') }),
     onSettled: closeDialog,
   });
 

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BloodType } from '../../../api/generated';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
-import { useIsIncompatible } from '../../../components/blood/OfferHelpButton';
 import type { RequestProps } from '../../../components/blood/RequestOverview';
 import { ChipRow } from '../../../components/ChipRow';
-import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ThemedIcon } from '../../../components/ThemedIcon';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -18,7 +16,6 @@ import { DetailSection } from './DetailSection';
 export function DonorTypesSection({ request }: RequestProps) {
   const { t } = useTranslation('blood');
   const userBloodType = useCurrentUser().bloodType;
-  const isIncompatible = useIsIncompatible(request);
 
   return (
     <DetailSection title={t('detail.whoCanGive')}>
@@ -31,9 +28,6 @@ export function DonorTypesSection({ request }: RequestProps) {
           />
         ))}
       </ChipRow>
-      {!request.isOwn && isIncompatible && (
-        <NoticeBanner tone="warning" message={t('detail.incompatible')} />
-      )}
       {!request.isOwn && (
         <ThemedText variant="caption" color="caption">
           {t('detail.finalCheck')}

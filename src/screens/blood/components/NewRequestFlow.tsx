@@ -66,7 +66,7 @@ export function NewRequestFlow({ source, onPublished }: NewRequestFlowProps) {
         />
       ) : (
         <RequestEntryStep
-          control={form.control}
+          form={form}
           onContinue={form.createSubmitHandler(startReview)}
         />
       )}

@@ -7,25 +7,25 @@ import { NoticeBanner } from '../../../components/NoticeBanner';
 import { BloodTypePicker } from '../../../components/pickers/BloodTypePicker';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { useOwnOpenRequests } from '../hooks/useOwnOpenRequests';
-import type { RequestFormControl } from '../hooks/useRequestForm';
+import type { RequestForm } from '../hooks/useRequestForm';
 import { RequestFields } from './RequestFields';
 
 // The server enforces the limit; the warning only spares the user a form that it would refuse.
 const MAX_OPEN_REQUESTS = 3;
 
 interface RequestEntryStepProps {
-  control: RequestFormControl;
+  form: RequestForm;
   onContinue: () => void;
 }
 
-export function RequestEntryStep({
-  control,
-  onContinue,
-}: RequestEntryStepProps) {
+export function RequestEntryStep({ form, onContinue }: RequestEntryStepProps) {
   const { t } = useTranslation(['blood', 'common']);
   const navigation = useNavigation();
   const isAtLimit = useOwnOpenRequests().length >= MAX_OPEN_REQUESTS;
-  const { field, fieldState } = useController({ control, name: 'bloodType' });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'bloodType',
+  });
 
   return (
     <ScreenLayout
@@ -55,7 +55,7 @@ export function RequestEntryStep({
       >
         <BloodTypePicker value={field.value} onChange={field.onChange} />
       </FieldLayout>
-      <RequestFields control={control} />
+      <RequestFields form={form} />
     </ScreenLayout>
   );
 }

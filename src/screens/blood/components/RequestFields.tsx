@@ -2,13 +2,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/FormTextField';
 import { CityField } from '../../../components/pickers/CityField';
-import type { RequestFormControl } from '../hooks/useRequestForm';
+import type { RequestForm } from '../hooks/useRequestForm';
 import { serverFields } from '../requestSchema';
 import { DeadlineField } from './DeadlineField';
 import { UnitsField } from './UnitsField';
 
 /** Every field that can still be edited after publishing. */
-export function RequestFields({ control }: { control: RequestFormControl }) {
+export function RequestFields({ form }: { form: RequestForm }) {
+  const { control, setFocus } = form;
   const { t } = useTranslation('blood');
   const units = useController({ control, name: 'units' });
   const city = useController({ control, name: 'city' });
@@ -24,6 +25,9 @@ export function RequestFields({ control }: { control: RequestFormControl }) {
         placeholder={t('form.hospitalNamePlaceholder')}
         maxLength={serverFields.hospitalName.maxLength ?? undefined}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('address')}
       />
       <FormTextField
         control={control}

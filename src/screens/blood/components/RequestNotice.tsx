@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsIncompatible } from '../../../components/blood/OfferHelpButton';
 import {
   type RequestProps,
   useDonorCountLabel,
@@ -11,7 +12,11 @@ import { DetailSection } from './DetailSection';
 /** How a request ended, or the state of its responses. */
 export function RequestNotice({ request }: RequestProps) {
   const { t } = useTranslation('blood');
-  const { status } = request;
+  const isIncompatible = useIsIncompatible(request);
+  const { status, isOwn } = request;
+  const closedTitle =
+    status === 'open' ? undefined : t(`closed.titles.${status}`);
+  useAnnouncement(closedTitle);
 
   if (request.isRemoved) {
     return (
@@ -22,21 +27,26 @@ export function RequestNotice({ request }: RequestProps) {
       />
     );
   }
-  if (status !== 'open') {
+  if (closedTitle) {
     return (
       <NoticeBanner
         tone={status === 'fulfilled' ? 'success' : 'neutral'}
-        title={t(`closed.titles.${status}`)}
-        message={t(
-          request.isOwn ? 'closed.creatorMessage' : 'closed.donorMessage',
-        )}
+        title={closedTitle}
+        message={t(isOwn ? 'closed.creatorMessage' : 'closed.donorMessage')}
       />
     );
   }
-  return request.hasResponded ? (
-    <ResponseConfirmation request={request} />
-  ) : (
-    <DonorProgress request={request} />
+  return (
+    <>
+      {request.hasResponded ? (
+        <ResponseConfirmation request={request} />
+      ) : (
+        <DonorProgress request={request} />
+      )}
+      {isIncompatible && !isOwn && (
+        <NoticeBanner tone="warning" message={t('detail.incompatible')} />
+      )}
+    </>
   );
 }
 

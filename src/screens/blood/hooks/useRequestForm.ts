@@ -1,6 +1,6 @@
 import { toApiError } from '@damla/common/api/ApiError';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, type FieldErrors, useForm } from 'react-hook-form';
+import { type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestDetail } from '../../../api/generated';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
@@ -16,11 +16,7 @@ import {
 // The server has fuller phone metadata, and its own clock.
 const SERVER_VALIDATED_FIELDS = ['contactPhone', 'neededBy'] as const;
 
-export type RequestFormControl = Control<
-  RequestFormInput,
-  unknown,
-  RequestDraft
->;
+export type RequestForm = ReturnType<typeof useRequestForm>;
 
 function toFormInput(request: BloodRequestDetail): RequestFormInput {
   return {
@@ -48,7 +44,7 @@ export function useRequestForm(source?: BloodRequestDetail) {
     contactPhone: '',
     note: '',
   };
-  const { control, handleSubmit, setError, formState } = useForm<
+  const { control, handleSubmit, setError, setFocus, formState } = useForm<
     RequestFormInput,
     unknown,
     RequestDraft
@@ -58,13 +54,15 @@ export function useRequestForm(source?: BloodRequestDetail) {
   });
 
   // A picker cannot take the focus, so its error may be scrolled out of view.
-  function showFirstError(errors: FieldErrors<RequestFormInput>) {
-    const [{ message = '' }] = Object.values(errors);
-    showToast({ tone: 'warning', message });
+  function showPickerError(errors: FieldErrors<RequestFormInput>) {
+    const message = (errors.bloodType ?? errors.neededBy)?.message;
+    if (message) {
+      showToast({ tone: 'warning', message });
+    }
   }
 
   function createSubmitHandler(onValid: (draft: RequestDraft) => void) {
-    return handleSubmit(draft => onValid(draft), showFirstError);
+    return handleSubmit(draft => onValid(draft), showPickerError);
   }
 
   /** Display the fields that the server refused. Returns false if `error` names none. */
@@ -83,6 +81,7 @@ export function useRequestForm(source?: BloodRequestDetail) {
 
   return {
     control,
+    setFocus,
     createSubmitHandler,
     showFieldErrors,
     ...useDiscardConfirmation(formState.isDirty),
