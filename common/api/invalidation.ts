@@ -30,6 +30,9 @@ export function invalidateAffectedQueries(
     case 'change':
       invalidateTags(queryClient, message.tags);
       break;
+    case 'blood_request_created':
+      invalidateTags(queryClient, ['notifications', 'blood']);
+      break;
     default:
       invalidateTags(queryClient, ['notifications']);
   }
