@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Request
+from fastapi.responses import HTMLResponse
+
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
+from damla.core.images import build_image_url
+from damla.events.rules import get_registration_refusal
+from damla.events.service import SELECT_PUBLISHED_EVENT
+from damla.website.pages import render_not_found_page, render_page
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.api_route("/share/event/{event_id:uuid}", methods=["GET", "HEAD"])
+def show_event_page(
+    request: Request, session: SessionDep, settings: SettingsDep, now: NowDep, event_id: UUID
+) -> HTMLResponse:
+    event = session.scalar(SELECT_PUBLISHED_EVENT, {"event_id": event_id})
+    if event is None:
+        return render_not_found_page(request)
+    return render_page(
+        request,
+        "event",
+        opportunity=event,
+        cover_url=build_image_url(settings, event.cover_key),
+        refusal=get_registration_refusal(event, now),
+    )

@@ -1,0 +1,85 @@
+import csv
+from datetime import UTC, datetime
+
+import pytest
+
+from damla.events.models import CheckinMethod, RegistrationStatus
+from tests.accounts.factories import create_user
+from tests.events.factories import create_registration
+
+CHECKED_IN_AT = datetime(2027, 1, 16, 6, 41, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def _create_attendees(session, event):
+    columns_by_name = {
+        "Çağrı Işık": {
+            "ticket_code": "K7QM4XD29TRW",
+            "checked_in_at": CHECKED_IN_AT,
+            "method": CheckinMethod.NFC,
+        },
+        "=4+4": {},
+        "Zeynep Arslan": {"status": RegistrationStatus.WAITLISTED},
+        "Amina Bello": {"status": RegistrationStatus.WAITLISTED},
+        "Jonas Weiß": {"status": RegistrationStatus.CANCELLED},
+    }
+    for name, columns in columns_by_name.items():
+        create_registration(session, event, create_user(session, display_name=name), **columns)
+
+
+@pytest.fixture
+def get_resource(client, event, owner_headers):
+    return lambda suffix, **query: client.get(
+        f"/manage/events/{event.id}{suffix}", params=query, headers=owner_headers
+    )
+
+
+@pytest.fixture
+def csv_rows_by_name(get_resource):
+    lines = get_resource("/attendees.csv").content.decode("utf-8-sig").splitlines()
+    return {row["Name"]: row for row in csv.DictReader(lines)}
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_names"),
+    [
+        ({"group": "checked_in"}, ["Çağrı Işık"]),
+        ({"group": "not_arrived"}, ["=4+4"]),
+        ({"group": "waitlisted"}, ["Zeynep Arslan", "Amina Bello"]),
+        ({"q": "ISIK cag"}, ["Çağrı Işık"]),
+        ({"q": "k7qm 4x"}, ["Çağrı Işık"]),
+        ({"q": "jonas"}, []),
+    ],
+)
+def test_attendees_are_filtered(get_resource, query, expected_names):
+    attendees = get_resource("/attendees", **query).json()["items"]
+
+    assert [attendee["displayName"] for attendee in attendees] == expected_names
+
+
+def test_event_counts_its_attendees(get_resource):
+    event = get_resource("").json()
+
+    assert (event["registeredCount"], event["checkedInCount"], event["waitlistedCount"]) == (
+        2,
+        1,
+        2,
+    )
+
+
+@pytest.mark.parametrize("suffix", ["/attendees", "/attendees.csv"])
+def test_attendee_addresses_are_never_disclosed(get_resource, suffix):
+    content = get_resource(suffix).text
+
+    assert "Amina Bello" in content
+    assert "@" not in content
+
+
+def test_export_keeps_names_as_text(csv_rows_by_name):
+    assert set(csv_rows_by_name) == {"\t=4+4", "Çağrı Işık", "Zeynep Arslan", "Amina Bello"}
+
+
+def test_export_gives_the_checkin_in_the_citys_time(csv_rows_by_name):
+    row = csv_rows_by_name["Çağrı Işık"]
+
+    assert (row["Checked in at"], row["Check-in method"]) == ("2027-01-16 09:41", "NFC")
