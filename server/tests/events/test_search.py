@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 
 from damla.cities.models import City
 from damla.core.database import Base
+from damla.core.logs import AccessLogMiddleware
 from damla.events.geometry import SearchArea
 from damla.events.models import EventStatus
 from damla.events.search import fetch_pins
@@ -21,6 +22,12 @@ POSITION = {"lat": 40.987654, "lon": 29.034567}
 
 def has_position(content):
     return any(str(coordinate) in content for coordinate in POSITION.values())
+
+
+@pytest.fixture
+def app(app):
+    app.add_middleware(AccessLogMiddleware)
+    return app
 
 
 @pytest.fixture
@@ -125,7 +132,7 @@ def test_search_runs_a_fixed_number_of_statements(app, session, search_events):
 @pytest.mark.usefixtures("event")
 def test_coordinates_reach_no_log_table_or_cache(session, gateways, caplog, search_events):
     caplog.set_level(logging.DEBUG)
-    caplog.set_level(logging.INFO, "sqlalchemy.engine")
+    caplog.set_level(logging.DEBUG, "sqlalchemy.engine")
 
     response = search_events(POSITION)
 

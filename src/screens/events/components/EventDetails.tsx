@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
 import { getEventState } from '../../../components/events/eventState';
 import { TicketCard } from '../../../components/events/TicketCard';
+import { ReportButton } from '../../../components/moderation/ReportButton';
 import { WeatherStrip } from '../../../components/opportunities/WeatherStrip';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
@@ -69,6 +70,7 @@ export function EventDetails({
           registration={registration}
         />
       )}
+      <ReportButton itemType="event" itemId={event.id} />
     </>
   );
 }
