@@ -26,8 +26,8 @@ def show_listing_page(
     return render_page(
         request,
         "listing",
-        listing=listing,
+        opportunity=listing,
         cover_url=build_image_url(settings, listing.cover_key),
         free_slot_count=free_slot_count,
-        apply_refusal=get_apply_refusal(listing.status, listing.end_at, free_slot_count, now),
+        refusal=get_apply_refusal(listing.status, listing.end_at, free_slot_count, now),
     )

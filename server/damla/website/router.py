@@ -1,10 +1,19 @@
 from fastapi import APIRouter
 
-from damla.website import blood_requests, communities, listings, sign_in, unsubscribe, verification
+from damla.website import (
+    blood_requests,
+    communities,
+    events,
+    listings,
+    sign_in,
+    unsubscribe,
+    verification,
+)
 
 router = APIRouter()
 router.include_router(blood_requests.router)
 router.include_router(communities.router)
+router.include_router(events.router)
 router.include_router(listings.router)
 router.include_router(sign_in.router)
 router.include_router(unsubscribe.router)

@@ -8,6 +8,7 @@ from dev.sample_data.applications import seed_applications
 from dev.sample_data.blood import seed_blood_requests
 from dev.sample_data.communities import seed_communities
 from dev.sample_data.context import SeedContext
+from dev.sample_data.events import seed_events
 from dev.sample_data.giving import seed_giving
 from dev.sample_data.impact import seed_impact
 from dev.sample_data.listings import seed_listings
@@ -21,6 +22,7 @@ SEED_STEPS = [
     seed_communities,
     seed_giving,
     seed_listings,
+    seed_events,
     seed_applications,
     seed_blood_requests,
     seed_impact,

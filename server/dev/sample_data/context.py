@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.cities.service import get_city
+from damla.events.models import Event
 from damla.listings.models import Listing
 from damla.organisations.models import Organisation
 
@@ -35,6 +36,7 @@ class SeedContext:
     organisations: dict[str, Organisation] = field(default_factory=dict)
     owners: dict[str, User] = field(default_factory=dict)
     listings: dict[str, Listing] = field(default_factory=dict)
+    events: dict[str, Event] = field(default_factory=dict)
 
     def get_past_instant(self, days_ago: float) -> datetime:
         return self.now - timedelta(days=days_ago)
