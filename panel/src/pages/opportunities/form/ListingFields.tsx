@@ -1,0 +1,91 @@
+import { isolateText } from '@damla/common/bidi';
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
+import { useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Skill } from '../../../api/generated';
+import {
+  getManagedEventOptions,
+  listManagedEventsOptions,
+} from '../../../api/generated/@tanstack/react-query.gen';
+import { MAX_PAGE_SIZE } from '../../../api/limits';
+import { MultiSelectField } from '../../../forms/MultiSelectField';
+import { SelectField } from '../../../forms/SelectField';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useOrganisation } from '../../../session/useOrganisation';
+import type { OpportunityControl } from './opportunitySchema';
+
+/** The organisation's upcoming events, and the linked one even if it is not among them. */
+function useLinkableEvents(linkedEventId: string | null) {
+  const { id } = useOrganisation();
+  const upcomingQuery = useQuery(
+    listManagedEventsOptions({
+      path: { organisation_id: id },
+      query: { ended: false, limit: MAX_PAGE_SIZE },
+    }),
+  );
+  const events =
+    upcomingQuery.data?.items.filter(event => event.status !== 'cancelled') ??
+    [];
+  const isLinkedEventMissing =
+    linkedEventId !== null && !events.some(event => event.id === linkedEventId);
+  const { data: linkedEvent } = useQuery({
+    ...getManagedEventOptions({ path: { event_id: linkedEventId ?? '' } }),
+    enabled: isLinkedEventMissing,
+  });
+
+  return {
+    events:
+      isLinkedEventMissing && linkedEvent ? [linkedEvent, ...events] : events,
+    error: upcomingQuery.error,
+  };
+}
+
+export function ListingFields({
+  control,
+  isEventLocked,
+}: {
+  control: OpportunityControl;
+  isEventLocked: boolean;
+}) {
+  const { t } = useTranslation(['opportunities', 'common']);
+  const { formatCalendarDate } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const { events, error } = useLinkableEvents(
+    useWatch({ control, name: 'eventId' }),
+  );
+  const skillOptions = Object.values(Skill).map(value => ({
+    value,
+    label: t(`common:skills.${value}`),
+  }));
+  const eventOptions = events.map(({ id, title, startAt, timeZone }) => ({
+    value: id,
+    label: `${formatCalendarDate(startAt, timeZone, 'dayMonth')} · ${isolateText(title)}`,
+  }));
+  const eventHint = t(
+    isEventLocked ? 'common:errors.listing_event_locked' : 'fields.eventHint',
+  );
+
+  return (
+    <>
+      <MultiSelectField
+        control={control}
+        name="skills"
+        label={t('fields.skills')}
+        description={t('fields.skillsHint')}
+        data={skillOptions}
+      />
+      <SelectField
+        control={control}
+        name="eventId"
+        label={t('fields.event')}
+        description={error ? getErrorMessage(error) : eventHint}
+        data={eventOptions}
+        nothingFoundMessage={t('events.emptyTitle')}
+        disabled={isEventLocked}
+        allowDeselect
+        clearable
+      />
+    </>
+  );
+}
