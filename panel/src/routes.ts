@@ -20,9 +20,64 @@ function definePage(
   };
 }
 
+const loadFormPages = () => import('./pages/opportunities/form/formPages');
+
 /** Below /organisations/:organisationId. */
 const organisationRoutes: RouteObject[] = [
   { index: true, Component: () => null, loader: () => replace('overview') },
+  definePage(
+    'overview',
+    async () => (await import('./pages/overview/OverviewPage')).OverviewPage,
+  ),
+  definePage(
+    'listings',
+    async () =>
+      (await import('./pages/opportunities/ListingsPage')).ListingsPage,
+  ),
+  definePage(
+    'listings/:listingId',
+    async () => (await import('./pages/opportunities/ListingPage')).ListingPage,
+  ),
+  definePage(
+    'listings/new',
+    async () => (await loadFormPages()).NewListingPage,
+  ),
+  definePage(
+    'listings/:listingId/edit',
+    async () => (await loadFormPages()).EditListingPage,
+  ),
+  definePage(
+    'listings/:listingId/duplicate',
+    async () => (await loadFormPages()).DuplicateListingPage,
+  ),
+  definePage(
+    'events',
+    async () => (await import('./pages/opportunities/EventsPage')).EventsPage,
+  ),
+  definePage(
+    'events/:eventId',
+    async () => (await import('./pages/event/EventPage')).EventPage,
+  ),
+  definePage('events/new', async () => (await loadFormPages()).NewEventPage),
+  definePage(
+    'events/:eventId/edit',
+    async () => (await loadFormPages()).EditEventPage,
+  ),
+  definePage(
+    'events/:eventId/duplicate',
+    async () => (await loadFormPages()).DuplicateEventPage,
+  ),
+  definePage(
+    'applicants',
+    async () =>
+      (await import('./pages/opportunities/applicants/ApplicantsPage'))
+        .ApplicantsPage,
+  ),
+  definePage(
+    'certificates',
+    async () =>
+      (await import('./pages/certificates/CertificatesPage')).CertificatesPage,
+  ),
   definePage(
     'communities',
     async () =>
@@ -45,7 +100,22 @@ const organisationRoutes: RouteObject[] = [
 ];
 
 /** Below /admin. */
-const adminRoutes: RouteObject[] = [];
+const adminRoutes: RouteObject[] = [
+  { index: true, Component: () => null, loader: () => replace('verification') },
+  definePage(
+    'verification',
+    async () =>
+      (await import('./pages/admin/VerificationPage')).VerificationPage,
+  ),
+  definePage(
+    'reports',
+    async () => (await import('./pages/admin/ReportsPage')).ReportsPage,
+  ),
+  definePage(
+    'accounts',
+    async () => (await import('./pages/admin/AccountsPage')).AccountsPage,
+  ),
+];
 
 const signedInRoutes: RouteObject[] = [
   definePage(

@@ -16,6 +16,7 @@ from damla.listings.router import router as listings_router
 from damla.moderation.router import router as moderation_router
 from damla.notifications.router import router as notifications_router
 from damla.organisations.router import router as organisations_router
+from damla.overview.router import router as overview_router
 from damla.profile.router import router as profile_router
 from damla.saved_items.router import router as saved_items_router
 from damla.system.router import router as system_router
@@ -38,6 +39,7 @@ ROUTERS = [
     moderation_router,
     notifications_router,
     organisations_router,
+    overview_router,
     profile_router,
     saved_items_router,
     system_router,

@@ -1,4 +1,4 @@
-import type { Tone } from '@damla/common/palette';
+import { CATEGORY_TONES } from '@damla/common/categoryTones';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Palette from 'lucide-react-native/icons/palette';
@@ -11,17 +11,19 @@ import type { Category } from '../api/generated';
 import { IconDisc } from './IconDisc';
 import type { IconComponent } from './ThemedIcon';
 
-const CATEGORY_ICONS: Record<Category, { icon: IconComponent; tone: Tone }> = {
-  animals: { icon: PawPrint, tone: 'warning' },
-  community: { icon: Users, tone: 'brand' },
-  culture: { icon: Palette, tone: 'brand' },
-  disaster_relief: { icon: Tent, tone: 'warning' },
-  education: { icon: BookOpen, tone: 'brand' },
-  environment: { icon: Sprout, tone: 'success' },
-  food: { icon: Utensils, tone: 'success' },
-  health: { icon: HeartPulse, tone: 'danger' },
+const CATEGORY_ICONS: Record<Category, IconComponent> = {
+  animals: PawPrint,
+  community: Users,
+  culture: Palette,
+  disaster_relief: Tent,
+  education: BookOpen,
+  environment: Sprout,
+  food: Utensils,
+  health: HeartPulse,
 };
 
 export function ListingCategoryIcon({ category }: { category: Category }) {
-  return <IconDisc {...CATEGORY_ICONS[category]} />;
+  return (
+    <IconDisc icon={CATEGORY_ICONS[category]} tone={CATEGORY_TONES[category]} />
+  );
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { TRANSFER_TIMEOUT_MS } from '../api/httpClient';
 
-const DOWNLOAD_OPTIONS = {
+export const DOWNLOAD_OPTIONS = {
   responseType: 'blob',
   timeout: TRANSFER_TIMEOUT_MS,
 } as const;

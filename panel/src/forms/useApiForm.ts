@@ -69,7 +69,7 @@ export function useApiForm<Values extends FieldValues, Output, Result>({
     for (const { path, reason } of fieldErrors) {
       form.setError(
         path,
-        { message: getFieldErrorMessage(reason) },
+        { type: reason, message: getFieldErrorMessage(reason) },
         { shouldFocus: true },
       );
     }

@@ -4,6 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, false, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from damla.accounts.models import User
@@ -48,6 +49,7 @@ class Certificate(Base):
     end_at: Mapped[datetime]
     time_zone: Mapped[str]
     hours: Mapped[Decimal]
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True, server_default="")
 
 
 class CertificateTombstone(Base):

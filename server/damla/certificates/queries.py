@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.orm import Session
 
 from damla.certificates.models import Certificate, CertificateTombstone
@@ -14,6 +14,7 @@ from damla.certificates.schemas import (
 from damla.core.codes import normalize_code
 from damla.core.errors import NotFoundError
 from damla.core.pagination import KeysetQuery, Page, PageParams
+from damla.core.search import build_search_query, match_search_query, normalize_search_text
 from damla.core.settings import Settings
 
 
@@ -36,6 +37,15 @@ def fetch_certificate_page(
     return query.fetch_page(
         session, page, lambda row: build_certificate_response(row.Certificate, settings)
     )
+
+
+def build_search_condition(search_text: str) -> ColumnElement[bool]:
+    """Match the holder's name and the title, or else the whole verification code."""
+    search_query = build_search_query(search_text)
+    if search_query is None:
+        return true()
+    has_code = Certificate.verify_code == normalize_code(normalize_search_text(search_text))
+    return match_search_query(Certificate.search_vector, search_query) | has_code
 
 
 def list_valid_certificates(session: Session, user_id: UUID) -> Sequence[Certificate]:

@@ -4,11 +4,12 @@ from damla.accounts.dependencies import CurrentUserDep
 from damla.certificates import download_router
 from damla.certificates.dependencies import HeldCertificateDep, IssuedCertificateDep
 from damla.certificates.models import Certificate
-from damla.certificates.queries import fetch_certificate_page
+from damla.certificates.queries import build_search_condition, fetch_certificate_page
 from damla.certificates.schemas import CertificateResponse, build_certificate_response
 from damla.certificates.service import mark_certificate_revoked
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
+from damla.core.search import SearchText
 from damla.organisations.dependencies import ManagedOrganisationDep
 
 router = APIRouter(tags=["certificates"])
@@ -28,14 +29,19 @@ def get_certificate(certificate: HeldCertificateDep, settings: SettingsDep) -> C
     return build_certificate_response(certificate, settings)
 
 
-@router.get("/manage/organisations/{organisation_id}/certificates", tags=["manage"])
+# Completions and check-ins issue certificates, so their tags refresh this list too.
+@router.get(
+    "/manage/organisations/{organisation_id}/certificates",
+    tags=["manage", "applications", "attendees"],
+)
 def list_issued_certificates(
     session: SessionDep,
     settings: SettingsDep,
     organisation: ManagedOrganisationDep,
     page: PageParamsDep,
+    q: SearchText = "",
 ) -> Page[CertificateResponse]:
-    scope = Certificate.organisation_id == organisation.id
+    scope = (Certificate.organisation_id == organisation.id) & build_search_condition(q)
     return fetch_certificate_page(session, settings, scope, page)
 
 

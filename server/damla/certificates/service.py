@@ -14,6 +14,7 @@ from damla.certificates.files import build_pdf_key
 from damla.certificates.models import Certificate, CertificateSourceType, CertificateTombstone
 from damla.core.codes import generate_code
 from damla.core.file_deletion import schedule_file_deletion
+from damla.core.search import build_search_vector
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
 from damla.organisations.models import Organisation
@@ -48,6 +49,7 @@ def issue_certificate(
             language=user.locale,
             verify_code=generate_code(VERIFY_CODE_LENGTH),
             issued_at=now,
+            search_vector=build_search_vector(user.display_name, work.title),
             **asdict(work),
         )
         .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])

@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from enum import StrEnum, auto
 from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ScalarSelect, func, select, true
+from sqlalchemy import ColumnElement, ScalarSelect, func, select, true
 from sqlalchemy.orm import Bundle, Session, aliased
 
 from damla.accounts.models import User
@@ -28,10 +29,27 @@ class ManagedListingFilters:
     q: SearchText = ""
 
 
+class AwaitedAction(StrEnum):
+    """What an application needs from the organisation."""
+
+    DECISION = auto()
+    COMPLETION = auto()
+
+
 @dataclass(frozen=True)
 class ManagedApplicationFilters:
     listing_id: Annotated[UUID | None, Query(alias="listingId")] = None
     status: Annotated[list[ApplicationStatus] | None, Query()] = None
+    awaiting: AwaitedAction | None = None
+
+
+def build_awaiting_condition(action: AwaitedAction, now: datetime) -> ColumnElement[bool]:
+    """For a statement that joins Application and Listing."""
+    is_not_cancelled = Listing.status != ListingStatus.CANCELLED
+    if action is AwaitedAction.DECISION:
+        return is_not_cancelled & (Application.status == ApplicationStatus.PENDING)
+    is_accepted = Application.status == ApplicationStatus.ACCEPTED
+    return is_not_cancelled & is_accepted & (Listing.end_at <= now)
 
 
 def _select_application_count(status: ApplicationStatus) -> ScalarSelect[int]:
@@ -117,6 +135,7 @@ def fetch_managed_applications(
     organisation_id: UUID,
     filters: ManagedApplicationFilters,
     page: PageParams,
+    now: datetime,
 ) -> Page[ManagedApplicationResponse]:
     """In the order in which the volunteers applied."""
     statement = select(Application.id).join(Listing).filter_by(organisation_id=organisation_id)
@@ -124,6 +143,8 @@ def fetch_managed_applications(
         statement = statement.where(Listing.id == filters.listing_id)
     if filters.status:
         statement = statement.where(Application.status.in_(filters.status))
+    if filters.awaiting:
+        statement = statement.where(build_awaiting_condition(filters.awaiting, now))
     sort_keys = (Application.applied_at, Application.id)
     # Paging ids first limits the joins and each applicant's history to the rows of one page.
     id_page = KeysetQuery(statement, *sort_keys).fetch_page(session, page, lambda row: row.id)

@@ -101,9 +101,10 @@ def list_managed_applications(
     page: PageParamsDep,
     session: SessionDep,
     settings: SettingsDep,
+    now: NowDep,
 ) -> Page[ManagedApplicationResponse]:
     return manage_queries.fetch_managed_applications(
-        session, settings, organisation.id, filters, page
+        session, settings, organisation.id, filters, page, now
     )
 
 

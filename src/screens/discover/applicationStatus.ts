@@ -1,15 +1,6 @@
-import type { Tone } from '@damla/common/palette';
 import type { ApplicationStatus, ListingResponse } from '../../api/generated';
 
 export const ACTIVE_STATUSES: ApplicationStatus[] = ['pending', 'accepted'];
-
-export const STATUS_TONES: Record<ApplicationStatus, Tone> = {
-  pending: 'warning',
-  accepted: 'success',
-  completed: 'brand',
-  rejected: 'neutral',
-  withdrawn: 'neutral',
-};
 
 export function canWithdraw({
   status,

@@ -1,7 +1,8 @@
+import { APPLICATION_STATUS_TONES } from '@damla/common/applicationTones';
 import { useTranslation } from 'react-i18next';
 import type { ApplicationStatus, ListingStatus } from '../../../api/generated';
 import { StatusTag } from '../../../components/StatusTag';
-import { ACTIVE_STATUSES, STATUS_TONES } from '../applicationStatus';
+import { ACTIVE_STATUSES } from '../applicationStatus';
 
 interface ApplicationStatusTagProps {
   status: ApplicationStatus;
@@ -18,7 +19,7 @@ export function ApplicationStatusTag({
     <StatusTag tone="danger" label={t('listingStatuses.cancelled')} />
   ) : (
     <StatusTag
-      tone={STATUS_TONES[status]}
+      tone={APPLICATION_STATUS_TONES[status]}
       label={t(`applicationStatuses.${status}`)}
     />
   );

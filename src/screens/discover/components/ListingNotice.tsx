@@ -1,8 +1,9 @@
+import { APPLICATION_STATUS_TONES } from '@damla/common/applicationTones';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ListingResponse } from '../../../api/generated';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { getCurrentApplication, STATUS_TONES } from '../applicationStatus';
+import { getCurrentApplication } from '../applicationStatus';
 
 /** Explains a cancellation, or where the user's application stands. */
 export function ListingNotice({ listing }: { listing: ListingResponse }) {
@@ -21,7 +22,7 @@ export function ListingNotice({ listing }: { listing: ListingResponse }) {
       tone={
         application.status === 'pending'
           ? 'brand'
-          : STATUS_TONES[application.status]
+          : APPLICATION_STATUS_TONES[application.status]
       }
       title={t(`common:applicationStatuses.${application.status}`)}
       message={t(`application.explanations.${application.status}`)}
