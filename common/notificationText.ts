@@ -12,7 +12,7 @@ type Translate = TFunction<'common'>;
 
 /** Translate the `code` or `count` of the types that display one. */
 function describeValues(
-  { type, itemType, code, count, bloodAlert }: NotificationResponse,
+  { itemType, code, count, bloodAlert }: NotificationResponse,
   t: Translate,
   formatters: Formatters,
 ): string | null {
@@ -29,9 +29,6 @@ function describeValues(
   }
   if (itemType === 'grant' && count) {
     return t('notifications.daysLeft', { count });
-  }
-  if (type === 'checkin_confirmed' && count) {
-    return t('units.points', { count });
   }
   return null;
 }

@@ -36,6 +36,9 @@ export function getNotificationTarget(
   ) {
     return null;
   }
+  if (notification.type === 'checkin_requested') {
+    return { type: 'staff-checkin', id: notification.itemId };
+  }
   const { data: item } = itemReferenceSchema.safeParse({
     // The app's item types are spelled as in links.
     type: notification.itemType.replaceAll('_', '-'),

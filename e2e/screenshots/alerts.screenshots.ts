@@ -1,0 +1,123 @@
+import { updateAlertPreferences } from '../generated';
+import { createSession, createVolunteer, waitForMail } from '../support/api';
+import { createDonor, publishBloodRequest } from '../support/blood';
+import { test } from '../support/fixtures';
+import {
+  getNotificationBanner,
+  launchWithNotifications,
+} from '../support/notifications';
+
+test('inbox', async ({ phone, t, saveScreenshot }) => {
+  await launchWithNotifications(
+    phone,
+    await createSession('deniz@example.org'),
+  );
+  await publishBloodRequest(await createVolunteer(), {
+    hospitalName: 'Bosphorus Hospital',
+  });
+  await getNotificationBanner(phone).waitFor();
+  await saveScreenshot('notification-banner');
+
+  await phone.setFakeState('notifications', { displayed: [] });
+  await saveScreenshot('inbox-bell');
+  await phone.getControl(t('inbox:title')).click();
+  await phone.getText('Bosphorus Hospital').first().waitFor();
+  await saveScreenshot('inbox');
+
+  await phone.setFakeState('network', { isConnected: false });
+  await saveScreenshot('inbox-offline');
+});
+
+test('inbox of a staff member', async ({ phone, t, saveScreenshot }) => {
+  await phone.launchAs(await createSession('ngo@example.org'));
+  await phone.getControl(t('inbox:title')).click();
+  await phone.getText(t('inbox:inPanel')).first().waitFor();
+  await saveScreenshot('inbox-staff');
+});
+
+test('empty inbox and denied permission', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  await phone.launchAs(await createVolunteer());
+  await phone.setFakeState('notifications', { permissionStatus: 'denied' });
+  await phone.getControl(t('inbox:title')).click();
+  await phone.getText(t('inbox:empty.title')).waitFor();
+  await saveScreenshot('inbox-empty');
+
+  await phone.getControl(t('inbox:empty.action')).click();
+  await phone.getText(t('inbox:pause.start')).waitFor();
+  await saveScreenshot('alert-preferences-denied');
+});
+
+for (const failure of ['pending', 'error'] as const) {
+  test(`inbox request ${failure}`, async ({ phone, t, saveScreenshot }) => {
+    await phone.breakRequests('/notifications', failure);
+    await phone.breakRequests('/me/alerts', failure);
+    await phone.launchAs(await createVolunteer());
+    await phone.getControl(t('inbox:title')).click();
+    await saveScreenshot(`inbox-${failure}`);
+    await phone.getControl(t('inbox:preferences.title')).click();
+    await saveScreenshot(`alert-preferences-${failure}`);
+  });
+}
+
+test('alert preferences', async ({ phone, t, saveScreenshot }) => {
+  await launchWithNotifications(phone, await createDonor('0-'));
+  await phone.getControl(t('inbox:title')).click();
+  await phone.getControl(t('inbox:preferences.title')).click();
+  await phone.getText(t('inbox:pause.start')).waitFor();
+  await saveScreenshot('alert-preferences');
+
+  await phone.getControl(t('inbox:pause.start')).click();
+  await phone.getControl(t('inbox:pause.resume')).waitFor();
+  await phone.getControl(t('inbox:connection.title'), 'switch').click();
+  await saveScreenshot('alert-preferences-paused');
+});
+
+test('report and block', async ({ phone, t, saveScreenshot }) => {
+  const request = await publishBloodRequest(await createVolunteer(), {
+    city: 'kars-tr',
+  });
+  await phone.launchAs(await createVolunteer());
+  await phone.openItem('blood-request', request.id);
+  await phone.getControl(t('moderation:report.actions.blood_request')).click();
+  await phone
+    .getControl(t('common:reportReasons.asks_for_money'), 'radio')
+    .click();
+  await saveScreenshot('report-form');
+
+  await phone.getControl(t('moderation:report.submit')).click();
+  await phone.getControl(t('moderation:block.action')).click();
+  await saveScreenshot('block-dialog');
+
+  await phone.getControl(t('moderation:block.confirm')).click();
+  await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+  await phone.getControl(t('settings:title')).click();
+  await phone.getControl(t('settings:blockedUsers')).click();
+  await phone.getControl(t('moderation:blocked.unblock')).waitFor();
+  await saveScreenshot('blocked-users');
+
+  await phone.getControl(t('moderation:blocked.unblock')).click();
+  await phone.getText(t('moderation:blocked.emptyTitle')).waitFor();
+  await saveScreenshot('blocked-users-empty');
+});
+
+test('unsubscribe page', async ({ page, locale, saveScreenshot }) => {
+  const donor = await createDonor('0-', { city: 'burdur-tr' });
+  await updateAlertPreferences({
+    client: donor.client,
+    body: { isMailEnabled: true },
+  });
+  await publishBloodRequest(await createVolunteer({ city: 'burdur-tr' }));
+  const { text } = await waitForMail(donor.email);
+
+  await page.goto(
+    `${text.match(/\S+\/unsubscribe\/[^?]+/)![0]}?lang=${locale}`,
+  );
+  await saveScreenshot('website-unsubscribe');
+  await page.getByRole('main').getByRole('button').click();
+  await page.waitForLoadState();
+  await saveScreenshot('website-unsubscribed');
+});
