@@ -54,6 +54,7 @@ def fetch_managed_donations(
             Donation.status,
             Donation.reported_at,
             Donation.payout_due_at,
+            Donation.payout_id,
         )
         .join(Donation.brand)
         .join(Donation.ngo)

@@ -107,6 +107,7 @@ class ManagedDonationResponse(ApiModel):
     status: DonationStatus
     reported_at: datetime
     payout_due_at: datetime | None
+    payout_id: UUID | None
 
 
 class ManagedDonationTotals(ApiModel):

@@ -43,7 +43,7 @@ class OrderBook:
             self._donations_by_order_id[donation.order_id] = donation
 
     def apply_report(self, report: SaleReport) -> ReportResult:
-        """The commission only falls and a rejection is final, so replays and order do not matter."""
+        """A commission only falls and a rejection is final, so replays and order are harmless."""
         donation = self._get_or_create_order(report)
         previous_amount = donation.amount
         outcome = _classify_report(donation, report)

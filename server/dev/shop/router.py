@@ -61,7 +61,7 @@ def _list_click_donations(session: Session, click_id: UUID) -> list[Donation]:
 
 
 def _list_offers(session: Session, brand: Brand, linked_sku: str) -> list[tuple[Product, Decimal]]:
-    """Return products with their commissions: the linked one first, or a gift card if none exist."""
+    """Return products and commissions, the linked one first, or a gift card if none exist."""
     products = session.scalars(
         select(Product)
         .filter_by(brand_id=brand.id)

@@ -15,6 +15,7 @@ NEGATIVE_MARKS = frozenset("-−–(")
 UNIT_PADDING = " +\N{LEFT-TO-RIGHT MARK}\N{RIGHT-TO-LEFT MARK}\N{ARABIC LETTER MARK}"
 MAX_NUMBER_LENGTH = 40
 DIGITS_PATTERN = re.compile(r"(?:(?<!\w)[.,])?\d(?:.*\d)?")
+EXPONENT_PATTERN = re.compile(r"\d([.,]\d{1,20})?E[+-]\d{1,2}", re.IGNORECASE)
 
 
 def _compile_number_pattern(decimal_separator: str, group_separator: str) -> re.Pattern[str]:
@@ -69,6 +70,8 @@ def parse_number(cell: object, rules: NumberRules, decimal_separator: str | None
 
 
 def _parse_text(text: str, rules: NumberRules, decimal_separator: str | None) -> Decimal:
+    if EXPONENT_PATTERN.fullmatch(text):
+        return _parse_exponent_notation(text)
     digits, units = _split_units(text)
     interpretations = _interpret_digits(digits)
     if not interpretations:
@@ -83,6 +86,14 @@ def _parse_text(text: str, rules: NumberRules, decimal_separator: str | None) ->
     if decimal_separator is None:
         raise InvalidCellError(ImportCause.AMBIGUOUS_NUMBER)
     return interpretations[decimal_separator]
+
+
+def _parse_exponent_notation(text: str) -> Decimal:
+    number = Decimal(text.replace(",", "."))
+    # `1.23E+05` has fewer digits than its integer part needs, so the rest were lost.
+    if len(number.as_tuple().digits) <= number.adjusted():
+        raise InvalidCellError(ImportCause.ROUNDED_VALUE)
+    return number
 
 
 def _split_units(text: str) -> tuple[str, list[str]]:

@@ -19,7 +19,7 @@ class ImportCause(StrEnum):
     MISSING_VALUE = auto()
     INVALID_VALUE = auto()
     TEXT_TOO_LONG = auto()
-    ROUNDED_IDENTIFIER = auto()
+    ROUNDED_VALUE = auto()
     INVALID_NUMBER = auto()
     AMBIGUOUS_NUMBER = auto()
     NEGATIVE_NUMBER = auto()
@@ -48,7 +48,7 @@ CAUSE_DESCRIPTIONS = {
     ImportCause.MISSING_VALUE: "a value is required",
     ImportCause.INVALID_VALUE: "the cell holds a date, a formula error or a control character",
     ImportCause.TEXT_TOO_LONG: "the text is too long",
-    ImportCause.ROUNDED_IDENTIFIER: "a spreadsheet rounded the identifier; format it as text",
+    ImportCause.ROUNDED_VALUE: "a spreadsheet rounded the value; format its column as text",
     ImportCause.INVALID_NUMBER: "the value is not a number",
     ImportCause.AMBIGUOUS_NUMBER: (
         "the separator may mark thousands or decimals; remove it or change the decimal count"

@@ -9,7 +9,12 @@ from typing import TypeVar
 
 from openpyxl.cell.cell import ERROR_CODES
 
-from damla.core.tables.numbers import NumberRules, detect_decimal_separator, parse_number
+from damla.core.tables.numbers import (
+    EXPONENT_PATTERN,
+    NumberRules,
+    detect_decimal_separator,
+    parse_number,
+)
 from damla.core.tables.problems import (
     ImportCause,
     ImportProblem,
@@ -21,7 +26,6 @@ from damla.core.tables.sources import NumberedRow
 MAX_REPORTED_PROBLEMS = 20
 MAX_REPORTED_VALUE_LENGTH = 60
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 RecordT = TypeVar("RecordT")
 
@@ -88,8 +92,7 @@ class TableRow:
         """Return the cell as one line of text."""
         cell = self._require_cell(column)
         text = " ".join(unicodedata.normalize("NFC", str(cell)).split())
-        is_text = isinstance(cell, str | Decimal) and text not in ERROR_CODES
-        if not is_text or CONTROL_CHARACTER_PATTERN.search(text):
+        if not isinstance(cell, str | Decimal) or CONTROL_CHARACTER_PATTERN.search(text):
             raise self.build_error(column, ImportCause.INVALID_VALUE)
         if len(text) > max_length:
             raise self.build_error(column, ImportCause.TEXT_TOO_LONG)
@@ -98,8 +101,8 @@ class TableRow:
     def read_identifier(self, column: Column, max_length: int) -> str:
         """Refuse a long numeric id that a spreadsheet has turned into `1.23457E+15`."""
         text = self.read_text(column, max_length)
-        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
-            raise self.build_error(column, ImportCause.ROUNDED_IDENTIFIER)
+        if EXPONENT_PATTERN.fullmatch(text):
+            raise self.build_error(column, ImportCause.ROUNDED_VALUE)
         return text
 
     def read_number(self, column: Column, rules: NumberRules) -> Decimal:
@@ -125,4 +128,6 @@ class TableRow:
         cell = self.get_cell(column)
         if cell == "":
             raise self.build_error(column, ImportCause.MISSING_VALUE)
+        if cell in ERROR_CODES:
+            raise self.build_error(column, ImportCause.INVALID_VALUE)
         return cell

@@ -1,5 +1,6 @@
 """What the product import and the report import share."""
 
+import unicodedata
 from collections.abc import Callable
 from functools import cache
 from typing import TypeVar
@@ -32,7 +33,7 @@ def list_currency_units(currency: str) -> frozenset[str]:
 
 
 def read_currency(row: TableRow, default_currency: str) -> str:
-    text = str(row.get_cell(CURRENCY))
+    text = unicodedata.normalize("NFKC", str(row.get_cell(CURRENCY))).rstrip(".")
     if not text or text.casefold() in list_currency_units(default_currency):
         return default_currency
     if text.upper() not in CURRENCY_CODES:

@@ -1,0 +1,58 @@
+import { isolateText } from '@damla/common/bidi';
+import { Text } from '@mantine/core';
+import { CircleAlert } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import type { ImportProblem } from '../../../api/generated';
+import { type Column, DataTable } from '../../../components/DataTable';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { SectionCard } from '../../../components/SectionCard';
+
+export function ImportProblems({
+  fileName,
+  problems,
+}: {
+  fileName: string;
+  problems: ImportProblem[];
+}) {
+  const { t } = useTranslation('imports');
+  const columns: Column<ImportProblem>[] = [
+    {
+      header: t('problems.row'),
+      isCompact: true,
+      renderCell: ({ row }) => row,
+    },
+    {
+      header: t('problems.column'),
+      isCompact: true,
+      renderCell: ({ column }) => <bdi>{column}</bdi>,
+    },
+    {
+      header: t('problems.value'),
+      renderCell: ({ value }) => (
+        <Text fw={500} miw={72}>
+          <bdi>{value}</bdi>
+        </Text>
+      ),
+    },
+    {
+      header: t('problems.cause'),
+      renderCell: ({ cause }) => t(`causes.${cause}`),
+    },
+  ];
+
+  return (
+    <SectionCard
+      title={t('problems.title', { fileName: isolateText(fileName) })}
+    >
+      <NoticeBanner tone="danger" icon={CircleAlert}>
+        {t('problems.message')}
+      </NoticeBanner>
+      <DataTable
+        label={t('problems.cause')}
+        columns={columns}
+        items={problems}
+        getRowKey={({ row, column }) => `${row}:${column}`}
+      />
+    </SectionCard>
+  );
+}
