@@ -25,6 +25,7 @@ const ITEM_ROUTES = {
   listing: listingId => ['ListingDetail', { listingId }],
   notification: () => ['Inbox', undefined],
   organisation: organisationId => ['OrganisationDetail', { organisationId }],
+  'staff-checkin': eventId => ['StaffCheckin', { eventId }],
 } satisfies Record<string, (id: string) => Destination>;
 
 export type ItemType = keyof typeof ITEM_ROUTES;

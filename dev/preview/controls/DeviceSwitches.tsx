@@ -61,6 +61,9 @@ export function DeviceSwitches({ fakes }: PreviewHandle) {
         >
           {areTilesFailing ? 'Restore map tiles' : 'Fail map tiles'}
         </button>
+        <button onClick={fakes.backgroundWork.runPeriodicTask}>
+          Background fetch
+        </button>
         <button onClick={restartApp}>Restart</button>
         <button onClick={reinstallApp}>Reinstall</button>
       </div>

@@ -12,6 +12,7 @@ from dev.sample_data.events import seed_events
 from dev.sample_data.giving import seed_giving
 from dev.sample_data.impact import seed_impact
 from dev.sample_data.listings import seed_listings
+from dev.sample_data.moderation import seed_moderation
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
 from dev.sample_data.users import seed_users
 
@@ -24,6 +25,7 @@ SEED_STEPS = [
     seed_listings,
     seed_events,
     seed_applications,
+    seed_moderation,
     seed_blood_requests,
     seed_impact,
 ]
