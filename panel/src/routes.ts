@@ -89,6 +89,45 @@ const organisationRoutes: RouteObject[] = [
       (await import('./pages/communities/CommunityPage')).CommunityPage,
   ),
   definePage(
+    'brand',
+    async () => (await import('./pages/giving/brand/BrandPage')).BrandPage,
+  ),
+  definePage(
+    'products',
+    async () =>
+      (await import('./pages/giving/products/ProductsPage')).ProductsPage,
+  ),
+  definePage(
+    'products/import',
+    async () =>
+      (await import('./pages/giving/imports/ProductImportPage'))
+        .ProductImportPage,
+  ),
+  definePage(
+    'sales',
+    async () => (await import('./pages/giving/donations/SalesPage')).SalesPage,
+  ),
+  definePage(
+    'sales/import',
+    async () =>
+      (await import('./pages/giving/imports/SalesImportPage')).SalesImportPage,
+  ),
+  definePage(
+    'donations',
+    async () =>
+      (await import('./pages/giving/donations/DonationsPage')).DonationsPage,
+  ),
+  definePage(
+    'payouts',
+    async () =>
+      (await import('./pages/giving/payouts/PayoutsPage')).PayoutsPage,
+  ),
+  definePage(
+    'payouts/:payoutId',
+    async () =>
+      (await import('./pages/giving/payouts/StatementPage')).StatementPage,
+  ),
+  definePage(
     'team',
     async () => (await import('./pages/team/TeamPage')).TeamPage,
   ),
