@@ -43,6 +43,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_oauth_nonces")),
     )
     op.create_table(
+        "pending_file_deletions",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_pending_file_deletions")),
+    )
+    op.create_table(
+        "pending_token_revocations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_token_revocations")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -55,6 +68,7 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("locale", sa.String(length=40), nullable=False),
         sa.Column("client", sa.String(length=40), nullable=False),
+        sa.Column("is_for_deletion", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=True),
         sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("wrong_code_count", sa.Integer(), server_default="0", nullable=False),
@@ -128,6 +142,14 @@ def upgrade() -> None:
             sa.Computed("COALESCE(health_blood_type, manual_blood_type)", persisted=True),
             nullable=False,
         ),
+        sa.Column("alert_scope", sa.String(length=40), server_default="all_cities", nullable=False),
+        sa.Column(
+            "is_alert_mail_enabled", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("alerts_enabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "show_on_leaderboards", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
         sa.Column("is_admin", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("inbox_read_at", sa.DateTime(timezone=True), nullable=True),
@@ -144,7 +166,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        "ix_users_alert_mail",
+        "users",
+        ["city_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_alert_mail_enabled"),
+    )
     op.create_index(op.f("ix_users_city_id"), "users", ["city_id"], unique=False)
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_users_email_prefix",
+        "users",
+        ["email"],
+        unique=False,
+        postgresql_ops={"email": "text_pattern_ops"},
+    )
+    op.create_index(
+        op.f("ix_users_suspended_at"),
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "activities",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -158,6 +202,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=True),
         sa.Column("category", sa.String(length=40), nullable=True),
         sa.Column("city_id", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
         sa.Column("organisation_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_activities_city_id")),
         sa.ForeignKeyConstraint(
@@ -185,6 +230,104 @@ def upgrade() -> None:
         postgresql_where=sa.text("points > 0"),
     )
     op.create_table(
+        "badges",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.String(length=40), nullable=False),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("celebrated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_badges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
+        sa.UniqueConstraint("user_id", "code", name=op.f("uq_badges_user_id_code")),
+    )
+    op.create_table(
+        "blood_requests",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("blood_type", sa.String(length=40), nullable=False),
+        sa.Column("units", sa.Integer(), nullable=False),
+        sa.Column("hospital_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("needed_by", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.String(length=40), server_default="open", nullable=False),
+        sa.Column("responder_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "blood_type <> 'unknown'", name=op.f("ck_blood_requests_blood_type_known")
+        ),
+        sa.CheckConstraint(
+            "responder_count >= 0", name=op.f("ck_blood_requests_responder_count_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_blood_requests_city_id")),
+        sa.ForeignKeyConstraint(
+            ["creator_id"],
+            ["users.id"],
+            name=op.f("fk_blood_requests_creator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blood_requests")),
+    )
+    op.create_index(
+        op.f("ix_blood_requests_city_id_needed_by_id"),
+        "blood_requests",
+        ["city_id", "needed_by", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_blood_requests_closed_at"),
+        "blood_requests",
+        ["closed_at"],
+        unique=False,
+        postgresql_where=sa.text("contact_phone IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_blood_requests_creator_id_created_at"),
+        "blood_requests",
+        ["creator_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_blood_requests_needed_by_id"),
+        "blood_requests",
+        ["needed_by", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "brands",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("tracking_base_url", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("commission_rate_pct", sa.Numeric(), nullable=False),
+        sa.Column("share_pct", sa.Numeric(), nullable=False),
+        sa.Column("payout_term_days", sa.Integer(), nullable=False),
+        sa.Column("api_key_hash", sa.Text(), nullable=True),
+        sa.Column("api_key_created_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_brands_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+        sa.UniqueConstraint("api_key_hash", name=op.f("uq_brands_api_key_hash")),
+        sa.UniqueConstraint("organisation_id", name=op.f("uq_brands_organisation_id")),
+    )
+    op.create_table(
         "certificates",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -194,7 +337,9 @@ def upgrade() -> None:
         sa.Column("verify_code", sa.Text(), nullable=False),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revoked", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("rendered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=40), server_default="en", nullable=False),
         sa.Column("issuer_name", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
@@ -216,6 +361,140 @@ def upgrade() -> None:
         "certificates",
         ["organisation_id", "issued_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_certificates_unrendered",
+        "certificates",
+        ["issued_at"],
+        unique=False,
+        postgresql_where=sa.text("rendered_at IS NULL"),
+    )
+    op.create_table(
+        "communities",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("join_code", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_communities_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_communities")),
+        sa.UniqueConstraint("join_code", name=op.f("uq_communities_join_code")),
+    )
+    op.create_index(
+        op.f("ix_communities_organisation_id"), "communities", ["organisation_id"], unique=False
+    )
+    op.create_table(
+        "content_reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("item_type", sa.String(length=40), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(length=40), nullable=False),
+        sa.Column("details", sa.Text(), server_default="", nullable=False),
+        sa.Column("status", sa.String(length=40), server_default="open", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_content_reports_reporter_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_reports")),
+    )
+    op.create_index(
+        op.f("ix_content_reports_item_id_item_type_reporter_id"),
+        "content_reports",
+        ["item_id", "item_type", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_content_reports_reporter_id"), "content_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_reports_status_created_at_id"),
+        "content_reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "events",
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("taken_seat_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("status", sa.String(length=40), server_default="open", nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("language", sa.String(length=40), nullable=False),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "has_exact_location", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hours", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_events_start_before_end")),
+        sa.CheckConstraint(
+            "taken_seat_count BETWEEN 0 AND capacity", name=op.f("ck_events_seats_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_events_city_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_events_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(
+        op.f("ix_events_organisation_id_start_at_id"),
+        "events",
+        ["organisation_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_events_search",
+        "events",
+        ["lat", "lon", "end_at"],
+        unique=False,
+        postgresql_include=["status", "start_at", "id", "organisation_id", "has_exact_location"],
+    )
+    op.create_index(
+        "ix_events_unreminded",
+        "events",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text("reminded_at IS NULL"),
     )
     op.create_table(
         "impact_totals",
@@ -265,63 +544,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_table(
-        "listings",
-        sa.Column(
-            "skills", postgresql.ARRAY(sa.String(length=40)), server_default="{}", nullable=False
-        ),
-        sa.Column("slots", sa.Integer(), nullable=False),
-        sa.Column("filled", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("status", sa.String(length=40), server_default="open", nullable=False),
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("organisation_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("category", sa.String(length=40), nullable=False),
-        sa.Column("language", sa.String(length=40), nullable=False),
-        sa.Column("cover_key", sa.Text(), nullable=True),
-        sa.Column("city_id", sa.Text(), nullable=False),
-        sa.Column("address", sa.Text(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lon", sa.Double(), nullable=False),
-        sa.Column(
-            "has_exact_location", sa.Boolean(), server_default=sa.text("false"), nullable=False
-        ),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("hours", sa.Numeric(precision=6, scale=2), nullable=False),
-        sa.Column("points", sa.Integer(), nullable=False),
-        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
-        sa.Column(
-            "created_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
-            nullable=False,
-        ),
-        sa.CheckConstraint(
-            "filled BETWEEN 0 AND slots", name=op.f("ck_listings_filled_within_slots")
-        ),
-        sa.CheckConstraint("start_at < end_at", name=op.f("ck_listings_start_before_end")),
-        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_listings_city_id")),
-        sa.ForeignKeyConstraint(
-            ["organisation_id"], ["organisations.id"], name=op.f("fk_listings_organisation_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
-    )
-    op.create_index(
-        "ix_listings_feed",
-        "listings",
-        ["city_id", "start_at", "id", "end_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'open'"),
-    )
-    op.create_index(op.f("ix_listings_lat_lon"), "listings", ["lat", "lon"], unique=False)
-    op.create_index(
-        op.f("ix_listings_organisation_id_start_at_id"),
-        "listings",
-        ["organisation_id", "start_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "memberships",
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -344,6 +566,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("organisation_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "ngo_choices",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ngo_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ngo_id"], ["organisations.id"], name=op.f("fk_ngo_choices_ngo_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ngo_choices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_ngo_choices")),
+    )
+    op.create_index(op.f("ix_ngo_choices_ngo_id"), "ngo_choices", ["ngo_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -405,6 +640,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "item_type", "item_id", name=op.f("pk_saved_items")),
     )
     op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "user_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Text(), nullable=True),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("hours", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "period_key", name=op.f("pk_user_scores")),
+    )
+    op.create_index(
+        op.f("ix_user_scores_city_id_period_key_points_user_id"),
+        "user_scores",
+        ["city_id", "period_key", "points", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -425,6 +697,388 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blood_alert_deliveries",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("stage", sa.String(length=40), nullable=False),
+        sa.Column("mail_cursor", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["blood_requests.id"],
+            name=op.f("fk_blood_alert_deliveries_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("request_id", "stage", name=op.f("pk_blood_alert_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_blood_alert_deliveries_created_at"),
+        "blood_alert_deliveries",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
+        "blood_request_pins",
+        sa.Column("community_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["community_id"],
+            ["communities.id"],
+            name=op.f("fk_blood_request_pins_community_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["blood_requests.id"],
+            name=op.f("fk_blood_request_pins_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_blood_request_pins_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "community_id", "request_id", "user_id", name=op.f("pk_blood_request_pins")
+        ),
+    )
+    op.create_index(
+        op.f("ix_blood_request_pins_request_id"), "blood_request_pins", ["request_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_blood_request_pins_user_id"), "blood_request_pins", ["user_id"], unique=False
+    )
+    op.create_table(
+        "blood_responses",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "offered_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("offer_count", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["blood_requests.id"],
+            name=op.f("fk_blood_responses_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blood_responses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blood_responses")),
+        sa.UniqueConstraint(
+            "user_id", "request_id", name=op.f("uq_blood_responses_user_id_request_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_blood_responses_request_id_offered_at_id"),
+        "blood_responses",
+        ["request_id", "offered_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "community_members",
+        sa.Column("community_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["community_id"],
+            ["communities.id"],
+            name=op.f("fk_community_members_community_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_community_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("community_id", "user_id", name=op.f("pk_community_members")),
+    )
+    op.create_index(
+        op.f("ix_community_members_community_id_joined_at_user_id"),
+        "community_members",
+        ["community_id", "joined_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_community_members_user_id"), "community_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "community_scores",
+        sa.Column("community_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["community_id"],
+            ["communities.id"],
+            name=op.f("fk_community_scores_community_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("community_id", "period_key", name=op.f("pk_community_scores")),
+    )
+    op.create_table(
+        "event_staff",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(user_id IS NULL) <> (email IS NULL)", name=op.f("ck_event_staff_user_or_email")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_staff_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_staff_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_staff")),
+        sa.UniqueConstraint("email", "event_id", name=op.f("uq_event_staff_email_event_id")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_event_staff_user_id_event_id")),
+    )
+    op.create_index(op.f("ix_event_staff_event_id"), "event_staff", ["event_id"], unique=False)
+    op.create_table(
+        "listings",
+        sa.Column(
+            "skills", postgresql.ARRAY(sa.String(length=40)), server_default="{}", nullable=False
+        ),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("filled", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("status", sa.String(length=40), server_default="open", nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("language", sa.String(length=40), nullable=False),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "has_exact_location", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hours", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "filled BETWEEN 0 AND slots", name=op.f("ck_listings_filled_within_slots")
+        ),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_listings_start_before_end")),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_listings_city_id")),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_listings_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_listings_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+    )
+    op.create_index(op.f("ix_listings_event_id"), "listings", ["event_id"], unique=False)
+    op.create_index(
+        "ix_listings_feed",
+        "listings",
+        ["city_id", "start_at", "id", "end_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_listings_lat_lon"), "listings", ["lat", "lon"], unique=False)
+    op.create_index(
+        op.f("ix_listings_organisation_id_start_at_id"),
+        "listings",
+        ["organisation_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("ngo_id", sa.Uuid(), nullable=False),
+        sa.Column("brand_name", sa.Text(), nullable=False),
+        sa.Column("ngo_name", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("bank_reference", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payouts_amount_positive")),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_payouts_brand_id")),
+        sa.ForeignKeyConstraint(["ngo_id"], ["organisations.id"], name=op.f("fk_payouts_ngo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+    )
+    op.create_index(
+        op.f("ix_payouts_brand_id_created_at_id"),
+        "payouts",
+        ["brand_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payouts_ngo_id_created_at_id"),
+        "payouts",
+        ["ngo_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "import_key",
+            sa.Text(),
+            sa.Computed("coalesce(sku, name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("commission_rate_pct", sa.Numeric(), nullable=True),
+        sa.Column("donation_rate_pct", sa.Numeric(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_products_brand_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("brand_id", "import_key", name=op.f("uq_products_brand_id_import_key")),
+    )
+    op.create_index(
+        op.f("ix_products_brand_id_donation_rate_pct_id"),
+        "products",
+        ["brand_id", "donation_rate_pct", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_brand_id_name_id"), "products", ["brand_id", "name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_donation_rate_pct_id"),
+        "products",
+        ["donation_rate_pct", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_search_vector"),
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("ticket_code", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("holds_seat", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_volunteer", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("method", sa.String(length=40), nullable=True),
+        sa.Column("checkin_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checkin_undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status = 'registered' OR NOT holds_seat",
+            name=op.f("ck_registrations_seat_is_registered"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_registrations_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_registrations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+        sa.UniqueConstraint("ticket_code", name=op.f("uq_registrations_ticket_code")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_registrations_user_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_registrations_event_id_status_sequence_number"),
+        "registrations",
+        ["event_id", "status", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "static_checkin_tokens",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_static_checkin_tokens_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_static_checkin_tokens")),
+        sa.UniqueConstraint(
+            "event_id", "nonce", name=op.f("uq_static_checkin_tokens_event_id_nonce")
+        ),
+    )
+    op.create_table(
+        "used_checkin_nonces",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_used_checkin_nonces_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", "nonce", name=op.f("pk_used_checkin_nonces")),
+    )
     op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -448,6 +1102,9 @@ def upgrade() -> None:
         sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_completed_by_checkin", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["listing_id"],
             ["listings.id"],
@@ -468,15 +1125,160 @@ def upgrade() -> None:
         ["listing_id", "applied_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "donations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("click_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("ngo_id", sa.Uuid(), nullable=False),
+        sa.Column("share_pct", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("returned_amount", sa.Numeric(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Text(), nullable=True),
+        sa.Column("commission", sa.Numeric(), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("amount >= 0", name=op.f("ck_donations_amount_not_negative")),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_donations_brand_id")),
+        sa.ForeignKeyConstraint(["ngo_id"], ["organisations.id"], name=op.f("fk_donations_ngo_id")),
+        sa.ForeignKeyConstraint(
+            ["payout_id"], ["payouts.id"], name=op.f("fk_donations_payout_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_donations_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_donations")),
+        sa.UniqueConstraint("brand_id", "order_id", name=op.f("uq_donations_brand_id_order_id")),
+    )
+    op.create_index(
+        op.f("ix_donations_brand_id_reported_at_id"),
+        "donations",
+        ["brand_id", "reported_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_donations_click_id"), "donations", ["click_id"], unique=False)
+    op.create_index(
+        op.f("ix_donations_ngo_id_reported_at_id"),
+        "donations",
+        ["ngo_id", "reported_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_donations_payout_id"), "donations", ["payout_id"], unique=False)
+    op.create_index(
+        op.f("ix_donations_user_id_created_at_id"),
+        "donations",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("donation_id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("ngo_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payout_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["donation_id"], ["donations.id"], name=op.f("fk_ledger_entries_donation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payout_id"],
+            ["payouts.id"],
+            name=op.f("fk_ledger_entries_payout_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_brand_id_ngo_id"),
+        "ledger_entries",
+        ["brand_id", "ngo_id"],
+        unique=False,
+        postgresql_where=sa.text("payout_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_donation_id"), "ledger_entries", ["donation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_payout_id_id"), "ledger_entries", ["payout_id", "id"], unique=False
+    )
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(op.f("ix_ledger_entries_payout_id_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_donation_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_brand_id_ngo_id"),
+        table_name="ledger_entries",
+        postgresql_where=sa.text("payout_id IS NULL"),
+    )
+    op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_donations_user_id_created_at_id"), table_name="donations")
+    op.drop_index(op.f("ix_donations_payout_id"), table_name="donations")
+    op.drop_index(op.f("ix_donations_ngo_id_reported_at_id"), table_name="donations")
+    op.drop_index(op.f("ix_donations_click_id"), table_name="donations")
+    op.drop_index(op.f("ix_donations_brand_id_reported_at_id"), table_name="donations")
+    op.drop_table("donations")
     op.drop_index(op.f("ix_applications_listing_id_applied_at_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_table("used_checkin_nonces")
+    op.drop_table("static_checkin_tokens")
+    op.drop_index(
+        op.f("ix_registrations_event_id_status_sequence_number"), table_name="registrations"
+    )
+    op.drop_table("registrations")
+    op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
+    op.drop_index(op.f("ix_products_donation_rate_pct_id"), table_name="products")
+    op.drop_index(op.f("ix_products_brand_id_name_id"), table_name="products")
+    op.drop_index(op.f("ix_products_brand_id_donation_rate_pct_id"), table_name="products")
+    op.drop_table("products")
+    op.drop_index(op.f("ix_payouts_ngo_id_created_at_id"), table_name="payouts")
+    op.drop_index(op.f("ix_payouts_brand_id_created_at_id"), table_name="payouts")
+    op.drop_table("payouts")
+    op.drop_index(op.f("ix_listings_organisation_id_start_at_id"), table_name="listings")
+    op.drop_index(op.f("ix_listings_lat_lon"), table_name="listings")
+    op.drop_index(
+        "ix_listings_feed", table_name="listings", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_listings_event_id"), table_name="listings")
+    op.drop_table("listings")
+    op.drop_index(op.f("ix_event_staff_event_id"), table_name="event_staff")
+    op.drop_table("event_staff")
+    op.drop_table("community_scores")
+    op.drop_index(op.f("ix_community_members_user_id"), table_name="community_members")
+    op.drop_index(
+        op.f("ix_community_members_community_id_joined_at_user_id"), table_name="community_members"
+    )
+    op.drop_table("community_members")
+    op.drop_index(op.f("ix_blood_responses_request_id_offered_at_id"), table_name="blood_responses")
+    op.drop_table("blood_responses")
+    op.drop_index(op.f("ix_blood_request_pins_user_id"), table_name="blood_request_pins")
+    op.drop_index(op.f("ix_blood_request_pins_request_id"), table_name="blood_request_pins")
+    op.drop_table("blood_request_pins")
+    op.drop_index(
+        op.f("ix_blood_alert_deliveries_created_at"),
+        table_name="blood_alert_deliveries",
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.drop_table("blood_alert_deliveries")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_user_scores_city_id_period_key_points_user_id"), table_name="user_scores"
+    )
+    op.drop_table("user_scores")
+    op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
+    op.drop_table("user_blocks")
     op.drop_table("saved_items")
     op.drop_index(op.f("ix_oauth_accounts_user_id"), table_name="oauth_accounts")
     op.drop_table("oauth_accounts")
@@ -487,14 +1289,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_ngo_choices_ngo_id"), table_name="ngo_choices")
+    op.drop_table("ngo_choices")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
-    op.drop_index(op.f("ix_listings_organisation_id_start_at_id"), table_name="listings")
-    op.drop_index(op.f("ix_listings_lat_lon"), table_name="listings")
-    op.drop_index(
-        "ix_listings_feed", table_name="listings", postgresql_where=sa.text("status = 'open'")
-    )
-    op.drop_table("listings")
     op.drop_index(
         "ix_invitations_unsent",
         table_name="invitations",
@@ -503,8 +1301,52 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_table("impact_totals")
+    op.drop_index(
+        "ix_events_unreminded", table_name="events", postgresql_where=sa.text("reminded_at IS NULL")
+    )
+    op.drop_index(
+        "ix_events_search",
+        table_name="events",
+        postgresql_include=["status", "start_at", "id", "organisation_id", "has_exact_location"],
+    )
+    op.drop_index(op.f("ix_events_organisation_id_start_at_id"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_content_reports_status_created_at_id"), table_name="content_reports")
+    op.drop_index(op.f("ix_content_reports_reporter_id"), table_name="content_reports")
+    op.drop_index(
+        op.f("ix_content_reports_item_id_item_type_reporter_id"),
+        table_name="content_reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("content_reports")
+    op.drop_index(op.f("ix_communities_organisation_id"), table_name="communities")
+    op.drop_table("communities")
+    op.drop_index(
+        "ix_certificates_unrendered",
+        table_name="certificates",
+        postgresql_where=sa.text("rendered_at IS NULL"),
+    )
     op.drop_index(op.f("ix_certificates_organisation_id_issued_at_id"), table_name="certificates")
     op.drop_table("certificates")
+    op.drop_table("brands")
+    op.drop_index(
+        op.f("ix_blood_requests_needed_by_id"),
+        table_name="blood_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_blood_requests_creator_id_created_at"), table_name="blood_requests")
+    op.drop_index(
+        op.f("ix_blood_requests_closed_at"),
+        table_name="blood_requests",
+        postgresql_where=sa.text("contact_phone IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_blood_requests_city_id_needed_by_id"),
+        table_name="blood_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("blood_requests")
+    op.drop_table("badges")
     op.drop_index(
         op.f("ix_activities_user_id_source_id"),
         table_name="activities",
@@ -512,7 +1354,19 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_activities_organisation_id"), table_name="activities")
     op.drop_table("activities")
+    op.drop_index(
+        op.f("ix_users_suspended_at"),
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_users_email_prefix", table_name="users", postgresql_ops={"email": "text_pattern_ops"}
+    )
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_index(op.f("ix_users_city_id"), table_name="users")
+    op.drop_index(
+        "ix_users_alert_mail", table_name="users", postgresql_where=sa.text("is_alert_mail_enabled")
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_organisations_verified_created_at_id"), table_name="organisations")
     op.drop_index(
@@ -524,6 +1378,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_requests_created_at"), table_name="sign_in_requests")
     op.drop_table("sign_in_requests")
     op.drop_table("rate_limit_counters")
+    op.drop_table("pending_token_revocations")
+    op.drop_table("pending_file_deletions")
     op.drop_table("oauth_nonces")
     op.drop_index(op.f("ix_cities_search_vector"), table_name="cities", postgresql_using="gin")
     op.drop_table("cities")

@@ -1,8 +1,17 @@
+export { default as blood } from './blood.json';
 export { default as certificates } from './certificates.json';
+export { default as checkin } from './checkin.json';
+export { default as communities } from './communities.json';
 export { default as components } from './components.json';
 export { default as discover } from './discover.json';
+export { default as events } from './events.json';
+export { default as give } from './give.json';
+export { default as inbox } from './inbox.json';
 export { default as me } from './me.json';
+export { default as moderation } from './moderation.json';
 export { default as onboarding } from './onboarding.json';
 export { default as opportunities } from './opportunities.json';
 export { default as pickers } from './pickers.json';
+export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
+export { default as staff } from './staff.json';

@@ -1,3 +1,4 @@
+export { default as communities } from './communities.json';
 export { default as components } from './components.json';
 export { default as organisation } from './organisation.json';
 export { default as shell } from './shell.json';
