@@ -3,8 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { useAuth } from '../auth/useAuth';
 import { BadgeCelebration } from '../screens/me/badges/BadgeCelebration';
 
-/** Forms and scanners. */
-const UNINTERRUPTIBLE_ROUTE_NAME = /(Form|Review|Scanner)$|^Checkin(Code)?$/;
+/** Forms, scanners, and codes that others scan. */
+const UNINTERRUPTIBLE_ROUTE_NAME =
+  /(Form|Edit|Scanner)$|^(Checkin|CheckinCode|CheckinTags|DeleteAccount)$/;
 
 /** Displays a new badge over the focused screen. Navigating away ends its celebration. */
 export function CelebrationLayout({

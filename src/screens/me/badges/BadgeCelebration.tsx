@@ -66,16 +66,17 @@ function CelebrationCard({
       >
         <BadgeWithConfetti code={badge.code} size={104} />
         <View style={styles.texts}>
-          <ThemedText variant="captionStrong" color="secondary">
+          <ThemedText variant="captionStrong" color="onFill">
             {t('badges.celebration')}
           </ThemedText>
           <ThemedText
             variant="title"
+            color="onFill"
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {name}
           </ThemedText>
-          <ThemedText variant="label" color="brand">
+          <ThemedText variant="label" color="onFill" style={styles.link}>
             {t('badges.view')}
           </ThemedText>
         </View>
@@ -83,7 +84,7 @@ function CelebrationCard({
       <IconButton
         icon={X}
         label={t('badges.dismiss')}
-        color="caption"
+        color="onFill"
         onPress={onClose}
         style={styles.closeButton}
       />
@@ -91,7 +92,7 @@ function CelebrationCard({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, artwork }) => ({
+const useStyles = createThemedStyles(({ artwork }) => ({
   card: {
     position: 'absolute',
     start: spacingScale.gutter,
@@ -99,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, artwork }) => ({
     borderRadius: cornerRadii.xl,
     borderWidth: 2,
     borderColor: artwork.gold,
-    backgroundColor: colors.card,
+    backgroundColor: artwork.ink,
     ...shadowStyles.floating,
   },
   content: {
@@ -109,5 +110,6 @@ const useStyles = createThemedStyles(({ colors, artwork }) => ({
     padding: spacingScale.sm,
   },
   texts: { flex: 1, paddingEnd: spacingScale.lg },
+  link: { textDecorationLine: 'underline' },
   closeButton: { position: 'absolute', top: 0, end: 0 },
 }));

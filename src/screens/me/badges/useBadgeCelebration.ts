@@ -10,7 +10,7 @@ import { useBadges } from './useBadges';
 
 /** Lets a screen transition end first. */
 export const CELEBRATION_DELAY_MS = 700;
-export const CELEBRATION_DURATION_MS = 5000;
+const CELEBRATION_DURATION_MS = 5000;
 
 /** Return each new badge in turn. A badge counts as celebrated as soon as it is returned. */
 export function useBadgeCelebration() {

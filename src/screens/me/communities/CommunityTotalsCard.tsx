@@ -12,7 +12,7 @@ import { cornerRadii } from '../../../theme/cornerRadii';
 import { spacingScale } from '../../../theme/spacingScale';
 import { HeroCard } from '../components/HeroCard';
 
-const TOTAL_NAMES = ['points', 'hours', 'monthPoints'] as const;
+const TOTAL_NAMES = ['points', 'monthPoints', 'hours'] as const;
 
 export function CommunityTotalsCard({ communityId }: { communityId: string }) {
   const { t } = useTranslation('communities');

@@ -1,6 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createServer } from '../../../../dev/testing/createServer';
-import { selectOption } from '../../../../dev/testing/interactions';
+import {
+  pressButton,
+  selectOption,
+} from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createUser } from '../../../../dev/testing/routes/accounts';
 import {
@@ -51,8 +54,9 @@ test.each([
 test('scope and period select the leaderboard', async () => {
   await renderLeaderboard();
 
-  await selectOption('All communities');
-  await userEvent.press(screen.getByText('All time'));
+  await userEvent.press(await screen.findByText('Communities'));
+  await pressButton('This month');
+  await selectOption('All time');
 
   expect(await screen.findByText('communities all_time')).toBeOnTheScreen();
 });

@@ -5,19 +5,16 @@ import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonRow } from '../../../components/SkeletonRow';
 import type { ScreenProps } from '../../../routes';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { NoImpactState } from '../components/NoImpactState';
 import { EntryRow } from './EntryRow';
+import { LeaderboardFilters } from './LeaderboardFilters';
 import { OwnRank } from './OwnRank';
 import { Podium, PODIUM_SIZE } from './Podium';
-import { ScopeChips } from './ScopeChips';
 import { useLeaderboard } from './useLeaderboard';
-
-const PERIODS = ['month', 'all_time'] as const;
 
 export function LeaderboardScreen({
   route,
@@ -44,17 +41,10 @@ export function LeaderboardScreen({
         )
       }
     >
-      <SegmentedControl
-        options={PERIODS.map(value => ({
-          value,
-          label: t(`leaderboard.periods.${value}`),
-        }))}
-        value={period}
-        onChange={value => navigation.setParams({ period: value })}
-      />
-      <ScopeChips
+      <LeaderboardFilters
         scope={scope}
-        onChange={value => navigation.setParams({ scope: value })}
+        period={period}
+        onChange={navigation.setParams}
       />
       <QueryContent
         query={leaderboardQuery}

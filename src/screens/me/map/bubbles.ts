@@ -13,6 +13,7 @@ export const MAP_HEIGHT = 280;
 const MIN_RADIUS = 6;
 const MAX_RADIUS = 20;
 const LABEL_HEIGHT = 20;
+const LABEL_GAP = 2;
 const LABEL_PADDING = 16;
 const LABEL_CHARACTER_WIDTH = 7;
 
@@ -25,40 +26,35 @@ export interface CityBubble extends MapPoint {
 
 function listLabelPositions({ city, x, y, radius }: CityBubble): MapBounds[] {
   const width = city.name.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING;
-  return [y - radius - LABEL_HEIGHT, y + radius].map(top => ({
-    x: x - width / 2,
-    y: top,
-    width,
-    height: LABEL_HEIGHT,
-  }));
+  return [y - radius - LABEL_GAP - LABEL_HEIGHT, y + radius + LABEL_GAP].map(
+    top => ({
+      x: x - width / 2,
+      y: top,
+      width,
+      height: LABEL_HEIGHT,
+    }),
+  );
 }
 
-function getOccupiedBounds({
-  x,
-  y,
-  radius,
-  labelBounds,
-}: CityBubble): MapBounds[] {
-  const circleBounds = {
+function getCircleBounds({ x, y, radius }: CityBubble): MapBounds {
+  return {
     x: x - radius,
     y: y - radius,
     width: 2 * radius,
     height: 2 * radius,
   };
-  return labelBounds ? [circleBounds, labelBounds] : [circleBounds];
 }
 
-/** Position a bubble for each city in the drawing area. Its radius grows with the city's hours. */
+/** Position a bubble for each city in the drawing area. Its area grows with the city's hours. */
 export function layOutBubbles(
   cities: ImpactCity[],
   viewport: MapBounds,
 ): CityBubble[] {
   const scale = MAP_WIDTH / viewport.width;
   const maxHours = Math.max(...cities.map(city => city.hours), 1);
-  const bubbles: CityBubble[] = [];
-  for (const city of cities) {
+  const bubbles = cities.map((city): CityBubble => {
     const point = projectCoordinates(city);
-    const bubble = {
+    return {
       city,
       x: (point.x - viewport.x) * scale,
       y: (point.y - viewport.y) * scale,
@@ -67,11 +63,24 @@ export function layOutBubbles(
         MAX_RADIUS * Math.sqrt(city.hours / maxHours),
       ),
     };
-    const occupiedBounds = bubbles.flatMap(getOccupiedBounds);
-    const labelBounds = listLabelPositions(bubble).find(
-      position => !occupiedBounds.some(bounds => hasOverlap(bounds, position)),
+  });
+
+  const circles = bubbles.map(getCircleBounds);
+  const labels: MapBounds[] = [];
+  for (const bubble of bubbles) {
+    const freePositions = listLabelPositions(bubble).filter(
+      position => !hasAnyOverlap(position, labels),
     );
-    bubbles.push({ ...bubble, labelBounds });
+    bubble.labelBounds =
+      freePositions.find(position => !hasAnyOverlap(position, circles)) ??
+      freePositions.at(0);
+    if (bubble.labelBounds) {
+      labels.push(bubble.labelBounds);
+    }
   }
   return bubbles;
+}
+
+function hasAnyOverlap(bounds: MapBounds, others: MapBounds[]): boolean {
+  return others.some(other => hasOverlap(bounds, other));
 }

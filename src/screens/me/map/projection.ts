@@ -1,7 +1,7 @@
 const UNITS_PER_DEGREE = 40;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Wide enough to show the coasts and borders around a single city. */
-const MIN_VIEWPORT_WIDTH = 14 * UNITS_PER_DEGREE;
+const MIN_VIEWPORT_WIDTH = 8 * UNITS_PER_DEGREE;
 /** Leaves space for the bubbles and labels of the outermost cities. */
 const VIEWPORT_PADDING_FACTOR = 1.8;
 

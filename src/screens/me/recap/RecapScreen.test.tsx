@@ -32,7 +32,7 @@ test('an increase over the previous period is displayed', async () => {
   await renderRecaps([createRecap({ points: 180, previousPoints: 60 })]);
 
   expect(
-    await screen.findByText('120 points more than the month before'),
+    await screen.findByText('Up 120 points on the month before'),
   ).toBeOnTheScreen();
 });
 
