@@ -58,12 +58,12 @@ test.describe('sample volunteer', () => {
     await nextButton.click();
     await saveScreenshot('me-recap-calendar');
 
-    await phone.getText(new RegExp(`^${t('me:recap.year')}$`)).click();
+    await phone.getControl(t('me:recap.year'), 'tab').click();
     for (const pageName of ['year', 'activities', 'causes', 'badges']) {
       await nextButton.click();
       await saveScreenshot(`me-recap-${pageName}`);
     }
-    await phone.getText(new RegExp(`^${t('me:recap.month')}$`)).click();
+    await phone.getControl(t('me:recap.month'), 'tab').click();
     await phone.getControl(/\d{4}/).click();
     await saveScreenshot('me-recap-periods');
   });
@@ -71,10 +71,15 @@ test.describe('sample volunteer', () => {
   test('leaderboards', async ({ phone, t, saveScreenshot }) => {
     await phone.getControl(t('me:leaderboard.title')).click();
     await saveScreenshot('me-leaderboard');
-    await phone.getText(t('me:leaderboard.periods.all_time')).click();
-    await phone.getControl('stanbul', 'radio').click();
+    await phone.getControl(t('me:leaderboard.periods.month')).click();
+    await phone
+      .getControl(t('me:leaderboard.periods.all_time'), 'radio')
+      .click();
+    await phone.getControl(t('me:leaderboard.scopes.city'), 'tab').click();
     await saveScreenshot('me-leaderboard-city');
-    await phone.getControl(t('me:leaderboard.allCommunities'), 'radio').click();
+    await phone
+      .getControl(t('me:leaderboard.scopes.communities'), 'tab')
+      .click();
     await saveScreenshot('me-leaderboard-communities');
   });
 
