@@ -82,6 +82,20 @@ test('shares the verification link with the unescaped title', async () => {
   ]);
 });
 
+test.each([
+  ['Download as PDF', 'damla-certificate-8H3KQ7MX2D.pdf'],
+  [/Volunteer record/, 'damla-volunteer-record.pdf'],
+])('%s saves %s', async (buttonName, expectedFileName) => {
+  const { services } = await renderCertificate();
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText('Saved to Downloads')).toBeOnTheScreen();
+  expect(services.files.store.getState().savedFileNames).toEqual([
+    expectedFileName,
+  ]);
+});
+
 test('explains a revoked certificate instead of offering to share it', async () => {
   await renderCertificate({ revoked: true });
 
@@ -89,4 +103,5 @@ test('explains a revoked certificate instead of offering to share it', async () 
     await screen.findByText('This certificate was revoked'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Share certificate')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Download as PDF')).not.toBeOnTheScreen();
 });
