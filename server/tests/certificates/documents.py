@@ -10,7 +10,7 @@ from pypdf import PdfReader
 
 WORD_BOX_PATTERN = re.compile(r'<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)"')
 BIDI_CONTROL_PATTERN = re.compile("[\u202a-\u202e]")
-# Poppler reports the font's whole line box, of which glyphs leave the top and bottom empty.
+# Poppler reports the font's whole line box, whose edges the glyphs leave empty.
 LINE_BOX_PADDING_RATIO = 0.15
 
 
@@ -25,7 +25,7 @@ class WordBox:
         padding = LINE_BOX_PADDING_RATIO * (self.bottom - self.top + other.bottom - other.top)
         shared_width = min(self.right, other.right) - max(self.left, other.left)
         shared_height = min(self.bottom, other.bottom) - max(self.top, other.top)
-        return shared_width > 0 and shared_height > padding
+        return min(shared_width, shared_height) > padding
 
 
 def extract_text(pdf, *options):

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
+import { useAlertStatusLabel } from '../../../components/notifications/useAlertStatusLabel';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useFormatters } from '../../../i18n/useFormatters';
 
@@ -13,6 +14,7 @@ export function AlertsSection() {
   const navigation = useNavigation();
   const { formatBloodType } = useFormatters();
   const { bloodType, healthConsent } = useCurrentUser();
+  const alertStatusLabel = useAlertStatusLabel();
 
   return (
     <>
@@ -33,6 +35,7 @@ export function AlertsSection() {
         <ListRow
           icon={Bell}
           title={t('notifications')}
+          value={alertStatusLabel}
           onPress={() => navigation.navigate('AlertPreferences')}
         />
       </GroupedCard>
