@@ -12,6 +12,7 @@ from damla.blood import personal_data as blood
 from damla.certificates import personal_data as certificates
 from damla.events import personal_data as events
 from damla.listings import personal_data as listings
+from damla.moderation import personal_data as moderation
 from damla.organisations import personal_data as organisations
 
 # Below PostgreSQL's deadlock_timeout, so that the deletion restarts before another request fails.
@@ -24,6 +25,7 @@ ERASURE_STEPS = [
     listings.erase_personal_data,
     blood.erase_personal_data,
     certificates.erase_personal_data,
+    moderation.erase_personal_data,
     organisations.erase_personal_data,
     accounts.erase_personal_data,
 ]

@@ -6,9 +6,14 @@ from sqlalchemy.orm import Session
 from damla.accounts import personal_data as accounts
 from damla.blood import personal_data as blood
 from damla.certificates import personal_data as certificates
+from damla.communities import personal_data as communities
 from damla.core.schemas import ApiModel
 from damla.events import personal_data as events
+from damla.giving import personal_data as giving
+from damla.impact import personal_data as impact
+from damla.inbox import personal_data as inbox
 from damla.listings import personal_data as listings
+from damla.moderation import personal_data as moderation
 from damla.organisations import personal_data as organisations
 from damla.saved_items import personal_data as saved_items
 
@@ -19,7 +24,12 @@ class PersonalDataExport(ApiModel):
     applications: list[listings.ExportedApplication]
     blood: blood.BloodExport
     certificates: list[certificates.ExportedCertificate]
+    communities: list[communities.ExportedCommunity]
+    donations: list[giving.ExportedDonation]
     events: events.EventsPersonalData
+    impact: impact.ImpactExport
+    inbox: inbox.InboxExport
+    moderation: moderation.ModerationExport
     organisations: list[organisations.ExportedMembership]
     saved_items: list[saved_items.ExportedSavedItem]
 
@@ -31,7 +41,12 @@ def export_account(session: Session, user_id: UUID, now: datetime) -> PersonalDa
         applications=listings.export_personal_data(session, user_id),
         blood=blood.export_personal_data(session, user_id),
         certificates=certificates.export_personal_data(session, user_id),
+        communities=communities.export_personal_data(session, user_id),
+        donations=giving.export_personal_data(session, user_id),
         events=events.export_personal_data(session, user_id),
+        impact=impact.export_personal_data(session, user_id),
+        inbox=inbox.export_personal_data(session, user_id),
+        moderation=moderation.export_personal_data(session, user_id),
         organisations=organisations.export_personal_data(session, user_id),
         saved_items=saved_items.export_personal_data(session, user_id),
     )

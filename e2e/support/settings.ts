@@ -1,0 +1,19 @@
+import { listBadges, markBadgeCelebrated } from '../generated';
+import type { Account } from './api';
+import type { Phone } from './phone';
+import type { Translate } from './translations';
+
+/** Restart the signed-in app, and open the settings without a new badge covering the Me tab. */
+export async function openSettings(
+  phone: Phone,
+  { client }: Account,
+  t: Translate,
+): Promise<void> {
+  const { data: badges } = await listBadges({ client });
+  for (const { code } of badges.items.filter(badge => badge.isNew)) {
+    await markBadgeCelebrated({ client, path: { code } });
+  }
+  await phone.launch();
+  await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+  await phone.getControl(t('me:openSettings')).click();
+}
