@@ -3,7 +3,7 @@ import {
   listListings,
   revokeCertificate,
 } from '../generated';
-import { createSession } from '../support/api';
+import { createEmailAddress, createSession } from '../support/api';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 
@@ -32,6 +32,11 @@ test('public pages', async ({ page, saveScreenshot }) => {
     'sign-in': '/sign-in#token=sample',
     'sign-in-incomplete': '/sign-in',
     listing: `/share/listing/${listings.items[0].id}`,
+    home: '/',
+    privacy: '/privacy',
+    terms: '/terms',
+    support: '/support',
+    deletion: '/delete-account',
     'not-found': '/unknown',
   };
 
@@ -39,4 +44,22 @@ test('public pages', async ({ page, saveScreenshot }) => {
     await page.goto(API_URL + path);
     await saveScreenshot(`website-${name}`, { fullPage: true });
   }
+});
+
+test('deletion code, and the home page on a desktop', async ({
+  page,
+  saveScreenshot,
+}) => {
+  await page.goto(`${API_URL}/delete-account`);
+  await page.getByRole('textbox').fill(createEmailAddress());
+  await page.getByRole('button').click();
+  await page.getByRole('checkbox').check();
+  await page.getByRole('textbox').fill('0');
+  await page.getByRole('button').click();
+  await page.getByRole('alert').waitFor();
+  await saveScreenshot('website-deletion-code', { fullPage: true });
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(API_URL);
+  await saveScreenshot('website-home-desktop', { fullPage: true });
 });

@@ -27,6 +27,7 @@ def create_dev_settings() -> Settings:
         public_url=server.public_url or f"http://localhost:{server.port}",
         panel_url=f"http://localhost:{server.panel_port}/panel",
         app_link_base=f"http://localhost:{server.preview_port}/",
+        support_email="support@example.org",
         secret_key=DEV_SECRET_KEY,
         storage_directory=SERVER_DIRECTORY / "var" / "storage",
     )

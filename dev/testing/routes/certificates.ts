@@ -41,4 +41,14 @@ export function addCertificateRoutes(
     '/certificates/{certificate_id}',
     ({ path }) => getById(certificates, path.certificate_id),
   );
+  server.on<Api.DownloadCertificateData>(
+    'GET',
+    '/certificates/{certificate_id}/pdf',
+    () => '%PDF',
+  );
+  server.on<Api.DownloadVolunteerRecordData>(
+    'GET',
+    '/volunteer-record',
+    () => '%PDF',
+  );
 }

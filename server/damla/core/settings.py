@@ -1,8 +1,9 @@
 """Configuration, read from environment variables named after the fields."""
 
+from email.utils import parseaddr
 from typing import Annotated
 
-from pydantic import AfterValidator, DirectoryPath, Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, DirectoryPath, EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from damla.gateways.settings import GatewaySettings
@@ -36,3 +37,9 @@ class Settings(DatabaseSettings, GatewaySettings):
     panel_directory: DirectoryPath | None = None
     app_link_base: str = "damla://"
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    support_email: EmailStr | None = None
+    app_store_url: HttpUrl | None = None
+    google_play_url: HttpUrl | None = None
+
+    def get_support_email(self) -> str:
+        return self.support_email or parseaddr(self.mail_from)[1]

@@ -1,9 +1,11 @@
 from fastapi import APIRouter
 
 from damla.website import (
+    account_deletion,
     blood_requests,
     communities,
     events,
+    information,
     listings,
     sign_in,
     unsubscribe,
@@ -11,9 +13,11 @@ from damla.website import (
 )
 
 router = APIRouter()
+router.include_router(account_deletion.router)
 router.include_router(blood_requests.router)
 router.include_router(communities.router)
 router.include_router(events.router)
+router.include_router(information.router)
 router.include_router(listings.router)
 router.include_router(sign_in.router)
 router.include_router(unsubscribe.router)

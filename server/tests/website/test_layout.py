@@ -14,6 +14,7 @@ def html_of_all_pages(browser, session):
     certificate_path = f"/verify/{create_certificate(session).verify_code}"
     listing_path = f"/share/listing/{create_listing(session).id}"
     paths = ["/sign-in", "/verify", "/unknown", certificate_path, listing_path]
+    paths += ["/", "/privacy", "/delete-account"]
     return "".join(browser.get(path).text for path in paths)
 
 

@@ -22,12 +22,21 @@
   {% block head %}{% endblock %}
 </head>
 <body>
-  <header class="site-header"><img src="/static/logo.svg" alt="" width="44" height="44">Damla</header>
+  {% block header %}
+  <header class="site-header"><a href="/?lang={{ language }}"><img src="/static/logo.svg" alt="" width="44" height="44">Damla</a></header>
+  {% endblock %}
   <main>
     {% block content required %}{% endblock %}
   </main>
   <footer class="site-footer">
     <p>{{ t("brand:slogan") }}</p>
+    <nav aria-label="{{ t('website:siteLinks') }}">
+      <a href="/verify?lang={{ language }}">{{ t("website:verify.lookup") }}</a>
+      <a href="/support?lang={{ language }}">{{ t("support:title") }}</a>
+      <a href="/privacy?lang={{ language }}">{{ t("privacy:title") }}</a>
+      <a href="/terms?lang={{ language }}">{{ t("terms:title") }}</a>
+      <a href="/delete-account?lang={{ language }}">{{ t("deletion:title") }}</a>
+    </nav>
     <nav aria-label="{{ t('website:language') }}">
       {% for code, name in language_names.items() %}
       <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}"{% if code == language %} aria-current="true"{% endif %}>{{ name }}</a>

@@ -46,9 +46,7 @@ small {
 
 .site-header {
   display: flex;
-  align-items: center;
   justify-content: center;
-  gap: 12px;
   padding: 32px 20px 96px;
   border-radius: 0 0 24px 24px;
   background:
@@ -62,6 +60,15 @@ small {
     var(--header);
   color: var(--on-brand);
   font: 600 1.375rem Poppins, sans-serif;
+}
+
+.site-header a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  outline-color: currentColor;
+  color: inherit;
+  text-decoration: none;
 }
 
 .site-header img {

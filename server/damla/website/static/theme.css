@@ -53,6 +53,7 @@
   --text-secondary: #4b5563;
   --text-caption: #6b7280;
   --brand: #5b4dff;
+  --danger: #c81e3a;
   --on-brand: #ffffff;
   --header: #5b4dff;
   --header-ring: #ffffff12;
