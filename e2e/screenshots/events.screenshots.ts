@@ -4,7 +4,7 @@ import {
   searchEvents,
   updateEvent,
 } from '../generated';
-import { type Account, createSession, createVolunteer } from '../support/api';
+import { createSession, createVolunteer } from '../support/api';
 import { publishEvent } from '../support/events';
 import { test } from '../support/fixtures';
 import { createVerifiedOrganisation } from '../support/organisations';
@@ -23,7 +23,7 @@ const TITLES_BY_STATE = {
 };
 
 async function openSampleEvent(phone: Phone, title: string): Promise<void> {
-  const { client }: Account = await createSession(SAMPLE_VOLUNTEER);
+  const { client } = await createSession(SAMPLE_VOLUNTEER);
   const { data: tickets } = await listRegistrations({ client });
   const { data: nearby } = await searchEvents({
     client,

@@ -13,6 +13,7 @@ import {
 } from './markerLayout';
 
 const MARKER_SIZE = 44;
+const PIN_COLOR = '#7C70FF';
 const USER_POSITION_COLOR = '#2563EB';
 
 function getTranslation({ x, y }: Offset) {
@@ -46,7 +47,11 @@ export function FakeMarkers({
       {userPosition && (
         <View
           aria-hidden
-          style={[styles.marker, getTranslation(project(userPosition))]}
+          style={[
+            styles.marker,
+            styles.userMarker,
+            getTranslation(project(userPosition)),
+          ]}
         >
           <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
             <Circle
@@ -96,7 +101,7 @@ function PinMarker({
 }: PinMarkerProps) {
   const { artwork, tones } = useTheme();
   const isCluster = pins.length > 1;
-  const color = isCluster ? tones.brand.fill : '#7C70FF';
+  const color = isCluster ? tones.brand.fill : PIN_COLOR;
 
   return (
     <PressableSurface
@@ -138,5 +143,6 @@ const styles = StyleSheet.create({
     height: MARKER_SIZE,
     alignItems: 'center',
   },
+  userMarker: { zIndex: 1, pointerEvents: 'none' },
   count: { position: 'absolute', top: 8 },
 });

@@ -41,7 +41,7 @@ export function TicketCard({
           )}
           value={displayName}
         />
-        <TicketField {...timing} />
+        <TicketField {...timing} isTrailing />
       </View>
       <Svg aria-hidden width="100%" height={2 * NOTCH_RADIUS}>
         <Line
@@ -77,9 +77,15 @@ export function TicketCard({
   );
 }
 
-function TicketField({ label, value }: { label: string; value: string }) {
+interface TicketFieldProps {
+  label: string;
+  value: string;
+  isTrailing?: boolean;
+}
+
+function TicketField({ label, value, isTrailing }: TicketFieldProps) {
   return (
-    <View accessible style={styles.field}>
+    <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
       <ThemedText variant="caption" color="onFill">
         {label}
       </ThemedText>
@@ -104,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.gutter,
   },
   field: { maxWidth: '100%', gap: spacingScale.xxs },
+  trailingField: { flexGrow: 1, alignItems: 'flex-end' },
   stub: {
     alignItems: 'center',
     gap: spacingScale.md,

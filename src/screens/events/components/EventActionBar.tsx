@@ -25,7 +25,21 @@ export function EventActionBar({
   const { formatDateTime } = useFormatters();
   const { registration, certificateId, checkinOpensAt, timeZone } = event;
   const state = getEventState(event, now);
+  const isTooEarly = now < Date.parse(checkinOpensAt);
+  const isCheckinOpen =
+    !isTooEarly && state !== 'ended' && state !== 'cancelled';
 
+  if (event.isStaff && !registration && isCheckinOpen) {
+    return (
+      <ActionButton
+        icon={ScanLine}
+        label={t('staff.runCheckin')}
+        onPress={() =>
+          navigation.navigate('StaffCheckin', { eventId: event.id })
+        }
+      />
+    );
+  }
   if (state === 'open' || state === 'full') {
     return <RegistrationBar event={event} />;
   }
@@ -38,7 +52,6 @@ export function EventActionBar({
     );
   }
   if (state === 'registered') {
-    const isTooEarly = now < Date.parse(checkinOpensAt);
     return (
       <ActionButton
         icon={ScanLine}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
+import { CheckinNotice } from '../../../components/checkin/CheckinNotice';
 import { getEventState } from '../../../components/events/eventState';
 import { TicketCard } from '../../../components/events/TicketCard';
 import { ReportButton } from '../../../components/moderation/ReportButton';
@@ -48,6 +49,7 @@ export function EventDetails({
         <EventActionRow event={event} hasEnded={isOver} />
       )}
       <EventNotice event={event} state={state} />
+      {state !== 'cancelled' && <CheckinNotice event={event} />}
       {event.isStaff && state !== 'cancelled' && (
         <StaffCard eventId={event.id} />
       )}

@@ -54,7 +54,7 @@ export function EventNotice({
       />
     );
   }
-  return state === 'full' ? (
+  return state === 'full' && !event.isStaff ? (
     <NoticeBanner icon={Hourglass} message={t('notice.full')} />
   ) : null;
 }
