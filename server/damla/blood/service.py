@@ -99,6 +99,17 @@ def remove_blood_request(session: Session, request: BloodRequest, now: datetime)
     notify_participants(session, request, NotificationType.BLOOD_REQUEST_REMOVED, now)
 
 
+def remove_open_requests(session: Session, creator_id: UUID, now: datetime) -> None:
+    """For a suspended creator, who can no longer close their requests."""
+    open_requests = session.scalars(
+        select(BloodRequest)
+        .where(BloodRequest.creator_id == creator_id, build_is_open_condition(now))
+        .order_by(BloodRequest.id)
+    ).all()
+    for request in open_requests:
+        remove_blood_request(session, request, now)
+
+
 def lock_blood_request(session: Session, request: BloodRequest) -> None:
     """Lock and re-read the row, so that a response cannot race with closing or another response."""
     session.refresh(request, with_for_update={"key_share": True})

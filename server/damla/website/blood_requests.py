@@ -16,9 +16,9 @@ from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.blood.rules import get_current_status
 from damla.blood.schemas import KnownBloodType
 from damla.core.dependencies import NowDep, SessionDep
+from damla.core.pdf.fonts import FONTS_DIRECTORY
 from damla.website.negotiation import negotiate_language
 from damla.website.pages import render_not_found_page, render_page
-from damla.website.setup import FONTS_DIRECTORY
 
 PREVIEW_SIZE = (1200, 630)
 PREVIEW_COLOR = "#C81E3A"

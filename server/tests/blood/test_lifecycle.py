@@ -2,7 +2,7 @@ import pytest
 
 from damla.blood.jobs import expire_blood_requests
 from damla.blood.models import BloodRequestStatus
-from damla.blood.service import remove_blood_request
+from damla.blood.service import remove_blood_request, remove_open_requests
 from damla.notifications.types import NotificationType
 from tests.blood.factories import create_blood_request, create_blood_response
 from tests.listings.factories import get_relative_time
@@ -123,3 +123,16 @@ def test_removed_request_is_visible_only_to_its_creator(
     body = client.get(request_url, headers=creator_headers).json()
     assert (body["status"], body["isRemoved"]) == ("cancelled", True)
     assert client.get(request_url, headers=donor_headers).status_code == 404
+
+
+def test_removing_open_requests_spares_closed_ones_and_other_creators(
+    session, creator, blood_request
+):
+    closed_request = create_blood_request(session, creator, status=BloodRequestStatus.FULFILLED)
+    other_request = create_blood_request(session)
+    now = get_relative_time()
+
+    remove_open_requests(session, creator.id, now)
+
+    assert blood_request.removed_at == now
+    assert (closed_request.removed_at, other_request.removed_at) == (None, None)

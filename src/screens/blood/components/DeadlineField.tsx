@@ -71,7 +71,7 @@ export function DeadlineField({
         error={error}
         onPress={openPicker}
       />
-      <ChipRow isScrollable role="radiogroup" aria-label={t('form.presets')}>
+      <ChipRow role="radiogroup" aria-label={t('form.presets')}>
         {PRESETS.map(preset => (
           <ChoiceChip
             key={`${preset.count} ${preset.unit}`}
