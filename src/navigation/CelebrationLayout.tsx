@@ -1,11 +1,24 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useAuth } from '../auth/useAuth';
+import type { RootRouteParams } from '../routes';
 import { BadgeCelebration } from '../screens/me/badges/BadgeCelebration';
 
-/** Forms, scanners, and codes that others scan. */
-const UNINTERRUPTIBLE_ROUTE_NAME =
-  /(Form|Edit|Scanner)$|^(Checkin|CheckinCode|CheckinTags|DeleteAccount)$/;
+const FORM_OR_SCANNER_SUFFIX = /(Form|Edit|Scanner)$/;
+const OTHER_UNINTERRUPTIBLE_ROUTES: string[] = [
+  'BloodRequestDetail',
+  'Checkin',
+  'CheckinCode',
+  'CheckinTags',
+  'DeleteAccount',
+] satisfies (keyof RootRouteParams)[];
+
+function isInterruptible(routeName: string): boolean {
+  return (
+    !FORM_OR_SCANNER_SUFFIX.test(routeName) &&
+    !OTHER_UNINTERRUPTIBLE_ROUTES.includes(routeName)
+  );
+}
 
 /** Displays a new badge over the focused screen. Navigating away ends its celebration. */
 export function CelebrationLayout({
@@ -18,7 +31,7 @@ export function CelebrationLayout({
   return (
     <>
       {children}
-      {status === 'signedIn' && !UNINTERRUPTIBLE_ROUTE_NAME.test(name) && (
+      {status === 'signedIn' && isInterruptible(name) && (
         <BadgeCelebration key={key} />
       )}
     </>

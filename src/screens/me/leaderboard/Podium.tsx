@@ -61,7 +61,7 @@ function PodiumStep({ entry }: { entry: LeaderboardEntry }) {
           size={entry.rank === 1 ? 56 : 46}
         />
       </View>
-      <ThemedText {...textProps} variant="labelStrong" numberOfLines={3}>
+      <ThemedText {...textProps} variant="captionStrong" numberOfLines={3}>
         {entry.name}
       </ThemedText>
       <ThemedText {...textProps} variant="caption">

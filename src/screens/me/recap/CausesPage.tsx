@@ -15,12 +15,12 @@ import { RecapPage } from './RecapPage';
 const CATEGORY_COLORS: Record<Category, keyof ArtworkColors> = {
   animals: 'amber',
   community: 'violet',
-  culture: 'skinMedium',
+  culture: 'skyline',
   disaster_relief: 'hairBrown',
-  education: 'outline',
+  education: 'skinLight',
   environment: 'leaf',
   food: 'rose',
-  health: 'trousers',
+  health: 'trunk',
 };
 
 export function CausesPage({ recap }: { recap: RecapResponse }) {
