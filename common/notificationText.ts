@@ -41,10 +41,11 @@ export function describeNotification(
 ): NotificationText {
   const { type, title, organisationName, body, code, bloodAlert } =
     notification;
-  const summary = [
+  const lines = [
     title && isolateText(title),
     organisationName && isolateText(organisationName),
     describeValues(notification, t, formatters),
+    body,
   ];
 
   return {
@@ -52,8 +53,6 @@ export function describeNotification(
       bloodType: bloodAlert && formatters.formatBloodType(code as BloodType),
       city: bloodAlert?.cityName,
     }),
-    body: [summary.filter(Boolean).join(' · '), body]
-      .filter(Boolean)
-      .join('\n'),
+    body: lines.filter(Boolean).join('\n'),
   };
 }

@@ -91,18 +91,21 @@ test('report and block', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('moderation:report.submit')).click();
   await phone.getControl(t('moderation:block.action')).click();
   await saveScreenshot('block-dialog');
-
-  await phone.getControl(t('moderation:block.confirm')).click();
-  await phone.getControl(t('shell:tabs.Me'), 'tab').click();
-  await phone.getControl(t('settings:title')).click();
-  await phone.getControl(t('settings:blockedUsers')).click();
-  await phone.getControl(t('moderation:blocked.unblock')).waitFor();
-  await saveScreenshot('blocked-users');
-
-  await phone.getControl(t('moderation:blocked.unblock')).click();
-  await phone.getText(t('moderation:blocked.emptyTitle')).waitFor();
-  await saveScreenshot('blocked-users-empty');
 });
+
+for (const [name, email, expectedKey] of [
+  ['blocked-users', 'deniz@example.org', 'moderation:blocked.unblock'],
+  ['blocked-users-empty', 'leyla@example.org', 'moderation:blocked.emptyTitle'],
+]) {
+  test(name, async ({ phone, t, saveScreenshot }) => {
+    await phone.launchAs(await createSession(email));
+    await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+    await phone.getControl(t('me:openSettings')).click();
+    await phone.getControl(t('settings:blockedUsers')).click();
+    await phone.getText(t(expectedKey)).waitFor();
+    await saveScreenshot(name);
+  });
+}
 
 test('unsubscribe page', async ({ page, locale, saveScreenshot }) => {
   const donor = await createDonor('0-', { city: 'burdur-tr' });

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Query
 
 from damla.accounts import users
 from damla.accounts.dependencies import CurrentUserDep, require_admin
+from damla.blood.service import remove_open_requests
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.schemas import SingleLineText
@@ -59,8 +60,9 @@ def list_users(
 
 @admin_router.put("/users/{user_id}/suspension", status_code=204, tags=["users"])
 def suspend_user(user_id: UUID, session: SessionDep, now: NowDep) -> None:
-    """Sign the user out everywhere, refuse their sign-ins, and hide them from leaderboards."""
+    """Sign the user out, refuse their sign-ins, and remove their open blood requests."""
     users.suspend_user(session, users.get_user(session, user_id), now)
+    remove_open_requests(session, user_id, now)
     update_score_visibility(session, user_id)
 
 

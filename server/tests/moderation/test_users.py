@@ -1,6 +1,7 @@
 import pytest
 
 from tests.accounts.factories import create_user
+from tests.blood.factories import create_blood_request
 from tests.listings.factories import get_relative_time
 
 
@@ -31,3 +32,11 @@ def test_filter_lists_only_suspended_users(client, session, admin_headers):
     user = create_user(session, suspended_at=get_relative_time())
 
     assert list_emails(client, admin_headers, suspended=True) == [user.email]
+
+
+def test_suspension_removes_open_blood_requests(client, session, headers, admin_headers):
+    request = create_blood_request(session)
+
+    client.put(f"/admin/users/{request.creator_id}/suspension", headers=admin_headers)
+
+    assert client.get(f"/blood-requests/{request.id}", headers=headers).status_code == 404

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
+import { AlertScope } from '../../api/generated';
 import { getAlertPreferencesOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { NoticeBanner } from '../../components/NoticeBanner';
@@ -8,6 +9,7 @@ import { NotificationsDeniedBanner } from '../../components/notifications/Notifi
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonRow } from '../../components/SkeletonRow';
 import type { ScreenProps } from '../../routes';
 import { AlertPauseCard } from './components/AlertPauseCard';
 import { AlertScopeOptions } from './components/AlertScopeOptions';
@@ -38,7 +40,12 @@ export function AlertPreferencesScreen({
           }}
         />
       )}
-      <QueryContent query={preferencesQuery}>
+      <QueryContent
+        query={preferencesQuery}
+        skeleton={Object.values(AlertScope).map(scope => (
+          <SkeletonRow key={scope} />
+        ))}
+      >
         {({ pausedUntil }) => (
           <>
             <SectionHeader title={t('preferences.bloodCalls')} />

@@ -53,7 +53,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
           <ThemedText variant="caption" color="caption">
             {formatters.formatRelativeTime(createdAt)}
           </ThemedText>
-          {isNew && <StatusTag label={t('new')} />}
+          {isNew && <StatusTag tone="brand" label={t('new')} />}
         </View>
       </View>
     </ContentCard>

@@ -9,7 +9,7 @@ const MAX_PAUSE_DAYS = 365;
 export function PauseDatePicker(
   props: Pick<DatePickerProps, 'open' | 'date' | 'onConfirm' | 'onCancel'>,
 ) {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'components']);
   const { DatePicker } = useServices();
   const { colorScheme } = useTheme();
   const language = useLanguage();
@@ -24,7 +24,7 @@ export function PauseDatePicker(
       theme={colorScheme}
       title={t('pause.pickerTitle')}
       confirmText={t('pause.save')}
-      cancelText={t('pause.cancel')}
+      cancelText={t('components:cancel')}
     />
   );
 }
