@@ -1,6 +1,5 @@
 """A rotating token's nonce works once. A static token's works until staff revoke it."""
 
-from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
@@ -16,23 +15,34 @@ from damla.core.errors import NotFoundError
 from damla.core.pagination import AnyRow, KeysetQuery, Page, PageParams
 from damla.core.settings import Settings
 
-INSERT_USED_NONCE = insert(UsedNonce).on_conflict_do_nothing().returning(UsedNonce.nonce)
-SELECT_STATIC_TOKEN = select(StaticToken).filter_by(
-    event_id=bindparam("event_id"), nonce=bindparam("nonce")
+EVENT_ID = bindparam("event_id", type_=UsedNonce.event_id.type)
+NONCE = bindparam("nonce", type_=UsedNonce.nonce.type)
+EXPIRES_AT = bindparam("expires_at", type_=UsedNonce.expires_at.type)
+
+SELECT_STATIC_TOKEN = select(StaticToken).filter_by(event_id=EVENT_ID, nonce=NONCE)
+INSERT_ROTATING_NONCE = (
+    insert(UsedNonce)
+    .from_select(
+        [UsedNonce.event_id, UsedNonce.nonce, UsedNonce.expires_at],
+        select(EVENT_ID, NONCE, EXPIRES_AT).where(~SELECT_STATIC_TOKEN.exists()),
+    )
+    .on_conflict_do_nothing()
+    .returning(UsedNonce.nonce)
 )
 
 
 def consume_nonce(session: Session, token: CheckinToken) -> None:
-    parameters = asdict(token)
-    if static_token := session.scalar(SELECT_STATIC_TOKEN, parameters):
-        if static_token.revoked_at is not None:
-            raise CheckinTokenRevokedError(f"payload was revoked at {static_token.revoked_at}")
-    elif session.connection().scalar(INSERT_USED_NONCE, parameters) is None:
+    if session.connection().scalar(INSERT_ROTATING_NONCE, vars(token)) is not None:
+        return
+    static_token = session.scalar(SELECT_STATIC_TOKEN, vars(token))
+    if static_token is None:
         raise NonceReusedError(f"nonce {token.nonce} of event {token.event_id} was already used")
+    if static_token.revoked_at is not None:
+        raise CheckinTokenRevokedError(f"payload was revoked at {static_token.revoked_at}")
 
 
 def save_static_token(session: Session, token: CheckinToken, now: datetime) -> StaticToken:
-    static_token = StaticToken(**asdict(token), created_at=now)
+    static_token = StaticToken(**vars(token), created_at=now)
     session.add(static_token)
     session.flush()
     return static_token

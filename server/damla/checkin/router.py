@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.checkin import confirmations, service, staff_router
@@ -15,15 +15,17 @@ router = APIRouter()
 router.include_router(staff_router.router)
 
 
-@router.post("/checkin", tags=["checkin"])
+@router.post("/checkin", tags=["checkin"], response_model=CheckinResponse)
 def check_in(
     body: CheckinCreate,
     user: CurrentUserDep,
     session: SessionDep,
     settings: SettingsDep,
     now: NowDep,
-) -> CheckinResponse:
-    return service.check_in_with_token(session, settings, user.id, body, now)
+) -> Response:
+    checkin = service.check_in_with_token(session, settings, user.id, body, now)
+    # A returned model would be validated a second time, which costs another thread switch.
+    return Response(checkin.model_dump_json(by_alias=True), media_type="application/json")
 
 
 @router.post("/checkin-requests", tags=["checkin"])

@@ -62,5 +62,5 @@ def decode_token(payload: str, settings: Settings, now: datetime) -> CheckinToke
     return CheckinToken(UUID(claims["eventId"]), claims["nonce"], expires_at)
 
 
-def _derive_signing_key(settings: Settings) -> str:
-    return hash_with_key("checkin-token", settings.secret_key)
+def _derive_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(hash_with_key("checkin-token", settings.secret_key), ALGORITHM)

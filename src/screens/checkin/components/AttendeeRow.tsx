@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   texts: {
     flex: 1,
-    minWidth: 96,
+    minWidth: 80,
     alignItems: 'flex-start',
     gap: spacingScale.xxs,
   },

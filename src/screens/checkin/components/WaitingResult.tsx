@@ -7,7 +7,7 @@ import { SuccessLayout } from '../../../components/SuccessLayout';
 import { useWakeLock } from '../hooks/useWakeLock';
 import type { ResultProps } from './resultProps';
 
-/** Leaves room for the whole ticket without scrolling. */
+/** Smaller than usual, to leave room for the ticket. */
 const EMBLEM_SIZE = 96;
 
 interface WaitingResultProps extends ResultProps {
