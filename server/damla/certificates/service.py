@@ -1,9 +1,9 @@
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -14,10 +14,18 @@ from damla.certificates.files import build_pdf_key
 from damla.certificates.models import Certificate, CertificateSourceType, CertificateTombstone
 from damla.core.codes import generate_code
 from damla.core.file_deletion import schedule_file_deletion
-from damla.core.search import build_search_vector
+from damla.core.search import normalize_search_text
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
 from damla.organisations.models import Organisation
+
+INSERT_CERTIFICATE = (
+    insert(Certificate)
+    .values(search_vector=func.to_tsvector("simple", bindparam("search_text")))
+    .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])
+    .returning(Certificate)
+    .execution_options(dml_strategy="orm")
+)
 
 
 @dataclass(frozen=True)
@@ -41,20 +49,16 @@ def issue_certificate(
     """Issue a certificate, or return the one that `user` has for this source, even if revoked."""
     if not session.get_one(Organisation, work.organisation_id).verified:
         raise IssuerNotVerifiedError(f"Organisation {work.organisation_id} is not verified")
-    certificate = session.scalar(
-        insert(Certificate)
-        .values(
-            user_id=user.id,
-            holder_name=user.display_name,
-            language=user.locale,
-            verify_code=generate_code(VERIFY_CODE_LENGTH),
-            issued_at=now,
-            search_vector=build_search_vector(user.display_name, work.title),
-            **asdict(work),
-        )
-        .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])
-        .returning(Certificate)
-    )
+    values = {
+        "user_id": user.id,
+        "holder_name": user.display_name,
+        "language": user.locale,
+        "verify_code": generate_code(VERIFY_CODE_LENGTH),
+        "issued_at": now,
+        "search_text": normalize_search_text(f"{user.display_name} {work.title}"),
+        **vars(work),
+    }
+    certificate = session.scalar(INSERT_CERTIFICATE, values)
     if certificate is None:
         return session.scalars(
             select(Certificate).filter_by(user_id=user.id, source_id=work.source_id)

@@ -3,15 +3,17 @@
 import logging
 from collections.abc import Callable
 
-from sqlalchemy import event, func, select
+from sqlalchemy import bindparam, event, func, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 logger = logging.getLogger(__name__)
 
+ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
+
 
 def acquire_transaction_lock(session: Session, key: str) -> None:
     """Serialise the transactions that pass the same `key`, where there is no row to lock."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    session.execute(ACQUIRE_LOCK, {"key": key})
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

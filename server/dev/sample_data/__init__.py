@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from dev.sample_data.applications import seed_applications
 from dev.sample_data.blood import seed_blood_requests
+from dev.sample_data.checkins import seed_checkins
 from dev.sample_data.communities import seed_communities
 from dev.sample_data.context import SeedContext
 from dev.sample_data.events import seed_events
@@ -25,6 +26,7 @@ SEED_STEPS = [
     seed_listings,
     seed_events,
     seed_applications,
+    seed_checkins,
     seed_moderation,
     seed_blood_requests,
     seed_impact,
