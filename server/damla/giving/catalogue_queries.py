@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Numeric, func, select
+from sqlalchemy import ColumnElement, Numeric, func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from damla.core.images import build_image_url
@@ -15,6 +15,8 @@ from damla.giving.models import Brand, BrandCategory, Product
 from damla.giving.money import calculate_share
 from damla.giving.schemas import BrandResponse, GivingParty, ProductResponse
 from damla.organisations.models import Organisation
+
+MAX_RESOLVED_MATCHES = 300
 
 MAX_DONATION_RATE = func.greatest(
     build_donation_rate(),
@@ -70,7 +72,7 @@ def fetch_products(
     session: Session, settings: Settings, search_text: str, brand_id: UUID | None, page: PageParams
 ) -> Page[ProductResponse]:
     statement = (
-        _select_products(search_text, brand_id)
+        _select_products(session, search_text, brand_id)
         .join(Product.brand)
         .join(Brand.organisation)
         .where(Organisation.verified)
@@ -83,19 +85,31 @@ def fetch_products(
 def fetch_managed_products(
     session: Session, brand: Brand, search_text: str, page: PageParams
 ) -> Page[ManagedProductResponse]:
-    query = KeysetQuery(_select_products(search_text, brand.id), Product.name, Product.id)
+    query = KeysetQuery(_select_products(session, search_text, brand.id), Product.name, Product.id)
     return query.fetch_page(
         session, page, lambda row: ManagedProductResponse.model_validate(row.Product)
     )
 
 
-def _select_products(search_text: str, brand_id: UUID | None) -> AnySelect:
+def _select_products(session: Session, search_text: str, brand_id: UUID | None) -> AnySelect:
     statement = select(Product)
     if brand_id:
         statement = statement.where(Product.brand_id == brand_id)
     if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(Product.search_vector, search_query))
+        statement = statement.where(_build_search_condition(session, search_query))
     return statement
+
+
+def _build_search_condition(session: Session, search_query: str) -> ColumnElement[bool]:
+    """Resolve a query that has few matches to their ids, through the search index.
+
+    PostgreSQL estimates that any prefix matches at least 2% of rows, so for a rare word it would
+    filter the whole table in sort order. Materialising hides the LIMIT from the planner.
+    """
+    is_match = match_search_query(Product.search_vector, search_query)
+    matches = select(Product.id).where(is_match).cte().prefix_with("MATERIALIZED")
+    ids = session.scalars(select(matches.c.id).limit(MAX_RESOLVED_MATCHES + 1)).all()
+    return is_match if len(ids) > MAX_RESOLVED_MATCHES else Product.id.in_(ids)
 
 
 def _convert_brand_row(settings: Settings, row: AnyRow) -> BrandResponse:

@@ -1,14 +1,17 @@
 """Donations, balances and payouts as a brand or an NGO sees them, without the donor."""
 
+from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import ColumnElement, Label, func, null, select
 from sqlalchemy.orm import Session
 
 from damla.core.pagination import AnySelect, KeysetQuery, Page, PageParams
+from damla.giving.donation_queries import fetch_totals
 from damla.giving.manage_schemas import (
     BalanceResponse,
     ManagedDonationResponse,
+    ManagedDonationTotals,
     PayoutResponse,
     StatementEntryResponse,
 )
@@ -66,6 +69,22 @@ def fetch_managed_donations(
         statement = statement.where(visible_order_id == order_id)
     query = KeysetQuery(statement, Donation.reported_at, Donation.id, descending=True)
     return query.fetch_page(session, page, ManagedDonationResponse.model_validate)
+
+
+def fetch_managed_totals(session: Session, organisation: Organisation) -> ManagedDonationTotals:
+    """`paid_out` matches the bank account: a later return lowers `confirmed` instead."""
+    rows = session.execute(
+        select(Payout.currency, func.sum(Payout.amount).label("amount"))
+        .where(build_is_party_condition(Payout, organisation), Payout.received_at.is_not(None))
+        .group_by(Payout.currency)
+    )
+    received_amounts = {row.currency: row.amount for row in rows}
+    currency_totals = fetch_totals(session, build_is_party_condition(Donation, organisation))
+    for totals in currency_totals:
+        received_amount = received_amounts.get(totals.currency, Decimal(0))
+        totals.confirmed += totals.paid_out - received_amount
+        totals.paid_out = received_amount
+    return ManagedDonationTotals(totals=currency_totals)
 
 
 def fetch_balances(session: Session, brand: Brand, page: PageParams) -> Page[BalanceResponse]:

@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import ColumnElement, insert, select
 from sqlalchemy.orm import Session
 
+from damla.accounts.models import User
 from damla.core.jobs import enqueue_job
-from damla.giving.models import Brand, Payout
+from damla.giving.models import Brand, Donation, Payout
 from damla.giving.order_book import ReportResult
 from damla.giving.schemas import ReportOutcome
 from damla.notifications.jobs import send_notification
@@ -35,6 +36,16 @@ class _DonorNotification:
     donation_id: UUID
     type: NotificationType
     ngo_name: str
+
+
+def lock_donors(session: Session, donation_condition: ColumnElement[bool]) -> None:
+    """Call before changing donations: an account deletion locks the user first, and then them."""
+    session.execute(
+        select(User.id)
+        .join(Donation)
+        .where(donation_condition)
+        .with_for_update(read=True, key_share=True, of=User)
+    )
 
 
 def notify_report_results(

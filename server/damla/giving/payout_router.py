@@ -12,7 +12,6 @@ from damla.core.pagination import Page, PageParamsDep
 from damla.core.schemas import SingleLineText
 from damla.giving import manage_queries, payouts
 from damla.giving.dependencies import ManagedBrandDep, ManagedPayoutDep
-from damla.giving.donation_queries import fetch_totals
 from damla.giving.manage_schemas import (
     BalanceResponse,
     ManagedDonationResponse,
@@ -21,7 +20,7 @@ from damla.giving.manage_schemas import (
     PayoutResponse,
     StatementEntryResponse,
 )
-from damla.giving.models import Donation, DonationStatus
+from damla.giving.models import DonationStatus
 from damla.giving.statements import build_statement_table
 from damla.organisations.dependencies import ManagedOrganisationDep
 
@@ -44,8 +43,7 @@ def list_managed_donations(
 def get_managed_donation_totals(
     organisation: ManagedOrganisationDep, session: SessionDep
 ) -> ManagedDonationTotals:
-    is_own = manage_queries.build_is_party_condition(Donation, organisation)
-    return ManagedDonationTotals(totals=fetch_totals(session, is_own))
+    return manage_queries.fetch_managed_totals(session, organisation)
 
 
 @router.get("/balances", tags=["payouts"])

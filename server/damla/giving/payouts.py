@@ -21,6 +21,7 @@ from damla.giving.models import (
     Payout,
 )
 from damla.giving.notifications import (
+    lock_donors,
     notify_payout_received,
     notify_payout_sent,
     publish_ledger_change,
@@ -92,6 +93,7 @@ def confirm_payout(
         raise ForbiddenError(f"Only the receiving NGO can confirm payout {payout.id}")
     if payout.received_at is None:
         payout.received_at = now
+        lock_donors(session, Donation.payout_id == payout.id)
         rows = session.execute(
             update(Donation)
             .where(Donation.payout_id == payout.id, Donation.status == DonationStatus.CONFIRMED)

@@ -7,11 +7,10 @@ from datetime import datetime
 from sqlalchemy import ARRAY, Text, Uuid, any_, insert, literal, select
 from sqlalchemy.orm import Session
 
-from damla.accounts.models import User
 from damla.core.errors import ApiError
 from damla.giving.brands import lock_brand
 from damla.giving.models import Brand, Donation, LedgerEntry, LedgerEntryType
-from damla.giving.notifications import notify_report_results
+from damla.giving.notifications import lock_donors, notify_report_results
 from damla.giving.order_book import OrderBook, ReportResult
 from damla.giving.schemas import ReportOutcome, SaleReport
 
@@ -69,13 +68,7 @@ def _load_donations(
     click_ids = literal([report.click_id for report in reports], ARRAY(Uuid))
     order_ids = literal([report.order_id for report in reports], ARRAY(Text))
     is_reported_click = Donation.click_id == any_(click_ids)
-    # New donations and notifications refer to these users, so a deletion must wait or come first.
-    session.execute(
-        select(User.id)
-        .join(Donation)
-        .where(Donation.brand_id == brand.id, is_reported_click)
-        .with_for_update(read=True, key_share=True, of=User)
-    )
+    lock_donors(session, (Donation.brand_id == brand.id) & is_reported_click)
     return session.scalars(
         select(Donation)
         .where(

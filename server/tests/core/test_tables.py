@@ -70,6 +70,16 @@ def test_workbook_cells_are_read_as_displayed():
     assert read_records(content) == [("00042", "12.50")]
 
 
+def test_row_shifted_into_an_empty_last_column_is_refused():
+    problem = get_first_problem("name,price,rate\nA,10,\nB,12,50,")
+
+    assert (problem.row, problem.cause) == (3, "extra_cells")
+
+
+def test_note_beside_a_workbook_table_is_ignored():
+    assert read_records(build_workbook([["Name", "Price"], ["A", 1, "check"]])) == [("A", "1.00")]
+
+
 def test_other_values_in_column_resolve_ambiguous_number():
     assert read_records("name;price\nA;1.234\nB;9,90") == [("A", "1234.00"), ("B", "9.90")]
 

@@ -104,6 +104,14 @@ def test_report_file_follows_the_api_rules_across_batches(monkeypatch, donor, br
     assert brand.list_values("/balances", "amount") == ["30.00"]
 
 
+def test_commission_rates_are_not_read_as_amounts(brand, click_id):
+    content = f"Click ID,Order ID,Status,Commission (%)\n{click_id},A,sold,8"
+
+    response = brand.upload_file("reports/import", content)
+
+    assert response.json()["message"].startswith("column 'Commission amount'")
+
+
 def test_report_preview_changes_nothing(session, donor, brand, click_id):
     content = build_reports_csv(f"{click_id},A,sold,100,TRY")
 

@@ -145,10 +145,11 @@ def test_only_brand_can_search_by_order_id(ngo, brand, balance):
     assert ngo.list_items("/donations", orderId="A-1") == []
 
 
-def test_brand_and_ngo_see_same_totals(ngo, brand, payout):
+def test_organisation_totals_match_transfers_after_late_return(ngo, brand, click_id, payout):
     ngo.confirm_payout(payout)
+    brand.send_report(click_id, status="returned")
+    brand.send_report(click_id, orderId="A-2", commission="160")
 
-    expected = {
-        "totals": [{"currency": "TRY", "confirmed": "0", "paidOut": "50.00", "returned": "0"}]
-    }
-    assert ngo.fetch_json("/donations/totals") == brand.fetch_json("/donations/totals") == expected
+    expected = [{"currency": "TRY", "confirmed": "30.00", "paidOut": "50.00", "returned": "50.00"}]
+    assert ngo.fetch_json("/donations/totals")["totals"] == expected
+    assert brand.fetch_json("/donations/totals")["totals"] == expected

@@ -29,14 +29,11 @@ export function GiveScreen() {
   const brandsQuery = useQuery(
     listBrandsOptions({ query: { limit: FEATURED_BRAND_COUNT } }),
   );
+  const refetch = () =>
+    Promise.all([summaryQuery.refetch(), brandsQuery.refetch()]);
 
   return (
-    <TabScreenLayout
-      isScrollable
-      onRefresh={() =>
-        Promise.all([summaryQuery.refetch(), brandsQuery.refetch()])
-      }
-    >
+    <TabScreenLayout isScrollable onRefresh={refetch}>
       <TabHeader
         title={t('home.title')}
         eyebrow={t('home.eyebrow')}
@@ -59,7 +56,10 @@ export function GiveScreen() {
           onPress: () => navigation.navigate('BrandList'),
         }}
       />
-      <QueryContent query={brandsQuery} skeleton={<BrandGridSkeleton />}>
+      <QueryContent
+        query={{ ...brandsQuery, refetch }}
+        skeleton={<BrandGridSkeleton />}
+      >
         {({ items: brands }) =>
           brands.length > 0 ? (
             <BrandGrid brands={brands} />

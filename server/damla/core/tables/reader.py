@@ -6,7 +6,7 @@ from itertools import islice
 
 from damla.core.search import normalize_search_text
 from damla.core.tables.problems import ImportCause, ImportProblem, InvalidImportError
-from damla.core.tables.sources import Grid, NumberedRow, open_grids
+from damla.core.tables.sources import Grid, NumberedRow, is_workbook, open_grids
 from damla.core.tables.table import Column, Table
 
 MAX_IMPORT_ROWS = 50_000
@@ -40,7 +40,8 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
                 )
             )
     rows = _read_data_rows(header)
-    _validate_row_widths(header, rows)
+    if not is_workbook(content):
+        _validate_row_widths(header, rows)
     _validate_last_row(*rows[-1])
     return Table([str(cell) for cell in header.cells], column_indexes, rows)
 
@@ -108,8 +109,10 @@ def _has_value(cells: list[object]) -> bool:
 
 def _validate_row_widths(header: _HeaderCandidate, rows: list[NumberedRow]) -> None:
     """An unquoted delimiter shifts the cells after it, which would import wrong values."""
+    # Empty cells beyond the header are harmless only if every row has them.
+    max_width = max(len(header.cells), min(len(cells) for _, cells in rows))
     for row_number, cells in rows:
-        if _has_value(cells[len(header.cells) :]):
+        if len(cells) > max_width or _has_value(cells[len(header.cells) :]):
             raise InvalidImportError(ImportProblem(cause=ImportCause.EXTRA_CELLS, row=row_number))
 
 

@@ -16,6 +16,7 @@ from damla.core.tables.problems import ImportCause, ImportProblem, InvalidImport
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_DELIMITERS = ",;\t|"
 MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024
+MAX_SHEET_COLUMNS = 200
 SPREADSHEET_SIGNIFICANT_DIGITS = 15
 
 # A cell is a trimmed str, a Decimal for an XLSX number, or another XLSX value such as a date.
@@ -26,8 +27,12 @@ Grid = Iterator[NumberedRow]
 warnings.filterwarnings("ignore", category=UserWarning, module="openpyxl")
 
 
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(ZIP_SIGNATURE)
+
+
 def open_grids(content: bytes) -> list[Grid]:
-    if content.startswith(ZIP_SIGNATURE):
+    if is_workbook(content):
         return _open_workbook(content)
     try:
         text = content.decode("utf-8-sig")
@@ -71,7 +76,8 @@ def _read_sheet_rows(sheet: Worksheet) -> Grid:
     with _convert_workbook_errors():
         # Some writers declare a smaller range than they fill, which would truncate the rows.
         sheet.reset_dimensions()  # type: ignore[attr-defined]
-        for row_number, cells in enumerate(sheet.iter_rows(), start=1):
+        for row_number, row in enumerate(sheet.iter_rows(), start=1):
+            cells = row[:MAX_SHEET_COLUMNS]
             yield row_number, [_convert_value(cell.value, cell.number_format) for cell in cells]
 
 

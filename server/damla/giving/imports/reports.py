@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from damla.core.errors import ApiError
 from damla.core.search import normalize_search_text
 from damla.core.tables.numbers import NumberRules
-from damla.core.tables.problems import ImportCause, InvalidImportError
+from damla.core.tables.problems import ImportCause, ImportProblem, InvalidImportError
 from damla.core.tables.reader import read_table
 from damla.core.tables.table import MAX_REPORTED_PROBLEMS, Column, Table, TableRow
 from damla.giving.errors import ClickNotFoundError, CurrencyMismatchError, OrderClickMismatchError
@@ -62,6 +62,7 @@ def import_report_file(
 ) -> ReportImportResult:
     """Record every row or none. A preview records them in a savepoint, which it rolls back."""
     table = read_table(content, REPORT_COLUMNS)
+    _validate_commission_header(table)
     reports = table.parse_rows(lambda row: _parse_report(row, brand.currency))
     with session.begin_nested() as savepoint:
         recorded = record_reports(session, brand, reports, now)
@@ -76,6 +77,13 @@ def import_report_file(
     if not is_preview:
         notify_report_results(session, brand, recorded.results, now)
     return _summarize_results(table, recorded.results)
+
+
+def _validate_commission_header(table: Table) -> None:
+    """Header matching ignores punctuation, so `Commission (%)` would import rates as amounts."""
+    if "%" in table.headers[table.column_indexes[COMMISSION]]:
+        problem = ImportProblem(cause=ImportCause.MISSING_COLUMN, column="Commission amount")
+        raise InvalidImportError(problem)
 
 
 def _parse_report(row: TableRow, default_currency: str) -> SaleReport:
