@@ -6,7 +6,7 @@ import {
 } from '../generated';
 import { createSession, createVolunteer } from '../support/api';
 import { publishEvent } from '../support/events';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createVerifiedOrganisation } from '../support/organisations';
 import type { Phone } from '../support/phone';
 
@@ -68,7 +68,7 @@ test('events tab', async ({ phone, t, saveScreenshot }) => {
 test('no events and no tickets', async ({ phone, t, saveScreenshot }) => {
   await phone.launchAs(await createVolunteer({ city: 'kars-tr' }));
   await phone.getControl(t('shell:tabs.Events'), 'tab').click();
-  await phone.getText(t('events:nearby.emptyMessage')).waitFor();
+  await expect(phone.getText(t('events:nearby.emptyMessage'))).toBeInViewport();
   await saveScreenshot('events-empty');
 
   await phone.getControl(t('events:tickets.title')).click();

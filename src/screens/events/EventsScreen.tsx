@@ -22,6 +22,8 @@ export function EventsScreen() {
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const nearbyEvents = useNearbyEvents(radiusKm);
+  // Without events, the map gives way to the empty state and its action.
+  const isSheetCollapsible = map.isAvailable && nearbyEvents.totalCount !== 0;
 
   function changeRadius(newRadiusKm: RadiusKm) {
     setRadiusKm(newRadiusKm);
@@ -48,9 +50,11 @@ export function EventsScreen() {
         onLayout={event => setToolbarHeight(event.nativeEvent.layout.height)}
       />
       <EventsSheet
+        // The library can leave the sheet closed if its geometry changes while it is mounting.
+        key={`${toolbarHeight}:${isSheetCollapsible}`}
         eventCount={nearbyEvents.totalCount}
         topInset={toolbarHeight}
-        collapsedHeight={map.isAvailable ? sheetHeight : undefined}
+        collapsedHeight={isSheetCollapsible ? sheetHeight : undefined}
       >
         <NearbyEventList
           // A new selection starts at the top of the list.

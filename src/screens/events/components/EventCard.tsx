@@ -1,3 +1,4 @@
+import { isolateText } from '@damla/common/bidi';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
@@ -50,7 +51,7 @@ export function EventCard({
           {event.title}
         </ThemedText>
         <ThemedText variant="caption" color="caption" numberOfLines={2}>
-          {[startTime, event.address, ...distance].join(' · ')}
+          {[startTime, isolateText(event.address), ...distance].join(' · ')}
         </ThemedText>
         <ChipRow>
           <EventStateTag event={event} />

@@ -44,8 +44,6 @@ export function EventsSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       snapPoints={snapPoints}
-      // Without events, the map gives way to the empty state and its action.
-      index={eventCount === 0 ? snapPoints.length - 1 : 0}
       topInset={topInset}
       enableDynamicSizing={false}
       enableOverDrag={false}
