@@ -1,6 +1,22 @@
+import { reportContent } from '../../generated';
+import { createVolunteer } from '../../support/api';
+import {
+  createVerifiedOrganisation,
+  publishListing,
+} from '../../support/organisations';
 import { test } from '../../support/panelFixtures';
 
 test('administration', async ({ panel, page, saveScreenshot }) => {
+  const listing = await publishListing(await createVerifiedOrganisation());
+  await reportContent({
+    client: (await createVolunteer()).client,
+    body: {
+      itemType: 'listing',
+      itemId: listing.id,
+      reason: 'asks_for_money',
+      details: 'They asked me for a fee at the door.',
+    },
+  });
   await panel.signIn('admin@example.org');
   const pathsByName = {
     verification: 'verification',

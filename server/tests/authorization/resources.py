@@ -67,7 +67,7 @@ class OrganisationResources:
         return self._insert_row(
             Invitation(
                 organisation=self.organisation,
-                email="invitee@example.org",
+                email=f"invitee-{self.organisation.id}@example.org",
                 role=MemberRole.COORDINATOR,
                 language="en",
                 expires_at=datetime.now(UTC) + timedelta(days=1),

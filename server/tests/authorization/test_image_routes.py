@@ -2,6 +2,7 @@ import pytest
 
 from damla.core.uploads import MAX_UPLOAD_BYTES
 from tests.authorization.operations import list_operations
+from tests.authorization.resources import OrganisationResources
 from tests.responses import get_error, get_field_errors
 
 pytestmark = pytest.mark.parametrize(
@@ -12,7 +13,9 @@ pytestmark = pytest.mark.parametrize(
 
 
 @pytest.fixture
-def upload_file(client, operation, resources):
+def upload_file(client, session, operation):
+    resources = OrganisationResources(client, session, operation.organisation_type)
+
     def upload_file(content):
         files = {"file": ("photo.png", content, "image/png")}
         path = resources.build_path(operation.path_template)

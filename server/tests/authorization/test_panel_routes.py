@@ -1,5 +1,10 @@
-import pytest
+"""Each test walks its operations in one loop, since creating an app per operation is slow."""
 
+import pytest
+from sqlalchemy import func, select
+
+from damla.core.database import Base
+from damla.organisations.models import OrganisationType
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.authorization.operations import list_operations
 from tests.authorization.resources import OrganisationResources
@@ -23,67 +28,92 @@ PANEL_OPERATIONS = list_operations(r"^/(manage|admin)/")
 RESTRICTED_OPERATIONS = [
     operation for operation in PANEL_OPERATIONS if operation.name not in CALLER_SCOPED_OPERATIONS
 ]
-NESTED_OPERATIONS = list_operations(r"^/manage/.*\{.*\{")
 
 
-@pytest.fixture
-def other_resources(client, session, operation):
-    return OrganisationResources(client, session, operation.organisation_type)
-
-
-@pytest.fixture
-def fetch_status(client, operation):
-    def fetch_status(path, headers):
-        body = VALID_BODIES.get(operation.name)
-        return client.request(operation.method, path, headers=headers, json=body).status_code
-
-    return fetch_status
-
-
-def test_anonymous_user_is_refused_everywhere(client, session):
-    resources_by_type = {
+def create_resources_by_type(client, session):
+    return {
         organisation_type: OrganisationResources(client, session, organisation_type)
-        for organisation_type in {operation.organisation_type for operation in PANEL_OPERATIONS}
+        for organisation_type in OrganisationType
     }
 
-    statuses = {}
-    for operation in PANEL_OPERATIONS:
-        path = resources_by_type[operation.organisation_type].build_path(operation.path_template)
-        statuses[operation.name] = client.request(operation.method, path).status_code
 
-    assert statuses == dict.fromkeys(statuses, 401)
+def fetch_status(client, operation, path, headers):
+    body = VALID_BODIES.get(operation.name)
+    return client.request(operation.method, path, headers=headers, json=body).status_code
 
 
-@pytest.mark.parametrize("operation", RESTRICTED_OPERATIONS, ids=str)
-def test_volunteer_and_other_organisation_are_refused(
-    session, operation, resources, other_resources, fetch_status
-):
-    path = resources.build_path(operation.path_template)
-
-    assert fetch_status(path, get_auth_headers(session, create_user(session))) in REFUSAL_STATUSES
-    assert fetch_status(path, other_resources.owner_headers) in REFUSAL_STATUSES
-    # The permitted caller proves that the refusals are not caused by a wrong id.
-    permitted_headers = resources.build_permitted_headers(operation.path_template)
-    assert fetch_status(path, permitted_headers) not in {401, *REFUSAL_STATUSES}
+def count_rows(session):
+    counts = [select(func.count()).select_from(table) for table in Base.metadata.sorted_tables]
+    return sum(session.execute(select(*(count.scalar_subquery() for count in counts))).one())
 
 
-@pytest.mark.parametrize("operation", NESTED_OPERATIONS, ids=str)
-def test_foreign_row_is_refused_below_own_parent(
-    operation, resources, other_resources, fetch_status
-):
-    parent_template, brace, child_template = operation.path_template.partition("}")
-    path = resources.build_path(parent_template + brace) + other_resources.build_path(
-        child_template
-    )
+@pytest.fixture
+def find_unexpected_statuses(client, session):
+    resources_by_type = create_resources_by_type(client, session)
 
-    status = fetch_status(path, resources.owner_headers)
+    def find_unexpected_statuses(operations, get_headers, expected_statuses=REFUSAL_STATUSES):
+        statuses = {}
+        for operation in operations:
+            resources = resources_by_type[operation.organisation_type]
+            path = resources.build_path(operation.path_template)
+            statuses[operation.name] = fetch_status(client, operation, path, get_headers(resources))
+        return {
+            name: status for name, status in statuses.items() if status not in expected_statuses
+        }
 
-    assert status != 422, f"Add a body for {operation.name!r} to VALID_BODIES"
-    assert status in REFUSAL_STATUSES
+    return find_unexpected_statuses
 
 
-@pytest.mark.parametrize("operation", list_operations(r"^/admin/"), ids=str)
-def test_owner_cannot_administer_own_organisation(operation, resources, fetch_status):
-    path = resources.build_path(operation.path_template)
+def test_anonymous_user_is_refused(find_unexpected_statuses):
+    assert find_unexpected_statuses(PANEL_OPERATIONS, lambda _resources: {}, {401}) == {}
 
-    assert fetch_status(path, resources.owner_headers) == 403
+
+def test_volunteer_is_refused(session, find_unexpected_statuses):
+    headers = get_auth_headers(session, create_user(session))
+
+    assert find_unexpected_statuses(RESTRICTED_OPERATIONS, lambda _resources: headers) == {}
+
+
+def test_other_organisation_is_refused(client, session, find_unexpected_statuses):
+    other_resources_by_type = create_resources_by_type(client, session)
+
+    def get_other_owner_headers(resources):
+        return other_resources_by_type[resources.organisation.type].owner_headers
+
+    assert find_unexpected_statuses(RESTRICTED_OPERATIONS, get_other_owner_headers) == {}
+
+
+def test_owner_cannot_administer_own_organisation(find_unexpected_statuses):
+    operations = list_operations(r"^/admin/")
+
+    assert find_unexpected_statuses(operations, lambda resources: resources.owner_headers) == {}
+
+
+def test_permitted_caller_is_not_refused(client, session):
+    """Proves that the refusals in the other tests are not caused by wrong ids."""
+    for operation in RESTRICTED_OPERATIONS:
+        resources = OrganisationResources(client, session, operation.organisation_type)
+        path = resources.build_path(operation.path_template)
+        headers = resources.build_permitted_headers(operation.path_template)
+
+        status = fetch_status(client, operation, path, headers)
+
+        assert status not in {401, *REFUSAL_STATUSES}, operation.name
+
+
+def test_foreign_row_is_unreachable_below_own_parent(client, session):
+    own_resources_by_type = create_resources_by_type(client, session)
+    other_resources_by_type = create_resources_by_type(client, session)
+    for operation in list_operations(r"^/manage/.*\{.*\{"):
+        own_resources = own_resources_by_type[operation.organisation_type]
+        other_resources = other_resources_by_type[operation.organisation_type]
+        parent, brace, child = operation.path_template.partition("}")
+        path = own_resources.build_path(parent + brace) + other_resources.build_path(child)
+        row_count = count_rows(session)
+
+        status = fetch_status(client, operation, path, own_resources.owner_headers)
+
+        assert status != 422, f"Add a body for {operation.name!r} to VALID_BODIES"
+        # An idempotent DELETE answers 204 for a row that it does not find.
+        assert status in REFUSAL_STATUSES or operation.method == "delete", operation.name
+        assert count_rows(session) == row_count, operation.name

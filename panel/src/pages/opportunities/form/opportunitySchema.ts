@@ -9,7 +9,10 @@ import {
 } from '../../../api/generated/zod.gen';
 import type { OpportunityKind } from '../../../components/opportunities/opportunity';
 import { cityFieldSchema } from '../../../forms/citySchema';
-import { createNumberTextSchema } from '../../../forms/validation';
+import {
+  createNumberTextSchema,
+  timeTextSchema,
+} from '../../../forms/validation';
 import { parseCoordinates } from './coordinates';
 import { isSkippedTime } from './schedule';
 
@@ -41,9 +44,9 @@ function createFieldsSchema(
       t('errors.position'),
     ),
     startDate: requiredDate,
-    startTime: z.iso.time(),
+    startTime: timeTextSchema,
     endDate: requiredDate,
-    endTime: z.iso.time(),
+    endTime: timeTextSchema,
     weekCount: z.string().transform(Number),
     capacity: createNumberTextSchema(
       isListingForm ? listingRules.slots : eventRules.capacity,
