@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { bloodStack } from './bloodStack';
@@ -16,6 +17,10 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { useIncomingLinks } from './useIncomingLinks';
 
+function renderLayout(props: ComponentProps<typeof CelebrationLayout>) {
+  return <CelebrationLayout {...props} />;
+}
+
 export function RootNavigator() {
   const { status } = useAuth();
   const { isReducedMotion } = useTheme();
@@ -23,7 +28,7 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
-      layout={props => <CelebrationLayout {...props} />}
+      layout={renderLayout}
       screenOptions={{
         headerShown: false,
         animation: isReducedMotion ? 'none' : 'default',
