@@ -1,4 +1,5 @@
-import { Spoiler, Text } from '@mantine/core';
+import { Anchor, Text } from '@mantine/core';
+import { useDisclosure, useElementSize } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 
 const LINE_HEIGHT = 21;
@@ -12,18 +13,39 @@ export function UserText({
   collapsedLineCount?: number;
 }) {
   const { t } = useTranslation('components');
+  const { ref, height } = useElementSize();
+  const [isExpanded, { toggle }] = useDisclosure();
+  const collapsedHeight = collapsedLineCount * LINE_HEIGHT;
 
   return (
-    <Spoiler
-      maxHeight={collapsedLineCount * LINE_HEIGHT}
-      showLabel={t('showMore')}
-      hideLabel={t('showLess')}
-    >
-      <Text c="neutral" lh={1.5} style={textStyle}>
-        <bdi>{text}</bdi>
+    <div>
+      <Text
+        component="div"
+        c="neutral"
+        lh={1.5}
+        mah={isExpanded ? undefined : collapsedHeight}
+        style={textStyle}
+      >
+        <div ref={ref}>
+          <bdi>{text}</bdi>
+        </div>
       </Text>
-    </Spoiler>
+      {height > collapsedHeight && (
+        <Anchor
+          component="button"
+          type="button"
+          aria-expanded={isExpanded}
+          onClick={toggle}
+        >
+          {t(isExpanded ? 'showLess' : 'showMore')}
+        </Anchor>
+      )}
+    </div>
   );
 }
 
-const textStyle = { whiteSpace: 'pre-line', overflowWrap: 'anywhere' } as const;
+const textStyle = {
+  overflow: 'hidden',
+  whiteSpace: 'pre-line',
+  overflowWrap: 'anywhere',
+} as const;

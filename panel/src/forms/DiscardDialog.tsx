@@ -21,6 +21,7 @@ export function DiscardDialog({
       opened={isOpen}
       onClose={onKeep}
       withCloseButton={false}
+      size={400}
       zIndex={getDefaultZIndex('overlay')}
       title={
         <DialogTitle icon={PencilOff} tone="danger">

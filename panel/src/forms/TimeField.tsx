@@ -1,26 +1,26 @@
-import { TimePicker } from '@mantine/dates';
+import { TextInput } from '@mantine/core';
 import { Clock } from 'lucide-react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type FieldProps, useFieldProps } from './useFieldProps';
+import { normalizeTimeText } from './validation';
 
-/** The value is `HH:mm`, or empty. */
+/** A 24-hour time as text. Validate it with `timeTextSchema`. */
 export function TimeField<Values extends FieldValues, Output>({
   control,
   name,
   label,
 }: FieldProps<Values, Output, { label: string }>) {
-  const { t } = useTranslation('components');
-  const { ref, ...fieldProps } = useFieldProps(control, name);
+  const fieldProps = useFieldProps(control, name);
 
   return (
-    <TimePicker
+    <TextInput
+      {...fieldProps}
       label={label}
       leftSection={<Clock />}
-      hoursRef={ref}
-      hoursInputLabel={t('time.hours', { label })}
-      minutesInputLabel={t('time.minutes', { label })}
-      {...fieldProps}
+      dir="ltr"
+      inputMode="numeric"
+      autoComplete="off"
+      onBlur={() => fieldProps.onChange(normalizeTimeText(fieldProps.value))}
     />
   );
 }

@@ -5,6 +5,7 @@ import {
   createNumberTextSchema,
   describeIssue,
   parseNumberText,
+  timeTextSchema,
 } from './validation';
 
 async function getErrorMessage(schema, value) {
@@ -47,4 +48,20 @@ test('a long text gets the limit that the server declares', async () => {
   expect(
     await getErrorMessage(zListingCreate.shape.title, 'a'.repeat(121)),
   ).toBe('Use at most 120 characters.');
+});
+
+test.each([
+  ['9', '09:00'],
+  ['930', '09:30'],
+  ['9.30', '09:30'],
+  ['2359', '23:59'],
+  ['١٤:٣٠', '14:30'],
+])('the time "%s" is read as %s', (text, expected) => {
+  expect(timeTextSchema.parse(text)).toBe(expected);
+});
+
+test.each(['24:00', '9:5', '2 pm'])('the time "%s" is refused', async text => {
+  expect(await getErrorMessage(timeTextSchema, text)).toBe(
+    'Enter a time like 14:30.',
+  );
 });

@@ -21,6 +21,17 @@ export function createNumberTextSchema<Schema extends z.ZodType>(
     .pipe(numberSchema);
 }
 
+/** Turn `9`, `930` or `9.30` into `HH:mm`. Other `text` is returned unchanged. */
+export function normalizeTimeText(text: string): string {
+  const match = /^(\d{1,2})(?:[:.]?(\d{2}))?$/.exec(toAsciiDigits(text).trim());
+  return match ? `${match[1].padStart(2, '0')}:${match[2] ?? '00'}` : text;
+}
+
+export const timeTextSchema = z
+  .string()
+  .transform(normalizeTimeText)
+  .pipe(z.iso.time({ precision: z.TimePrecision.Minute }));
+
 /** Translate a zod issue whose schema sets no message of its own. */
 export function describeIssue(
   issue: z.core.$ZodRawIssue,
@@ -47,8 +58,11 @@ export function describeIssue(
       issue.expected === 'int' ? 'validation.integer' : 'validation.number',
     );
   }
-  if (issue.code === 'invalid_format' && issue.format === 'email') {
-    return t('validation.email');
+  if (
+    issue.code === 'invalid_format' &&
+    (issue.format === 'email' || issue.format === 'time')
+  ) {
+    return t(issue.format === 'email' ? 'validation.email' : 'validation.time');
   }
   return t('common:fieldErrors.invalid');
 }

@@ -4,6 +4,7 @@
   @media (min-width: 62em) {
     display: grid;
     grid-template-columns: 15.5rem minmax(0, 1fr);
+    background: var(--damla-card);
   }
 }
 
@@ -12,8 +13,6 @@
   top: 0;
   height: 100dvh;
   overflow-y: auto;
-  background: var(--damla-card);
-  border-inline-end: 1px solid var(--damla-border);
 }
 
 .topBar {
@@ -26,10 +25,10 @@
 }
 
 .main {
-  width: 100%;
-  max-width: 84rem;
-  margin-inline: auto;
-  padding: 1.75rem clamp(1rem, 2.5vw, 2rem) 3rem;
+  /* On a wide window the padding grows, so that the content stays at most 80rem wide. */
+  padding: 1.75rem max(clamp(1rem, 2.5vw, 2rem), 50% - 40rem) 3rem;
+  background: var(--damla-page);
+  box-shadow: 0 0 0 1px var(--damla-border);
 }
 
 .link {

@@ -36,6 +36,10 @@
   border-radius: 0.5rem;
 }
 
+.overlay {
+  background: var(--damla-scrim);
+}
+
 .modalTitle {
   font-size: 1.125rem;
   font-weight: 600;

@@ -86,9 +86,11 @@ export const theme = createTheme({
     },
     Modal: {
       defaultProps: { centered: true, radius: 'xl', padding: 24, size: 480 },
-      classNames: { title: classes.modalTitle },
+      classNames: { title: classes.modalTitle, overlay: classes.overlay },
     },
+    MultiSelect: { styles: { inputField: { minWidth: rem(32) } } },
     Paper: { defaultProps: { radius: 'lg' } },
+    Popover: { defaultProps: { shadow: 'md' } },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {
       defaultProps: { events: { hover: true, focus: true, touch: true } },
