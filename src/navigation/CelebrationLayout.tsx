@@ -9,6 +9,7 @@ const OTHER_UNINTERRUPTIBLE_ROUTES: string[] = [
   'BloodRequestDetail',
   'Checkin',
   'CheckinCode',
+  'CheckinResult',
   'CheckinTags',
   'DeleteAccount',
 ] satisfies (keyof RootRouteParams)[];
