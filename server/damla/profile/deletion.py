@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from damla.accounts import personal_data as accounts
 from damla.accounts.models import User
 from damla.blood import personal_data as blood
+from damla.blood.alerts import personal_data as blood_alerts
 from damla.certificates import personal_data as certificates
 from damla.events import personal_data as events
 from damla.listings import personal_data as listings
@@ -24,6 +25,7 @@ ERASURE_STEPS = [
     events.erase_personal_data,
     listings.erase_personal_data,
     blood.erase_personal_data,
+    blood_alerts.erase_personal_data,
     certificates.erase_personal_data,
     moderation.erase_personal_data,
     organisations.erase_personal_data,

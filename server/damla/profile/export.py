@@ -10,6 +10,7 @@ from damla.communities import personal_data as communities
 from damla.core.schemas import ApiModel
 from damla.events import personal_data as events
 from damla.giving import personal_data as giving
+from damla.giving.ngos import find_chosen_ngo
 from damla.impact import personal_data as impact
 from damla.inbox import personal_data as inbox
 from damla.listings import personal_data as listings
@@ -24,6 +25,7 @@ class PersonalDataExport(ApiModel):
     applications: list[listings.ExportedApplication]
     blood: blood.BloodExport
     certificates: list[certificates.ExportedCertificate]
+    chosen_ngo_name: str | None
     communities: list[communities.ExportedCommunity]
     donations: list[giving.ExportedDonation]
     events: events.EventsPersonalData
@@ -35,12 +37,14 @@ class PersonalDataExport(ApiModel):
 
 
 def export_account(session: Session, user_id: UUID, now: datetime) -> PersonalDataExport:
+    chosen_ngo = find_chosen_ngo(session, user_id)
     return PersonalDataExport(
         exported_at=now,
         account=accounts.export_personal_data(session, user_id),
         applications=listings.export_personal_data(session, user_id),
         blood=blood.export_personal_data(session, user_id),
         certificates=certificates.export_personal_data(session, user_id),
+        chosen_ngo_name=chosen_ngo.name if chosen_ngo else None,
         communities=communities.export_personal_data(session, user_id),
         donations=giving.export_personal_data(session, user_id),
         events=events.export_personal_data(session, user_id),

@@ -1,3 +1,4 @@
+import logging
 from dataclasses import dataclass, replace
 from typing import Literal, cast
 
@@ -13,6 +14,9 @@ A4_PORTRAIT = (210, 297)
 A4_LANDSCAPE = (297, 210)
 LINE_HEIGHT_RATIO = 1.4
 SHRINK_RATIO = 0.92
+
+# At INFO, font subsetting logs the glyphs of every name in the document.
+logging.getLogger("fontTools").setLevel(logging.WARNING)
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,7 @@ import unicodedata
 from functools import cache
 from pathlib import Path
 
-import uharfbuzz
+import uharfbuzz  # type: ignore[import-untyped]
 
 FONTS_DIRECTORY = Path(__file__).parents[2] / "fonts"
 # In order of preference. Montserrat adds Cyrillic and Hausa; Vazirmatn adds Arabic and Persian.

@@ -1,4 +1,4 @@
-from fpdf.drawing import Transform
+from fpdf.drawing_primitives import Transform
 from qrcode import QRCode
 
 from damla.core.pdf import colors

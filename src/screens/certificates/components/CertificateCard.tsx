@@ -11,7 +11,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { shadowStyles } from '../../../theme/shadowStyles';
 import { spacingScale } from '../../../theme/spacingScale';
-import { formatCertificateDates } from '../certificateText';
+import { formatCertificateDates } from '@damla/common/certificateText';
 import { CertificateEmblem } from './CertificateEmblem';
 import { CertificateVerification } from './CertificateVerification';
 

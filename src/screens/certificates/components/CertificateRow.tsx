@@ -8,7 +8,7 @@ import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
-import { formatCertificateDates } from '../certificateText';
+import { formatCertificateDates } from '@damla/common/certificateText';
 import { CertificateEmblem } from './CertificateEmblem';
 import { CertificateStatusTag } from './CertificateStatusTag';
 

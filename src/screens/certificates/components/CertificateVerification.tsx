@@ -4,7 +4,7 @@ import type { CertificateResponse } from '../../../api/generated';
 import { QrCode } from '../../../components/QrCode';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
-import { formatVerifyCode } from '../certificateText';
+import { formatVerifyCode } from '@damla/common/certificateText';
 import { CertificateStatusTag } from './CertificateStatusTag';
 
 export function CertificateVerification({
