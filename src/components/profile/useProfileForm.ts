@@ -47,7 +47,7 @@ export function useProfileForm({ onSaved }: { onSaved: () => void }) {
   });
   const profileMutation = useMutation({
     ...updateMeMutation(),
-    meta: { invalidates: ['me'] },
+    meta: { invalidates: ['me', 'listings', 'events', 'blood', 'impact'] },
     onSuccess: onSaved,
   });
   const saveProfile = handleSubmit(({ displayName, city, skills }) =>
