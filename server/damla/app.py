@@ -25,12 +25,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         responses=describe_error_responses(),
         redoc_url=None,
     )
-    app.state.settings = settings
-    app.state.gateways = gateways
-    app.state.engine = create_database_engine(settings)
-    app.state.session_factory = create_session_factory(app.state.engine, gateways)
-    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
-
+    attach_resources(app, settings, gateways)
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     register_deleted_user_handler(app)
@@ -40,6 +35,15 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     if settings.panel_directory:
         install_panel(app, settings.panel_directory)
     return app
+
+
+def attach_resources(app: FastAPI, settings: Settings, gateways: Gateways) -> None:
+    """Set the state that the dependencies in core/dependencies.py read."""
+    app.state.settings = settings
+    app.state.gateways = gateways
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine, gateways)
+    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
 
 @asynccontextmanager

@@ -1,5 +1,5 @@
 import logging
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from uuid import uuid4
 
 import httpx
@@ -7,7 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
-from damla.app import create_app
+from damla.app import attach_resources, create_app
 from damla.cities.models import City
 from damla.cli import migrate_database
 from damla.core.database import Base, create_session_factory, open_database_engine
@@ -15,7 +15,7 @@ from damla.core.dependencies import provide_current_time
 from damla.core.settings import DatabaseSettings, Settings
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.fakes import create_fake_gateways
-from dev.settings import DEV_SECRET_KEY
+from dev.settings import DEV_SECRET_KEY, create_dev_settings
 from tests.clock import Clock
 from tests.concurrency import serve_app
 
@@ -107,8 +107,23 @@ def session(engine, gateways):
         yield session
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes takes several times as long as a typical test."""
+    settings = create_dev_settings()
+    return create_app(settings, create_fake_gateways(settings))
+
+
 @pytest.fixture
-def app(settings, gateways, clock):
+def app(shared_app, settings, gateways, clock):
+    attach_resources(shared_app, settings, gateways)
+    shared_app.dependency_overrides[provide_current_time] = clock.get_now
+    return shared_app
+
+
+@pytest.fixture
+def isolated_app(settings, gateways, clock):
+    """An app of the test's own, to which it can add routes or middleware."""
     app = create_app(settings, gateways)
     app.dependency_overrides[provide_current_time] = clock.get_now
     return app
@@ -117,12 +132,14 @@ def app(settings, gateways, clock):
 @pytest.fixture
 def client(app, session, settings):
     """Commits `session` before each request, and expires its objects after each response."""
-    with TestClient(app, base_url=settings.public_url) as client:
+    # Entering the client would run the lifespan, in which FastAPI inspects every route again.
+    with closing(TestClient(app, base_url=settings.public_url)) as client:
         client.event_hooks = {
             "request": [lambda _request: session.commit()],
             "response": [lambda _response: session.expire_all()],
         }
         yield client
+    app.state.engine.dispose()
 
 
 @pytest.fixture

@@ -10,11 +10,13 @@ from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, MAX_UPLOAD_BYTES, ImageUpl
 ORIENTATION_ROTATED_CLOCKWISE = 6
 
 
-@pytest.fixture(autouse=True)
-def _add_upload_route(app, settings, gateways):
-    @app.post("/test-upload", max_body_size=MAX_UPLOAD_BODY_BYTES)
+@pytest.fixture
+def app(isolated_app, settings, gateways):
+    @isolated_app.post("/test-upload", max_body_size=MAX_UPLOAD_BODY_BYTES)
     async def receive_image(image: ImageUploadDep):
         return build_image_url(settings, await store_image(gateways.storage, image))
+
+    return isolated_app
 
 
 def encode_image(image_format, size=(40, 20), mode="RGB", **options):

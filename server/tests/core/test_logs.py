@@ -5,11 +5,11 @@ from fastapi.testclient import TestClient
 from damla.core.logs import AccessLogMiddleware
 
 
-def test_access_log_holds_route_template_instead_of_url(app, caplog):
-    app.add_middleware(AccessLogMiddleware)
+def test_access_log_holds_route_template_instead_of_url(isolated_app, caplog):
+    isolated_app.add_middleware(AccessLogMiddleware)
     caplog.set_level(logging.INFO, "damla.access")
 
-    with TestClient(app) as client:
+    with TestClient(isolated_app) as client:
         client.put("/admin/users/secret-id/suspension?lat=41.01")
 
     [message] = caplog.messages

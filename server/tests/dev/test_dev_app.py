@@ -7,9 +7,9 @@ from tests.accounts.sign_in import get_signed_in_user, request_mail
 
 
 @pytest.fixture
-def app(app):
-    app.include_router(dev_router)
-    return app
+def app(isolated_app):
+    isolated_app.include_router(dev_router)
+    return isolated_app
 
 
 @pytest.fixture
