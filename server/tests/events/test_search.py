@@ -25,9 +25,9 @@ def has_position(content):
 
 
 @pytest.fixture
-def app(app):
-    app.add_middleware(AccessLogMiddleware)
-    return app
+def app(isolated_app):
+    isolated_app.add_middleware(AccessLogMiddleware)
+    return isolated_app
 
 
 @pytest.fixture

@@ -53,6 +53,7 @@ export function EventsSheet({
       }
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onAnimate={(_fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
       onChange={snapIndex => setIsExpanded(snapIndex > 0)}
     >
       <View style={styles.header}>

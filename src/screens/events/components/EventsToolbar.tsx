@@ -1,3 +1,4 @@
+import { isolateText } from '@damla/common/bidi';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -39,7 +40,7 @@ export function EventsToolbar({
   const { cityDetails } = useCurrentUser();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
   const centreName = isAroundCityCentre
-    ? cityDetails?.name
+    ? isolateText(cityDetails?.name ?? '')
     : t('nearby.nearYou');
 
   return (
