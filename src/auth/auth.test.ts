@@ -80,7 +80,7 @@ describe('signing out', () => {
     runtime.sharedItems.addItem(SHARED_ITEM);
     await runtime.queryClient.fetchQuery(listCitiesOptions());
     await waitFor(async () =>
-      expect(await services.keyValueStorage.getAllKeys()).toHaveLength(2),
+      expect(await services.keyValueStorage.getAllKeys()).toHaveLength(3),
     );
 
     await runtime.auth.signOut();
