@@ -1,12 +1,16 @@
+from uuid import UUID
+
 import pytest
 from sqlalchemy import select
 
 from damla.accounts.jobs import retry_token_revocations
 from damla.accounts.models import User
+from damla.blood.alerts.models import AlertDelivery
 from damla.core.database import Base
 from damla.events.models import RegistrationStatus
 from damla.organisations.models import MemberRole, Membership
 from tests.accounts.factories import create_user, get_auth_headers
+from tests.blood.factories import create_blood_request
 from tests.certificates.factories import create_certificate
 from tests.organisations.factories import create_member, create_organisation
 from tests.profile.used_account import (
@@ -151,3 +155,14 @@ def test_organisation_without_another_member_is_unpublished(client, session):
     delete_user(client, session, create_member(session, organisation))
 
     assert not organisation.verified
+
+
+def test_alert_mail_cursor_moves_to_the_preceding_user(client, session, clock):
+    preceding, deleted = (create_user(session, id=UUID(int=number)) for number in (1, 2))
+    request = create_blood_request(session)
+    delivery = AlertDelivery(request=request, mail_cursor=deleted.id, created_at=clock.get_now())
+    session.add(delivery)
+
+    delete_user(client, session, deleted)
+
+    assert delivery.mail_cursor == preceding.id
