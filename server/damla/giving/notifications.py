@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, insert, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.jobs import enqueue_job
+from damla.giving.bulk_insert import build_bulk_insert
 from damla.giving.models import Brand, Donation, Payout
 from damla.giving.order_book import ReportResult
 from damla.giving.schemas import ReportOutcome
@@ -134,7 +135,7 @@ def _notify_donors(
         }
         for notification_id, notification in notifications_by_id.items()
     ]
-    session.connection().execute(insert(Notification), rows)
+    session.execute(build_bulk_insert(Notification, rows))
     for notification_id in list(notifications_by_id)[:MAX_IMMEDIATE_PUSHES]:
         enqueue_job(session, send_notification, notification_id)
     publish_change(session, [notification.user_id for notification in notifications], ["donations"])

@@ -1,16 +1,37 @@
 """The rules by which sale reports change donations, applied in memory."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
 from damla.core.errors import FieldReason
 from damla.giving.errors import ClickNotFoundError, CurrencyMismatchError, OrderClickMismatchError
-from damla.giving.models import Brand, Donation, DonationStatus
+from damla.giving.models import Brand, DonationStatus
 from damla.giving.money import calculate_share
 from damla.giving.schemas import ReportOutcome, SaleReport, SaleStatus
+
+
+@dataclass
+class DonationState:
+    """The columns of a donation that reports read or write."""
+
+    id: UUID
+    click_id: UUID
+    user_id: UUID | None
+    brand_id: UUID
+    ngo_id: UUID
+    share_pct: Decimal
+    currency: str
+    created_at: datetime
+    status: DonationStatus
+    amount: Decimal
+    returned_amount: Decimal
+    order_id: str | None
+    commission: Decimal | None
+    reported_at: datetime | None
+    payout_due_at: datetime | None
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,12 +53,12 @@ class ReportResult:
 class OrderBook:
     """`donations` are the brand's rows for every click and order that the reports name."""
 
-    def __init__(self, brand: Brand, donations: Iterable[Donation], now: datetime) -> None:
-        self.new_donations: list[Donation] = []
+    def __init__(self, brand: Brand, donations: Iterable[DonationState], now: datetime) -> None:
+        self.changed_donations: dict[UUID, DonationState] = {}
         self._now = now
         self._payout_due_at = now + timedelta(days=brand.payout_term_days)
-        self._donations_by_click_id: dict[UUID, Donation] = {}
-        self._donations_by_order_id: dict[str | None, Donation] = {}
+        self._donations_by_click_id: dict[UUID, DonationState] = {}
+        self._donations_by_order_id: dict[str | None, DonationState] = {}
         for donation in donations:
             self._donations_by_click_id[donation.click_id] = donation
             self._donations_by_order_id[donation.order_id] = donation
@@ -56,6 +77,8 @@ class OrderBook:
         elif outcome is ReportOutcome.REJECTED:
             donation.status = DonationStatus.REJECTED
             _set_commission(donation, Decimal(0))
+        if outcome is not ReportOutcome.UNCHANGED:
+            self.changed_donations[donation.id] = donation
         return ReportResult(
             outcome=outcome,
             amount_change=donation.amount - previous_amount,
@@ -69,7 +92,7 @@ class OrderBook:
             currency=donation.currency,
         )
 
-    def _get_click(self, report: SaleReport) -> Donation:
+    def _get_click(self, report: SaleReport) -> DonationState:
         click = self._donations_by_click_id.get(report.click_id)
         if click is None:
             raise ClickNotFoundError(f"This brand has no click with clickId={report.click_id}")
@@ -78,11 +101,11 @@ class OrderBook:
             raise CurrencyMismatchError(message, {"currency": FieldReason.INVALID})
         return click
 
-    def _get_or_create_order(self, report: SaleReport) -> Donation:
+    def _get_or_create_order(self, report: SaleReport) -> DonationState:
         click = self._get_click(report)
         donation = self._donations_by_order_id.get(report.order_id)
         if donation is None:
-            donation = click if click.order_id is None else self._copy_click(click)
+            donation = click if click.order_id is None else _copy_click(click)
             donation.order_id = report.order_id
             donation.reported_at = self._now
             self._donations_by_order_id[report.order_id] = donation
@@ -92,25 +115,21 @@ class OrderBook:
             )
         return donation
 
-    def _copy_click(self, click: Donation) -> Donation:
-        donation = Donation(
-            id=uuid4(),
-            click_id=click.click_id,
-            user_id=click.user_id,
-            brand_id=click.brand_id,
-            ngo_id=click.ngo_id,
-            share_pct=click.share_pct,
-            currency=click.currency,
-            status=DonationStatus.PENDING,
-            amount=Decimal(0),
-            returned_amount=Decimal(0),
-            created_at=click.created_at,
-        )
-        self.new_donations.append(donation)
-        return donation
+
+def _copy_click(donation: DonationState) -> DonationState:
+    """Return a new pending donation for a further order on the click of `donation`."""
+    return replace(
+        donation,
+        id=uuid4(),
+        status=DonationStatus.PENDING,
+        amount=Decimal(0),
+        returned_amount=Decimal(0),
+        commission=None,
+        payout_due_at=None,
+    )
 
 
-def _classify_report(donation: Donation, report: SaleReport) -> ReportOutcome:
+def _classify_report(donation: DonationState, report: SaleReport) -> ReportOutcome:
     if donation.status is DonationStatus.REJECTED:
         return ReportOutcome.UNCHANGED
     if report.status is SaleStatus.RETURNED:
@@ -122,7 +141,7 @@ def _classify_report(donation: Donation, report: SaleReport) -> ReportOutcome:
     return ReportOutcome.UNCHANGED
 
 
-def _set_commission(donation: Donation, commission: Decimal) -> None:
+def _set_commission(donation: DonationState, commission: Decimal) -> None:
     amount = calculate_share(commission, donation.share_pct, donation.currency)
     if amount < donation.amount:
         donation.returned_amount += donation.amount - amount

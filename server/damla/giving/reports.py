@@ -1,22 +1,24 @@
 """Records sale reports, from the API or from a file, as donations and ledger entries."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass, field
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field, fields
 from datetime import datetime
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, insert, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
 from damla.core.errors import ApiError
 from damla.giving.brands import lock_brand
+from damla.giving.bulk_insert import build_bulk_insert
 from damla.giving.models import Brand, Donation, LedgerEntry, LedgerEntryType
 from damla.giving.notifications import lock_donors, notify_report_results
-from damla.giving.order_book import OrderBook, ReportResult
+from damla.giving.order_book import DonationState, OrderBook, ReportResult
 from damla.giving.schemas import ReportOutcome, SaleReport
 
-# Limits how many ORM objects an import holds at once.
+# Limits the size of each statement of an import.
 REPORT_BATCH_SIZE = 2000
 
+DONATION_COLUMN_NAMES = [state_field.name for state_field in fields(DonationState)]
 ENTRY_TYPES_BY_OUTCOME = {
     ReportOutcome.CONFIRMED: LedgerEntryType.SALE,
     ReportOutcome.REDUCED: LedgerEntryType.PARTIAL_RETURN,
@@ -56,27 +58,32 @@ def record_reports(
                 recorded.errors_by_index[index] = error
         if recorded.errors_by_index:
             break
-        session.add_all(order_book.new_donations)
-        session.flush()
+        _save_donations(session, order_book.changed_donations.values())
         _insert_ledger_entries(session, brand, recorded.results[start_index:], now)
     return recorded
 
 
 def _load_donations(
     session: Session, brand: Brand, reports: Sequence[SaleReport]
-) -> Sequence[Donation]:
+) -> list[DonationState]:
     click_ids = literal([report.click_id for report in reports], ARRAY(Uuid))
     order_ids = literal([report.order_id for report in reports], ARRAY(Text))
     is_reported_click = Donation.click_id == any_(click_ids)
     lock_donors(session, (Donation.brand_id == brand.id) & is_reported_click)
-    return session.scalars(
-        select(Donation)
-        .where(
+    rows = session.execute(
+        select(*(getattr(Donation, name) for name in DONATION_COLUMN_NAMES)).where(
             Donation.brand_id == brand.id,
             is_reported_click | (Donation.order_id == any_(order_ids)),
         )
-        .execution_options(populate_existing=True)
-    ).all()
+    )
+    return [DonationState(*row) for row in rows]
+
+
+def _save_donations(session: Session, donations: Collection[DonationState]) -> None:
+    if donations:
+        statement = build_bulk_insert(Donation, [vars(donation) for donation in donations])
+        values = {name: statement.excluded[name] for name in DONATION_COLUMN_NAMES}
+        session.execute(statement.on_conflict_do_update(index_elements=[Donation.id], set_=values))
 
 
 def _insert_ledger_entries(
@@ -96,4 +103,4 @@ def _insert_ledger_entries(
         if result.outcome is not ReportOutcome.UNCHANGED
     ]
     if entries:
-        session.connection().execute(insert(LedgerEntry), entries)
+        session.execute(build_bulk_insert(LedgerEntry, entries))

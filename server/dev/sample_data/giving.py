@@ -119,6 +119,7 @@ def _add_report(context: SeedContext, donation: Donation, commission: int, days_
         currency=donation.currency,
     )
     submit_report(context.session, donation.brand, report, context.get_past_instant(days_ago))
+    context.session.expire(donation)
 
 
 def _add_payout(

@@ -23,7 +23,7 @@ export function BrandCard({ brand, layout }: BrandCardProps) {
 
   return (
     <ContentCard
-      style={isLargeText ? styles.tile : styles[layout]}
+      style={layout === 'row' && !isLargeText ? styles.row : styles.tile}
       onPress={() => navigation.navigate('BrandDetail', { brandId: brand.id })}
     >
       <Monogram name={brand.name} imageUrl={brand.logoUrl} />
