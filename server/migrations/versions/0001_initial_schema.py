@@ -346,6 +346,7 @@ def upgrade() -> None:
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("hours", sa.Numeric(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.ForeignKeyConstraint(
             ["organisation_id"], ["organisations.id"], name=op.f("fk_certificates_organisation_id")
         ),

@@ -1,6 +1,13 @@
+export { default as admin } from './admin.json';
+export { default as applicants } from './applicants.json';
+export { default as certificates } from './certificates.json';
 export { default as communities } from './communities.json';
 export { default as components } from './components.json';
+export { default as giving } from './giving.json';
+export { default as imports } from './imports.json';
+export { default as opportunities } from './opportunities.json';
 export { default as organisation } from './organisation.json';
+export { default as overview } from './overview.json';
 export { default as shell } from './shell.json';
 export { default as signIn } from './signIn.json';
 export { default as team } from './team.json';
