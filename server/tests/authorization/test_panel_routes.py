@@ -1,5 +1,3 @@
-"""Each test walks its operations in one loop, since creating an app per operation is slow."""
-
 import pytest
 from sqlalchemy import func, select
 

@@ -1,5 +1,5 @@
 import { isolateText } from '@damla/common/bidi';
-import { Button, Group } from '@mantine/core';
+import { Button, Flex } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../../components/showToast';
@@ -27,7 +27,12 @@ export function DecisionButtons({ application }: { application: Application }) {
   });
 
   return (
-    <Group gap={4} w="max-content" ms="auto">
+    <Flex
+      direction={{ base: 'column', lg: 'row' }}
+      gap={4}
+      w="max-content"
+      ms="auto"
+    >
       {getAvailableDecisions(application).map(decision => (
         <Button
           key={decision}
@@ -44,6 +49,6 @@ export function DecisionButtons({ application }: { application: Application }) {
           {t(`${decision}.action`)}
         </Button>
       ))}
-    </Group>
+    </Flex>
   );
 }
