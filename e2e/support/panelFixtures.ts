@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { PANEL_DIRECTORY, ROOT_DIRECTORY } from './environment';
 import { expect, test as phoneTest } from './fixtures';
 import { Panel } from './panel';
@@ -19,7 +20,7 @@ async function buildPanel(): Promise<void> {
   const isFirstWorker =
     mkdirSync(outputDirectory, { recursive: true }) !== undefined;
   if (isFirstWorker && !isPanelBuilt()) {
-    execFileSync(
+    await promisify(execFile)(
       'npx',
       [
         'vite',

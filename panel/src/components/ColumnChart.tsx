@@ -3,7 +3,7 @@ import { useDirection, VisuallyHidden } from '@mantine/core';
 import { useFormatters } from '../i18n/useFormatters';
 
 const LATEST_BAR_COLOR = 'var(--artwork-violet)';
-const EARLIER_BAR_COLOR = 'var(--artwork-outline)';
+const EARLIER_BAR_COLOR = 'var(--damla-chartMuted)';
 
 interface ColumnChartProps {
   /** What the values measure. */

@@ -9,7 +9,6 @@ export function TextAreaField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output, TextareaProps>) {
   return (
     <Textarea
-      dir="auto"
       autosize
       minRows={4}
       maxRows={16}

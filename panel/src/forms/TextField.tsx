@@ -8,7 +8,5 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: FieldProps<Values, Output, TextInputProps>) {
-  return (
-    <TextInput dir="auto" {...inputProps} {...useFieldProps(control, name)} />
-  );
+  return <TextInput {...inputProps} {...useFieldProps(control, name)} />;
 }

@@ -17,7 +17,7 @@ export function TimeField<Values extends FieldValues, Output>({
       {...fieldProps}
       label={label}
       leftSection={<Clock />}
-      dir="ltr"
+
       inputMode="numeric"
       autoComplete="off"
       onBlur={() => fieldProps.onChange(normalizeTimeText(fieldProps.value))}

@@ -28,7 +28,10 @@
   /* On a wide window the padding grows, so that the content stays at most 80rem wide. */
   padding: 1.75rem max(clamp(1rem, 2.5vw, 2rem), 50% - 40rem) 3rem;
   background: var(--damla-page);
-  box-shadow: 0 0 0 1px var(--damla-border);
+
+  @media (min-width: 62em) {
+    border-inline-start: 1px solid var(--damla-border);
+  }
 }
 
 .link {

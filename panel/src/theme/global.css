@@ -1,3 +1,11 @@
+:root {
+  --damla-chartMuted: color-mix(
+    in srgb,
+    var(--artwork-violet) 38%,
+    var(--damla-card)
+  );
+}
+
 body {
   background: var(--damla-page);
   font-size: var(--mantine-font-size-sm);
@@ -13,6 +21,11 @@ body {
 }
 
 /* A value keeps its own direction, and stays aligned with its label. */
-[dir='rtl'] input[dir] {
+input,
+textarea {
+  unicode-bidi: plaintext;
+}
+
+[dir='rtl'] :is(input, textarea):not([autocomplete='one-time-code']) {
   text-align: right;
 }
