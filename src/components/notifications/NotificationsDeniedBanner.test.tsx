@@ -20,7 +20,7 @@ test('prompts a user who was never asked, then disappears', async () => {
 
   await pressButton('Turn on');
 
-  await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
 });
 
 test('opens the system settings after a denial', async () => {
@@ -37,5 +37,5 @@ test('disappears when the user returns with the permission granted', async () =>
   notifications.store.setState({ permissionStatus: 'granted' });
   await act(async () => focusManager.setFocused(true));
 
-  await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
 });
