@@ -9,6 +9,7 @@ from decimal import Decimal
 from babel.numbers import get_decimal_symbol
 from fastapi import Response
 
+from damla.core.downloads import build_download_headers
 from damla.core.languages import Language
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
@@ -23,11 +24,7 @@ class CsvResponse(Response):
 
 def build_csv_response(file_name: str, rows: Iterable[CsvRow], language: Language) -> CsvResponse:
     """`rows` starts with the header. `file_name` is ASCII, and holds no user text."""
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
-    return CsvResponse(encode_csv(rows, language), headers=headers)
+    return CsvResponse(encode_csv(rows, language), headers=build_download_headers(file_name))
 
 
 def encode_csv(rows: Iterable[CsvRow], language: Language) -> bytes:
