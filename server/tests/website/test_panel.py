@@ -11,6 +11,11 @@ def settings(settings, tmp_path):
     return settings.model_copy(update={"panel_directory": tmp_path})
 
 
+@pytest.fixture
+def app(isolated_app):
+    return isolated_app
+
+
 @pytest.mark.parametrize("path", ["/panel", "/panel/", "/panel/organisations/1/team"])
 def test_page_path_returns_uncached_index(client, path):
     response = client.get(path)
