@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from damla.accounts.jobs import retry_token_revocations
 from damla.accounts.models import User
-from damla.blood.alerts.models import AlertDelivery
+from damla.blood.alerts.models import AlertDelivery, DeliveryStage
 from damla.core.database import Base
 from damla.events.models import RegistrationStatus
 from damla.organisations.models import MemberRole, Membership
@@ -160,7 +160,12 @@ def test_organisation_without_another_member_is_unpublished(client, session):
 def test_alert_mail_cursor_moves_to_the_preceding_user(client, session, clock):
     preceding, deleted = (create_user(session, id=UUID(int=number)) for number in (1, 2))
     request = create_blood_request(session)
-    delivery = AlertDelivery(request=request, mail_cursor=deleted.id, created_at=clock.get_now())
+    delivery = AlertDelivery(
+        request=request,
+        stage=DeliveryStage.MAIL,
+        mail_cursor=deleted.id,
+        created_at=clock.get_now(),
+    )
     session.add(delivery)
 
     delete_user(client, session, deleted)

@@ -35,7 +35,7 @@ export function AlertsSection() {
         <ListRow
           icon={Bell}
           title={t('notifications')}
-          value={alertStatusLabel}
+          subtitle={alertStatusLabel}
           onPress={() => navigation.navigate('AlertPreferences')}
         />
       </GroupedCard>
