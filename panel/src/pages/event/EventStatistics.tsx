@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { ManagedEventResponse } from '../../api/generated';
+import { StatisticsCard } from '../../components/StatisticsCard';
+
+export function EventStatistics({ event }: { event: ManagedEventResponse }) {
+  const { t } = useTranslation(['eventDay', 'opportunities', 'common']);
+  const { registeredCount, checkedInCount, waitlistedCount } = event;
+
+  return (
+    <StatisticsCard
+      statistics={[
+        {
+          label: t('common:registrationStatuses.registered'),
+          value: registeredCount,
+        },
+        { label: t('opportunities:events.checkedIn'), value: checkedInCount },
+        {
+          label: t('common:registrationStatuses.waitlisted'),
+          value: waitlistedCount,
+        },
+        checkedInCount > 0
+          ? {
+              label: t('volunteerHours'),
+              value: checkedInCount * Number(event.hours),
+            }
+          : {
+              label: t('opportunities:events.remaining'),
+              value: event.freeSeatCount,
+            },
+      ]}
+    />
+  );
+}

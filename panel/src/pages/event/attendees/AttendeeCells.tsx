@@ -1,0 +1,65 @@
+import { isolateText } from '@damla/common/bidi';
+import { formatTicketCode } from '@damla/common/ticketCodes';
+import { Button, Table } from '@mantine/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CheckinAttendee } from '../../../api/generated';
+import { ActionMenu } from '../../../components/ActionMenu';
+import { NameCell } from '../../../components/NameCell';
+import { AttendeeTag } from './AttendeeTag';
+import { useAttendeeActions } from './useAttendeeActions';
+
+interface AttendeeCellsProps {
+  attendee: CheckinAttendee;
+  eventId: string;
+  timeZone: string;
+}
+
+export const AttendeeCells = memo(
+  ({ attendee, eventId, timeZone }: AttendeeCellsProps) => {
+    const { t } = useTranslation('eventDay');
+    const { menuActions, checkIn, isPending } = useAttendeeActions(
+      eventId,
+      attendee,
+    );
+    const { displayName, ticketCode, checkinRequestedAt } = attendee;
+
+    return (
+      <>
+        <Table.Td>
+          <NameCell
+            name={displayName}
+            caption={checkinRequestedAt && t('request.caption')}
+          />
+        </Table.Td>
+        <Table.Td c="neutral">
+          <bdi dir="ltr">{formatTicketCode(ticketCode)}</bdi>
+        </Table.Td>
+        <Table.Td>
+          {checkinRequestedAt ? (
+            <Button
+              variant="light"
+              color="warning"
+              aria-label={t('request.confirmName', {
+                name: isolateText(displayName),
+              })}
+              disabled={isPending}
+              onClick={checkIn}
+            >
+              {t('request.confirm')}
+            </Button>
+          ) : (
+            <AttendeeTag attendee={attendee} timeZone={timeZone} />
+          )}
+        </Table.Td>
+        <Table.Td>
+          <ActionMenu
+            itemName={displayName}
+            actions={menuActions}
+            isLoading={isPending}
+          />
+        </Table.Td>
+      </>
+    );
+  },
+);
