@@ -40,11 +40,9 @@ export const NOTIFICATION_ICONS = {
   payout_sent: { name: 'Banknote', tone: 'brand' },
   payout_received: { name: 'Banknote', tone: 'success' },
   badge_earned: { name: 'Medal', tone: 'warning' },
-  community_announcement: { name: 'Megaphone', tone: 'brand' },
   organisation_verified: { name: 'CircleCheck', tone: 'success' },
   organisation_unverified: { name: 'ShieldX', tone: 'warning' },
   organisation_invitation: { name: 'UserPlus', tone: 'brand' },
   organisation_ownership_transferred: { name: 'UserPlus', tone: 'brand' },
-  organisation_announcement: { name: 'Megaphone', tone: 'brand' },
   grant_deadline_reminder: { name: 'CalendarClock', tone: 'warning' },
 } as const satisfies Record<NotificationType, { name: string; tone: Tone }>;

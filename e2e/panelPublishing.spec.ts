@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import path from 'node:path';
 import { applyToListing, listManagedEvents } from './generated';
 import { createVolunteer } from './support/api';
+import { getAward } from './support/checkin';
 import { ROOT_DIRECTORY } from './support/environment';
 import { publishEvent } from './support/events';
 import {
@@ -82,6 +83,29 @@ test('a refusal by the server appears beside its field, and leaving asks first',
   await expect(page.getByLabel('End time')).toHaveValue('08:00');
 });
 
+test('an application that arrives live is accepted and completed', async ({
+  panel,
+}) => {
+  const listing = await publishListing(owner);
+  const volunteer = await createVolunteer();
+  await panel.openPage(`listings/${listing.id}`);
+  await applyToListing({
+    client: volunteer.client,
+    path: { listing_id: listing.id },
+    body: {},
+  });
+
+  const row = panel.getRow(volunteer.user.displayName);
+  await panel.getButton('applicants:accepted.action', row).click();
+  await panel.getButton('applicants:completed.action', row).click();
+  await panel.confirmDialog('applicants:completed.action');
+
+  expect(await getAward(volunteer)).toEqual({
+    points: listing.points,
+    certificateCount: 1,
+  });
+});
+
 test('applicants are accepted in bulk, and the listing is then cancelled', async ({
   panel,
   page,
@@ -135,23 +159,32 @@ test('a logo of the wrong type or size gets a clear refusal', async ({
   ];
 
   for (const { name, byteCount, expectedMessage } of cases) {
-    await page
-      .locator('input[type=file]')
-      .setInputFiles({
-        name,
-        mimeType: 'image/png',
-        buffer: Buffer.alloc(byteCount),
-      });
+    await page.locator('input[type=file]').setInputFiles({
+      name,
+      mimeType: 'image/png',
+      buffer: Buffer.alloc(byteCount),
+    });
     await expect(page.getByRole('alert')).toContainText(expectedMessage);
   }
 });
 
-test('the overview, a table and a form have no accessibility violation', async ({
+test('the overview, a table, a form and an event have no accessibility violation', async ({
   panel,
   page,
 }) => {
   await panel.signIn('ngo@example.org');
-  for (const pagePath of ['overview', 'applicants', 'listings/new']) {
+  await panel.openPage('events');
+  const eventUrl = await panel
+    .getRow('Check-in open')
+    .getByRole('link')
+    .getAttribute('href');
+  const eventPath = `events/${path.basename(eventUrl!)}`;
+  for (const pagePath of [
+    'overview',
+    'applicants',
+    'listings/new',
+    eventPath,
+  ]) {
     await panel.openPage(pagePath);
     const { violations } = await new AxeBuilder({ page }).analyze();
     const failures = violations.flatMap(({ id, nodes }) =>

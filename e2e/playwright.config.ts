@@ -24,8 +24,22 @@ const serverOptions = {
   },
 };
 
+export const apiServer = {
+  ...serverOptions,
+  command: 'mkdir -p "$PANEL_DIRECTORY" && npm run dev:server -- --reset',
+  url: `${API_URL}/health`,
+};
+
+export const previewServer = {
+  ...serverOptions,
+  command:
+    'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
+  url: PREVIEW_URL,
+};
+
 export default defineConfig({
   testMatch: '*.spec.ts',
+  testIgnore: 'emptyDatabase/*',
   outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -40,17 +54,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
-  webServer: [
-    {
-      ...serverOptions,
-      command: 'mkdir -p "$PANEL_DIRECTORY" && npm run dev:server -- --reset',
-      url: `${API_URL}/health`,
-    },
-    {
-      ...serverOptions,
-      command:
-        'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
-      url: PREVIEW_URL,
-    },
-  ],
+  webServer: [apiServer, previewServer],
 });

@@ -1,6 +1,7 @@
 """The router of each domain. Importing them also registers every model and error code."""
 
 from damla.accounts.router import router as accounts_router
+from damla.announcements.router import router as announcements_router
 from damla.blood.alerts.router import router as blood_alerts_router
 from damla.blood.router import router as blood_router
 from damla.certificates.router import router as certificates_router
@@ -25,6 +26,7 @@ from damla.website.router import router as website_router
 
 ROUTERS = [
     accounts_router,
+    announcements_router,
     blood_alerts_router,
     blood_router,
     certificates_router,

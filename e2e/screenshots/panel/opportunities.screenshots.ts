@@ -52,15 +52,13 @@ test('details and forms', async ({ panel, page, saveScreenshot }) => {
   for (const kind of ['listing', 'event']) {
     await panel.openPage(`${kind}s`);
     await page.getByRole('table').getByRole('link').first().click();
-    const editLink = page.getByRole('link', {
-      name: panel.t('opportunities:edit'),
-      exact: true,
-    });
-    await expect(editLink).toBeVisible();
+    await expect(
+      panel.getButton(`announcements:compose.${kind}s`),
+    ).toBeVisible();
     await panel.waitForContent();
     await saveScreenshot(kind, { fullPage: true });
 
-    await editLink.click();
+    await page.goto(`${page.url()}/edit`);
     await expect(panel.getField('opportunities:fields.title')).toBeVisible();
     await saveScreenshot(`${kind}-edit`, { fullPage: true });
   }

@@ -17,7 +17,11 @@ interface PaginatedTableProps<Item> extends Omit<
 }
 
 /** Loads the next page, or repeats the request that failed while rows are displayed. */
-function TableFooter({ query }: { query: PaginatedQuery<unknown> }) {
+export function PaginationFooter({
+  query,
+}: {
+  query: PaginatedQuery<unknown>;
+}) {
   const { t } = useTranslation('components');
   const getErrorMessage = useErrorMessage();
 
@@ -79,7 +83,7 @@ export function PaginatedTable<Item>({
       )}
       {renderContent()}
       {query.items.length > 0 && (query.hasNextPage || query.isError) && (
-        <TableFooter query={query} />
+        <PaginationFooter query={query} />
       )}
     </Paper>
   );

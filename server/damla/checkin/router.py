@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from damla.accounts.dependencies import CurrentUserDep
-from damla.checkin import confirmations, service, staff_router
+from damla.checkin import confirmations, print_router, service, staff_router
 from damla.checkin.jobs import handle_event_cancellation
 from damla.checkin.schemas import CheckinCreate, CheckinRequestCreate, CheckinResponse
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
@@ -13,6 +13,7 @@ register_cancellation_handler(handle_event_cancellation)
 
 router = APIRouter()
 router.include_router(staff_router.router)
+router.include_router(print_router.router)
 
 
 @router.post("/checkin", tags=["checkin"], response_model=CheckinResponse)

@@ -8,6 +8,7 @@ from damla.accounts.dependencies import CurrentUserDep
 from damla.core.csv_export import CsvResponse, build_csv_response
 from damla.core.dependencies import GatewaysDep, NowDep, SessionDep, SettingsDep
 from damla.core.images import delete_image_after_commit, store_image
+from damla.core.languages import Language
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, ImageUploadDep
 from damla.events import editing, staff
@@ -127,7 +128,12 @@ def list_managed_attendees(
 
 @router.get("/events/{event_id}/attendees.csv", response_class=CsvResponse)
 def export_attendees(
-    event: ManagedEventDep, user: CurrentUserDep, session: SessionDep
+    event: ManagedEventDep,
+    user: CurrentUserDep,
+    session: SessionDep,
+    language: Language | None = None,
 ) -> CsvResponse:
-    rows = build_attendee_table(session, event, user.locale)
-    return build_csv_response("attendees.csv", rows, user.locale)
+    """`language` defaults to the caller's."""
+    language = language or user.locale
+    rows = build_attendee_table(session, event, language)
+    return build_csv_response("attendees.csv", rows, language)

@@ -11,7 +11,6 @@ class NotificationItemType(StrEnum):
     DONATION = auto()
     PAYOUT = auto()
     BADGE = auto()
-    COMMUNITY = auto()
     ORGANISATION = auto()
     GRANT = auto()
 
@@ -59,13 +58,11 @@ class NotificationType(StrEnum):
     PAYOUT_RECEIVED = auto()
 
     BADGE_EARNED = auto()
-    COMMUNITY_ANNOUNCEMENT = auto()
 
     ORGANISATION_VERIFIED = auto()
     ORGANISATION_UNVERIFIED = auto()
     ORGANISATION_INVITATION = auto()
     ORGANISATION_OWNERSHIP_TRANSFERRED = auto()
-    ORGANISATION_ANNOUNCEMENT = auto()
 
     GRANT_DEADLINE_REMINDER = auto()
 
@@ -81,7 +78,6 @@ ITEM_TYPES_BY_PREFIX = {
     "donation": NotificationItemType.DONATION,
     "payout": NotificationItemType.PAYOUT,
     "badge": NotificationItemType.BADGE,
-    "community": NotificationItemType.COMMUNITY,
     "organisation": NotificationItemType.ORGANISATION,
     "grant": NotificationItemType.GRANT,
 }

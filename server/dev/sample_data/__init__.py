@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Session
 
+from dev.sample_data.announcements import seed_announcements
 from dev.sample_data.applications import seed_applications
 from dev.sample_data.blood import seed_blood_requests
 from dev.sample_data.checkins import seed_checkins
@@ -27,6 +28,7 @@ SEED_STEPS = [
     seed_events,
     seed_applications,
     seed_checkins,
+    seed_announcements,
     seed_moderation,
     seed_blood_requests,
     seed_impact,

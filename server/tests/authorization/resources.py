@@ -6,6 +6,7 @@ from functools import cached_property
 
 import pytest
 
+from damla.checkin.models import StaticToken
 from damla.events.models import EventStaff
 from damla.giving.models import Payout
 from damla.organisations.models import Invitation, MemberRole, OrganisationType
@@ -89,6 +90,12 @@ class OrganisationResources:
     @cached_property
     def staff(self):
         return self._insert_row(EventStaff(event_id=self.event.id, email="staff@example.org"))
+
+    @cached_property
+    def token(self):
+        return self._insert_row(
+            StaticToken(event_id=self.event.id, nonce="poster", expires_at=self.event.end_at)
+        )
 
     @cached_property
     def certificate(self):

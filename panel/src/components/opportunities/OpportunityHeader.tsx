@@ -15,9 +15,12 @@ import { PhaseTag } from './PhaseTag';
 export function OpportunityHeader({
   opportunity,
   actions,
+  hasEditButton = true,
 }: {
   opportunity: Opportunity;
   actions?: ReactNode;
+  /** False moves Edit into the menu. */
+  hasEditButton?: boolean;
 }) {
   const { t } = useTranslation(['opportunities', 'shell']);
   const formatters = useFormatters();
@@ -36,7 +39,7 @@ export function OpportunityHeader({
       actions={
         <>
           {actions}
-          {opportunity.status !== 'cancelled' && (
+          {hasEditButton && opportunity.status !== 'cancelled' && (
             <Button
               component={Link}
               to={getPath(`${kind}/${opportunity.id}/edit`)}
@@ -46,7 +49,11 @@ export function OpportunityHeader({
               {t('edit')}
             </Button>
           )}
-          <OpportunityMenu opportunity={opportunity} isInHeader />
+          <OpportunityMenu
+            opportunity={opportunity}
+            isInHeader
+            isEditHidden={hasEditButton}
+          />
         </>
       }
     />

@@ -7,18 +7,19 @@ import { useOrganisationPath } from '../../session/useOrganisation';
 import { ActionMenu, type MenuAction } from '../ActionMenu';
 import { createConfirmedAction } from '../confirmDialog';
 import { showSuccessToast } from '../showToast';
-import { getKind, getPhase, type Opportunity } from './opportunity';
+import { getKind, isOver, type Opportunity } from './opportunity';
 import { OPPORTUNITY_APIS } from './opportunityApis';
 
 interface OpportunityMenuProps {
   opportunity: Opportunity;
-  /** The page header has its own Edit button. */
   isInHeader?: boolean;
+  isEditHidden?: boolean;
 }
 
 export function OpportunityMenu({
   opportunity,
   isInHeader = false,
+  isEditHidden = false,
 }: OpportunityMenuProps) {
   const { t } = useTranslation('opportunities');
   const navigate = useNavigate();
@@ -50,7 +51,7 @@ export function OpportunityMenu({
     {
       label: t('edit'),
       icon: Pencil,
-      isHidden: isCancelled || isInHeader,
+      isHidden: isCancelled || isEditHidden,
       onSelect: () => navigate(getPath(`${kind}/${id}/edit`)),
     },
     {
@@ -61,7 +62,7 @@ export function OpportunityMenu({
     {
       label: t(isOpen ? `${kind}.close` : `${kind}.reopen`),
       icon: isOpen ? Lock : LockOpen,
-      isHidden: isCancelled || getPhase(opportunity) === 'ended',
+      isHidden: isOver(opportunity),
       onSelect: () => statusChange.mutate(isOpen ? 'closed' : 'open'),
     },
     { ...cancelAction, isHidden: isCancelled },

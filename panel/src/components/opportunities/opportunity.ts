@@ -56,3 +56,7 @@ export function getPhase(
     ? 'full'
     : opportunity.status;
 }
+
+export function isOver(opportunity: Opportunity): boolean {
+  return ['ended', 'cancelled'].includes(getPhase(opportunity));
+}

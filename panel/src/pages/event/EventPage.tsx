@@ -1,36 +1,55 @@
-import { useTranslation } from 'react-i18next';
+import { SimpleGrid } from '@mantine/core';
+import { useForceUpdate, useInterval } from '@mantine/hooks';
+import { EventAnnouncementHistory } from '../../components/announcements/AnnouncementHistory';
 import { DescriptionCard } from '../../components/opportunities/DescriptionCard';
 import { DetailsCard } from '../../components/opportunities/DetailsCard';
-import { OpportunityHeader } from '../../components/opportunities/OpportunityHeader';
 import { useEventQuery } from '../../components/opportunities/useOpportunityQueries';
 import { QueryContent } from '../../components/QueryContent';
 import { SplitLayout } from '../../components/SplitLayout';
-import { StatisticsCard } from '../../components/StatisticsCard';
+import { ArrivalsCard } from './ArrivalsCard';
+import { AttendeeCard } from './attendees/AttendeeCard';
+import { useAttendeesQuery } from './attendees/useAttendeesQuery';
+import { CodeCard } from './code/CodeCard';
+import { PosterCard } from './code/PosterCard';
+import { EventHeader } from './EventHeader';
+import { EventStatistics } from './EventStatistics';
+import { StaffCard } from './staff/StaffCard';
+
+const PHASE_CHECK_INTERVAL_MS = 15_000;
 
 export function EventPage() {
-  const { t } = useTranslation(['opportunities', 'common']);
+  const eventQuery = useEventQuery();
+  const attendeesQuery = useAttendeesQuery();
+  // No message announces that check-in has opened or closed.
+  useInterval(useForceUpdate(), PHASE_CHECK_INTERVAL_MS, { autoInvoke: true });
 
   return (
-    <QueryContent query={useEventQuery()}>
+    <QueryContent query={eventQuery}>
       {event => (
         <>
-          <OpportunityHeader opportunity={event} />
-          <StatisticsCard
-            statistics={[
-              {
-                label: t('common:registrationStatuses.registered'),
-                value: event.registeredCount,
-              },
-              { label: t('events.checkedIn'), value: event.checkedInCount },
-              {
-                label: t('common:registrationStatuses.waitlisted'),
-                value: event.waitlistedCount,
-              },
-              { label: t('events.remaining'), value: event.freeSeatCount },
-            ]}
-          />
-          <SplitLayout aside={<DetailsCard opportunity={event} />}>
-            <DescriptionCard opportunity={event} />
+          <EventHeader event={event} attendees={attendeesQuery.data ?? []} />
+          <EventStatistics event={event} />
+          <SplitLayout
+            aside={
+              <>
+                <CodeCard event={event} />
+                {attendeesQuery.data && (
+                  <ArrivalsCard
+                    attendees={attendeesQuery.data}
+                    timeZone={event.timeZone}
+                  />
+                )}
+                <DetailsCard opportunity={event} />
+              </>
+            }
+          >
+            <AttendeeCard event={event} query={attendeesQuery} />
+            <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
+              <StaffCard eventId={event.id} />
+              <PosterCard event={event} />
+              <EventAnnouncementHistory eventId={event.id} />
+              <DescriptionCard opportunity={event} />
+            </SimpleGrid>
           </SplitLayout>
         </>
       )}

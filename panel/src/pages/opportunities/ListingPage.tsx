@@ -2,6 +2,8 @@ import { Anchor, SimpleGrid } from '@mantine/core';
 import { Link2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { AnnouncementButton } from '../../components/announcements/AnnouncementButton';
+import { ListingAnnouncementHistory } from '../../components/announcements/AnnouncementHistory';
 import { InfoRow } from '../../components/InfoRow';
 import { DescriptionCard } from '../../components/opportunities/DescriptionCard';
 import { DetailsCard } from '../../components/opportunities/DetailsCard';
@@ -20,7 +22,10 @@ export function ListingPage() {
     <QueryContent query={useListingQuery()}>
       {listing => (
         <>
-          <OpportunityHeader opportunity={listing} />
+          <OpportunityHeader
+            opportunity={listing}
+            actions={<AnnouncementButton opportunity={listing} />}
+          />
           <StatisticsCard
             statistics={[
               {
@@ -61,6 +66,7 @@ export function ListingPage() {
             </DetailsCard>
             <DescriptionCard opportunity={listing} />
           </SimpleGrid>
+          <ListingAnnouncementHistory listingId={listing.id} />
         </>
       )}
     </QueryContent>
