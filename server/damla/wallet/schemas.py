@@ -1,0 +1,5 @@
+from damla.core.schemas import ApiModel
+
+
+class GooglePassResponse(ApiModel):
+    jwt: str
