@@ -78,6 +78,7 @@ type CheckinRouteParams = {
 
 type MeRouteParams = {
   PointsHistory: undefined;
+  VolunteerCard: undefined;
   BadgeList: undefined;
   BadgeDetail: { codeOrId: string };
   Recap: { period?: string };

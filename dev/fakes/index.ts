@@ -6,6 +6,7 @@ import { createFakeConfig } from './config';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
 import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
+import { createFakeHealth } from './health';
 import { createFakeLinks } from './links';
 import { createFakeLocalization } from './localization';
 import { createFakeLocation } from './location';
@@ -20,6 +21,7 @@ import { createFakeSocialSignIn } from './socialSignIn';
 import { createFakeStorage } from './storage';
 import { createFakeTranslation } from './translation';
 import { createFakeWakeLock } from './wakeLock';
+import { createFakeWallet } from './wallet';
 
 function createDefaultFakes() {
   return {
@@ -30,6 +32,7 @@ function createDefaultFakes() {
     DatePicker: FakeDatePicker,
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
+    health: createFakeHealth(),
     keyValueStorage: createFakeStorage(),
     links: createFakeLinks(),
     localization: createFakeLocalization(),
@@ -45,6 +48,7 @@ function createDefaultFakes() {
     socialSignIn: createFakeSocialSignIn(),
     translation: createFakeTranslation(),
     wakeLock: createFakeWakeLock(),
+    wallet: createFakeWallet(),
   } satisfies Services;
 }
 

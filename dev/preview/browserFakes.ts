@@ -38,7 +38,11 @@ function connectFakesToBrowser({
   );
 }
 
-function downloadInBrowser({ name, mimeType, content }: DownloadedFile): void {
+export function downloadInBrowser({
+  name,
+  mimeType,
+  content,
+}: DownloadedFile): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;

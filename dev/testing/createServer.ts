@@ -24,7 +24,13 @@ export function createServer(user = createUser()): TestServer {
   server.on<GetHealthData>('GET', '/health', () => ({ status: 'ok' }));
   server.on<GetConfigData, ConfigResponse>('GET', '/config', () => ({
     publicUrl: PUBLIC_URL,
-    features: { appleSignIn: true, googleSignIn: true, weather: true },
+    features: {
+      appleSignIn: true,
+      googleSignIn: true,
+      appleWallet: true,
+      googleWallet: true,
+      weather: true,
+    },
   }));
   addSignInRoutes(server);
   addProfileRoutes(server, user);

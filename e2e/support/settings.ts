@@ -3,8 +3,8 @@ import type { Account } from './api';
 import type { Phone } from './phone';
 import type { Translate } from './translations';
 
-/** Restart the signed-in app, and open the settings without a new badge covering the Me tab. */
-export async function openSettings(
+/** Restart the signed-in app, and open the Me tab without a new badge covering it. */
+export async function openMeTab(
   phone: Phone,
   { client }: Account,
   t: Translate,
@@ -15,5 +15,13 @@ export async function openSettings(
   }
   await phone.launch();
   await phone.getControl(t('shell:tabs.Me'), 'tab').click();
+}
+
+export async function openSettings(
+  phone: Phone,
+  account: Account,
+  t: Translate,
+): Promise<void> {
+  await openMeTab(phone, account, t);
   await phone.getControl(t('me:openSettings')).click();
 }

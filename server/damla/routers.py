@@ -21,6 +21,7 @@ from damla.overview.router import router as overview_router
 from damla.profile.router import router as profile_router
 from damla.saved_items.router import router as saved_items_router
 from damla.system.router import router as system_router
+from damla.wallet.router import router as wallet_router
 from damla.weather.router import router as weather_router
 from damla.website.router import router as website_router
 
@@ -46,6 +47,7 @@ ROUTERS = [
     saved_items_router,
     system_router,
     uploads_router,
+    wallet_router,
     weather_router,
     website_router,
 ]

@@ -11,12 +11,14 @@ from damla.gateways.disk_storage import DiskStorageGateway
 from dev.fakes import FakeGateways, create_fake_gateways
 from dev.routes import router as dev_router
 from dev.settings import DevServerSettings, create_dev_settings
+from dev.wallet_credentials import add_throwaway_wallet_credentials
 
 
 def create_dev_app() -> ASGIApp:
     """The production app on fake gateways, with the /dev routes and CORS for the preview."""
     configure_logging()
     settings = create_dev_settings()
+    add_throwaway_wallet_credentials(settings)
     storage = DiskStorageGateway(settings.storage_directory)
     app = create_app(settings, create_fake_gateways(settings, print_mail=True, storage=storage))
     app.include_router(dev_router)

@@ -10,6 +10,7 @@ import { LeaderboardScreen } from '../screens/me/leaderboard/LeaderboardScreen';
 import { ImpactMapScreen } from '../screens/me/map/ImpactMapScreen';
 import { PointsHistoryScreen } from '../screens/me/points/PointsHistoryScreen';
 import { RecapScreen } from '../screens/me/recap/RecapScreen';
+import { VolunteerCardScreen } from '../screens/me/volunteerCard/VolunteerCardScreen';
 import { Stack } from './Stack';
 
 export const meStack = (
@@ -20,6 +21,7 @@ export const meStack = (
       component={CertificateDetailScreen}
     />
     <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
+    <Stack.Screen name="VolunteerCard" component={VolunteerCardScreen} />
     <Stack.Screen name="BadgeList" component={BadgeListScreen} />
     <Stack.Screen name="BadgeDetail" component={BadgeDetailScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />

@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
+import { health } from './health/health';
 import { keyValueStorage, platformStorage } from './keyValueStorage';
 import { links } from './links';
 import { createLocalization } from './localization';
@@ -20,6 +21,7 @@ import { sharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
 import { createTranslation } from './translation/createTranslation';
 import { createWakeLock } from './wakeLock';
+import { wallet } from './wallet';
 
 export { registerHeadlessTasks } from './backgroundWork';
 export { readAppConfig } from './config';
@@ -33,6 +35,7 @@ export function createNativeServices(config: AppConfig): Services {
     DatePicker: ModalDatePicker,
     files,
     haptics,
+    health,
     keyValueStorage,
     links,
     localization: createLocalization(platformStorage),
@@ -48,5 +51,6 @@ export function createNativeServices(config: AppConfig): Services {
     socialSignIn: createSocialSignIn(config),
     translation: createTranslation(),
     wakeLock: createWakeLock(),
+    wallet,
   };
 }

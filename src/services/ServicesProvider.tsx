@@ -11,6 +11,7 @@ import type { AppConfig } from './config';
 import type { DatePickerProps } from './datePicker';
 import type { FilesService } from './files';
 import type { HapticsService } from './haptics';
+import type { HealthService } from './health';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LinksService } from './links';
 import type { LocalizationService } from './localization';
@@ -26,6 +27,7 @@ import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
 import type { TranslationService } from './translation';
 import type { WakeLockService } from './wakeLock';
+import type { WalletService } from './wallet';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
@@ -36,6 +38,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   files: FilesService;
   haptics: HapticsService;
+  health: HealthService;
   keyValueStorage: KeyValueStorage;
   links: LinksService;
   localization: LocalizationService;
@@ -51,6 +54,7 @@ export interface Services {
   socialSignIn: SocialSignInService;
   translation: TranslationService;
   wakeLock: WakeLockService;
+  wallet: WalletService;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -5,6 +5,7 @@ export type * from './config';
 export type * from './datePicker';
 export type * from './files';
 export type * from './haptics';
+export type * from './health';
 export type * from './keyValueStorage';
 export type * from './links';
 export type * from './localization';
@@ -21,6 +22,7 @@ export type * from './sharing';
 export type * from './socialSignIn';
 export type * from './translation';
 export type * from './wakeLock';
+export type * from './wallet';
 export {
   ServicesProvider,
   useServices,

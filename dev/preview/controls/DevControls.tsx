@@ -1,9 +1,11 @@
 import type { PreviewHandle } from '../previewHandle';
 import { DeviceSwitches } from './DeviceSwitches';
 import { FakeStates } from './FakeStates';
+import { HealthControls } from './HealthControls';
 import { Mailbox } from './Mailbox';
 import { ScanControls } from './ScanControls';
 import { TestLogins } from './TestLogins';
+import { WalletAndCalendar } from './wallet/WalletAndCalendar';
 
 export function DevControls(preview: PreviewHandle) {
   return (
@@ -11,6 +13,8 @@ export function DevControls(preview: PreviewHandle) {
       <TestLogins {...preview} />
       <Mailbox {...preview} />
       <DeviceSwitches {...preview} />
+      <WalletAndCalendar {...preview} />
+      <HealthControls {...preview} />
       <ScanControls {...preview} />
       <FakeStates {...preview} />
     </>

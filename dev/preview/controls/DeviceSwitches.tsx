@@ -1,29 +1,12 @@
 import { useStore } from 'zustand';
-import {
-  type FakeStore,
-  getFakeStores,
-  type PreviewHandle,
-} from '../previewHandle';
+import { getFakeStores, type PreviewHandle } from '../previewHandle';
+import { StateSelect } from './StateSelect';
 
-function PermissionSelect({ name, store }: { name: string; store: FakeStore }) {
-  const { permissionStatus } = useStore(store);
-
-  return (
-    <label>
-      Permission: {name}
-      <select
-        value={String(permissionStatus)}
-        onChange={event =>
-          store.setState({ permissionStatus: event.target.value })
-        }
-      >
-        <option value="undetermined">Not asked</option>
-        <option value="granted">Granted</option>
-        <option value="denied">Denied</option>
-      </select>
-    </label>
-  );
-}
+const PERMISSION_STATUSES_BY_LABEL = {
+  'Not asked': 'undetermined',
+  Granted: 'granted',
+  Denied: 'denied',
+};
 
 function restartApp() {
   location.assign('/');
@@ -44,7 +27,13 @@ export function DeviceSwitches({ fakes }: PreviewHandle) {
       {getFakeStores(fakes)
         .filter(([, store]) => 'permissionStatus' in store.getState())
         .map(([name, store]) => (
-          <PermissionSelect key={name} name={name} store={store} />
+          <StateSelect
+            key={name}
+            label={`Permission: ${name}`}
+            store={store}
+            field="permissionStatus"
+            valuesByLabel={PERMISSION_STATUSES_BY_LABEL}
+          />
         ))}
       <div className="button-row">
         <button

@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, DirectoryPath, EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from damla.core.wallet_settings import WalletSettings
 from damla.gateways.settings import GatewaySettings
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -31,7 +32,7 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=16, ge=1, le=MAX_DATABASE_POOL_SIZE)
 
 
-class Settings(DatabaseSettings, GatewaySettings):
+class Settings(DatabaseSettings, GatewaySettings, WalletSettings):
     public_url: BaseUrl
     panel_url: BaseUrl
     panel_directory: DirectoryPath | None = None

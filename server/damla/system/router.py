@@ -21,6 +21,8 @@ def get_config(settings: SettingsDep, gateways: GatewaysDep) -> ConfigResponse:
         features=AvailableFeatures(
             apple_sign_in=gateways.apple is not None,
             google_sign_in=gateways.google is not None,
+            apple_wallet=settings.apple_wallet_private_key is not None,
+            google_wallet=settings.google_wallet_private_key is not None,
             weather=gateways.weather is not None,
         ),
     )

@@ -12,6 +12,8 @@ class AvailableFeatures(ApiModel):
 
     apple_sign_in: bool
     google_sign_in: bool
+    apple_wallet: bool
+    google_wallet: bool
     weather: bool
 
 

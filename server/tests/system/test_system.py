@@ -26,5 +26,11 @@ def test_config_reports_configured_features(app, client, gateways):
 
     assert client.get("/config").json() == {
         "publicUrl": "https://damla.example",
-        "features": {"appleSignIn": False, "googleSignIn": True, "weather": False},
+        "features": {
+            "appleSignIn": False,
+            "googleSignIn": True,
+            "appleWallet": False,
+            "googleWallet": False,
+            "weather": False,
+        },
     }

@@ -1,17 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BloodType } from '../../api/generated';
-import { setBloodTypeMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { ActionButton } from '../../components/ActionButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { BloodTypePicker } from '../../components/pickers/BloodTypePicker';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { showToast } from '../../components/showToast';
 import { ThemedText } from '../../components/ThemedText';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { HealthConsentSection } from './components/HealthConsentSection';
+import { useSaveBloodType } from './hooks/useSaveBloodType';
 
 export function BloodTypeFormScreen() {
   const { t } = useTranslation('settings');
@@ -21,14 +19,8 @@ export function BloodTypeFormScreen() {
   const bloodType = selectedType ?? user.bloodType;
   const isChanged = bloodType !== user.bloodType;
   const { discardDialog } = useDiscardConfirmation(isChanged);
-  const { mutate, isPending } = useMutation({
-    ...setBloodTypeMutation(),
-    meta: { invalidates: ['me', 'blood'] },
-    onSuccess() {
-      setSelectedType(undefined);
-      showToast({ message: t('bloodType.saved') });
-    },
-  });
+  const clearSelection = () => setSelectedType(undefined);
+  const { mutate, isPending } = useSaveBloodType({ onSaved: clearSelection });
 
   return (
     <ScreenLayout
@@ -54,7 +46,7 @@ export function BloodTypeFormScreen() {
         value={bloodType}
         onChange={setSelectedType}
       />
-      <HealthConsentSection />
+      <HealthConsentSection onImported={clearSelection} />
       {discardDialog}
     </ScreenLayout>
   );

@@ -10,6 +10,7 @@ import { useServices } from '../../../services';
 import { spacingScale } from '../../../theme/spacingScale';
 import { CalendarAction } from './CalendarAction';
 import { EventAction } from './EventAction';
+import { WalletAction } from './WalletAction';
 
 /** Spreads any number of `EventAction` children over the width, and wraps those that do not fit. */
 export function EventActionRow({
@@ -31,6 +32,9 @@ export function EventActionRow({
         onPress={() => links.openDirections(getDirectionsDestination(event))}
       />
       {!hasEnded && <CalendarAction event={event} />}
+      {!hasEnded && event.registration?.status === 'registered' && (
+        <WalletAction registrationId={event.registration.id} />
+      )}
       <EventAction
         icon={Camera}
         label={t('photo.action')}
