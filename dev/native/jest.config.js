@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/dev/native'],
+  testMatch: ['**/*.check.ts'],
+};
