@@ -22,14 +22,15 @@ const ACCEPTED_LIBRARY_PERMISSIONS = [
 const PERMISSION_NAME =
   /<uses-permission\s[^>]*"android\.permission\.([\w.]+)"/g;
 
-/** Return `type/name` for each resource file, value and view id. */
-function listResources(directories: string[]): string[] {
+/** Return `type/name` for each resource file, value, view id and generated value. */
+function listResources(directories: string[], gradleScript: string): string[] {
   const xml = readFiles(directories, /\.xml$/);
   const paths = listFiles(directories, /\.\w+$/).join('\n');
   return [
     ...paths.matchAll(/res\/([a-z]+)[\w-]*\/(\w+)\./g),
     ...xml.matchAll(/<(color|string|style) name="([\w.]+)"/g),
     ...xml.matchAll(/@\+(id)\/(\w+)/g),
+    ...gradleScript.matchAll(/resValue "(\w+)", "(\w+)"/g),
   ].map(([, type, name]) => `${type}/${name}`);
 }
 
@@ -51,7 +52,10 @@ describe.each(['app', 'wear'])('the module %s', moduleName => {
   });
 
   test('defines every resource that it refers to', () => {
-    const resources = listResources([...directories, WIDGET_LIBRARY_RESOURCES]);
+    const resources = listResources(
+      [...directories, WIDGET_LIBRARY_RESOURCES],
+      readText(`android/${moduleName}/build.gradle`),
+    );
     const references = [
       ...findMatches(source, /[">]@([a-z]+\/[\w.]+)/g),
       ...findMatches(source, /[^.\w]R\.([a-z]+\.\w+)/g).map(reference =>
