@@ -10,6 +10,7 @@ import {
   createNativeServices,
   readAppConfig,
   registerHeadlessTasks,
+  registerWidgetTask,
 } from './src/platform';
 import { createAppRuntime } from './src/runtime';
 import { runBackgroundSync } from './src/sync/backgroundSync';
@@ -31,3 +32,4 @@ function AppRoot() {
 
 AppRegistry.registerComponent(appName, () => AppRoot);
 registerHeadlessTasks(async () => runBackgroundSync(await runtimePromise));
+registerWidgetTask(async () => (await runtimePromise).widgetSync.publish());

@@ -12,6 +12,16 @@ type Destination = {
   [Name in keyof RootRouteParams]: [name: Name, params: RootRouteParams[Name]];
 }[keyof RootRouteParams];
 
+/** The screen of each voice and launcher shortcut. */
+const SHORTCUT_ROUTES: Record<string, Destination> = {
+  blood: ['Tabs', { screen: 'Blood' }],
+  tickets: ['TicketList', undefined],
+  events: ['Tabs', { screen: 'Events' }],
+  checkin: ['Checkin', {}],
+};
+
+export const SHORTCUT_NAMES = Object.keys(SHORTCUT_ROUTES);
+
 /** The screen of each kind of item that a link, a notification or a list can open. */
 const ITEM_ROUTES = {
   application: applicationId => ['ApplicationDetail', { applicationId }],
@@ -25,6 +35,7 @@ const ITEM_ROUTES = {
   listing: listingId => ['ListingDetail', { listingId }],
   notification: () => ['Inbox', undefined],
   organisation: organisationId => ['OrganisationDetail', { organisationId }],
+  shortcut: name => SHORTCUT_ROUTES[name],
   'staff-checkin': eventId => ['StaffCheckin', { eventId }],
 } satisfies Record<string, (id: string) => Destination>;
 
@@ -38,6 +49,10 @@ function createOpenAction(
   id: string,
 ): NavigationAction {
   const [name, params] = ITEM_ROUTES[type](id);
+  if (type === 'shortcut') {
+    // A nested navigator ignores a `params` object that it has already handled.
+    return CommonActions.navigate(name, { ...params }, { pop: true });
+  }
   const focusedRoute = routes[index];
   // `navigate` would replace the other item, and Back could not return to it.
   const isOtherItemOpen =

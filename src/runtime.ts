@@ -39,6 +39,9 @@ import {
 import { startProfileLocaleSync } from './sync/profileLocale';
 import { startPushTokenSync } from './sync/pushToken';
 import { createSharedItems, type SharedItems } from './sync/sharedItems';
+import { type Countdowns, createCountdowns } from './sync/surfaces/countdowns';
+import { startSearchIndexSync } from './sync/surfaces/searchIndex';
+import { createWidgetSync, type WidgetSync } from './sync/surfaces/widgetSync';
 import { startTicketSync } from './sync/tickets';
 
 /** The app's state outside React, which screens and background tasks share. Create one per process. */
@@ -48,6 +51,7 @@ export interface AppRuntime {
   backgroundConnection: BackgroundConnection;
   calendarSync: CalendarSync;
   connectivity: ConnectivityMonitor;
+  countdowns: Countdowns;
   i18n: I18n;
   incomingLinks: IncomingLinks;
   notificationDelivery: NotificationDelivery;
@@ -58,6 +62,7 @@ export interface AppRuntime {
   services: Services;
   sharedItems: SharedItems;
   ticketScans: TicketScans;
+  widgetSync: WidgetSync;
 }
 
 /** How the runtime reaches the server. The defaults use the network. */
@@ -77,7 +82,12 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     ({ user }) => startPushTokenSync(runtime, user),
     () => startTicketSync(runtime),
     runtime.calendarSync.start,
+    runtime.countdowns.start,
+    runtime.widgetSync.start,
+    () => startSearchIndexSync(runtime),
     runtime.sharedItems.startPersistence,
+    () =>
+      runtime.sharedItems.observeHighlights(runtime.services.messageHighlights),
     runtime.attendeeLists.start,
     runtime.scanQueue.start,
     runtime.ticketScans.start,
@@ -115,6 +125,12 @@ export async function createAppRuntime(
     backgroundConnection: createBackgroundConnection(services, i18n),
     calendarSync: createCalendarSync(services.calendar, queryClient),
     connectivity,
+    countdowns: createCountdowns({
+      i18n,
+      incomingLinks,
+      queryClient,
+      services,
+    }),
     i18n,
     incomingLinks,
     notificationDelivery: createNotificationDelivery(),
@@ -130,7 +146,10 @@ export async function createAppRuntime(
     services,
     sharedItems: createSharedItems(),
     ticketScans: createTicketScans(attendeeLists),
+    widgetSync: createWidgetSync({ auth, i18n, queryClient, services }),
   };
   await auth.start(getSessionTasks(runtime));
+  // Without a session no task runs, and the widgets need their signed-out state.
+  runtime.widgetSync.publish();
   return runtime;
 }

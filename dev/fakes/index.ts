@@ -3,6 +3,7 @@ import { createFakeBackgroundWork } from './backgroundWork';
 import { createFakeCalendar } from './calendar';
 import { createFakeClipboard } from './clipboard';
 import { createFakeConfig } from './config';
+import { createFakeCountdown } from './countdown';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
 import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
@@ -11,6 +12,7 @@ import { createFakeLinks } from './links';
 import { createFakeLocalization } from './localization';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map/createFakeMap';
+import { createFakeMessageHighlights } from './messageHighlights';
 import { createFakeNetwork } from './network';
 import { createFakeNfc } from './nfc';
 import { createFakeNotifications } from './notifications';
@@ -18,10 +20,12 @@ import { createFakePhotos } from './photos';
 import { createFakeScanner } from './scanner';
 import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
+import { createFakeSystemSearch } from './systemSearch';
 import { createFakeStorage } from './storage';
 import { createFakeTranslation } from './translation';
 import { createFakeWakeLock } from './wakeLock';
 import { createFakeWallet } from './wallet';
+import { createFakeWidgets } from './widgets';
 
 function createDefaultFakes() {
   return {
@@ -29,6 +33,7 @@ function createDefaultFakes() {
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     config: createFakeConfig(),
+    countdown: createFakeCountdown(),
     DatePicker: FakeDatePicker,
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
@@ -38,6 +43,7 @@ function createDefaultFakes() {
     localization: createFakeLocalization(),
     location: createFakeLocation(),
     map: createFakeMap(),
+    messageHighlights: createFakeMessageHighlights(),
     network: createFakeNetwork(),
     nfc: createFakeNfc(),
     notifications: createFakeNotifications(),
@@ -46,9 +52,11 @@ function createDefaultFakes() {
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),
+    systemSearch: createFakeSystemSearch(),
     translation: createFakeTranslation(),
     wakeLock: createFakeWakeLock(),
     wallet: createFakeWallet(),
+    widgets: createFakeWidgets(),
   } satisfies Services;
 }
 

@@ -2,6 +2,7 @@ import type { AppConfig, Services } from '../services';
 import { createBackgroundWork } from './backgroundWork';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
+import { createCountdown } from './countdown';
 import { files } from './files';
 import { haptics } from './haptics';
 import { health } from './health/health';
@@ -10,6 +11,7 @@ import { links } from './links';
 import { createLocalization } from './localization';
 import { createLocation } from './location';
 import { createMap } from './map/createMap';
+import { messageHighlights } from './messageHighlights';
 import { ModalDatePicker } from './ModalDatePicker';
 import { createNetwork } from './network';
 import { nfc } from './nfc';
@@ -19,12 +21,15 @@ import { scanner } from './scanner';
 import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
+import { systemSearch } from './systemSearch';
 import { createTranslation } from './translation/createTranslation';
 import { createWakeLock } from './wakeLock';
 import { wallet } from './wallet';
+import { createWidgets } from './widgets/widgets';
 
 export { registerHeadlessTasks } from './backgroundWork';
 export { readAppConfig } from './config';
+export { registerWidgetTask } from './widgets/androidWidgets';
 
 export function createNativeServices(config: AppConfig): Services {
   return {
@@ -32,6 +37,7 @@ export function createNativeServices(config: AppConfig): Services {
     calendar,
     clipboard,
     config,
+    countdown: createCountdown(),
     DatePicker: ModalDatePicker,
     files,
     haptics,
@@ -41,6 +47,7 @@ export function createNativeServices(config: AppConfig): Services {
     localization: createLocalization(platformStorage),
     location: createLocation(platformStorage),
     map: createMap(config.mapboxAccessToken),
+    messageHighlights,
     network: createNetwork(),
     nfc,
     notifications: createNotifications(platformStorage),
@@ -49,8 +56,10 @@ export function createNativeServices(config: AppConfig): Services {
     secureStorage: createSecureStorage(platformStorage),
     sharing,
     socialSignIn: createSocialSignIn(config),
+    systemSearch,
     translation: createTranslation(),
     wakeLock: createWakeLock(),
     wallet,
+    widgets: createWidgets(),
   };
 }

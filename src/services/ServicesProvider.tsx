@@ -8,6 +8,7 @@ import type { BackgroundWorkService } from './backgroundWork';
 import type { CalendarService } from './calendar';
 import type { ClipboardService } from './clipboard';
 import type { AppConfig } from './config';
+import type { CountdownService } from './countdown';
 import type { DatePickerProps } from './datePicker';
 import type { FilesService } from './files';
 import type { HapticsService } from './haptics';
@@ -17,6 +18,7 @@ import type { LinksService } from './links';
 import type { LocalizationService } from './localization';
 import type { LocationService } from './location';
 import type { MapService } from './map';
+import type { MessageHighlightsService } from './messageHighlights';
 import type { NetworkService } from './network';
 import type { NfcService } from './nfc';
 import type { NotificationsService } from './notifications';
@@ -25,9 +27,11 @@ import type { ScannerService } from './scanner';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
+import type { SystemSearchService } from './systemSearch';
 import type { TranslationService } from './translation';
 import type { WakeLockService } from './wakeLock';
 import type { WalletService } from './wallet';
+import type { WidgetsService } from './widgets';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface Services {
@@ -35,6 +39,7 @@ export interface Services {
   calendar: CalendarService;
   clipboard: ClipboardService;
   config: AppConfig;
+  countdown: CountdownService;
   DatePicker: ComponentType<DatePickerProps>;
   files: FilesService;
   haptics: HapticsService;
@@ -44,6 +49,7 @@ export interface Services {
   localization: LocalizationService;
   location: LocationService;
   map: MapService;
+  messageHighlights: MessageHighlightsService;
   network: NetworkService;
   nfc: NfcService;
   notifications: NotificationsService;
@@ -52,9 +58,11 @@ export interface Services {
   secureStorage: SecureStorage;
   sharing: SharingService;
   socialSignIn: SocialSignInService;
+  systemSearch: SystemSearchService;
   translation: TranslationService;
   wakeLock: WakeLockService;
   wallet: WalletService;
+  widgets: WidgetsService;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -2,6 +2,7 @@ export type * from './backgroundWork';
 export type * from './calendar';
 export type * from './clipboard';
 export type * from './config';
+export type * from './countdown';
 export type * from './datePicker';
 export type * from './files';
 export type * from './haptics';
@@ -11,6 +12,7 @@ export type * from './links';
 export type * from './localization';
 export type * from './location';
 export type * from './map';
+export type * from './messageHighlights';
 export type * from './network';
 export type * from './nfc';
 export type * from './notifications';
@@ -20,9 +22,11 @@ export type * from './scanner';
 export type * from './secureStorage';
 export type * from './sharing';
 export type * from './socialSignIn';
+export type * from './systemSearch';
 export type * from './translation';
 export type * from './wakeLock';
 export type * from './wallet';
+export type * from './widgets';
 export {
   ServicesProvider,
   useServices,

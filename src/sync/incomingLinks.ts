@@ -50,8 +50,8 @@ export async function startIncomingLinks({
     const link = url === null ? null : parseLink(url);
     if (link?.kind === 'signIn') {
       store.setState({ signInToken: link.token });
-    } else if (link?.kind === 'share') {
-      setPendingItem({ ...link.item, isShared: true });
+    } else if (link) {
+      setPendingItem({ ...link.item, isShared: link.kind === 'share' });
     }
   }
 

@@ -1,24 +1,32 @@
 import { z } from 'zod';
-import { ITEM_TYPES } from '../itemRoutes';
+import { ITEM_TYPES, type ItemType, SHORTCUT_NAMES } from '../itemRoutes';
 
 // React Native's URL class cannot parse a custom scheme. The host is not
 // checked, because the system delivers only the app's associated domains.
 const LINK_ORIGIN = /^(?:damla:\/\/|https?:\/\/[^/]+)\/?/i;
 const SIGN_IN_PATH = /^sign-in\/?(?:\?[^#]*)?#token=([\w-]+)/;
-const SHARE_PATH = /^share\/([\w-]+)\/([\w-]+)\/?(?:[?#]|$)/;
+const ITEM_PATH = /^(share|open)\/([\w-]+)\/([\w-]+)\/?(?:[?#]|$)/;
 
-/** The `id` of an invite is its join code. */
+/** The `id` of an invite is its join code, and that of a shortcut is its name. */
+function isValidId(type: ItemType, id: string): boolean {
+  if (type === 'shortcut') {
+    return SHORTCUT_NAMES.includes(id);
+  }
+  return type === 'invite' || z.regexes.guid.test(id);
+}
+
 export const itemReferenceSchema = z
   .object({
     type: z.enum(ITEM_TYPES),
     id: z.string(),
   })
-  .refine(({ type, id }) => type === 'invite' || z.regexes.guid.test(id));
+  .refine(({ type, id }) => isValidId(type, id));
 
 export type ItemReference = z.infer<typeof itemReferenceSchema>;
 
 type AppLink =
-  { kind: 'signIn'; token: string } | { kind: 'share'; item: ItemReference };
+  | { kind: 'signIn'; token: string }
+  | { kind: 'share' | 'open'; item: ItemReference };
 
 /** Parse a `damla://` or public web link. Returns null for one that the app has no screen for. */
 export function parseLink(url: string): AppLink | null {
@@ -29,7 +37,12 @@ export function parseLink(url: string): AppLink | null {
     return { kind: 'signIn', token };
   }
 
-  const [, type, id] = SHARE_PATH.exec(path) ?? [];
+  const [, prefix, type, id] = ITEM_PATH.exec(path) ?? [];
   const { data: item } = itemReferenceSchema.safeParse({ type, id });
-  return item ? { kind: 'share', item } : null;
+  return item ? { kind: prefix === 'share' ? 'share' : 'open', item } : null;
+}
+
+/** Return a link that opens an item without adding it to Shared with You. */
+export function buildItemLink(type: ItemType, id: string): string {
+  return `damla://open/${type}/${id}`;
 }

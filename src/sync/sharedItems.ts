@@ -1,24 +1,46 @@
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { SessionTask } from '../auth/sessionTasks';
+import type { Cleanup, SessionTask } from '../auth/sessionTasks';
 import { useRuntime } from '../runtimeContext';
+import type { MessageHighlightsService } from '../services';
 import { readStoredJson } from '../utils/storedJson';
-import { type ItemReference, itemReferenceSchema } from './parseLink';
+import {
+  type ItemReference,
+  itemReferenceSchema,
+  parseLink,
+} from './parseLink';
 
 const SHARED_ITEMS_KEY = 'sharedItems';
 
 export const MAX_SHARED_ITEMS = 10;
 
-/** The items whose share links the signed-in user opened, newest first. */
+interface SharedItemsState {
+  /** The items whose share links the signed-in user opened, newest first. */
+  items: ItemReference[];
+  /** The items that contacts sent in Messages, in the system's order. */
+  highlights: ItemReference[];
+}
+
 export interface SharedItems {
-  store: StoreApi<{ items: ItemReference[] }>;
+  store: StoreApi<SharedItemsState>;
   addItem(item: ItemReference): void;
   removeItem(id: string): void;
   startPersistence: SessionTask;
+  observeHighlights(service: MessageHighlightsService): Cleanup;
+}
+
+function parseHighlights(urls: string[]): ItemReference[] {
+  return urls
+    .map(parseLink)
+    .flatMap(link => (link?.kind === 'share' ? link.item : []))
+    .slice(0, MAX_SHARED_ITEMS);
 }
 
 export function createSharedItems(): SharedItems {
-  const store = createStore<{ items: ItemReference[] }>(() => ({ items: [] }));
+  const store = createStore<SharedItemsState>(() => ({
+    items: [],
+    highlights: [],
+  }));
 
   function getItemsExcept(id: string): ItemReference[] {
     return store.getState().items.filter(item => item.id !== id);
@@ -31,6 +53,15 @@ export function createSharedItems(): SharedItems {
       store.setState({ items: items.slice(0, MAX_SHARED_ITEMS) });
     },
     removeItem: id => store.setState({ items: getItemsExcept(id) }),
+    observeHighlights(service) {
+      const unsubscribe = service.subscribe(urls =>
+        store.setState({ highlights: parseHighlights(urls) }),
+      );
+      return () => {
+        unsubscribe();
+        store.setState({ highlights: [] });
+      };
+    },
     async startPersistence({ storage }) {
       const storedItems = await readStoredJson(
         storage,
@@ -52,6 +83,9 @@ export function createSharedItems(): SharedItems {
 
 export function useSharedItems() {
   const { store, removeItem } = useRuntime().sharedItems;
-  const { items } = useStore(store);
-  return { items, removeItem };
+  const { items, highlights } = useStore(store);
+  const itemsById = new Map(
+    [...highlights, ...items].map(item => [item.id, item]),
+  );
+  return { items: [...itemsById.values()], removeItem };
 }

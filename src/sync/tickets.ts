@@ -1,4 +1,8 @@
-import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
+import {
+  InfiniteQueryObserver,
+  noop,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { listRegistrationsInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
 import type { Cleanup } from '../auth/sessionTasks';
 import type { AppRuntime } from '../runtime';
@@ -15,12 +19,20 @@ export function getUpcomingTicketsOptions() {
   };
 }
 
-/** Keep upcoming tickets in the offline cache, even if the user never opens them while online. */
-export function startTicketSync({ queryClient }: AppRuntime): Cleanup {
+/** Keep the query of upcoming tickets active, and call `listener` when its state changes. */
+export function observeTickets(
+  queryClient: QueryClient,
+  listener: () => void,
+): () => void {
   const observer = new InfiniteQueryObserver(queryClient, {
     ...getUpcomingTicketsOptions(),
     initialPageParam: {},
     getNextPageParam: page => page.nextCursor,
   });
-  return observer.subscribe(noop);
+  return observer.subscribe(listener);
+}
+
+/** Keep upcoming tickets in the offline cache, even if the user never opens them while online. */
+export function startTicketSync({ queryClient }: AppRuntime): Cleanup {
+  return observeTickets(queryClient, noop);
 }

@@ -4,6 +4,7 @@ import { FakeStates } from './FakeStates';
 import { HealthControls } from './HealthControls';
 import { Mailbox } from './Mailbox';
 import { ScanControls } from './ScanControls';
+import { SurfaceControls } from './surfaces/SurfaceControls';
 import { TestLogins } from './TestLogins';
 import { WalletAndCalendar } from './wallet/WalletAndCalendar';
 
@@ -16,6 +17,7 @@ export function DevControls(preview: PreviewHandle) {
       <WalletAndCalendar {...preview} />
       <HealthControls {...preview} />
       <ScanControls {...preview} />
+      <SurfaceControls {...preview} />
       <FakeStates {...preview} />
     </>
   );

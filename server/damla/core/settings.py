@@ -12,6 +12,7 @@ from damla.gateways.settings import GatewaySettings
 MIN_SECRET_KEY_LENGTH = 32
 # Below AnyIO's 40 worker threads, so that a transaction holding a lock always gets a thread.
 MAX_DATABASE_POOL_SIZE = 32
+SHA256_FINGERPRINT = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
 
 
 def _normalize_base_url(url: str) -> str:
@@ -41,6 +42,9 @@ class Settings(DatabaseSettings, GatewaySettings, WalletSettings):
     support_email: EmailStr | None = None
     app_store_url: HttpUrl | None = None
     google_play_url: HttpUrl | None = None
+    android_cert_fingerprints: str | None = Field(
+        default=None, pattern=f"^{SHA256_FINGERPRINT}(,{SHA256_FINGERPRINT})*$"
+    )
 
     def get_support_email(self) -> str:
         return self.support_email or parseaddr(self.mail_from)[1]

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from damla.website import (
     account_deletion,
+    app_association,
     blood_requests,
     communities,
     events,
@@ -14,6 +15,7 @@ from damla.website import (
 
 router = APIRouter()
 router.include_router(account_deletion.router)
+router.include_router(app_association.router)
 router.include_router(blood_requests.router)
 router.include_router(communities.router)
 router.include_router(events.router)

@@ -1,7 +1,6 @@
-import { createFormatters } from '@damla/common/formatters';
-import { findBestLanguage } from '@damla/common/languages';
 import { describeNotification } from '@damla/common/notificationText';
 import type { NotificationResponse } from '../../api/generated';
+import { createAppFormatters } from '../../i18n/createAppFormatters';
 import type { AppRuntime } from '../../runtime';
 import type { DeviceNotification, NotificationChannel } from '../../services';
 import type { ItemReference } from '../parseLink';
@@ -31,11 +30,7 @@ function buildDeviceNotification(
 ): DeviceNotification {
   const { i18n, services } = runtime;
   const t = i18n.getFixedT(null, 'common');
-  const formatters = createFormatters(
-    t,
-    findBestLanguage([i18n.language]),
-    services.localization.getTimeZone(),
-  );
+  const formatters = createAppFormatters(i18n, services);
   const channel = selectChannel(runtime, notification);
 
   return {

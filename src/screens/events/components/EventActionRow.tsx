@@ -9,6 +9,7 @@ import { getDirectionsDestination } from '../../../components/opportunities/oppo
 import { useServices } from '../../../services';
 import { spacingScale } from '../../../theme/spacingScale';
 import { CalendarAction } from './CalendarAction';
+import { CountdownAction } from './CountdownAction';
 import { EventAction } from './EventAction';
 import { WalletAction } from './WalletAction';
 
@@ -35,6 +36,7 @@ export function EventActionRow({
       {!hasEnded && event.registration?.status === 'registered' && (
         <WalletAction registrationId={event.registration.id} />
       )}
+      <CountdownAction event={event} />
       <EventAction
         icon={Camera}
         label={t('photo.action')}

@@ -4,7 +4,7 @@ import type { IconComponent } from '../../../components/ThemedIcon';
 import { useServices } from '../../../services';
 
 interface SettingsDialogProps {
-  permission: 'calendar' | 'location';
+  permission: 'calendar' | 'countdown' | 'location';
   icon: IconComponent;
   isOpen: boolean;
   onClose: () => void;

@@ -1,5 +1,4 @@
 <resources>
     <color name="accent">#5243C9</color>
-    <color name="brand">#5B4DFF</color>
     <color name="page_background">#F9FAFB</color>
 </resources>

@@ -1,0 +1,71 @@
+import Timer from 'lucide-react-native/icons/timer';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { EventResponse } from '../../../api/generated';
+import { getEventState } from '../../../components/events/eventState';
+import { showToast } from '../../../components/showToast';
+import { useRuntime } from '../../../runtimeContext';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { EventAction } from './EventAction';
+import { SettingsDialog } from './SettingsDialog';
+
+/** Renders nothing unless the user holds a seat at an event that has not started. */
+export function CountdownAction({ event }: { event: EventResponse }) {
+  const { t } = useTranslation('events');
+  const { countdowns } = useRuntime();
+  const now = useCurrentTime();
+  const isActive = useStore(countdowns.store, ({ events }) =>
+    events.some(({ id }) => id === event.id),
+  );
+  const [isDenied, setIsDenied] = useState(false);
+  const hasStarted = Date.parse(event.startAt) <= now;
+  if (hasStarted || getEventState(event, now) !== 'registered') {
+    return null;
+  }
+
+  async function startCountdown() {
+    const outcome = await countdowns.addEvent(event);
+    if (outcome === 'denied') {
+      setIsDenied(true);
+    } else if (outcome !== 'finished') {
+      showToast({
+        tone: 'success',
+        title: t(`countdown.${outcome}.title`),
+        message: t(`countdown.${outcome}.message`),
+      });
+    }
+  }
+
+  async function stopCountdown() {
+    await countdowns.removeEvent(event.id);
+    showToast({ message: t('countdown.stopped') });
+  }
+
+  async function toggleCountdown() {
+    try {
+      await (isActive ? stopCountdown() : startCountdown());
+    } catch {
+      showToast({ tone: 'danger', message: t('countdown.failed') });
+    }
+  }
+
+  return (
+    <>
+      <EventAction
+        icon={isActive ? TimerOff : Timer}
+        tone={isActive ? 'success' : 'brand'}
+        label={t('countdown.action')}
+        aria-label={t(isActive ? 'countdown.stop' : 'countdown.start')}
+        onPress={toggleCountdown}
+      />
+      <SettingsDialog
+        permission="countdown"
+        icon={Timer}
+        isOpen={isDenied}
+        onClose={() => setIsDenied(false)}
+      />
+    </>
+  );
+}
