@@ -1,6 +1,6 @@
-export const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
-export const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Keep the character order of a phone number, code or blood type inside right-to-left text. */
 export function isolateLeftToRight(text: string): string {

@@ -121,6 +121,11 @@ export function createDateFormatters(
     return toAsciiDigits(moment(instant).locale(language).from(now));
   }
 
+  /** `8 minutes ago`. A device clock that is behind the server's never yields a future time. */
+  function formatElapsedTime(instant: string, now = Date.now()): string {
+    return formatRelativeTime(Math.min(Date.parse(instant), now), now);
+  }
+
   return {
     formatCalendarDate,
     formatTimeOfDay,
@@ -128,6 +133,7 @@ export function createDateFormatters(
     formatDateRange,
     formatTimeRange,
     formatRelativeTime,
+    formatElapsedTime,
   };
 }
 

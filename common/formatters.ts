@@ -5,6 +5,8 @@ import type { BloodType } from './generated';
 import { type Language, LANGUAGES } from './languages';
 import { formatLocalNumber } from './numbers';
 
+const MIN_TRUNCATED_AMOUNT = 100;
+
 /** The API sends money and rates as decimal strings. */
 type Numeric = number | string;
 
@@ -55,6 +57,14 @@ export function createFormatters(
     return formatMoney(amount, currency, isWhole ? 0 : undefined);
   }
 
+  /** For a statistic, which has no room for the decimals of a large `amount`. */
+  function formatCompactMoney(amount: number, currency: string): string {
+    return formatShortMoney(
+      amount >= MIN_TRUNCATED_AMOUNT ? Math.floor(amount) : amount,
+      currency,
+    );
+  }
+
   function formatHours(hours: Numeric): string {
     return t('units.hours', { count: Number(hours) });
   }
@@ -88,6 +98,7 @@ export function createFormatters(
     formatPercent,
     formatMoney,
     formatShortMoney,
+    formatCompactMoney,
     formatHours,
     formatBloodType,
     formatSpokenBloodType,

@@ -1,12 +1,12 @@
 export type TextDirection = 'ltr' | 'rtl';
 
 /** Poppins lacks Cyrillic, Arabic script and Hausa's hooked letters. */
-export type FontFamily = 'Poppins' | 'Montserrat' | 'Vazirmatn';
+type Typeface = 'Poppins' | 'Montserrat' | 'Vazirmatn';
 
 interface LanguageDefinition {
   nativeName: string;
   direction: TextDirection;
-  fontFamily: FontFamily;
+  fontFamily: Typeface;
 }
 
 export const LANGUAGES = {

@@ -13,11 +13,8 @@ export function toAsciiDigits(text: string): string {
   );
 }
 
-/** Parse a non-negative integer in ASCII, Arabic or Persian digits; null for any other `text`. */
-export function parseInteger(text: string): number | null {
-  const digits = toAsciiDigits(text).trim();
-  return /^\d+$/.test(digits) ? Number(digits) : null;
-}
+// Constructing an Intl formatter is slow on Hermes, and a list row needs several.
+const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /**
  * Format `value` with the separators of `language`. Digits are ASCII in every
@@ -28,5 +25,11 @@ export function formatLocalNumber(
   language: string,
   options?: Intl.NumberFormatOptions,
 ): string {
-  return toAsciiDigits(value.toLocaleString(language, options));
+  const cacheKey = JSON.stringify([language, options]);
+  let format = numberFormats.get(cacheKey);
+  if (!format) {
+    format = new Intl.NumberFormat(language, options);
+    numberFormats.set(cacheKey, format);
+  }
+  return toAsciiDigits(format.format(value));
 }

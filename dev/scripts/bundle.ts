@@ -5,6 +5,10 @@ import path from 'node:path';
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'build';
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_BYTECODE_MEGABYTES = 8;
+
+/** The flags of the native builds. The source map takes the debug information out of the bytecode. */
+const HERMES_RELEASE_FLAGS = ['-O', '-output-source-map'];
 
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -45,21 +49,31 @@ function compileBytecode(platform: string, bundlePath: string): string {
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   execFileSync(
     getHermesCompilerPath(),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [
+      ...HERMES_RELEASE_FLAGS,
+      '-w',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     { stdio: 'inherit' },
   );
   return bytecodePath;
 }
 
-function printFileSize(filePath: string): void {
-  const megabytes = statSync(filePath).size / BYTES_PER_MEGABYTE;
-  console.log(`${filePath}: ${megabytes.toFixed(2)} MB`);
+function checkBytecodeSize(bytecodePath: string): void {
+  const megabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
+  console.log(`${bytecodePath}: ${megabytes.toFixed(2)} MB`);
+  if (megabytes >= MAX_BYTECODE_MEGABYTES) {
+    console.error(
+      `${bytecodePath} must be smaller than ${MAX_BYTECODE_MEGABYTES} MB.`,
+    );
+    process.exitCode = 1;
+  }
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of PLATFORMS) {
-  const bundlePath = buildBundle(platform);
-  const bytecodePath = compileBytecode(platform, bundlePath);
-  printFileSize(bundlePath);
-  printFileSize(bytecodePath);
+  checkBytecodeSize(compileBytecode(platform, buildBundle(platform)));
 }

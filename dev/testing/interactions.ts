@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 /** Wait for the button whose accessible name matches `name`, then press it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -8,4 +8,9 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Wait for the radio option whose accessible name matches `name`, then press it. */
 export async function selectOption(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** Advance Jest's fake timers by `durationMs`, and render the updates that they cause. */
+export async function advanceTimers(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -12,11 +12,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('react-native-reanimated').setUpTests();
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
-// The first render of a screen also evaluates its modules.
-require('@testing-library/react-native').configure({
-  asyncUtilTimeout: 15_000,
+// Configured on import, because loading the renderer would dominate a test that does not use it.
+jest.mock('@testing-library/react-native', () => {
+  // Registered first: the library's own cleanup lets timers update the tree outside act().
+  global.afterEach(() => library.cleanupAsync());
+
+  const library = jest.requireActual('@testing-library/react-native');
+  // The first render of a screen also evaluates its modules.
+  library.configure({ asyncUtilTimeout: 15_000 });
+  return library;
 });
 
 // The cache's garbage-collection timers must not keep Jest's process alive.

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
   useNavigation,
 } from '@react-navigation/native';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, cleanupAsync } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { App } from '../../src/App';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
@@ -17,6 +17,7 @@ import {
 
 /** Launch the whole app. */
 export async function renderApp(options?: TestOptions): Promise<TestContext> {
+  await cleanupAsync();
   const context = await startRuntime(options);
   await renderAsync(<App runtime={context.runtime} />);
   return context;

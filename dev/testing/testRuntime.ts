@@ -1,5 +1,4 @@
 import type { TranslatedLanguage } from '@damla/common/languages';
-import { cleanupAsync } from '@testing-library/react-native';
 import { saveSession } from '../../src/auth/storedSession';
 import { type AppRuntime, createAppRuntime } from '../../src/runtime';
 import { createFakeServices, type FakeServices } from '../fakes';
@@ -74,7 +73,6 @@ async function stopRuntime(): Promise<void> {
   const { auth, connectivity, incomingLinks, queryClient } = activeRuntime;
   activeRuntime = null;
 
-  await cleanupAsync();
   connectivity.stop();
   incomingLinks.stop();
   const { session } = auth.store.getState();

@@ -112,6 +112,7 @@ test('empty states and first badge', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('communities:title')).click();
   await saveScreenshot('community-list-empty');
 
+  await phone.getControl(t('components:back')).click();
   await awardPoints(await createVerifiedOrganisation(), volunteer, 40);
   await phone.getText(t('me:badges.celebration')).waitFor();
   await saveScreenshot('me-badge-celebration');

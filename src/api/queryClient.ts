@@ -8,6 +8,8 @@ export { invalidateTags } from '@damla/common/api/invalidation';
 function subscribeToAppFocus(
   setFocused: (isFocused: boolean) => void,
 ): () => void {
+  // A background task starts the process without any change of state.
+  setFocused(AppState.currentState !== 'background');
   const subscription = AppState.addEventListener('change', state =>
     setFocused(state === 'active'),
   );

@@ -10,7 +10,7 @@ import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { spacingScale } from '../theme/spacingScale';
 import { useTheme } from '../theme/useTheme';
-import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { getButtonColors, type ActionButtonVariant } from './buttonColors';
 import { PressableSurface } from './PressableSurface';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -22,7 +22,7 @@ import {
 export interface ActionButtonProps extends DisabledReasonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: ActionButtonVariant;
   tone?: Tone;
   size?: 'regular' | 'small';
   icon?: IconComponent;

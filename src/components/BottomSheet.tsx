@@ -1,5 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useRef, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,9 +34,16 @@ export function BottomSheet({ isOpen, ...contentProps }: BottomSheetProps) {
 function PresentedSheet(contentProps: SheetContentProps) {
   const { isTall = false, onClose } = contentProps;
   const { isReducedMotion } = useTheme();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBackPress(onClose);
+
+  // The sheet is drawn above the navigator, so it would cover a screen that a notification opens.
+  useEffect(
+    () => navigation.addListener('blur', () => onClose()),
+    [navigation, onClose],
+  );
 
   useLayoutEffect(() => {
     const modal = modalRef.current;

@@ -1,4 +1,5 @@
 import type { Tone } from '@damla/common/palette';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +9,10 @@ import { shadowStyles } from '../theme/shadowStyles';
 import { spacingScale } from '../theme/spacingScale';
 import { useTheme } from '../theme/useTheme';
 import { ActionButton } from './ActionButton';
+import { CenteredHeading } from './CenteredHeading';
 import { NoticeBanner } from './NoticeBanner';
 import { SuccessEmblem } from './SuccessEmblem';
 import type { IconComponent } from './ThemedIcon';
-import { ThemedText } from './ThemedText';
 import { TONE_ICONS } from './toneIcons';
 
 interface ConfirmDialogProps {
@@ -49,6 +50,8 @@ export function ConfirmDialog({
   const { isReducedMotion } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A native modal would cover a screen that a notification opens.
+  const isScreenFocused = useIsFocused();
 
   function handleRequestClose() {
     if (!isLoading) {
@@ -59,7 +62,7 @@ export function ConfirmDialog({
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -82,14 +85,7 @@ export function ConfirmDialog({
             style={styles.dialog}
           >
             <SuccessEmblem icon={icon} tone={tone} size={96} />
-            <View style={styles.group}>
-              <ThemedText role="heading" variant="heading" isCentered>
-                {title}
-              </ThemedText>
-              <ThemedText color="secondary" isCentered>
-                {message}
-              </ThemedText>
-            </View>
+            <CenteredHeading title={title} message={message} />
             {error ? <NoticeBanner tone="danger" message={error} /> : null}
             <View style={styles.group}>
               <ActionButton

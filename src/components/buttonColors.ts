@@ -1,10 +1,10 @@
 import type { Tone } from '@damla/common/palette';
 import type { ForegroundColor, Theme } from '../theme/theme';
 
-export type ButtonVariant = 'solid' | 'outline' | 'tinted' | 'ghost';
+export type ActionButtonVariant = 'solid' | 'outline' | 'tinted' | 'ghost';
 
 interface ButtonAppearance {
-  variant: ButtonVariant;
+  variant: ActionButtonVariant;
   tone: Tone;
   isDisabled: boolean;
 }

@@ -11,9 +11,12 @@ export interface ToastContent {
   tone?: Tone;
 }
 
+let latestTone: Tone | undefined;
+
 /** Displays a toast in `ToastHost` and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
   const { title, message, tone } = content;
+  latestTone = tone;
   Toast.show({
     type: 'message',
     props: content,
@@ -22,4 +25,11 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(
     title ? `${title}. ${message}` : message,
   );
+}
+
+/** A failure concerns the screen that it occurred on, whereas a confirmation can follow a navigation. */
+export function hideFailureToast(): void {
+  if (latestTone === 'danger' || latestTone === 'warning') {
+    Toast.hide();
+  }
 }

@@ -57,6 +57,8 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     maxWidth: 420,
     flexDirection: 'row',
     overflow: 'hidden',
+    // The controls beneath a toast stay usable.
+    pointerEvents: 'none',
     borderRadius: cornerRadii.lg,
     backgroundColor: colorScheme === 'dark' ? colors.muted : colors.card,
     ...shadowStyles.floating,

@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, calls `onBackPress` instead of navigating back. */
+/** While its screen is focused, calls `onBackPress` instead of navigating back. */
 export function useAndroidBackPress(onBackPress: () => void): void {
+  const isScreenFocused = useIsFocused();
   const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isScreenFocused) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +19,5 @@ export function useAndroidBackPress(onBackPress: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isScreenFocused]);
 }

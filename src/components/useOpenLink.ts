@@ -1,19 +1,19 @@
-import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { useLanguage } from '@damla/common/useLanguage';
-import { useServices } from '../services';
+import { useTranslation } from 'react-i18next';
+import { useServices, type DirectionsDestination } from '../services';
 import { showToast } from './showToast';
 
-/** Open pages in the browser. A failure is displayed as a toast. */
+/** Open the browser or the maps app. A failure is displayed as a toast. */
 export function useOpenLink() {
+  const { t } = useTranslation('components');
   const { config, links } = useServices();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
 
   function openUrl(url: string) {
     links
       .openUrl(url)
-      .catch(error =>
-        showToast({ tone: 'danger', message: getErrorMessage(error) }),
+      .catch(() =>
+        showToast({ tone: 'danger', message: t('error.browserFailed') }),
       );
   }
 
@@ -21,5 +21,13 @@ export function useOpenLink() {
     openUrl(`${config.apiUrl}/${page}?lang=${language}`);
   }
 
-  return { openUrl, openWebsitePage };
+  function openDirections(destination: DirectionsDestination) {
+    links
+      .openDirections(destination)
+      .catch(() =>
+        showToast({ tone: 'danger', message: t('error.mapsFailed') }),
+      );
+  }
+
+  return { openUrl, openWebsitePage, openDirections };
 }

@@ -4,6 +4,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { type PropsWithChildren, useMemo } from 'react';
+import { hideFailureToast } from '../components/showToast';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 
@@ -31,7 +32,11 @@ export function ThemedNavigationContainer({ children }: PropsWithChildren) {
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} direction={theme.direction}>
+    <NavigationContainer
+      theme={navigationTheme}
+      direction={theme.direction}
+      onStateChange={hideFailureToast}
+    >
       {children}
     </NavigationContainer>
   );

@@ -3,8 +3,8 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestSummary } from '../../api/generated';
 import { respondToBloodRequestMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { useCurrentUser } from '../../auth/useCurrentUser';
 import { ActionButton, type ActionButtonProps } from '../ActionButton';
+import { useIsIncompatible } from './useIsIncompatible';
 
 interface OfferHelpButtonProps extends Pick<ActionButtonProps, 'size'> {
   request: BloodRequestSummary;
@@ -32,13 +32,11 @@ export function OfferHelpButton({
       variant={isIncompatible ? 'outline' : 'solid'}
       size={size}
       requiresNetwork
-      isLoading={offer.isPending}
+      // A list recycles this button for other requests while one is pending.
+      isLoading={
+        offer.isPending && offer.variables.path.request_id === request.id
+      }
       onPress={() => offer.mutate({ path: { request_id: request.id } })}
     />
   );
-}
-
-/** False for a user of unknown type, who may well be a match. */
-export function useIsIncompatible(request: BloodRequestSummary): boolean {
-  return useCurrentUser().bloodType !== 'unknown' && !request.isMatch;
 }

@@ -2,8 +2,8 @@ import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useTranslation } from 'react-i18next';
 import { listBloodRequestsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { SectionHeader } from '../SectionHeader';
+import { ShowMoreLink } from '../ShowMoreLink';
 import { BloodRequestCard } from './BloodRequestCard';
-import { ShowMoreLink } from './ShowMoreLink';
 
 const PAGE_SIZE = 3;
 

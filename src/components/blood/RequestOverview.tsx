@@ -2,12 +2,14 @@ import { isolateText } from '@damla/common/bidi';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BloodRequestSummary } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
 import { spacingScale } from '../../theme/spacingScale';
+import { useCurrentTime } from '../../utils/useCurrentTime';
 import { ProgressBar } from '../ProgressBar';
 import { ThemedText } from '../ThemedText';
 import { BloodTypeTile } from './BloodTypeTile';
 import { RequestStatusTag } from './RequestStatusTag';
-import { useElapsedTime } from './useElapsedTime';
+import { useDonorCountLabel } from './useDonorCountLabel';
 
 export interface RequestProps {
   request: BloodRequestSummary;
@@ -52,20 +54,10 @@ export function RequestOverview({ request }: RequestProps) {
   );
 }
 
-export function useDonorCountLabel({
-  status,
-  responderCount: count,
-}: BloodRequestSummary): string {
-  const { t } = useTranslation('blood');
-  if (status !== 'open') {
-    return t('donors.answered', { count });
-  }
-  return count > 0 ? t('donors.coming', { count }) : t('donors.noneYet');
-}
-
 function PostedCaption({ request }: RequestProps) {
   const { t } = useTranslation('blood');
-  const time = useElapsedTime(request.createdAt);
+  const { formatElapsedTime } = useFormatters();
+  const time = formatElapsedTime(request.createdAt, useCurrentTime());
 
   return (
     <ThemedText variant="caption" color="caption">

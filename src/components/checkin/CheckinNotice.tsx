@@ -8,8 +8,8 @@ import { spacingScale } from '../../theme/spacingScale';
 import { ContentCard } from '../ContentCard';
 import { InfoRow } from '../InfoRow';
 import { NoticeBanner } from '../NoticeBanner';
+import { canRequestCheckin } from './canRequestCheckin';
 import { RequestCheckinButton } from './RequestCheckinButton';
-import { canRequestCheckin } from './useCheckinRequest';
 
 /** An unfinished check-in: queued, or missed and still open to a request. */
 export function CheckinNotice({ event }: { event: EventResponse }) {

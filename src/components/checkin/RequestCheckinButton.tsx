@@ -2,7 +2,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import type { EventResponse } from '../../api/generated';
 import { ActionButton, type ActionButtonProps } from '../ActionButton';
-import { canRequestCheckin, useCheckinRequest } from './useCheckinRequest';
+import { canRequestCheckin } from './canRequestCheckin';
+import { useCheckinRequest } from './useCheckinRequest';
 
 interface RequestCheckinButtonProps extends Pick<
   ActionButtonProps,

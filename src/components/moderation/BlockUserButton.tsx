@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blockUserMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { ActionButton } from '../ActionButton';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { SecondaryButton } from '../SecondaryButton';
 import { showToast } from '../showToast';
+import { useConfirmedMutation } from '../useConfirmedMutation';
 import { BLOCK_TAGS } from './blockTags';
 
 interface BlockUserButtonProps {
@@ -15,38 +14,32 @@ interface BlockUserButtonProps {
 
 export function BlockUserButton({ userId, onBlocked }: BlockUserButtonProps) {
   const { t } = useTranslation('moderation');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const block = useMutation({
-    ...blockUserMutation(),
-    meta: { invalidates: BLOCK_TAGS },
-    onSuccess() {
-      showToast({ message: t('block.done') });
-      onBlocked();
+  const { openDialog, dialogProps } = useConfirmedMutation(
+    {
+      ...blockUserMutation(),
+      meta: { invalidates: BLOCK_TAGS },
+      onSuccess() {
+        showToast({ message: t('block.done') });
+        onBlocked();
+      },
     },
-    onSettled: () => setIsConfirming(false),
-  });
+    { path: { user_id: userId } },
+  );
 
   return (
     <>
-      <ActionButton
-        variant="ghost"
-        tone="neutral"
-        size="small"
+      <SecondaryButton
         icon={Ban}
         label={t('block.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        {...dialogProps}
         tone="danger"
         icon={Ban}
         title={t('block.title')}
         message={t('block.message')}
         confirmLabel={t('block.confirm')}
-        isLoading={block.isPending}
-        requiresNetwork
-        onConfirm={() => block.mutate({ path: { user_id: userId } })}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

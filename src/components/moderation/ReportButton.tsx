@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import type { RootRouteParams } from '../../routes';
-import { ActionButton } from '../ActionButton';
+import { SecondaryButton } from '../SecondaryButton';
 
 export function ReportButton({
   itemType,
@@ -12,10 +12,7 @@ export function ReportButton({
   const navigation = useNavigation();
 
   return (
-    <ActionButton
-      variant="ghost"
-      tone="neutral"
-      size="small"
+    <SecondaryButton
       icon={Flag}
       label={t(`report.actions.${itemType}`)}
       onPress={() => navigation.navigate('ReportForm', { itemType, itemId })}

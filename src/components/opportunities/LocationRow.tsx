@@ -1,13 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services';
 import { InfoRow } from '../InfoRow';
 import { TextLink } from '../TextLink';
+import { useOpenLink } from '../useOpenLink';
 import { getDirectionsDestination, type Opportunity } from './opportunity';
 
 export function LocationRow({ opportunity }: { opportunity: Opportunity }) {
   const { t } = useTranslation('opportunities');
-  const { links } = useServices();
+  const { openDirections } = useOpenLink();
 
   return (
     <InfoRow
@@ -17,9 +17,7 @@ export function LocationRow({ opportunity }: { opportunity: Opportunity }) {
       trailing={
         <TextLink
           label={t('directions')}
-          onPress={() =>
-            links.openDirections(getDirectionsDestination(opportunity))
-          }
+          onPress={() => openDirections(getDirectionsDestination(opportunity))}
         />
       }
     />

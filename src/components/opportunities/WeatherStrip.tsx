@@ -6,17 +6,17 @@ import {
   getWeatherOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { toIsoDate } from '@damla/common/timeZones';
-import { useServices } from '../../services';
 import { spacingScale } from '../../theme/spacingScale';
 import { ContentCard } from '../ContentCard';
 import { TextLink } from '../TextLink';
+import { useOpenLink } from '../useOpenLink';
 import type { Opportunity } from './opportunity';
 import { WeatherDay } from './WeatherDay';
 
 /** The next three days at the opportunity's location. Renders nothing without a forecast. */
 export function WeatherStrip({ opportunity }: { opportunity: Opportunity }) {
   const { t } = useTranslation('opportunities');
-  const { links } = useServices();
+  const { openUrl } = useOpenLink();
   const { lat, lon, startAt, timeZone } = opportunity;
   const { data: config } = useQuery(getConfigOptions());
   const { data: forecast, isError } = useQuery({
@@ -45,7 +45,7 @@ export function WeatherStrip({ opportunity }: { opportunity: Opportunity }) {
         color="caption"
         label={t('weather.attribution', { name: forecast.attribution.name })}
         style={styles.attribution}
-        onPress={() => links.openUrl(forecast.attribution.url)}
+        onPress={() => openUrl(forecast.attribution.url)}
       />
     </View>
   );

@@ -12,7 +12,7 @@ import { PaginatedList } from '../../components/PaginatedList';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
 import { DonorCard } from './components/DonorCard';
-import { renderFeedRow } from './components/FeedRowView';
+import { renderFeedRow } from './components/renderFeedRow';
 import { HospitalIllustration } from './components/HospitalIllustration';
 import { RequestSkeleton } from './components/RequestSkeleton';
 import { useBloodFeed } from './hooks/useBloodFeed';

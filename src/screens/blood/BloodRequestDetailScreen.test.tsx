@@ -46,6 +46,29 @@ test('directions pass the name and address of the hospital as text', async () =>
   ]);
 });
 
+test('a phone without a maps app says so', async () => {
+  const { services } = await renderDetail();
+  services.links.openDirections = () =>
+    Promise.reject(new Error('No handler.'));
+
+  await pressButton('Get directions');
+
+  expect(await screen.findByText(/couldn’t open a maps app/)).toBeOnTheScreen();
+});
+
+test('the contact phone never reaches unencrypted storage', async () => {
+  const { runtime, services } = await renderDetail(ANSWERED);
+  const getStoredText = () =>
+    JSON.stringify(services.keyValueStorage.store.getState());
+
+  runtime.queryClient.setQueryData(['marker'], 'saved after the detail');
+  await waitFor(() =>
+    expect(getStoredText()).toContain('saved after the detail'),
+  );
+
+  expect(getStoredText()).not.toContain(CONTACT_PHONE);
+});
+
 test('a responder can call the contact phone', async () => {
   const { services } = await renderDetail(ANSWERED);
 

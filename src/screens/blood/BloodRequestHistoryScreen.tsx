@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useOpenTab } from '../../components/useOpenTab';
 import type { ScreenProps } from '../../routes';
 import { HospitalIllustration } from './components/HospitalIllustration';
 
@@ -20,6 +21,7 @@ export function BloodRequestHistoryScreen({
   navigation,
 }: ScreenProps<'BloodRequestHistory'>) {
   const { t } = useTranslation('blood');
+  const openTab = useOpenTab();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('own');
   const requestsQuery = usePaginatedQuery(
     segment === 'own'
@@ -34,7 +36,7 @@ export function BloodRequestHistoryScreen({
     },
     answered: {
       label: t('actions.seeOpenCalls'),
-      onPress: () => navigation.popTo('Tabs', { screen: 'Blood' }),
+      onPress: () => openTab('Blood'),
     },
   };
 

@@ -14,8 +14,9 @@ import { TicketCodeSheet } from './components/TicketCodeSheet';
 import { TicketResultCard } from './components/TicketResultCard';
 import { UndoDialog } from './components/UndoDialog';
 import { useAttendeeList } from './hooks/useAttendeeList';
-import { getResultTone, useTicketScanner } from './hooks/useTicketScanner';
+import { useTicketScanner } from './hooks/useTicketScanner';
 import { useWakeLock } from './hooks/useWakeLock';
+import { getResultTone } from './resultTone';
 
 export function TicketScannerScreen({
   route,

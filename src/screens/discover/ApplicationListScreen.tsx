@@ -8,7 +8,7 @@ import { ApplicationsIllustration } from '../../components/illustrations/Applica
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { ScreenProps } from '../../routes';
+import { useOpenTab } from '../../components/useOpenTab';
 import { ACTIVE_STATUSES } from './applicationStatus';
 import { ApplicationCard } from './components/ApplicationCard';
 
@@ -22,10 +22,9 @@ const SEGMENT_STATUSES: Record<Segment, ApplicationStatus[]> = {
   closed: ['rejected', 'withdrawn'],
 };
 
-export function ApplicationListScreen({
-  navigation,
-}: ScreenProps<'ApplicationList'>) {
+export function ApplicationListScreen() {
   const { t } = useTranslation('discover');
+  const openTab = useOpenTab();
   const [segment, setSegment] = useState<Segment>('active');
   const applicationsQuery = usePaginatedQuery(
     listApplicationsInfiniteOptions({
@@ -57,7 +56,7 @@ export function ApplicationListScreen({
             message={t(`applications.emptyMessages.${segment}`)}
             action={{
               label: t('empty.browse'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+              onPress: () => openTab('Discover'),
             }}
           />
         }

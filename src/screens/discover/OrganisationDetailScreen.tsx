@@ -14,16 +14,17 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCoverCard } from '../../components/SkeletonCoverCard';
 import { SkeletonDetail } from '../../components/SkeletonDetail';
+import { useOpenTab } from '../../components/useOpenTab';
 import type { ScreenProps } from '../../routes';
 import { renderListingCard } from './components/ListingCard';
 import { OrganisationProfile } from './components/OrganisationProfile';
 
 export function OrganisationDetailScreen({
   route,
-  navigation,
 }: ScreenProps<'OrganisationDetail'>) {
   const { organisationId } = route.params;
   const { t } = useTranslation('discover');
+  const openTab = useOpenTab();
   const organisationQuery = useQuery(
     getOrganisationOptions({ path: { organisation_id: organisationId } }),
   );
@@ -52,7 +53,7 @@ export function OrganisationDetailScreen({
               message={t('organisation.emptyMessage')}
               action={{
                 label: t('empty.browse'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+                onPress: () => openTab('Discover'),
               }}
             />
           }

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { BrandCategory, BrandResponse } from '../../api/generated';
 import { listBrandsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { SearchIllustration } from '../../components/illustrations/SearchIllustration';
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
 import { BrandCard } from './components/BrandCard';
-import { FilterChips } from './components/FilterChips';
 
 export function BrandListScreen() {
   const { t } = useTranslation(['give', 'common']);
@@ -35,6 +35,7 @@ export function BrandListScreen() {
           <FilterChips
             values={BRAND_CATEGORIES}
             selectedValue={category}
+            allLabel={t('donations.all')}
             getLabel={value => t(`common:brandCategories.${value}`)}
             onChange={setCategory}
           />

@@ -8,12 +8,12 @@ import {
   listDonationsInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { ScreenProps } from '../../routes';
 import { DonationCard } from './components/DonationCard';
 import { DonationTotalsCard } from './components/DonationTotalsCard';
-import { FilterChips } from './components/FilterChips';
 import { ShoppingIllustration } from './components/ShoppingIllustration';
 
 // Visits without a purchase would crowd the list, so only their own filter shows them.
@@ -52,6 +52,7 @@ export function DonationListScreen({
           <FilterChips
             values={ALL_STAGES}
             selectedValue={stage}
+            allLabel={t('donations.all')}
             getLabel={value => t(`common:donationStages.${value}`)}
             onChange={setStage}
           />

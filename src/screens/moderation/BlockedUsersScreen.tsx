@@ -4,14 +4,13 @@ import { listBlockedUsersInfiniteOptions } from '../../api/generated/@tanstack/r
 import { EmptyState } from '../../components/EmptyState';
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import type { ScreenProps } from '../../routes';
+import { useOpenTab } from '../../components/useOpenTab';
 import { BlockedUserRow } from './components/BlockedUserRow';
 import { ShieldIllustration } from './components/ShieldIllustration';
 
-export function BlockedUsersScreen({
-  navigation,
-}: ScreenProps<'BlockedUsers'>) {
+export function BlockedUsersScreen() {
   const { t } = useTranslation('moderation');
+  const openTab = useOpenTab();
   const blockedUsersQuery = usePaginatedQuery(
     listBlockedUsersInfiniteOptions(),
   );
@@ -30,7 +29,7 @@ export function BlockedUsersScreen({
             message={t('blocked.emptyMessage')}
             action={{
               label: t('blocked.emptyAction'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Blood' }),
+              onPress: () => openTab('Blood'),
             }}
           />
         }

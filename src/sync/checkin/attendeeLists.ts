@@ -18,13 +18,13 @@ import { getAttendeeListQueryKey } from '../../api/generated/@tanstack/react-que
 import type { SessionContext } from '../../auth/sessionTasks';
 import type { UserStorage } from '../../auth/userStorage';
 import { createMutex } from '../../utils/mutex';
-import { waitAtMost } from '../../utils/waitAtMost';
+import { waitForSuccess } from '../../utils/waitForSuccess';
 import {
   loadAttendeeList,
   removeAttendeeLists,
   saveAttendeeList,
 } from './attendeeListStorage';
-import { ANSWER_TIMEOUT_MS, isCorrectionPeriodOver } from './scanStatus';
+import { RESPONSE_TIMEOUT_MS, isCorrectionPeriodOver } from './scanStatus';
 
 export type AttendeeLists = ReturnType<typeof createAttendeeLists>;
 
@@ -122,13 +122,13 @@ export function createAttendeeLists(queryClient: QueryClient) {
     /** Epoch milliseconds, corrected by the device's clock error at the latest synchronisation. */
     getServerTime: () => Date.now() + clockOffsetMs,
 
-    /** Resolves to false when offline, after a failure, and after `ANSWER_TIMEOUT_MS`. */
+    /** Resolves to false when offline, after a failure, and after `RESPONSE_TIMEOUT_MS`. */
     async refreshList(eventId: string): Promise<boolean> {
       return (
         onlineManager.isOnline() &&
-        waitAtMost(
+        waitForSuccess(
           queryClient.fetchQuery(getQueryOptions(eventId)),
-          ANSWER_TIMEOUT_MS,
+          RESPONSE_TIMEOUT_MS,
         )
       );
     },

@@ -7,7 +7,7 @@ import {
   startRuntime,
 } from '../../../dev/testing/testRuntime';
 import { countUnsentScans, flushCheckinQueues } from './flushCheckinQueues';
-import { ANSWER_TIMEOUT_MS } from './scanStatus';
+import { RESPONSE_TIMEOUT_MS } from './scanStatus';
 
 const CODE = { eventId: buildEvent().id, payload: 'first', method: 'qr' };
 
@@ -49,7 +49,7 @@ test('a scan without an answer in three seconds stays queued', async () => {
   jest.useFakeTimers();
 
   const submission = runtime.scanQueue.submitScan(CODE);
-  jest.advanceTimersByTime(ANSWER_TIMEOUT_MS);
+  jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS);
 
   expect(await submission).toMatchObject({ status: 'pending' });
   expect(countUnsentScans(runtime)).toBe(1);

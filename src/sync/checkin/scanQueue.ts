@@ -3,8 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { checkIn } from '../../api/generated';
 import { getEventQueryKey } from '../../api/generated/@tanstack/react-query.gen';
-import { waitAtMost } from '../../utils/waitAtMost';
-import { ANSWER_TIMEOUT_MS, isCheckedIn } from './scanStatus';
+import { waitForSuccess } from '../../utils/waitForSuccess';
+import { RESPONSE_TIMEOUT_MS, isCheckedIn } from './scanStatus';
 import {
   createUploadQueue,
   getRefusalCode,
@@ -39,7 +39,7 @@ type QueuedScan = AttendeeScan & { isAwaited?: boolean };
 
 /** The check-in codes that this user scanned. An answered scan stays until it is removed. */
 export interface ScanQueue extends UploadQueue<QueuedScan> {
-  /** Resolves with the answer, or as `pending` when offline and after `ANSWER_TIMEOUT_MS`. */
+  /** Resolves with the result, or as `pending` when offline and after `RESPONSE_TIMEOUT_MS`. */
   submitScan(code: ScannedCode): Promise<AttendeeScan>;
   removeScan(payload: string): void;
 }
@@ -65,10 +65,10 @@ async function sendScan(
 }
 
 /** A success replaces the event's other scans, and a refusal matters only if none is left. */
-function applyAnswer(
+function applyResult(
   scans: QueuedScan[],
   payload: string,
-  answer: Partial<AttendeeScan>,
+  result: Partial<AttendeeScan>,
 ): QueuedScan[] {
   const scan = scans.find(item => item.payload === payload);
   if (!scan) {
@@ -76,12 +76,12 @@ function applyAnswer(
   }
   const eventScans = scans.filter(item => item.eventId === scan.eventId);
   const latestScan = eventScans[eventScans.length - 1];
-  if (!isCheckedIn(answer) && latestScan !== scan) {
+  if (!isCheckedIn(result) && latestScan !== scan) {
     return scans.filter(item => item !== scan);
   }
   return [
     ...scans.filter(item => item.eventId !== scan.eventId),
-    { ...latestScan, ...answer },
+    { ...latestScan, ...result },
   ];
 }
 
@@ -96,11 +96,11 @@ export function createScanQueue(queryClient: QueryClient): ScanQueue {
       if (!scan) {
         return false;
       }
-      const answer = await sendScan(queryClient, scan);
+      const result = await sendScan(queryClient, scan);
       store.setState(({ items }) => ({
-        items: applyAnswer(items, scan.payload, answer),
+        items: applyResult(items, scan.payload, result),
       }));
-      if (isCheckedIn(answer)) {
+      if (isCheckedIn(result)) {
         invalidateTags(queryClient, TAGS_CHANGED_BY_CHECKIN);
       }
       return true;
@@ -127,7 +127,7 @@ export function createScanQueue(queryClient: QueryClient): ScanQueue {
         isAwaited: true,
       };
       replaceScan(code.payload, [newScan]);
-      await waitAtMost(queue.flush(), ANSWER_TIMEOUT_MS);
+      await waitForSuccess(queue.flush(), RESPONSE_TIMEOUT_MS);
 
       const scan = queue.store
         .getState()

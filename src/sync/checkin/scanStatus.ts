@@ -1,5 +1,5 @@
-/** How long someone at the door waits for the server before their scan is queued. */
-export const ANSWER_TIMEOUT_MS = 3_000;
+/** A scan without a response within this time is queued. */
+export const RESPONSE_TIMEOUT_MS = 3_000;
 
 const CORRECTION_PERIOD_MS = 7 * 24 * 3_600_000;
 

@@ -21,7 +21,7 @@ import {
 } from './uploadQueue';
 
 /** Small enough to finish within the request timeout on a weak signal. */
-export const UPLOAD_BATCH_SIZE = 50;
+const UPLOAD_BATCH_SIZE = 50;
 
 export interface TicketResult {
   /** `unverified`: absent from a list that could not be updated, and queued for the server to decide. */

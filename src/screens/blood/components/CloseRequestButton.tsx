@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateBloodRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ActionButton } from '../../../components/ActionButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useConfirmedMutation } from '../../../components/useConfirmedMutation';
 
 const APPEARANCES = {
   fulfilled: { icon: CircleCheck, tone: 'success', variant: 'solid' },
@@ -22,14 +21,14 @@ export function CloseRequestButton({
   status,
 }: CloseRequestButtonProps) {
   const { t } = useTranslation('blood');
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = () => setIsDialogOpen(false);
   const { variant, ...appearance } = APPEARANCES[status];
-  const closing = useMutation({
-    ...updateBloodRequestMutation(),
-    meta: { invalidates: ['blood'] },
-    onSettled: closeDialog,
-  });
+  const { openDialog, dialogProps } = useConfirmedMutation(
+    {
+      ...updateBloodRequestMutation(),
+      meta: { invalidates: ['blood'] },
+    },
+    { path: { request_id: requestId }, body: { status } },
+  );
 
   return (
     <>
@@ -38,21 +37,15 @@ export function CloseRequestButton({
         variant={variant}
         label={t(`close.${status}.action`)}
         requiresNetwork
-        onPress={() => setIsDialogOpen(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
+        {...dialogProps}
         {...appearance}
-        isOpen={isDialogOpen}
         title={t(`close.${status}.title`)}
         message={t(`close.${status}.message`)}
         confirmLabel={t(`close.${status}.confirm`)}
         cancelLabel={t('close.keepOpen')}
-        isLoading={closing.isPending}
-        requiresNetwork
-        onConfirm={() =>
-          closing.mutate({ path: { request_id: requestId }, body: { status } })
-        }
-        onCancel={closeDialog}
       />
     </>
   );

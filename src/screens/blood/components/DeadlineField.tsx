@@ -1,5 +1,4 @@
 import { getUtcOffset } from '@damla/common/timeZones';
-import { useLanguage } from '@damla/common/useLanguage';
 import Clock from 'lucide-react-native/icons/clock';
 import moment from 'moment';
 import { useState } from 'react';
@@ -7,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ThemedDatePicker } from '../../../components/pickers/ThemedDatePicker';
 import { SelectField } from '../../../components/SelectField';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useServices } from '../../../services';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useTheme } from '../../../theme/useTheme';
 
 const PRESETS = [
   { count: 3, unit: 'hours' },
@@ -36,11 +34,8 @@ export function DeadlineField({
   timeZone = 'UTC',
   error,
 }: DeadlineFieldProps) {
-  const { t } = useTranslation(['blood', 'components']);
+  const { t } = useTranslation('blood');
   const { formatDateTime } = useFormatters();
-  const { DatePicker } = useServices();
-  const { colorScheme } = useTheme();
-  const language = useLanguage();
   const [selectedPreset, setSelectedPreset] = useState<Preset>();
   const [pickerOpenedAt, setPickerOpenedAt] = useState<Date>();
   const pickerDate = value ?? getPresetDate(PRESETS[0], pickerOpenedAt);
@@ -83,17 +78,14 @@ export function DeadlineField({
         ))}
       </ChipRow>
       {/* Without `maximumDate`: the wheel would snap back silently, whereas the field's error names the limit. */}
-      <DatePicker
+      <ThemedDatePicker
         open={pickerOpenedAt !== undefined}
         mode="datetime"
         date={pickerDate}
         minimumDate={pickerOpenedAt}
         timeZoneOffsetInMinutes={getUtcOffset(pickerDate, timeZone)}
-        locale={language}
-        theme={colorScheme}
         title={t('form.neededBy')}
         confirmText={t('form.confirmTime')}
-        cancelText={t('components:cancel')}
         onConfirm={confirmPickedDate}
         onCancel={() => setPickerOpenedAt(undefined)}
       />

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { OfferHelpButton } from '../../../components/blood/OfferHelpButton';
 import type { RequestProps } from '../../../components/blood/RequestOverview';
-import { useServices } from '../../../services';
+import { SecondaryButton } from '../../../components/SecondaryButton';
+import { useOpenLink } from '../../../components/useOpenLink';
+import { useOpenTab } from '../../../components/useOpenTab';
 import { formatDestination } from '../destination';
 import { CloseRequestButton } from './CloseRequestButton';
-import { SecondaryButton } from './SecondaryButton';
 import { WithdrawOfferButton } from './WithdrawOfferButton';
 
 export function RequestActionBar({ request }: RequestProps) {
@@ -25,12 +26,11 @@ export function RequestActionBar({ request }: RequestProps) {
 
 function DonorActions({ request }: RequestProps) {
   const { t } = useTranslation('blood');
-  const { links } = useServices();
+  const { openDirections } = useOpenLink();
   const directionsProps = {
     label: t('actions.directions'),
     icon: Navigation,
-    onPress: () =>
-      links.openDirections({ address: formatDestination(request) }),
+    onPress: () => openDirections({ address: formatDestination(request) }),
   };
 
   return request.hasResponded ? (
@@ -66,6 +66,7 @@ function CreatorActions({ request }: RequestProps) {
 
 function ClosedRequestAction({ request }: RequestProps) {
   const { t } = useTranslation('blood');
+  const openTab = useOpenTab();
   const navigation = useNavigation();
 
   return request.isOwn && !request.isRemoved ? (
@@ -85,9 +86,7 @@ function ClosedRequestAction({ request }: RequestProps) {
       label={t('actions.seeOpenCalls')}
       variant="outline"
       tone="neutral"
-      onPress={() =>
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Blood' }))
-      }
+      onPress={() => openTab('Blood')}
     />
   );
 }

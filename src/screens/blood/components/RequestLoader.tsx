@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { BloodRequestDetail } from '../../../api/generated';
-import { getBloodRequestOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { getRequestDetailOptions } from '../../../components/blood/requestDetailOptions';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SkeletonDetail } from '../../../components/SkeletonDetail';
@@ -18,9 +18,7 @@ export function RequestLoader({
   requestId,
   children,
 }: RequestLoaderProps) {
-  const requestQuery = useQuery(
-    getBloodRequestOptions({ path: { request_id: requestId } }),
-  );
+  const requestQuery = useQuery(getRequestDetailOptions(requestId));
 
   return requestQuery.data ? (
     children(requestQuery.data)

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useIsIncompatible } from '../../../components/blood/OfferHelpButton';
-import {
-  type RequestProps,
-  useDonorCountLabel,
-} from '../../../components/blood/RequestOverview';
+import { type RequestProps } from '../../../components/blood/RequestOverview';
+import { useDonorCountLabel } from '../../../components/blood/useDonorCountLabel';
+import { useIsIncompatible } from '../../../components/blood/useIsIncompatible';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useAnnouncement } from '../../../components/useAnnouncement';

@@ -8,6 +8,7 @@ import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { SecondaryButton } from '../../../components/SecondaryButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useAndroidBackPress } from '../../../components/useAndroidBackPress';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -16,7 +17,6 @@ import { type RequestDraft, toRequestBody } from '../requestSchema';
 import { NoteSection } from './NoteSection';
 import { PhoneRow } from './PhoneRow';
 import { RequestHeading } from './RequestHeading';
-import { SecondaryButton } from './SecondaryButton';
 
 interface RequestReviewStepProps {
   draft: RequestDraft;

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { BloodResponseDetail } from '../../../api/generated';
 import { listBloodResponsesInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import type { RequestProps } from '../../../components/blood/RequestOverview';
-import { ShowMoreLink } from '../../../components/blood/ShowMoreLink';
-import { useElapsedTime } from '../../../components/blood/useElapsedTime';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
 import { Monogram } from '../../../components/Monogram';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { ShowMoreLink } from '../../../components/ShowMoreLink';
 import { SkeletonRow } from '../../../components/SkeletonRow';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
 
 /** The creator's view of who is coming. Push messages keep it current. */
 export function ResponderList({ request }: RequestProps) {
@@ -42,7 +43,8 @@ export function ResponderList({ request }: RequestProps) {
 
 function ResponderRow({ response }: { response: BloodResponseDetail }) {
   const { t } = useTranslation('blood');
-  const time = useElapsedTime(response.offeredAt);
+  const { formatElapsedTime } = useFormatters();
+  const time = formatElapsedTime(response.offeredAt, useCurrentTime());
 
   return (
     <ListRow

@@ -1,42 +1,37 @@
-import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withdrawBloodResponseMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { SecondaryButton } from '../../../components/SecondaryButton';
 import { showToast } from '../../../components/showToast';
-import { SecondaryButton } from './SecondaryButton';
+import { useConfirmedMutation } from '../../../components/useConfirmedMutation';
 
 export function WithdrawOfferButton({ requestId }: { requestId: string }) {
   const { t } = useTranslation('blood', { keyPrefix: 'withdraw' });
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = () => setIsDialogOpen(false);
-  const withdrawal = useMutation({
-    ...withdrawBloodResponseMutation(),
-    meta: { invalidates: ['blood'] },
-    onSuccess: () => showToast({ message: t('done') }),
-    onSettled: closeDialog,
-  });
+  const { openDialog, dialogProps } = useConfirmedMutation(
+    {
+      ...withdrawBloodResponseMutation(),
+      meta: { invalidates: ['blood'] },
+      onSuccess: () => showToast({ message: t('done') }),
+    },
+    { path: { request_id: requestId } },
+  );
 
   return (
     <>
       <SecondaryButton
         label={t('action')}
         requiresNetwork
-        onPress={() => setIsDialogOpen(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        isOpen={isDialogOpen}
+        {...dialogProps}
         tone="danger"
         icon={Undo2}
         title={t('title')}
         message={t('message')}
         confirmLabel={t('confirm')}
         cancelLabel={t('cancel')}
-        isLoading={withdrawal.isPending}
-        requiresNetwork
-        onConfirm={() => withdrawal.mutate({ path: { request_id: requestId } })}
-        onCancel={closeDialog}
       />
     </>
   );

@@ -13,15 +13,11 @@ import { useOwnOpenRequests } from './useOwnOpenRequests';
 const REFETCH_INTERVAL_MS = 60_000;
 
 export function useBloodFeed(): PaginatedQuery<FeedRow> {
-  const { bloodType, city } = useCurrentUser();
+  const { bloodType } = useCurrentUser();
   const isFocused = useIsFocused();
   const ownRequests = useOwnOpenRequests();
-  const options = listBloodRequestsInfiniteOptions();
-  // The server orders by these profile fields, so a change of either is another list.
-  const profileKey = { ...options.queryKey[0], bloodType, city };
   const feedQuery = usePaginatedQuery({
-    ...options,
-    queryKey: [profileKey],
+    ...listBloodRequestsInfiniteOptions(),
     refetchInterval: isFocused && REFETCH_INTERVAL_MS,
   });
   const items = useMemo(

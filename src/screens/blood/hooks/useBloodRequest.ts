@@ -4,8 +4,8 @@ import type {
   BloodRequestDetail,
   BloodRequestSummary,
 } from '../../../api/generated';
-import { getBloodRequestOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { getCurrentStatus } from '../../../components/blood/deadline';
+import { getRequestDetailOptions } from '../../../components/blood/requestDetailOptions';
 import { useCachedListItem } from '../../../components/useCachedListItem';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 
@@ -14,9 +14,7 @@ export type BloodRequest = BloodRequestSummary & Partial<BloodRequestDetail>;
 /** Until the detail arrives, and offline, `data` is a list's copy. Its status expires on time. */
 export function useBloodRequest(requestId: string): QueryState<BloodRequest> {
   const now = useCurrentTime();
-  const query = useQuery(
-    getBloodRequestOptions({ path: { request_id: requestId } }),
-  );
+  const query = useQuery(getRequestDetailOptions(requestId));
   const listCopy = [
     useCachedListItem<BloodRequest>('listBloodRequests', requestId),
     useCachedListItem<BloodRequest>('listOwnBloodRequests', requestId),

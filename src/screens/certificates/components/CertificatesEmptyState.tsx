@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { CertificatesIllustration } from '../../../components/illustrations/CertificatesIllustration';
+import { useOpenTab } from '../../../components/useOpenTab';
 
 export function CertificatesEmptyState() {
   const { t } = useTranslation('certificates');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
 
   return (
     <EmptyState
@@ -14,8 +14,7 @@ export function CertificatesEmptyState() {
       message={t('list.emptyDescription')}
       action={{
         label: t('list.emptyAction'),
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true }),
+        onPress: () => openTab('Discover'),
       }}
     />
   );

@@ -20,7 +20,7 @@ export function CheckinRequestRow({
   attendee,
 }: CheckinRequestRowProps) {
   const { t } = useTranslation('staff');
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
   const isOnline = useIsOnline();
   const checkInAttendee = useManualCheckin(eventId);
   const decline = useMutation({
@@ -33,7 +33,7 @@ export function CheckinRequestRow({
     <ListRow
       title={name}
       subtitle={
-        checkinRequestedAt ? formatRelativeTime(checkinRequestedAt) : undefined
+        checkinRequestedAt ? formatElapsedTime(checkinRequestedAt) : undefined
       }
       trailing={
         <>

@@ -1,13 +1,13 @@
 import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CenteredHeading } from '../../../components/CenteredHeading';
 import { ContentCard } from '../../../components/ContentCard';
 import { EmptyState } from '../../../components/EmptyState';
 import { QrCode } from '../../../components/QrCode';
 import { Skeleton } from '../../../components/Skeleton';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useRotatingCode } from '../hooks/useRotatingCode';
-import { Instructions } from './Instructions';
 import { ScanIllustration } from './ScanIllustration';
 
 export function RotatingCode({ eventId }: { eventId: string }) {
@@ -36,7 +36,7 @@ export function RotatingCode({ eventId }: { eventId: string }) {
           <Skeleton width={size} height={size} />
         )}
       </ContentCard>
-      <Instructions
+      <CenteredHeading
         title={t('code.heading')}
         message={t('code.instructions')}
       />

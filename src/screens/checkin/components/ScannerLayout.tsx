@@ -1,11 +1,11 @@
 import type { Tone } from '@damla/common/palette';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, useState, useSyncExternalStore } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { CenteredHeading } from '../../../components/CenteredHeading';
 import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { IconButton } from '../../../components/IconButton';
 import { NavigationBar } from '../../../components/NavigationBar';
@@ -15,10 +15,10 @@ import { useServices } from '../../../services';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsAppFocused } from '../../../utils/useIsAppFocused';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useDistinctScans } from '../hooks/useDistinctScans';
 import { CameraUnavailable } from './CameraUnavailable';
-import { Instructions } from './Instructions';
 import { Viewfinder } from './Viewfinder';
 
 interface ScannerLayoutProps {
@@ -48,9 +48,7 @@ export function ScannerLayout({
   const paddingBottom = useBottomPadding();
   const permission = useCameraPermission();
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isAppFocused = useIsAppFocused();
   const handleFrame = useDistinctScans(onScan);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [cameraError, setCameraError] = useState<Error | null>(null);
@@ -103,7 +101,7 @@ export function ScannerLayout({
         contentContainerStyle={[styles.panelContent, { paddingBottom }]}
         alwaysBounceVertical={false}
       >
-        {result || <Instructions title={title} message={instructions} />}
+        {result || <CenteredHeading title={title} message={instructions} />}
         {footer}
       </ScrollView>
     </View>

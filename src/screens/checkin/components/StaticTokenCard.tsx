@@ -1,8 +1,5 @@
-import { useErrorMessage } from '@damla/common/api/useErrorMessage';
-import { useMutation } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import Nfc from 'lucide-react-native/icons/nfc';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { StaticTokenResponse } from '../../../api/generated';
@@ -11,6 +8,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ContentCard } from '../../../components/ContentCard';
 import { InfoRow } from '../../../components/InfoRow';
+import { useConfirmedMutation } from '../../../components/useConfirmedMutation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
 import { ButtonRow } from './ButtonRow';
@@ -29,13 +27,13 @@ export function StaticTokenCard({
 }: StaticTokenCardProps) {
   const { t } = useTranslation('staff');
   const { formatDateTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const revocation = useMutation({
-    ...revokeStaticTokenMutation(),
-    meta: { invalidates: ['checkin'], isErrorHandled: true },
-    onSuccess: () => setIsDialogOpen(false),
-  });
+  const { openDialog, dialogProps } = useConfirmedMutation(
+    {
+      ...revokeStaticTokenMutation(),
+      meta: { invalidates: ['checkin'] },
+    },
+    { path: { event_id: eventId, token_id: token.id } },
+  );
 
   return (
     <ContentCard style={styles.card}>
@@ -60,23 +58,16 @@ export function StaticTokenCard({
           variant="tinted"
           tone="danger"
           size="small"
-          onPress={() => setIsDialogOpen(true)}
+          onPress={openDialog}
         />
       </ButtonRow>
       <ConfirmDialog
-        isOpen={isDialogOpen}
+        {...dialogProps}
         icon={Ban}
         tone="danger"
         title={t('tags.revokeTitle')}
         message={t('tags.revokeMessage')}
         confirmLabel={t('tags.revokeConfirm')}
-        isLoading={revocation.isPending}
-        requiresNetwork
-        error={revocation.error ? getErrorMessage(revocation.error) : undefined}
-        onConfirm={() =>
-          revocation.mutate({ path: { event_id: eventId, token_id: token.id } })
-        }
-        onCancel={() => setIsDialogOpen(false)}
       />
     </ContentCard>
   );

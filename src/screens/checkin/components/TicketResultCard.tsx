@@ -11,7 +11,7 @@ import { cornerRadii } from '../../../theme/cornerRadii';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useTheme } from '../../../theme/useTheme';
 import { useCheckinLabel } from '../hooks/useCheckinLabel';
-import { getResultTone } from '../hooks/useTicketScanner';
+import { getResultTone } from '../resultTone';
 
 interface TicketResultCardProps {
   result: TicketResult;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CheckinAttendee } from '../../../api/generated';
 import { showToast } from '../../../components/showToast';
 import { useRuntime } from '../../../runtimeContext';
-import { getResultTone } from './useTicketScanner';
+import { getResultTone } from '../resultTone';
 
 /** Return a function that checks an attendee in by hand. It queues like a scan, so it works offline. */
 export function useManualCheckin(

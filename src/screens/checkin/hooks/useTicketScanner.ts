@@ -2,18 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useRuntime } from '../../../runtimeContext';
-import type { VibrationPattern } from '../../../services';
 import type { QueuedTicketScan } from '../../../sync/checkin/ticketRules';
 import type { TicketResult } from '../../../sync/checkin/ticketScans';
-
-export function getResultTone({ status }: TicketResult): VibrationPattern {
-  if (status === 'checked_in') {
-    return 'success';
-  }
-  return status === 'already_checked_in' || status === 'unverified'
-    ? 'warning'
-    : 'danger';
-}
+import { getResultTone } from '../resultTone';
 
 export function useTicketScanner(eventId: string) {
   const { t } = useTranslation('staff');

@@ -7,7 +7,7 @@ import { ContentCard } from '../../../components/ContentCard';
 import { Monogram } from '../../../components/Monogram';
 import { OrganisationName } from '../../../components/OrganisationName';
 import { ThemedText } from '../../../components/ThemedText';
-import { useServices } from '../../../services';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { spacingScale } from '../../../theme/spacingScale';
 
 export function OrganisationProfile({
@@ -16,7 +16,7 @@ export function OrganisationProfile({
   organisation: OrganisationResponse;
 }) {
   const { t } = useTranslation(['discover', 'common']);
-  const { links } = useServices();
+  const { openUrl } = useOpenLink();
   const { name, type, cityName, description, websiteUrl } = organisation;
 
   return (
@@ -44,7 +44,7 @@ export function OrganisationProfile({
           size="small"
           icon={Globe}
           label={t('organisation.website')}
-          onPress={() => links.openUrl(websiteUrl)}
+          onPress={() => openUrl(websiteUrl)}
         />
       ) : null}
     </ContentCard>

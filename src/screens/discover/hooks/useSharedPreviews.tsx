@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestSummary } from '../../../api/generated';
 import {
-  getBloodRequestOptions,
   getEventOptions,
   getListingOptions,
 } from '../../../api/generated/@tanstack/react-query.gen';
 import { BloodTypeTile } from '../../../components/blood/BloodTypeTile';
+import { getRequestDetailOptions } from '../../../components/blood/requestDetailOptions';
 import { ListingCategoryIcon } from '../../../components/ListingCategoryIcon';
 import type { OpportunitySummary } from '../../../components/opportunities/opportunity';
 import {
@@ -38,9 +38,7 @@ export function useSharedPreviews(): SharedPreview[] {
     items.filter(item => item.type === type).map(item => item.id);
 
   const bloodRequestQueries = useQueries({
-    queries: getIds('blood-request').map(id =>
-      getBloodRequestOptions({ path: { request_id: id } }),
-    ),
+    queries: getIds('blood-request').map(getRequestDetailOptions),
   });
   const eventQueries = useQueries({
     queries: getIds('event').map(id =>

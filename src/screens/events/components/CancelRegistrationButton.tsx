@@ -1,12 +1,12 @@
-import { noop, useMutation } from '@tanstack/react-query';
+import { noop } from '@tanstack/react-query';
 import TicketX from 'lucide-react-native/icons/ticket-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RegistrationSummary } from '../../../api/generated';
 import { cancelRegistrationMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ActionButton } from '../../../components/ActionButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { showToast } from '../../../components/showToast';
+import { useConfirmedMutation } from '../../../components/useConfirmedMutation';
 import { useRuntime } from '../../../runtimeContext';
 
 interface CancelRegistrationButtonProps {
@@ -20,19 +20,20 @@ export function CancelRegistrationButton({
 }: CancelRegistrationButtonProps) {
   const { t } = useTranslation('events');
   const { calendarSync } = useRuntime();
-  const [isConfirming, setIsConfirming] = useState(false);
   const isWaitlisted = registration.status === 'waitlisted';
   const keyPrefix = isWaitlisted ? 'leaveWaitlist' : 'cancelRegistration';
-  const cancellation = useMutation({
-    ...cancelRegistrationMutation(),
-    meta: { invalidates: ['events', 'registrations'] },
-    onSuccess() {
-      showToast({ message: t(`${keyPrefix}.done`) });
-      // The entry stays if the calendar permission has been revoked.
-      calendarSync.removeEvent(eventId).catch(noop);
+  const { openDialog, dialogProps } = useConfirmedMutation(
+    {
+      ...cancelRegistrationMutation(),
+      meta: { invalidates: ['events', 'registrations'] },
+      onSuccess() {
+        showToast({ message: t(`${keyPrefix}.done`) });
+        // The entry stays if the calendar permission has been revoked.
+        calendarSync.removeEvent(eventId).catch(noop);
+      },
     },
-    onSettled: () => setIsConfirming(false),
-  });
+    { path: { registration_id: registration.id } },
+  );
 
   return (
     <>
@@ -41,10 +42,10 @@ export function CancelRegistrationButton({
         tone={isWaitlisted ? 'brand' : 'danger'}
         label={t(`${keyPrefix}.action`)}
         requiresNetwork
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        {...dialogProps}
         tone="danger"
         icon={TicketX}
         title={t(`${keyPrefix}.title`)}
@@ -55,12 +56,6 @@ export function CancelRegistrationButton({
         )}
         confirmLabel={t(`${keyPrefix}.confirm`)}
         cancelLabel={t(`${keyPrefix}.keep`)}
-        isLoading={cancellation.isPending}
-        requiresNetwork
-        onConfirm={() =>
-          cancellation.mutate({ path: { registration_id: registration.id } })
-        }
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

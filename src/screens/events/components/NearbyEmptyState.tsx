@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchIllustration } from '../../../components/illustrations/SearchIllustration';
+import { useOpenTab } from '../../../components/useOpenTab';
 import { MAX_RADIUS_KM, type RadiusKm } from '../searchRadius';
 
 interface NearbyEmptyStateProps {
@@ -14,7 +14,7 @@ export function NearbyEmptyState({
   onChangeRadius,
 }: NearbyEmptyStateProps) {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const action =
     radiusKm < MAX_RADIUS_KM
       ? {
@@ -23,7 +23,7 @@ export function NearbyEmptyState({
         }
       : {
           label: t('nearby.discover'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+          onPress: () => openTab('Discover'),
         };
 
   return (

@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ActionButtonProps } from '../../../components/ActionButton';
+import { useOpenTab } from '../../../components/useOpenTab';
 
 /** The button that returns to the Events tab. */
 export function useFindEventsAction(): ActionButtonProps {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
 
   return {
     label: t('findEvents'),
-    onPress: () =>
-      navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
+    onPress: () => openTab('Events'),
   };
 }

@@ -11,8 +11,6 @@ import { spacingScale } from '../../../theme/spacingScale';
 import { ChosenNgoRow } from './ChosenNgoRow';
 
 const UNKNOWN_VALUE = '–';
-// A third of the card has no room for the decimals of larger amounts.
-const MAX_AMOUNT_WITH_DECIMALS = 100;
 
 export function GivingSummaryCard({
   summary,
@@ -20,7 +18,7 @@ export function GivingSummaryCard({
   summary?: GivingSummaryResponse;
 }) {
   const { t } = useTranslation(['give', 'common']);
-  const { formatNumber, formatShortMoney } = useFormatters();
+  const { formatNumber, formatCompactMoney } = useFormatters();
   const navigation = useNavigation();
 
   function formatTotal(name: 'confirmed' | 'paidOut'): string {
@@ -28,11 +26,7 @@ export function GivingSummaryCard({
     if (!totals) {
       return summary ? formatNumber(0) : UNKNOWN_VALUE;
     }
-    const amount = Number(totals[name]);
-    return formatShortMoney(
-      amount > MAX_AMOUNT_WITH_DECIMALS ? Math.floor(amount) : amount,
-      totals.currency,
-    );
+    return formatCompactMoney(Number(totals[name]), totals.currency);
   }
 
   return (

@@ -2,13 +2,13 @@ import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useTranslation } from 'react-i18next';
 import type { OrganisationResponse } from '../../../api/generated';
 import { listNgosInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchIllustration } from '../../../components/illustrations/SearchIllustration';
 import { Monogram } from '../../../components/Monogram';
 import { OptionCard } from '../../../components/OptionCard';
 import { RadioGroup } from '../../../components/pickers/RadioGroup';
 import { QueryContent } from '../../../components/QueryContent';
+import { ShowMoreLink } from '../../../components/ShowMoreLink';
 import { SkeletonRow } from '../../../components/SkeletonRow';
 
 const MAX_DESCRIPTION_LENGTH = 120;
@@ -56,15 +56,7 @@ export function NgoOptions({
               />
             ))}
           </RadioGroup>
-          {ngosQuery.hasNextPage && (
-            <ActionButton
-              requiresNetwork
-              variant="ghost"
-              label={t('ngo.showMore')}
-              isLoading={ngosQuery.isFetchingNextPage}
-              onPress={ngosQuery.fetchNextPage}
-            />
-          )}
+          <ShowMoreLink query={ngosQuery} />
         </>
       )}
     </QueryContent>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { createClickMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { showToast } from '../../../components/showToast';
-import { useServices } from '../../../services';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { NgoPickerSheet } from '../components/NgoPickerSheet';
 
 export interface ShopTarget {
@@ -26,7 +26,7 @@ export interface ShopFlow {
 export function useShop(): ShopFlow {
   const { t } = useTranslation('give');
   const queryClient = useQueryClient();
-  const { links } = useServices();
+  const { openUrl } = useOpenLink();
   const { chosenNgoId } = useCurrentUser();
   const getErrorMessage = useErrorMessage();
   const [deferredTarget, setDeferredTarget] = useState<ShopTarget>();
@@ -37,12 +37,7 @@ export function useShop(): ShopFlow {
     onSettled: () => {
       invalidateTags(queryClient, ['donations', 'me']);
     },
-    onSuccess: ({ url }) =>
-      links
-        .openUrl(url)
-        .catch(() =>
-          showToast({ tone: 'danger', message: t('shop.openFailed') }),
-        ),
+    onSuccess: ({ url }) => openUrl(url),
   });
 
   function requestLink(target: ShopTarget) {

@@ -32,8 +32,6 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
     translateCommon,
     formatters,
   );
-  // A device clock that runs behind must not date a notification in the future.
-  const createdAt = Math.min(Date.parse(notification.createdAt), Date.now());
 
   return (
     <ContentCard
@@ -51,7 +49,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
         )}
         <View style={styles.footer}>
           <ThemedText variant="caption" color="caption">
-            {formatters.formatRelativeTime(createdAt)}
+            {formatters.formatElapsedTime(notification.createdAt)}
           </ThemedText>
           {isNew && <StatusTag tone="brand" label={t('new')} />}
         </View>

@@ -1,15 +1,14 @@
 import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { InboxItem } from '../../../api/generated';
 import { markNotificationsReadMutation } from '../../../api/generated/@tanstack/react-query.gen';
+import { useIsAppFocused } from '../../../utils/useIsAppFocused';
 
 function useMarkAsRead(readUntil: string | undefined): void {
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isAppFocused = useIsAppFocused();
   const canMark = useIsOnline() && isScreenFocused && isAppFocused;
   const { mutate: markAsRead } = useMutation({
     ...markNotificationsReadMutation(),

@@ -6,18 +6,19 @@ import {
   listBadgesOptions,
   markBadgeCelebratedMutation,
 } from '../../../api/generated/@tanstack/react-query.gen';
+import { useIsAppFocused } from '../../../utils/useIsAppFocused';
 import { useBadges } from './useBadges';
 
 /** Lets a screen transition end first. */
 export const CELEBRATION_DELAY_MS = 700;
-const CELEBRATION_DURATION_MS = 5000;
+export const CELEBRATION_DURATION_MS = 5000;
 
 /** Return each new badge in turn. A badge counts as celebrated as soon as it is returned. */
 export function useBadgeCelebration() {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  // This hook mounts on every navigation. The server's `change` message invalidates the query.
-  const { data: badges } = useBadges({ staleTime: Infinity });
+  const isAppFocused = useIsAppFocused();
+  const { data: badges } = useBadges();
   const [displayedBadge, setDisplayedBadge] = useState<BadgeResponse | null>(
     null,
   );
@@ -37,7 +38,7 @@ export function useBadgeCelebration() {
       ),
   });
   const nextBadge =
-    isOnline && !displayedBadge
+    isOnline && isAppFocused && !displayedBadge
       ? badges?.find(badge => badge.isNew)
       : undefined;
 

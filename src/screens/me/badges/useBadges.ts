@@ -7,10 +7,6 @@ function selectKnownBadges(page: ListBadgesResponse): BadgeResponse[] {
   return page.items.filter(badge => isKnownBadge(badge.code));
 }
 
-export function useBadges(options?: { staleTime: number }) {
-  return useQuery({
-    ...listBadgesOptions(),
-    ...options,
-    select: selectKnownBadges,
-  });
+export function useBadges() {
+  return useQuery({ ...listBadgesOptions(), select: selectKnownBadges });
 }

@@ -11,7 +11,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import type { ScreenProps } from '../../../routes';
-import { CommunityIllustration } from '../illustrations/CommunityIllustration';
+import { MembersIllustration } from '../illustrations/MembersIllustration';
 import { JOIN_CODE_LENGTH, parseJoinCode } from './membership';
 
 export function CommunityJoinFormScreen({
@@ -56,7 +56,7 @@ export function CommunityJoinFormScreen({
       }
     >
       <View style={styles.illustration}>
-        <CommunityIllustration />
+        <MembersIllustration />
       </View>
       <FormTextField
         control={control}

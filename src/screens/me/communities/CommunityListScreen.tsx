@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PaginatedList } from '../../../components/PaginatedList';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SkeletonCoverCard } from '../../../components/SkeletonCoverCard';
-import { CommunityIllustration } from '../illustrations/CommunityIllustration';
+import { MembersIllustration } from '../illustrations/MembersIllustration';
 import { CommunityCard } from './CommunityCard';
 
 export function CommunityListScreen() {
@@ -34,7 +34,7 @@ export function CommunityListScreen() {
         skeleton={<SkeletonCoverCard />}
         emptyState={
           <EmptyState
-            illustration={<CommunityIllustration />}
+            illustration={<MembersIllustration />}
             title={t('emptyTitle')}
             message={t('emptyMessage')}
             action={joinAction}

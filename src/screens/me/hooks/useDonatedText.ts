@@ -2,12 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { getGivingSummaryOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useFormatters } from '../../../i18n/useFormatters';
 
-const MIN_ROUNDED_AMOUNT = 100;
 const UNKNOWN_AMOUNT_TEXT = '–';
 
 /** Format the confirmed and paid-out donations in the user's most used currency. */
 export function useDonatedText(): string {
-  const { formatShortMoney, formatNumber } = useFormatters();
+  const { formatCompactMoney, formatNumber } = useFormatters();
   const { data: summary } = useQuery(getGivingSummaryOptions());
   if (!summary) {
     return UNKNOWN_AMOUNT_TEXT;
@@ -17,8 +16,5 @@ export function useDonatedText(): string {
     return formatNumber(0);
   }
   const amount = Number(totals.confirmed) + Number(totals.paidOut);
-  return formatShortMoney(
-    amount >= MIN_ROUNDED_AMOUNT ? Math.floor(amount) : amount,
-    totals.currency,
-  );
+  return formatCompactMoney(amount, totals.currency);
 }

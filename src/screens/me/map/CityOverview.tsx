@@ -2,8 +2,7 @@ import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImpactCity } from '../../../api/generated';
-import { ChipRow } from '../../../components/ChipRow';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { FilterChips } from '../../../components/FilterChips';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
 import { cornerRadii } from '../../../theme/cornerRadii';
@@ -47,23 +46,13 @@ export function CityOverview({
         {t('map.credit')}
       </ThemedText>
       {cities.length > 1 && (
-        <ChipRow isScrollable role="radiogroup">
-          <ChoiceChip
-            role="radio"
-            label={t('map.allCities')}
-            isSelected={!selectedCity}
-            onPress={() => onSelect(undefined)}
-          />
-          {cities.map(city => (
-            <ChoiceChip
-              key={city.id}
-              role="radio"
-              label={city.name}
-              isSelected={city === selectedCity}
-              onPress={() => onSelect(city.id)}
-            />
-          ))}
-        </ChipRow>
+        <FilterChips
+          values={cities}
+          selectedValue={selectedCity}
+          allLabel={t('map.allCities')}
+          getLabel={city => city.name}
+          onChange={city => onSelect(city?.id)}
+        />
       )}
       <SectionHeader title={t('map.places')} />
     </>

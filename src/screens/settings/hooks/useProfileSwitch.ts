@@ -11,7 +11,7 @@ export function useProfileSwitch(
     ...updateMeMutation(),
     // Sends quick successive changes in order.
     scope: { id: field },
-    meta: { invalidates: ['me', 'impact'] },
+    meta: { invalidates: ['me', 'impact', 'blood'] },
   });
 
   return {

@@ -4,7 +4,7 @@ import { getPlacementTransform } from '../../../components/illustrations/placeme
 import { Scene } from '../../../components/illustrations/Scene';
 import { useTheme } from '../../../theme/useTheme';
 
-export function CommunityIllustration() {
+export function MembersIllustration() {
   const { artwork } = useTheme();
   const people = [
     {
