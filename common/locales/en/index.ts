@@ -1,4 +1,5 @@
 export { default as accounts } from './accounts.json';
+export { default as announcements } from './announcements.json';
 export { default as blood } from './blood.json';
 export { default as certificates } from './certificates.json';
 export { default as checkin } from './checkin.json';
@@ -13,4 +14,5 @@ export { default as moderation } from './moderation.json';
 export { default as notifications } from './notifications.json';
 export { default as organisations } from './organisations.json';
 export { default as taxonomy } from './taxonomy.json';
+export { default as wallet } from './wallet.json';
 export { default as weather } from './weather.json';

@@ -1081,6 +1081,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "nonce", name=op.f("pk_used_checkin_nonces")),
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("groups", postgresql.ARRAY(sa.String(length=40)), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(listing_id IS NULL) <> (event_id IS NULL)",
+            name=op.f("ck_announcements_listing_or_event"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_announcements_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_announcements_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_event_id_created_at_id"),
+        "announcements",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_announcements_listing_id_created_at_id"),
+        "announcements",
+        ["listing_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=False),
@@ -1232,6 +1273,9 @@ def downgrade() -> None:
     op.drop_table("donations")
     op.drop_index(op.f("ix_applications_listing_id_applied_at_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_index(op.f("ix_announcements_listing_id_created_at_id"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_event_id_created_at_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_table("used_checkin_nonces")
     op.drop_table("static_checkin_tokens")
     op.drop_index(

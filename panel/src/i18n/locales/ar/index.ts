@@ -1,8 +1,10 @@
 export { default as admin } from './admin.json';
+export { default as announcements } from './announcements.json';
 export { default as applicants } from './applicants.json';
 export { default as certificates } from './certificates.json';
 export { default as communities } from './communities.json';
 export { default as components } from './components.json';
+export { default as eventDay } from './eventDay.json';
 export { default as giving } from './giving.json';
 export { default as imports } from './imports.json';
 export { default as opportunities } from './opportunities.json';
