@@ -1,0 +1,1 @@
+"""The production entry points and their services on loopback, for tests and benchmarks."""
