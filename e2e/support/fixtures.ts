@@ -31,6 +31,18 @@ async function providePhone(
 }
 
 export const test = baseTest.extend<Fixtures>({
+  /** Fails a test in which the website or the panel violates its content security policy. */
+  async context({ context }, provide) {
+    const violations: string[] = [];
+    context.on('console', message => {
+      if (message.text().includes('Content Security Policy')) {
+        violations.push(message.text());
+      }
+    });
+    await provide(context);
+    expect(violations).toEqual([]);
+  },
+
   phone: ({ page }, provide) => providePhone(page, provide),
 
   async secondPhone({ browser }, provide) {

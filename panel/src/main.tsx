@@ -3,6 +3,7 @@ import '@mantine/charts/styles.layer.css';
 import '@mantine/dates/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './theme/global.css';
+import './forms/configureZod';
 import { createQueryClient } from '@damla/common/api/queryClient';
 import { createI18n } from '@damla/common/translations';
 import { QueryClientProvider } from '@tanstack/react-query';

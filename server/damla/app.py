@@ -1,8 +1,10 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import UTC, datetime, timedelta
 
 from fastapi import FastAPI
+from sqlalchemy import Engine
 
 from damla.accounts.deleted_users import register_deleted_user_handler
 from damla.core.body_limit import BodyLimitMiddleware
@@ -12,8 +14,11 @@ from damla.core.openapi import describe_error_responses, get_operation_id
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
+from damla.system.security_headers import SecurityHeadersMiddleware
 from damla.website.panel import install_panel
 from damla.website.setup import install_website
+
+REQUEST_STATEMENT_TIMEOUT = timedelta(seconds=30)
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -23,26 +28,31 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         lifespan=_manage_resources,
         generate_unique_id_function=get_operation_id,
         responses=describe_error_responses(),
+        # Both pages would run a CDN's scripts on the origin of the session cookie.
+        docs_url=None,
         redoc_url=None,
     )
-    attach_resources(app, settings, gateways)
+    engine = create_database_engine(settings, REQUEST_STATEMENT_TIMEOUT)
+    attach_resources(app, settings, gateways, engine)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware, settings)
     register_error_handlers(app)
     register_deleted_user_handler(app)
     for router in ROUTERS:
         app.include_router(router)
     install_website(app)
     if settings.panel_directory:
-        install_panel(app, settings.panel_directory)
+        install_panel(app, settings, settings.panel_directory)
     return app
 
 
-def attach_resources(app: FastAPI, settings: Settings, gateways: Gateways) -> None:
+def attach_resources(app: FastAPI, settings: Settings, gateways: Gateways, engine: Engine) -> None:
     """Set the state that the dependencies in core/dependencies.py read."""
     app.state.settings = settings
     app.state.gateways = gateways
-    app.state.engine = create_database_engine(settings)
-    app.state.session_factory = create_session_factory(app.state.engine, gateways)
+    app.state.get_now = lambda: datetime.now(UTC)
+    app.state.engine = engine
+    app.state.session_factory = create_session_factory(engine, gateways)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
 

@@ -15,12 +15,18 @@ from sqlalchemy.orm import Session
 from damla.accounts.users import get_or_create_user, normalize_email
 from damla.cities.loading import load_cities
 from damla.core.database import open_database_engine
+from damla.core.logs import JsonFormatter, configure_logging
 from damla.core.migrations import apply_migrations
-from damla.core.settings import DatabaseSettings, Settings
+from damla.core.settings import DatabaseSettings, describe_invalid_settings, load_settings
 
 UVICORN_OPTIONS: dict[str, Any] = {
-    # uvicorn's access log holds whole URLs; AccessLogMiddleware replaces it.
+    # uvicorn's access log holds whole URLs; RequestLogMiddleware replaces it.
     "access_log": False,
+    "server_header": False,
+    # Below the 30 seconds after which process managers commonly send SIGKILL.
+    "timeout_graceful_shutdown": 25,
+    # Above a proxy's usual 60 seconds, so that it never reuses a connection that is closing.
+    "timeout_keep_alive": 75,
     # Compression would cost each open socket several times its other memory.
     "ws_per_message_deflate": False,
     # A client sends nothing but its session token.
@@ -41,8 +47,7 @@ def exit_on_setup_error() -> Iterator[None]:
     try:
         yield
     except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-        sys.exit(f"Invalid settings. {'; '.join(problems)}")
+        sys.exit(describe_invalid_settings(error))
     except OperationalError as error:
         reason = str(error.orig).splitlines()[0]
         sys.exit(f"Cannot use PostgreSQL. Start it, or correct DATABASE_URL: {reason}")
@@ -87,6 +92,13 @@ def serve(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Serve the API and the website."""
-    with exit_on_setup_error():
-        Settings()
-    uvicorn.run("damla.main:app", host=host, port=port, workers=workers, **UVICORN_OPTIONS)
+    # uvicorn would otherwise report an invalid setting once for each worker process.
+    load_settings()
+    configure_logging(JsonFormatter())
+    uvicorn.run(
+        "damla.main:app", host=host, port=port, workers=workers, log_config=None, **UVICORN_OPTIONS
+    )
+
+
+if __name__ == "__main__":
+    app()

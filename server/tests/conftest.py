@@ -11,7 +11,6 @@ from damla.app import attach_resources, create_app
 from damla.cities.models import City
 from damla.cli import migrate_database
 from damla.core.database import Base, create_session_factory, open_database_engine
-from damla.core.dependencies import provide_current_time
 from damla.core.settings import DatabaseSettings, Settings
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.fakes import create_fake_gateways
@@ -68,14 +67,18 @@ def migrated_engine(database_url):
         yield engine
 
 
+@pytest.fixture(scope="session")
+def cleanup_sql():
+    tables = reversed(Base.metadata.sorted_tables)
+    return ";".join(str(table.delete()) for table in tables if table is not City.__table__)
+
+
 @pytest.fixture
-def engine(migrated_engine):
+def engine(migrated_engine, cleanup_sql):
     """Tests really commit, so every table except the cities is emptied after each."""
     yield migrated_engine
     with migrated_engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table is not City.__table__:
-                connection.execute(table.delete())
+        connection.exec_driver_sql(cleanup_sql)
 
 
 @pytest.fixture
@@ -114,10 +117,19 @@ def shared_app():
     return create_app(settings, create_fake_gateways(settings))
 
 
+@pytest.fixture(scope="session")
+def shared_app_engine(database_url):
+    """Keeps the app's connections and compiled statements from one test to the next."""
+    with open_database_engine(DatabaseSettings(database_url=database_url)) as engine:
+        yield engine
+
+
 @pytest.fixture
-def app(shared_app, settings, gateways, clock):
-    attach_resources(shared_app, settings, gateways)
-    shared_app.dependency_overrides[provide_current_time] = clock.get_now
+def app(shared_app, shared_app_engine, settings, gateways, clock):
+    # The copy has its own event listeners, so those of one test do not reach the next.
+    attach_resources(shared_app, settings, gateways, shared_app_engine.execution_options())
+    # A dependency override would make FastAPI inspect every dependency again on each request.
+    shared_app.state.get_now = clock.get_now
     return shared_app
 
 
@@ -125,21 +137,20 @@ def app(shared_app, settings, gateways, clock):
 def isolated_app(settings, gateways, clock):
     """An app of the test's own, to which it can add routes or middleware."""
     app = create_app(settings, gateways)
-    app.dependency_overrides[provide_current_time] = clock.get_now
+    app.state.get_now = clock.get_now
     return app
 
 
 @pytest.fixture
 def client(app, session, settings):
     """Commits `session` before each request, and expires its objects after each response."""
-    # Entering the client would run the lifespan, in which FastAPI inspects every route again.
+    # Entering the client would run the lifespan, which closes the shared connections.
     with closing(TestClient(app, base_url=settings.public_url)) as client:
         client.event_hooks = {
             "request": [lambda _request: session.commit()],
             "response": [lambda _response: session.expire_all()],
         }
         yield client
-    app.state.engine.dispose()
 
 
 @pytest.fixture

@@ -1,62 +1,13 @@
-"""Counterparts of the real gateways, started on free loopback ports."""
+"""The counterpart of the gateways that speak HTTP, started on a free loopback port."""
 
 import json
-import socket
-import subprocess
 import threading
-import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl, urlsplit
 
-LOOPBACK_HOST = "127.0.0.1"
-POLL_INTERVAL_SECONDS = 0.02
-
-
-def wait_until(get_result, timeout_seconds=60):
-    """Poll `get_result` and return its first truthy result."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := get_result()):
-        assert time.monotonic() < deadline, f"No result within {timeout_seconds} seconds"
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return result
-
-
-def find_free_port():
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def is_port_open(port):
-    with socket.socket() as connection:
-        return connection.connect_ex((LOOPBACK_HOST, port)) == 0
-
-
-class RedisServer:
-    """A redis-server process. `stop` and `start` simulate an outage on the same port."""
-
-    def __init__(self):
-        self.port = find_free_port()
-        self.url = f"redis://{LOOPBACK_HOST}:{self.port}/0"
-
-    def __enter__(self):
-        self.start()
-        return self
-
-    def __exit__(self, *exception_info):
-        self.stop()
-
-    def start(self):
-        self._process = subprocess.Popen(
-            ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(self.port), "--save", ""],
-            stdout=subprocess.DEVNULL,
-        )
-        wait_until(lambda: is_port_open(self.port))
-
-    def stop(self):
-        self._process.kill()
-        self._process.wait()
+from dev.stack.processes import LOOPBACK_HOST, POLL_INTERVAL_SECONDS
 
 
 @dataclass(frozen=True)

@@ -14,7 +14,7 @@ RENDER_BATCH_SIZE = 200
 RENDER_RETRY_PERIOD = timedelta(days=1)
 
 
-@define_job()
+@define_job(is_low_priority=True)
 def store_certificate_pdf(context: JobContext, certificate_id: UUID) -> None:
     # The lock makes an erasure wait, so that its file deletion runs after this save.
     certificate = context.session.scalar(
@@ -31,7 +31,7 @@ def store_certificate_pdf(context: JobContext, certificate_id: UUID) -> None:
 
 @define_job(interval=RENDER_INTERVAL)
 def enqueue_unrendered_certificates(context: JobContext) -> None:
-    """Batches keep a rush of check-ins from filling the queue ahead of mail and blood alerts."""
+    """Batches keep a rush of check-ins from competing with their PDFs for the processors."""
     certificate_ids = context.session.scalars(
         select(Certificate.id)
         .where(

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
@@ -15,6 +15,11 @@ from damla.gateways import Gateways
 
 MAX_ENUM_VALUE_LENGTH = 40
 CONNECT_TIMEOUT_SECONDS = 5
+NO_TIMEOUT = timedelta(0)
+# Releases the locks of a process whose machine failed in the middle of a transaction.
+IDLE_TRANSACTION_TIMEOUT = "10min"
+# Detects within 30 seconds a server that failed without closing its connections.
+KEEPALIVE_OPTIONS = {"keepalives_idle": 15, "keepalives_interval": 5, "tcp_user_timeout": 30_000}
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -56,7 +61,10 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: DatabaseSettings) -> Engine:
+def create_database_engine(
+    settings: DatabaseSettings, statement_timeout: timedelta = NO_TIMEOUT
+) -> Engine:
+    """The first statement that meets a lost connection fails, and the pool then replaces all."""
     return create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
@@ -66,7 +74,11 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
             # The generic plan of a prepared statement ignores how unevenly rows spread over cities.
             "prepare_threshold": None,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC",
+            "options": (
+                f"-c timezone=UTC -c statement_timeout={statement_timeout.total_seconds()}s"
+                f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}"
+            ),
+            **KEEPALIVE_OPTIONS,
         },
     )
 

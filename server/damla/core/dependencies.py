@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated
 
 from anyio import CancelScope
@@ -15,8 +15,9 @@ from damla.core.settings import Settings
 from damla.gateways import Gateways
 
 
-async def provide_current_time() -> datetime:
-    return datetime.now(UTC)
+async def provide_current_time(connection: HTTPConnection) -> datetime:
+    now: datetime = connection.app.state.get_now()
+    return now
 
 
 async def provide_settings(connection: HTTPConnection) -> Settings:

@@ -34,6 +34,7 @@ class Job(Generic[*Arguments]):
     name: str
     function: Callable[[JobContext, *Arguments], None]
     interval: timedelta | None
+    is_low_priority: bool
 
 
 AnyJob = Job[*tuple[Any, ...]]
@@ -42,16 +43,17 @@ _jobs_by_name: dict[str, AnyJob] = {}
 
 
 def define_job(
-    *, interval: timedelta | None = None
+    *, interval: timedelta | None = None, is_low_priority: bool = False
 ) -> Callable[[Callable[[JobContext, *Arguments], None]], Job[*Arguments]]:
     """Register a function as a job. With `interval`, it also runs periodically, without arguments.
 
     A job must be idempotent: it is retried when it raises GatewayUnavailableError or loses the
-    database, and redelivered when its worker dies.
+    database, and redelivered when its worker dies. With `is_low_priority`, an enqueued run starts
+    only when no other job is waiting.
     """
 
     def register_job(function: Callable[[JobContext, *Arguments], None]) -> Job[*Arguments]:
-        job = Job(f"{function.__module__}.{function.__name__}", function, interval)
+        job = Job(f"{function.__module__}.{function.__name__}", function, interval, is_low_priority)
         _jobs_by_name[job.name] = job
         return job
 
@@ -75,7 +77,10 @@ def enqueue_job(session: Session, job: Job[*Arguments], *arguments: *Arguments) 
     """Queue `job` once `session` commits, so that it sees the rows and a rollback discards it."""
     job_gateway = get_session_gateways(session).jobs
     json_arguments = to_jsonable_python(arguments)
-    run_after_commit(session, lambda: job_gateway.enqueue(job.name, json_arguments))
+    run_after_commit(
+        session,
+        lambda: job_gateway.enqueue(job.name, json_arguments, is_low_priority=job.is_low_priority),
+    )
 
 
 def run_job(context: JobContext, job_name: str, json_arguments: list[JsonValue]) -> None:

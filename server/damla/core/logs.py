@@ -1,40 +1,85 @@
+"""Logs as one JSON object per line, without tokens or personal data."""
+
+import json
 import logging
-import time
+import traceback
+from collections.abc import Iterator
+from datetime import UTC, datetime
 
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
+import psycopg
 
-logger = logging.getLogger("damla.access")
+from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.request_ids import current_request_id
+
+MAX_EXCEPTION_CHAIN_LENGTH = 10
+
+LEVELS_BY_LIBRARY_LOGGER = {
+    "celery": logging.WARNING,
+    # Quotes the message of a job's exception. damla.worker logs each run instead.
+    "celery.app.trace": logging.CRITICAL,
+    # Logs every table of every font that a PDF embeds.
+    "fontTools": logging.ERROR,
+    # Logs URLs, which hold coordinates and WEATHER_API_KEY.
+    "httpx": logging.WARNING,
+    # Logs the IP address of each WebSocket.
+    "uvicorn.error": logging.WARNING,
+}
 
 
-def configure_logging(level: int = logging.INFO) -> None:
-    logging.basicConfig(level=level, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+def configure_logging(formatter: logging.Formatter) -> None:
+    handler = logging.StreamHandler()
+    handler.setFormatter(formatter)
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
+    logging.captureWarnings(True)
+    for logger_name, level in LEVELS_BY_LIBRARY_LOGGER.items():
+        logging.getLogger(logger_name).setLevel(level)
 
 
-class AccessLogMiddleware:
-    """Logs the route template instead of the URL, which can hold codes and coordinates."""
+class JsonFormatter(logging.Formatter):
+    """A call adds keys to its line with `extra={"fields": {...}}`."""
 
-    def __init__(self, app: ASGIApp) -> None:
-        self._app = app
+    def format(self, record: logging.LogRecord) -> str:
+        entry = {
+            "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
+            "level": record.levelname,
+            "logger": record.name,
+            "message": record.getMessage(),
+            "request_id": current_request_id.get(),
+            **getattr(record, "fields", {}),
+        }
+        if record.exc_info:
+            entry["exceptions"] = list(map(_describe_exception, _walk_causes(record.exc_info[1])))
+        return json.dumps(entry)
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self._app(scope, receive, send)
+
+def _walk_causes(exception: BaseException | None) -> Iterator[BaseException]:
+    for _ in range(MAX_EXCEPTION_CHAIN_LENGTH):
+        if exception is None:
             return
+        yield exception
+        exception = exception.__cause__ if exception.__suppress_context__ else exception.__context__
 
-        status_code = 500
-        start_time = time.perf_counter()
 
-        async def record_status_and_send(message: Message) -> None:
-            nonlocal status_code
-            if message["type"] == "http.response.start":
-                status_code = message["status"]
-            await send(message)
+def _describe_exception(exception: BaseException) -> dict[str, object]:
+    return {
+        "type": f"{type(exception).__module__}.{type(exception).__qualname__}",
+        "detail": _get_safe_detail(exception),
+        "stack": [
+            f"{frame.f_globals.get('__name__')}:{line_number} in {frame.f_code.co_name}"
+            for frame, line_number in traceback.walk_tb(exception.__traceback__)
+        ],
+    }
 
-        try:
-            await self._app(scope, receive, record_status_and_send)
-        finally:
-            route_template = scope["route"].path if "route" in scope else "-"
-            duration_ms = (time.perf_counter() - start_time) * 1000
-            logger.info(
-                "%s %s %d %.0fms", scope["method"], route_template, status_code, duration_ms
-            )
+
+def _get_safe_detail(exception: BaseException) -> str | None:
+    """Most messages can quote their input, as PostgreSQL quotes the whole of a refused row."""
+    match exception:
+        case GatewayUnavailableError() | psycopg.OperationalError(sqlstate=None):
+            return str(exception)
+        case psycopg.Error(diag=diagnostic):
+            names = (diagnostic.table_name, diagnostic.column_name, diagnostic.constraint_name)
+            return " ".join(filter(None, (exception.sqlstate, *names)))
+        case OSError():
+            return exception.strerror
+        case _:
+            return None

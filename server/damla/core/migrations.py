@@ -4,8 +4,10 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import Engine
 
-# Beside the damla package, both in the repository and in the installed wheel.
-MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+PACKAGED_DIRECTORY = Path(__file__).parents[1] / "migrations"
+CHECKOUT_DIRECTORY = Path(__file__).parents[2] / "migrations"
+# The wheel holds the migrations inside the damla package; the repository holds them beside it.
+MIGRATIONS_DIRECTORY = PACKAGED_DIRECTORY if PACKAGED_DIRECTORY.is_dir() else CHECKOUT_DIRECTORY
 
 
 def apply_migrations(engine: Engine) -> None:

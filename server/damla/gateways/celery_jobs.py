@@ -5,6 +5,11 @@ from redis import RedisError
 
 from damla.gateways.errors import GatewayUnavailableError
 from damla.gateways.redis_client import REDIS_TIMEOUT_SECONDS
+from damla.gateways.request_ids import current_request_id
+
+# On Redis, Celery consumes the lowest number first.
+NORMAL_PRIORITY = 0
+LOW_PRIORITY = 9
 
 
 class CeleryJobGateway:
@@ -21,9 +26,18 @@ class CeleryJobGateway:
             },
         )
 
-    def enqueue(self, job_name: str, arguments: list[JsonValue]) -> None:
+    def enqueue(
+        self, job_name: str, arguments: list[JsonValue], *, is_low_priority: bool = False
+    ) -> None:
         try:
-            # argsrepr keeps the arguments out of the worker's logs.
-            self._celery.send_task(job_name, arguments, argsrepr="(...)", ignore_result=True)
+            self._celery.send_task(
+                job_name,
+                arguments,
+                # Keeps the arguments out of the worker's logs.
+                argsrepr="(...)",
+                headers={"request_id": current_request_id.get()},
+                ignore_result=True,
+                priority=LOW_PRIORITY if is_low_priority else NORMAL_PRIORITY,
+            )
         except (OperationalError, RedisError) as error:
             raise GatewayUnavailableError(f"Enqueueing {job_name} failed: {error}") from error

@@ -1,4 +1,5 @@
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
+from contextlib import AbstractContextManager
 from dataclasses import dataclass, field
 from typing import Protocol
 
@@ -19,3 +20,6 @@ class MailGateway(Protocol):
         Raises GatewayUnavailableError on a failure that a retry can fix. A permanently refused
         recipient is only logged, so that one bad address does not stop a batch.
         """
+
+    def open_connection(self) -> AbstractContextManager[Callable[[MailMessage], None]]:
+        """Provide a function like `send`, whose calls share one connection to the mail server."""

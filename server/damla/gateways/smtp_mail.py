@@ -1,5 +1,7 @@
 import asyncio
 import logging
+from collections.abc import Callable, Iterator
+from contextlib import closing, contextmanager, suppress
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate, make_msgid, parseaddr
@@ -23,26 +25,21 @@ class SmtpMailGateway:
         self._settings = settings
 
     def send(self, message: MailMessage) -> None:
-        # Errors name only the reply code or error type: the server's text quotes the recipient.
-        try:
-            asyncio.run(self._submit(message))
-        except aiosmtplib.SMTPRecipientsRefused as error:
-            reply_code = error.recipients[0].code
-            if reply_code < MIN_PERMANENT_FAILURE_CODE:
-                raise GatewayUnavailableError(f"SMTP recipient deferred: {reply_code}") from None
-            logger.warning("SMTP recipient refused with code %d", reply_code)
-        except aiosmtplib.SMTPResponseException as error:
-            raise GatewayUnavailableError(f"{type(error).__name__}: {error.code}") from None
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise GatewayUnavailableError(f"SMTP submission failed: {error}") from error
+        with self.open_connection() as send_mail:
+            send_mail(message)
 
-    async def _submit(self, message: MailMessage) -> None:
+    @contextmanager
+    def open_connection(self) -> Iterator[Callable[[MailMessage], None]]:
+        client = self._create_client()
+        with asyncio.Runner() as runner:
+            try:
+                yield lambda message: runner.run(self._submit(client, message))
+            finally:
+                runner.run(_disconnect(client))
+
+    def _create_client(self) -> aiosmtplib.SMTP:
         settings = self._settings
-        await aiosmtplib.send(
-            build_mime_message(message, settings.mail_from).as_bytes(),
-            sender=parseaddr(settings.mail_from)[1],
-            recipients=[message.to],
-            mail_options=[] if message.to.isascii() else ["SMTPUTF8"],
+        return aiosmtplib.SMTP(
             hostname=settings.smtp_host,
             port=settings.smtp_port,
             username=settings.smtp_username,
@@ -51,6 +48,40 @@ class SmtpMailGateway:
             start_tls=settings.smtp_security == "starttls",
             timeout=SMTP_TIMEOUT_SECONDS,
         )
+
+    async def _submit(self, client: aiosmtplib.SMTP, message: MailMessage) -> None:
+        mail_from = self._settings.mail_from
+        with _convert_smtp_errors():
+            if not client.is_connected:
+                await client.connect()
+            await client.sendmail(
+                parseaddr(mail_from)[1],
+                [message.to],
+                build_mime_message(message, mail_from).as_bytes(),
+                mail_options=[] if message.to.isascii() else ["SMTPUTF8"],
+            )
+
+
+async def _disconnect(client: aiosmtplib.SMTP) -> None:
+    """The server has already answered each message, so a failed QUIT must not cause a retry."""
+    with closing(client), suppress(aiosmtplib.SMTPException, OSError):
+        await client.quit()
+
+
+@contextmanager
+def _convert_smtp_errors() -> Iterator[None]:
+    """Errors name only the reply code or error type: the server's text quotes the recipient."""
+    try:
+        yield
+    except aiosmtplib.SMTPRecipientsRefused as error:
+        reply_code = error.recipients[0].code
+        if reply_code < MIN_PERMANENT_FAILURE_CODE:
+            raise GatewayUnavailableError(f"SMTP recipient deferred: {reply_code}") from None
+        logger.warning("SMTP recipient refused with code %d", reply_code)
+    except aiosmtplib.SMTPResponseException as error:
+        raise GatewayUnavailableError(f"{type(error).__name__}: {error.code}") from None
+    except (aiosmtplib.SMTPException, OSError) as error:
+        raise GatewayUnavailableError(f"SMTP submission failed: {error}") from error
 
 
 def build_mime_message(message: MailMessage, sender: str) -> EmailMessage:

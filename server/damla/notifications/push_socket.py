@@ -9,6 +9,7 @@ from uuid import UUID
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from damla.accounts.cookies import read_session_cookie
 from damla.accounts.errors import OriginNotAllowedError
@@ -43,6 +44,10 @@ class PushSocket:
                 await self._subscribe(await self._read_session_token())
             except UnauthenticatedError as error:
                 await self.websocket.close(UNAUTHENTICATED_CLOSE_CODE, error.message)
+            except OperationalError:
+                await self.websocket.close(
+                    status.WS_1013_TRY_AGAIN_LATER, "The database is unavailable"
+                )
             except (TimeoutError, ValidationError):
                 await self.websocket.close(
                     status.WS_1008_POLICY_VIOLATION,

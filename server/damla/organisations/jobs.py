@@ -2,7 +2,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from damla.core.formatting import format_calendar_date
 from damla.core.jobs import JobContext, define_job, enqueue_job
@@ -11,6 +11,8 @@ from damla.core.translations import translate
 from damla.gateways.mail import MailMessage
 from damla.organisations.models import Invitation
 
+# Until then, the team page lists the invitation as expired.
+EXPIRED_INVITATION_RETENTION = timedelta(days=30)
 UNSENT_INVITATION_RETRY_INTERVAL = timedelta(minutes=10)
 
 
@@ -32,6 +34,12 @@ def retry_unsent_invitations(context: JobContext) -> None:
     )
     for invitation_id in context.session.scalars(statement):
         enqueue_job(context.session, send_invitation_mail, invitation_id)
+
+
+@define_job(interval=timedelta(hours=1))
+def delete_expired_invitations(context: JobContext) -> None:
+    is_past_retention = Invitation.expires_at <= context.now - EXPIRED_INVITATION_RETENTION
+    context.session.execute(delete(Invitation).where(is_past_retention))
 
 
 def _build_mail_content(invitation: Invitation, panel_url: str) -> MailContent:

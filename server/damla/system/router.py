@@ -9,8 +9,14 @@ router = APIRouter(tags=["system"])
 
 @router.get("/health")
 def get_health(session: SessionDep) -> HealthResponse:
-    """Answers 503 while the database is unreachable."""
+    """Readiness: 503 while the database is unreachable. Requests succeed without Redis."""
     session.execute(select(1))
+    return HealthResponse(status="ok")
+
+
+@router.get("/health/live")
+async def get_liveness() -> HealthResponse:
+    """Liveness: uses no other service, because restarting this process would not repair one."""
     return HealthResponse(status="ok")
 
 

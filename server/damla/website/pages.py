@@ -10,8 +10,6 @@ from damla.website.negotiation import NEGOTIATED_HEADERS, negotiate_language
 PAGE_HEADERS = {
     # A cached page would keep showing a revoked certificate as valid.
     "Cache-Control": "no-store",
-    # The URL of a page can hold a verification code.
-    "Referrer-Policy": "same-origin",
     "Vary": NEGOTIATED_HEADERS,
 }
 

@@ -6,14 +6,22 @@ from fastapi import FastAPI
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
 
-# index.html names the current build's assets, so a browser must revalidate it.
-INDEX_HEADERS = {"Cache-Control": "no-cache", "Content-Security-Policy": "frame-ancestors 'none'"}
+from damla.core.settings import Settings
+from damla.system.security_headers import build_content_security_policy
 
 
-def install_panel(app: FastAPI, build_directory: Path) -> None:
+def install_panel(app: FastAPI, settings: Settings, build_directory: Path) -> None:
     """Answer every path below /panel, except the assets, with the page that routes it."""
     app.mount("/panel/assets", StaticFiles(directory=build_directory / "assets", check_dir=False))
+    policy = build_content_security_policy(
+        settings,
+        # Vite inlines small images, and a chosen cover is previewed from a blob.
+        image_sources="'self' data: blob:",
+        # Mantine writes its theme and responsive properties to <style> elements.
+        style_sources="'self' 'unsafe-inline'",
+    )
+    index_headers = {"Content-Security-Policy": policy}
 
     @app.get("/panel/{_page_path:path}", include_in_schema=False)
     async def get_panel_index() -> FileResponse:
-        return FileResponse(build_directory / "index.html", headers=INDEX_HEADERS)
+        return FileResponse(build_directory / "index.html", headers=index_headers)

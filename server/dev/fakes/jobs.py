@@ -54,7 +54,9 @@ class FakeJobGateway(FakeService):
         self._executor: ThreadPoolExecutor | None = None
         self._pending_futures: set[Future[None]] = set()
 
-    def enqueue(self, job_name: str, arguments: list[JsonValue]) -> None:
+    def enqueue(
+        self, job_name: str, arguments: list[JsonValue], *, is_low_priority: bool = False
+    ) -> None:
         self.check_availability()
         job = EnqueuedJob(job_name, arguments)
         if self._executor:

@@ -1,3 +1,6 @@
+from collections.abc import Callable
+from contextlib import AbstractContextManager, nullcontext
+
 from damla.gateways.mail import MailMessage
 from dev.fakes.availability import FakeService
 
@@ -12,3 +15,6 @@ class FakeMailGateway(FakeService):
         self.messages.append(message)
         if self._print_messages:
             print(f"\nTo: {message.to}\nSubject: {message.subject}\n\n{message.text}\n", flush=True)
+
+    def open_connection(self) -> AbstractContextManager[Callable[[MailMessage], None]]:
+        return nullcontext(self.send)

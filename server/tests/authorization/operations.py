@@ -1,4 +1,4 @@
-"""The /manage and /admin operations of openapi.json."""
+"""The operations of openapi.json."""
 
 import json
 import re
@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from damla.organisations.models import OrganisationType
 from dev.settings import SERVER_DIRECTORY
 
+OPENAPI_DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 # Every other operation is tested on an NGO.
 BRAND_PATH_PATTERN = re.compile(r"/(brand|balances|payouts)\b(?!.*/confirm)")
 
@@ -27,10 +28,9 @@ class Operation:
 
 
 def list_operations(path_pattern):
-    paths = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())["paths"]
     operations = [
         Operation(definition["operationId"], method, path_template)
-        for path_template, definitions in paths.items()
+        for path_template, definitions in OPENAPI_DOCUMENT["paths"].items()
         for method, definition in definitions.items()
         if re.search(path_pattern, path_template)
     ]

@@ -20,6 +20,13 @@ from tests.moderation.factories import create_report
 from tests.organisations.factories import create_member, create_member_headers, create_organisation
 
 
+def create_resources_by_type(client, session):
+    return {
+        organisation_type: OrganisationResources(client, session, organisation_type)
+        for organisation_type in OrganisationType
+    }
+
+
 class OrganisationResources:
     """One organisation's rows, created on first use. `{name_id}` is the id of property `name`."""
 
@@ -39,9 +46,7 @@ class OrganisationResources:
         if template.startswith("/admin/"):
             return get_auth_headers(self.session, create_user(self.session, is_admin=True))
         if template.startswith("/manage/invitations/"):
-            return get_auth_headers(
-                self.session, create_user(self.session, email=self.invitation.email)
-            )
+            return get_auth_headers(self.session, self.invitee)
         return self.owner_headers
 
     def _get_parameter(self, parameter_name):
@@ -74,6 +79,10 @@ class OrganisationResources:
                 expires_at=datetime.now(UTC) + timedelta(days=1),
             )
         )
+
+    @cached_property
+    def invitee(self):
+        return create_user(self.session, email=self.invitation.email)
 
     @cached_property
     def listing(self):

@@ -2,10 +2,9 @@ import pytest
 from sqlalchemy import func, select
 
 from damla.core.database import Base
-from damla.organisations.models import OrganisationType
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.authorization.operations import list_operations
-from tests.authorization.resources import OrganisationResources
+from tests.authorization.resources import OrganisationResources, create_resources_by_type
 
 REFUSAL_STATUSES = {403, 404}
 
@@ -26,13 +25,6 @@ PANEL_OPERATIONS = list_operations(r"^/(manage|admin)/")
 RESTRICTED_OPERATIONS = [
     operation for operation in PANEL_OPERATIONS if operation.name not in CALLER_SCOPED_OPERATIONS
 ]
-
-
-def create_resources_by_type(client, session):
-    return {
-        organisation_type: OrganisationResources(client, session, organisation_type)
-        for organisation_type in OrganisationType
-    }
 
 
 def fetch_status(client, operation, path, headers):

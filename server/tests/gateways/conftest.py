@@ -1,6 +1,7 @@
 import pytest
 
-from tests.local_servers import RedisServer, run_json_server
+from dev.stack.processes import RedisServer
+from tests.local_servers import run_json_server
 
 
 @pytest.fixture

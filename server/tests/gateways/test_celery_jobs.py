@@ -5,6 +5,7 @@ import sys
 from pathlib import Path
 
 import pytest
+from kombu import Connection
 from redis import Redis
 from sqlalchemy import select
 
@@ -13,9 +14,9 @@ from damla.gateways.celery_jobs import CeleryJobGateway
 from damla.gateways.errors import GatewayUnavailableError
 from damla.gateways.redis_cache import RedisCacheGateway
 from dev.settings import DEV_SECRET_KEY
+from dev.stack.processes import LOOPBACK_HOST, RedisServer, find_free_port, wait_until
 from tests.accounts.factories import create_user
 from tests.gateways.sample_jobs import fail_first_attempt, rename_user
-from tests.local_servers import LOOPBACK_HOST, RedisServer, find_free_port, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 # The `celery` command, with the sample jobs registered first.
@@ -92,3 +93,12 @@ def test_enqueue_succeeds_after_outage(redis_server):
     gateway.enqueue(fail_first_attempt.name, [])
 
     assert Redis.from_url(redis_server.url).llen("celery") == 1
+
+
+def test_low_priority_job_is_consumed_last(redis_server):
+    gateway = CeleryJobGateway(redis_server.url)
+    gateway.enqueue("render", [], is_low_priority=True)
+    gateway.enqueue("alert", [])
+
+    with Connection(redis_server.url) as connection, connection.SimpleQueue("celery") as queue:
+        assert [queue.get(timeout=10).headers["task"] for _ in range(2)] == ["alert", "render"]

@@ -1,10 +1,10 @@
 from uuid import uuid4
 
 from damla.core.jobs import enqueue_job
+from dev.stack.processes import wait_until
 from tests.accounts.factories import create_user
 from tests.concurrency import run_concurrently
 from tests.gateways.sample_jobs import enqueue_rename, rename_user
-from tests.local_servers import wait_until
 
 
 def test_job_is_enqueued_only_after_commit(session, gateways):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from damla.gateways.redis_cache import RedisCacheGateway
-from tests.local_servers import wait_until
+from dev.stack.processes import wait_until
 
 ONE_HOUR = timedelta(hours=1)
 

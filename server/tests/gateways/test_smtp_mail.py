@@ -9,7 +9,7 @@ from damla.gateways.errors import GatewayUnavailableError
 from damla.gateways.mail import MailMessage
 from damla.gateways.settings import GatewaySettings
 from damla.gateways.smtp_mail import SmtpMailGateway
-from tests.local_servers import LOOPBACK_HOST, find_free_port
+from dev.stack.processes import LOOPBACK_HOST, find_free_port
 
 MESSAGE = MailMessage(
     to="deniz@example.org", subject="Giriş kodun", text="رمزك 123456", html="<p>رمزك 123456</p>"
@@ -95,6 +95,26 @@ def test_credentials_are_sent(smtp_server):
     create_gateway(smtp_server.port, smtp_username="damla", smtp_password="secret").send(MESSAGE)
 
     assert smtp_server.logins == [(b"damla", b"secret")]
+
+
+def test_batch_shares_one_connection(smtp_server):
+    gateway = create_gateway(smtp_server.port, smtp_username="damla", smtp_password="secret")
+
+    with gateway.open_connection() as send_mail:
+        send_mail(MESSAGE)
+        send_mail(MESSAGE)
+
+    assert (len(smtp_server.logins), len(smtp_server.messages)) == (1, 2)
+
+
+def test_batch_continues_after_refused_recipient(smtp_server):
+    with create_gateway(smtp_server.port).open_connection() as send_mail:
+        smtp_server.recipient_reply = "550 No such user"
+        send_mail(replace(MESSAGE, to="unknown@example.org"))
+        smtp_server.recipient_reply = "250 OK"
+        send_mail(MESSAGE)
+
+    assert [message["To"] for message in smtp_server.messages] == [MESSAGE.to]
 
 
 def test_starttls_does_not_fall_back_to_plain_text(smtp_server):

@@ -7,8 +7,8 @@ from sqlalchemy import delete
 from damla.accounts.models import UserSession
 from damla.app import create_app
 from damla.gateways.redis_push import RedisPushGateway
+from dev.stack.processes import RedisServer, wait_until
 from tests.accounts.factories import create_session_token, create_user
-from tests.local_servers import RedisServer, wait_until
 from tests.notifications.sockets import (
     open_authenticated_socket,
     receive_close_code,

@@ -1,8 +1,13 @@
 import pytest
+from sqlalchemy import select
 
 from damla.core.languages import Language
 from damla.organisations.invitations import INVITATION_LIFETIME, INVITATIONS_PER_INVITER
-from damla.organisations.jobs import retry_unsent_invitations
+from damla.organisations.jobs import (
+    EXPIRED_INVITATION_RETENTION,
+    delete_expired_invitations,
+    retry_unsent_invitations,
+)
 from damla.organisations.models import Invitation, MemberRole
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.organisations.factories import create_member_headers
@@ -133,3 +138,14 @@ def test_periodic_job_sends_only_unsent_invitations(session, gateways, invite_me
     gateways.jobs.enqueue(retry_unsent_invitations.name, [])
 
     assert [message.to for message in gateways.mail.messages] == [INVITEE_EMAIL]
+
+
+def test_expired_invitation_is_deleted_after_retention(session, gateways, clock, invite_member):
+    invite_member("older@example.org")
+    clock.advance(days=1)
+    invite_member("newer@example.org")
+    clock.advance(days=(INVITATION_LIFETIME + EXPIRED_INVITATION_RETENTION).days, hours=-1)
+
+    gateways.jobs.enqueue(delete_expired_invitations.name, [])
+
+    assert session.scalars(select(Invitation.email)).all() == ["newer@example.org"]

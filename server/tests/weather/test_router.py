@@ -8,9 +8,9 @@ import pytest
 from damla.weather.jobs import refresh_forecast
 from damla.weather.router import MAX_CONCURRENT_FETCHES
 from damla.weather.service import FORECAST_REFRESH_AGE, MIN_RETRY_INTERVAL
+from dev.stack.processes import wait_until
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.listings.factories import create_listing
-from tests.local_servers import wait_until
 
 NOW = datetime(2027, 3, 10, 12, tzinfo=UTC)
 COORDINATES = {"lat": 40.987654321, "lon": 29.0275}

@@ -43,10 +43,11 @@ def send_mail_batch(context: JobContext, delivery: AlertDelivery) -> bool:
         statement = statement.where(User.id > delivery.mail_cursor)
     recipients = context.session.execute(statement).all()
     try:
-        for user in recipients:
-            mail = build_alert_mail(request, user.id, user.email, user.locale, context.settings)
-            context.gateways.mail.send(mail)
-            delivery.mail_cursor = user.id
+        with context.gateways.mail.open_connection() as send_mail:
+            for user in recipients:
+                mail = build_alert_mail(request, user.id, user.email, user.locale, context.settings)
+                send_mail(mail)
+                delivery.mail_cursor = user.id
     except GatewayUnavailableError:
         # Saves the cursor, so that the retry does not mail the same users again.
         context.session.commit()
