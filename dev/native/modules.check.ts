@@ -43,13 +43,14 @@ describe('codegen', () => {
   test.each(listFiles(['android/app/src'], /Module\.kt$/))(
     '%s overrides its generated abstract methods',
     filePath => {
-      const name = path.basename(filePath, 'Module.kt');
+      const source = readText(filePath);
+      const [name] = findMatches(source, /Native(\w+)Spec\(/g);
       const spec = readFiles(
         [outputDirectory],
         new RegExp(`/Native${name}Spec\\.java$`),
       );
 
-      expect(findMatches(readText(filePath), /override fun (\w+)/g)).toEqual(
+      expect(findMatches(source, /override fun (\w+)/g)).toEqual(
         expect.arrayContaining(findMatches(spec, /abstract \w+ (\w+)\(/g)),
       );
     },

@@ -1,3 +1,4 @@
+import { cancelRegistration } from '../generated';
 import { createSession } from '../support/api';
 import { publishEvent, registerAttendee } from '../support/events';
 import { PREVIEW_URL } from '../support/environment';
@@ -49,4 +50,10 @@ test('countdown and system surfaces', async ({
   await expect(
     app.getByRole('heading', { name: t('events:tickets.title') }),
   ).toBeVisible();
+
+  // Other screenshots show the same sample volunteer's tickets.
+  await cancelRegistration({
+    client: volunteer.client,
+    path: { registration_id: registration.id },
+  });
 });
