@@ -1,7 +1,10 @@
 import { createSession, createVolunteer } from '../support/api';
 import { publishEvent, registerAttendee } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createVerifiedOrganisation } from '../support/organisations';
+import {
+  addHoursToNow,
+  createVerifiedOrganisation,
+} from '../support/organisations';
 import { openMeTab } from '../support/settings';
 
 test('ticket', async ({ phone, t, saveScreenshot }) => {
@@ -9,6 +12,8 @@ test('ticket', async ({ phone, t, saveScreenshot }) => {
     title: 'Repair café',
     city: 'izmir-tr',
     address: 'Alsancak Community Hall',
+    startAt: addHoursToNow(1),
+    endAt: addHoursToNow(4),
   });
   const volunteer = await createVolunteer();
   await registerAttendee(volunteer, event.id);

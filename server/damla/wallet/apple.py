@@ -3,7 +3,7 @@
 import json
 import logging
 from dataclasses import asdict
-from datetime import datetime
+from datetime import datetime, timedelta
 from functools import cache
 from hashlib import sha1
 from io import BytesIO
@@ -25,6 +25,7 @@ from damla.wallet.errors import WalletUnavailableError
 logger = logging.getLogger(__name__)
 
 IMAGES_DIRECTORY = Path(__file__).parent / "images"
+MAX_RELEVANT_DURATION = timedelta(days=1) - CHECKIN_OPENS_BEFORE_START
 
 
 def build_apple_pass(
@@ -80,7 +81,6 @@ def _build_definition(content: PassContent, credentials: AppleWalletCredentials)
 
 
 def _build_admission_keys(admission: Admission) -> JsonObject:
-    checkin_opens_at = admission.start_at - CHECKIN_OPENS_BEFORE_START
     keys: JsonObject = {
         "barcodes": [
             {
@@ -91,12 +91,15 @@ def _build_admission_keys(admission: Admission) -> JsonObject:
             }
         ],
         "expirationDate": admission.end_at.isoformat(),
-        # iOS 17 reads relevantDate; later versions read the interval in relevantDates.
-        "relevantDate": admission.start_at.isoformat(),
-        "relevantDates": [
-            {"startDate": checkin_opens_at.isoformat(), "endDate": admission.end_at.isoformat()}
-        ],
     }
+    # Wallet files a pass as expired a day after its relevant date, regardless of expirationDate.
+    if admission.end_at - admission.start_at <= MAX_RELEVANT_DURATION:
+        checkin_opens_at = admission.start_at - CHECKIN_OPENS_BEFORE_START
+        # iOS 17 reads relevantDate; later versions read relevantDates.
+        keys["relevantDate"] = admission.start_at.isoformat()
+        keys["relevantDates"] = [
+            {"startDate": checkin_opens_at.isoformat(), "endDate": admission.end_at.isoformat()}
+        ]
     if admission.coordinates:
         latitude, longitude = admission.coordinates
         keys["locations"] = [{"latitude": latitude, "longitude": longitude}]

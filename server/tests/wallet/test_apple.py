@@ -78,8 +78,17 @@ def test_three_day_ticket_is_valid_until_event_end(request_ticket):
     definition = read_definition(request_ticket("apple"))
 
     assert definition["expirationDate"] == "2026-06-14T18:00:00+03:00"
+    assert definition.keys().isdisjoint({"relevantDate", "relevantDates"})
+
+
+def test_one_day_ticket_is_relevant_while_checkin_is_open(request_ticket, registration):
+    registration.event.end_at = registration.event.start_at + timedelta(hours=3)
+
+    definition = read_definition(request_ticket("apple"))
+
+    assert definition["relevantDate"] == "2026-06-12T10:00:00+03:00"
     assert definition["relevantDates"] == [
-        {"startDate": "2026-06-12T08:00:00+03:00", "endDate": "2026-06-14T18:00:00+03:00"}
+        {"startDate": "2026-06-12T08:00:00+03:00", "endDate": "2026-06-12T13:00:00+03:00"}
     ]
 
 
