@@ -1,0 +1,34 @@
+import { Select } from '@mantine/core';
+
+interface FilterSelectProps<Value> {
+  /** The accessible name. */
+  label: string;
+  /** The option without a `value` is the default. */
+  options: { value?: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterSelect<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterSelectProps<Value>) {
+  return (
+    <Select
+      aria-label={label}
+      w={170}
+      allowDeselect={false}
+      checkIconPosition="right"
+      data={options.map(option => ({
+        label: option.label,
+        value: String(option.value),
+      }))}
+      value={String(value)}
+      onChange={key =>
+        onChange(options.find(option => String(option.value) === key)?.value)
+      }
+    />
+  );
+}

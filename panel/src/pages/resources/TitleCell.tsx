@@ -1,0 +1,37 @@
+import { Anchor, Box, Text } from '@mantine/core';
+import type { PropsWithChildren } from 'react';
+import { Link } from 'react-router';
+
+interface TitleCellProps {
+  title: string;
+  caption?: string | null;
+  /** Makes the title a link. */
+  to?: string;
+}
+
+export function TitleCell({
+  title,
+  caption,
+  to,
+  children,
+}: PropsWithChildren<TitleCellProps>) {
+  return (
+    <Box miw={0} py={4}>
+      {to ? (
+        <Anchor component={Link} to={to} c="var(--damla-text)" fw={600}>
+          <bdi>{title}</bdi>
+        </Anchor>
+      ) : (
+        <Text fw={600}>
+          <bdi>{title}</bdi>
+        </Text>
+      )}
+      {caption && (
+        <Text size="xs" c="dimmed">
+          <bdi>{caption}</bdi>
+        </Text>
+      )}
+      {children}
+    </Box>
+  );
+}

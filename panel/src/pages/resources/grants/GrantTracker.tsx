@@ -1,0 +1,127 @@
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
+import {
+  Button,
+  Group,
+  Paper,
+  SimpleGrid,
+  Skeleton,
+  Stack,
+  Text,
+  Title,
+} from '@mantine/core';
+import { Bookmark } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import {
+  GrantStatus,
+  type OrganisationGrantResponse,
+} from '../../../api/generated';
+import { listGrantsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { MAX_PAGE_SIZE } from '../../../api/limits';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryContent } from '../../../components/QueryContent';
+import { useOrganisationPath } from '../../../session/useOrganisation';
+import { TitleCell } from '../TitleCell';
+import { useOrganisationParameter } from '../useOrganisationParameter';
+import { DeadlineTag } from './DeadlineTag';
+import { TrackingMenu } from './TrackingMenu';
+import { useGrantTexts } from './useGrantTexts';
+
+function StatusColumn({
+  status,
+  grants,
+}: {
+  status: GrantStatus;
+  grants: OrganisationGrantResponse[];
+}) {
+  const { t } = useTranslation('grants');
+  const { formatAmountRange } = useGrantTexts();
+  const getPath = useOrganisationPath();
+  const title = t(`statuses.${status}`);
+  const isUnsubmitted = status === 'saved' || status === 'drafting';
+
+  return (
+    <Paper
+      component="section"
+      aria-label={title}
+      bg="var(--damla-muted)"
+      p="xs"
+    >
+      <Stack gap="xs">
+        <Group justify="space-between" p={6}>
+          <Title order={2} fz="sm">
+            {title}
+          </Title>
+          <Text c="neutral">{grants.length}</Text>
+        </Group>
+        {grants.map(grant => (
+          <Paper key={grant.id} withBorder radius="md" p="sm">
+            <Stack gap="xs">
+              <TitleCell
+                title={grant.title}
+                caption={grant.funder}
+                to={getPath(`grants/${grant.id}`)}
+              />
+              <Text size="xs" fw={500}>
+                {formatAmountRange(grant)}
+              </Text>
+              {isUnsubmitted && <DeadlineTag grant={grant} />}
+              <TrackingMenu grant={grant} />
+            </Stack>
+          </Paper>
+        ))}
+      </Stack>
+    </Paper>
+  );
+}
+
+export function GrantTracker({ onBrowse }: { onBrowse: () => void }) {
+  const { t } = useTranslation(['grants', 'components']);
+  const query = usePaginatedQuery(
+    listGrantsInfiniteOptions({
+      path: useOrganisationParameter(),
+      query: { scope: 'tracked', limit: MAX_PAGE_SIZE },
+    }),
+  );
+
+  if (query.isSuccess && query.items.length === 0) {
+    return (
+      <Paper withBorder>
+        <EmptyState
+          icon={Bookmark}
+          title={t('tracking.emptyTitle')}
+          message={t('tracking.emptyMessage')}
+          action={<Button onClick={onBrowse}>{t('browse')}</Button>}
+        />
+      </Paper>
+    );
+  }
+  return (
+    <QueryContent query={query} skeleton={<Skeleton h={320} radius="lg" />}>
+      {() => (
+        <>
+          <SimpleGrid minColWidth="11.5rem" autoFlow="auto-fit" spacing="sm">
+            {Object.values(GrantStatus).map(status => (
+              <StatusColumn
+                key={status}
+                status={status}
+                grants={query.items.filter(grant => grant.status === status)}
+              />
+            ))}
+          </SimpleGrid>
+          {query.hasNextPage && (
+            <Button
+              variant="subtle"
+              loading={query.isFetchingNextPage}
+              onClick={() => query.fetchNextPage()}
+            >
+              {t('components:showMore')}
+            </Button>
+          )}
+          <Text size="xs" c="dimmed">
+            {t('tracking.reminders')}
+          </Text>
+        </>
+      )}
+    </QueryContent>
+  );
+}

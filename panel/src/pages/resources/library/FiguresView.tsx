@@ -1,0 +1,148 @@
+import { formatLocalNumber } from '@damla/common/numbers';
+import { useLanguage } from '@damla/common/useLanguage';
+import { Group, Paper, SimpleGrid, Skeleton } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { ChartColumn } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportFigures, type FiguresResponse } from '../../../api/generated';
+import { getFiguresOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { ColumnChart } from '../../../components/ColumnChart';
+import { type Column, DataTable } from '../../../components/DataTable';
+import { EmptyState } from '../../../components/EmptyState';
+import { FilterChips } from '../../../components/FilterChips';
+import { QueryContent } from '../../../components/QueryContent';
+import { SectionCard } from '../../../components/SectionCard';
+import { StatisticsCard } from '../../../components/StatisticsCard';
+import { useUrlFilter } from '../../../components/useUrlFilter';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useOrganisationParameter } from '../useOrganisationParameter';
+import { CsvButton } from './CsvButton';
+import { PeriodSelect } from './PeriodSelect';
+import { useSeriesTexts } from './useSeriesTexts';
+
+const FORMATS = ['charts', 'table'] as const;
+
+function FigureCharts({ figures }: { figures: FiguresResponse }) {
+  const language = useLanguage();
+  const { formatCalendarDate } = useFormatters();
+  const { getLabel, getDefinition } = useSeriesTexts();
+
+  return (
+    <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
+      {figures.series.map(series => (
+        <SectionCard
+          key={getLabel(series)}
+          title={getLabel(series)}
+          description={getDefinition(series)}
+        >
+          <ColumnChart
+            label={getLabel(series)}
+            points={figures.months.map((month, index) => ({
+              label: formatCalendarDate(month, 'UTC', 'shortMonth'),
+              value: Number(series.values[index]),
+            }))}
+            formatValue={value =>
+              formatLocalNumber(value, language, { notation: 'compact' })
+            }
+          />
+        </SectionCard>
+      ))}
+    </SimpleGrid>
+  );
+}
+
+function FigureTable({ figures }: { figures: FiguresResponse }) {
+  const { t } = useTranslation('library');
+  const { formatCalendarDate } = useFormatters();
+  const { getLabel, formatValue } = useSeriesTexts();
+  const columns: Column<number>[] = [
+    {
+      header: t('month'),
+      renderCell: index =>
+        formatCalendarDate(figures.months[index], 'UTC', 'monthYear'),
+    },
+    ...figures.series.map<Column<number>>(series => ({
+      header: getLabel(series),
+      align: 'end',
+      renderCell: index => formatValue(series, series.values[index]),
+    })),
+  ];
+
+  return (
+    <Paper withBorder style={tableCardStyle}>
+      <DataTable
+        label={t('views.figures')}
+        columns={columns}
+        items={[...figures.months.keys()].reverse()}
+        getRowKey={index => index}
+      />
+    </Paper>
+  );
+}
+
+export function FiguresView() {
+  const { t } = useTranslation('library');
+  const { getLabel, formatValue } = useSeriesTexts();
+  const locale = useLanguage();
+  const path = useOrganisationParameter();
+  const [format, setFormat] = useUrlFilter(FORMATS, 'format');
+  const [year, setYear] = useState<number>();
+  const figuresQuery = useQuery(getFiguresOptions({ path, query: { year } }));
+
+  return (
+    <>
+      <Group justify="space-between">
+        <FilterChips
+          options={FORMATS.map(value => ({
+            value,
+            label: t(`formats.${value}`),
+          }))}
+          value={format}
+          onChange={setFormat}
+        />
+        <Group gap="xs">
+          <PeriodSelect year={year} onChange={setYear} />
+          <CsvButton
+            fileName={`${t('views.figures')} (${year ?? t('lastTwelveMonths')}).csv`}
+            sendRequest={options =>
+              exportFigures({ ...options, path, query: { year, locale } })
+            }
+          />
+        </Group>
+      </Group>
+      <QueryContent
+        query={figuresQuery}
+        skeleton={<Skeleton h={420} radius="lg" />}
+      >
+        {figures =>
+          figures.series.some(series => Number(series.total) > 0) ? (
+            <>
+              <StatisticsCard
+                statistics={figures.series.map(series => ({
+                  label: getLabel(series),
+                  value: formatValue(series, series.total),
+                }))}
+              />
+              {format === 'charts' ? (
+                <FigureCharts figures={figures} />
+              ) : (
+                <FigureTable figures={figures} />
+              )}
+            </>
+          ) : (
+            <Paper withBorder>
+              <EmptyState
+                icon={ChartColumn}
+                title={t('noFigures.title')}
+                message={t('noFigures.message')}
+              />
+            </Paper>
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}
+
+const tableCardStyle = { overflow: 'hidden' };

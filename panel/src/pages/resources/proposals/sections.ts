@@ -1,0 +1,3 @@
+import { ProposalSection } from '../../../api/generated';
+
+export const SECTIONS = Object.values(ProposalSection);
