@@ -128,6 +128,37 @@ const organisationRoutes: RouteObject[] = [
       (await import('./pages/giving/payouts/StatementPage')).StatementPage,
   ),
   definePage(
+    'grants',
+    async () =>
+      (await import('./pages/resources/grants/GrantsPage')).GrantsPage,
+  ),
+  definePage(
+    'grants/:grantId',
+    async () => (await import('./pages/resources/grants/GrantPage')).GrantPage,
+  ),
+  definePage(
+    'library',
+    async () =>
+      (await import('./pages/resources/library/LibraryPage')).LibraryPage,
+  ),
+  definePage(
+    'proposals',
+    async () =>
+      (await import('./pages/resources/proposals/ProposalListPage'))
+        .ProposalListPage,
+  ),
+  definePage(
+    'proposals/:proposalId',
+    async () =>
+      (await import('./pages/resources/proposals/editor/EditorPage'))
+        .EditorPage,
+  ),
+  definePage(
+    'proposals/:proposalId/print',
+    async () =>
+      (await import('./pages/resources/proposals/print/PrintPage')).PrintPage,
+  ),
+  definePage(
     'team',
     async () => (await import('./pages/team/TeamPage')).TeamPage,
   ),
@@ -149,6 +180,12 @@ const adminRoutes: RouteObject[] = [
   definePage(
     'reports',
     async () => (await import('./pages/admin/ReportsPage')).ReportsPage,
+  ),
+  definePage(
+    'grants',
+    async () =>
+      (await import('./pages/resources/grants/CuratedGrantsPage'))
+        .CuratedGrantsPage,
   ),
   definePage(
     'accounts',

@@ -9,7 +9,9 @@ from damla.checkin.router import router as checkin_router
 from damla.cities.router import router as cities_router
 from damla.communities.router import router as communities_router
 from damla.core.uploads import router as uploads_router
+from damla.data_library.router import router as data_library_router
 from damla.events.router import router as events_router
+from damla.funding.router import router as funding_router
 from damla.giving.router import router as giving_router
 from damla.impact.router import router as impact_router
 from damla.inbox.router import router as inbox_router
@@ -19,6 +21,7 @@ from damla.notifications.router import router as notifications_router
 from damla.organisations.router import router as organisations_router
 from damla.overview.router import router as overview_router
 from damla.profile.router import router as profile_router
+from damla.proposals.router import router as proposals_router
 from damla.saved_items.router import router as saved_items_router
 from damla.system.router import router as system_router
 from damla.wallet.router import router as wallet_router
@@ -34,7 +37,9 @@ ROUTERS = [
     checkin_router,
     cities_router,
     communities_router,
+    data_library_router,
     events_router,
+    funding_router,
     impact_router,
     giving_router,
     inbox_router,
@@ -44,6 +49,7 @@ ROUTERS = [
     organisations_router,
     overview_router,
     profile_router,
+    proposals_router,
     saved_items_router,
     system_router,
     uploads_router,

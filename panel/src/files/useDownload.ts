@@ -6,7 +6,7 @@ export const DOWNLOAD_OPTIONS = {
   timeout: TRANSFER_TIMEOUT_MS,
 } as const;
 
-interface Download {
+export interface Download {
   fileName: string;
   /** Calls a generated SDK function with `options` spread into its argument. */
   sendRequest: (options: typeof DOWNLOAD_OPTIONS) => Promise<{ data: unknown }>;

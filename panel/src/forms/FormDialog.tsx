@@ -8,6 +8,8 @@ import { Form, type FormProps } from './Form';
 interface FormDialogProps extends Omit<FormProps, 'onCancel'> {
   title: string;
   description?: string;
+  /** For two columns of fields. */
+  isWide?: boolean;
   onClose: () => void;
 }
 
@@ -15,6 +17,7 @@ interface FormDialogProps extends Omit<FormProps, 'onCancel'> {
 export function FormDialog({
   title,
   description,
+  isWide,
   onClose,
   children,
   ...formProps
@@ -34,6 +37,7 @@ export function FormDialog({
       <Modal
         opened
         title={title}
+        size={isWide ? 720 : undefined}
         onClose={requestClose}
         closeOnEscape={!isConfirmingDiscard}
         trapFocus={!isConfirmingDiscard}

@@ -5,18 +5,15 @@ import {
   useMantineColorScheme,
 } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useMutation } from '@tanstack/react-query';
 import { Check, LogOut, Monitor, Moon, Pencil, Sun } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useHref } from 'react-router';
-import { signOutMutation } from '../api/generated/@tanstack/react-query.gen';
 import { getAccountName } from '../components/AccountCell';
 import { LanguageMenu } from '../components/LanguageMenu';
 import { Monogram } from '../components/Monogram';
-import { SIGN_IN_PATH } from '../session/redirectToSignIn';
 import { useSession } from '../session/useSession';
 import { DisplayNameDialog } from './DisplayNameDialog';
 import classes from './shell.module.css';
+import { useSignOut } from './useSignOut';
 
 const COLOR_SCHEMES = [
   { scheme: 'auto', icon: Monitor },
@@ -29,12 +26,7 @@ export function AccountMenu() {
   const { user } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
   const [isEditingName, nameDialog] = useDisclosure();
-  const signInUrl = useHref(SIGN_IN_PATH);
-  const signOut = useMutation({
-    ...signOutMutation(),
-    // Loading a new document leaves nothing of the session in memory.
-    onSuccess: () => window.location.replace(signInUrl),
-  });
+  const signOut = useSignOut();
   const name = getAccountName(user);
 
   return (
@@ -76,7 +68,7 @@ export function AccountMenu() {
             color="danger"
             c="danger"
             leftSection={<LogOut />}
-            onClick={() => signOut.mutate({})}
+            onClick={signOut}
           >
             {t('account.signOut')}
           </Menu.Item>

@@ -1,7 +1,9 @@
 import {
   Award,
   BadgeCheck,
+  Banknote,
   CalendarDays,
+  FilePen,
   Flag,
   HandCoins,
   HandHeart,
@@ -9,6 +11,7 @@ import {
   Inbox,
   Landmark,
   LayoutDashboard,
+  Library,
   type LucideIcon,
   Package,
   ReceiptText,
@@ -70,9 +73,17 @@ export const ORGANISATION_SECTIONS: SidebarSection[] = [
       {
         path: 'payouts',
         labelKey: 'payouts',
-        icon: Landmark,
+        icon: Banknote,
         organisationTypes: ['ngo', 'brand'],
       },
+    ],
+  },
+  {
+    titleKey: 'resources',
+    items: [
+      { path: 'grants', labelKey: 'grants', icon: Landmark },
+      { path: 'library', labelKey: 'library', icon: Library },
+      { path: 'proposals', labelKey: 'proposals', icon: FilePen },
     ],
   },
 ];
@@ -90,5 +101,6 @@ export const ADMIN_SECTION: SidebarSection = {
     { path: 'verification', labelKey: 'verification', icon: BadgeCheck },
     { path: 'reports', labelKey: 'contentReports', icon: Flag },
     { path: 'accounts', labelKey: 'accounts', icon: UserRoundX },
+    { path: 'grants', labelKey: 'grantDirectory', icon: Landmark },
   ],
 };

@@ -1,3 +1,6 @@
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
 from sqlalchemy import Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
@@ -21,3 +24,6 @@ class City(Base):
     normalized_name: Mapped[str] = mapped_column(deferred=True)
     normalized_alternate_names: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(ZoneInfo(self.time_zone)).date()

@@ -1,6 +1,6 @@
 """Localised numbers, dates and times. `time_zone` is an IANA name, usually a city's."""
 
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
@@ -14,8 +14,15 @@ def format_number(value: int | Decimal, language: Language) -> str:
 
 
 def format_calendar_date(instant: datetime, time_zone: str, language: Language) -> str:
-    local_date = instant.astimezone(ZoneInfo(time_zone)).date()
-    return dates.format_date(local_date, "long", locale=_get_locale_id(language))
+    return format_plain_date(instant.astimezone(ZoneInfo(time_zone)).date(), language)
+
+
+def format_plain_date(day: date, language: Language) -> str:
+    return dates.format_date(day, "long", locale=_get_locale_id(language))
+
+
+def format_month(day: date, language: Language) -> str:
+    return dates.format_skeleton("yMMMM", day, locale=_get_locale_id(language))
 
 
 def format_time_of_day(instant: datetime, time_zone: str, language: Language) -> str:

@@ -1,6 +1,6 @@
 """The base class of request and response bodies, and the field types that they share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, TypeVar
 
 from pydantic import (
@@ -32,9 +32,14 @@ class ApiModel(BaseModel):
     )
 
 
+def _validate_year(day: date) -> date:
+    if not MIN_YEAR <= day.year <= MAX_YEAR:
+        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {day.year}")
+    return day
+
+
 def _validate_instant(instant: datetime) -> datetime:
-    if not MIN_YEAR <= instant.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {instant.year}")
+    _validate_year(instant)
     return instant.astimezone(UTC)
 
 
@@ -48,6 +53,7 @@ MultilineText = Annotated[
 ]
 
 Instant = Annotated[AwareDatetime, AfterValidator(_validate_instant)]
+CalendarDate = Annotated[date, AfterValidator(_validate_year)]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
 

@@ -20,19 +20,19 @@ IMAGE_HEADERS = {
 router = APIRouter(include_in_schema=False)
 
 
-def _validate_upload_size(file: UploadFile) -> None:
-    if file.size and file.size > MAX_UPLOAD_BYTES:
-        message = f"file has {file.size} bytes; the limit is {MAX_UPLOAD_BYTES}"
+def validate_upload_size(file: UploadFile, max_bytes: int = MAX_UPLOAD_BYTES) -> None:
+    if file.size and file.size > max_bytes:
+        message = f"file has {file.size} bytes; the limit is {max_bytes}"
         raise PayloadTooLargeError(message, {"file": FieldReason.TOO_LARGE})
 
 
 def provide_uploaded_image(file: UploadFile) -> EncodedImage:
-    _validate_upload_size(file)
+    validate_upload_size(file)
     return reencode_image(file.file)
 
 
 def provide_uploaded_content(file: UploadFile) -> bytes:
-    _validate_upload_size(file)
+    validate_upload_size(file)
     return file.file.read()
 
 

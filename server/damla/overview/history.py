@@ -5,10 +5,11 @@ from decimal import Decimal
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, SQLColumnExpression, cast, func, select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.orm import Session
 
 from damla.certificates.models import Certificate
+from damla.core.months import list_recent_months, truncate_to_month
 from damla.core.pagination import AnySelect
 from damla.giving.manage_queries import build_is_party_condition
 from damla.giving.models import Donation
@@ -21,12 +22,12 @@ MONTH_COUNT = 6
 
 def fetch_history(session: Session, organisation: Organisation, now: datetime) -> OverviewHistory:
     time_zone = ZoneInfo(organisation.city.time_zone)
-    months = _list_recent_months(now.astimezone(time_zone).date())
+    months = list_recent_months(now.astimezone(time_zone).date(), MONTH_COUNT)
 
     def select_by_month(
         instant: SQLColumnExpression[Any], total: SQLColumnExpression[Any]
     ) -> AnySelect:
-        month = cast(func.date_trunc("month", func.timezone(time_zone.key, instant)), Date)
+        month = truncate_to_month(instant, time_zone.key)
         return (
             select(month.label("month"), total.label("total"))
             .where(instant >= datetime.combine(months[0], time(), time_zone))
@@ -54,12 +55,6 @@ def fetch_history(session: Session, organisation: Organisation, now: datetime) -
         application_counts=fetch_series(application_counts),
         donations=_fetch_series_per_currency(session, donation_amounts, months),
     )
-
-
-def _list_recent_months(today: date) -> list[date]:
-    current_index = today.year * 12 + today.month - 1
-    indexes = range(current_index - MONTH_COUNT + 1, current_index + 1)
-    return [date(index // 12, index % 12 + 1, 1) for index in indexes]
 
 
 def _fetch_series_per_currency(

@@ -10,12 +10,15 @@ from dev.sample_data.blood import seed_blood_requests
 from dev.sample_data.checkins import seed_checkins
 from dev.sample_data.communities import seed_communities
 from dev.sample_data.context import SeedContext
+from dev.sample_data.data_library import seed_data_library
 from dev.sample_data.events import seed_events
+from dev.sample_data.funding import seed_grants
 from dev.sample_data.giving import seed_giving
 from dev.sample_data.impact import seed_impact
 from dev.sample_data.listings import seed_listings
 from dev.sample_data.moderation import seed_moderation
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
+from dev.sample_data.proposals import seed_proposals
 from dev.sample_data.users import seed_users
 
 # In dependency order: a step reads what earlier steps put in the context.
@@ -32,6 +35,9 @@ SEED_STEPS = [
     seed_moderation,
     seed_blood_requests,
     seed_impact,
+    seed_grants,
+    seed_data_library,
+    seed_proposals,
 ]
 
 

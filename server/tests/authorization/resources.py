@@ -13,11 +13,14 @@ from damla.organisations.models import Invitation, MemberRole, OrganisationType
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.certificates.factories import create_certificate
 from tests.communities.factories import create_community
+from tests.data_library.factories import upload_file
 from tests.events.factories import create_event
-from tests.giving.factories import create_brand
+from tests.funding.factories import create_grant
+from tests.giving.factories import Actor, create_brand
 from tests.listings.factories import create_application, create_listing
 from tests.moderation.factories import create_report
 from tests.organisations.factories import create_member, create_member_headers, create_organisation
+from tests.proposals.factories import create_proposal
 
 
 def create_resources_by_type(client, session):
@@ -38,6 +41,8 @@ class OrganisationResources:
         else:
             self.organisation = create_organisation(session, type=organisation_type)
         self.owner_headers = create_member_headers(session, self.organisation)
+        base_path = f"/manage/organisations/{self.organisation.id}"
+        self._owner = Actor(client, self.owner_headers, base_path)
 
     def build_path(self, template):
         return re.sub(r"\{(\w+)\}", lambda match: self._get_parameter(match[1]), template)
@@ -117,6 +122,22 @@ class OrganisationResources:
     @cached_property
     def report(self):
         return create_report(self.session, "listing", self.listing)
+
+    @cached_property
+    def grant(self):
+        return create_grant(self.session, self.organisation)
+
+    @cached_property
+    def curated_grant(self):
+        return create_grant(self.session)
+
+    @cached_property
+    def library_item(self):
+        return upload_file(self._owner).json()
+
+    @cached_property
+    def proposal(self):
+        return create_proposal(self._owner).proposal
 
     @cached_property
     def brand(self):

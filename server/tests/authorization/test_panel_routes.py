@@ -5,6 +5,8 @@ from damla.core.database import Base
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.authorization.operations import list_operations
 from tests.authorization.resources import OrganisationResources, create_resources_by_type
+from tests.data_library.factories import ITEM_FIELDS
+from tests.funding.factories import GRANT_BODY
 
 REFUSAL_STATUSES = {403, 404}
 
@@ -17,6 +19,9 @@ CALLER_SCOPED_OPERATIONS = {
 
 # For operations that validate their body before they look up the row that the path names.
 VALID_BODIES = {
+    "track_grant": {"status": "saved"},
+    "update_library_item": ITEM_FIELDS,
+    "update_private_grant": GRANT_BODY,
     "update_member": {"role": "owner"},
     "update_product": {"name": "Tent", "price": "100"},
 }

@@ -7,12 +7,14 @@ from damla.certificates.jobs import enqueue_unrendered_certificates
 from damla.cities.models import City
 from damla.core.database import Base
 from damla.events.models import RegistrationStatus
+from damla.funding.models import GrantReminder
 from damla.organisations.models import MemberRole, Membership
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.accounts.sign_in import request_mail
 from tests.blood.factories import build_blood_request_body
 from tests.communities.factories import create_community
 from tests.events.factories import create_event, create_registration
+from tests.funding.factories import create_grant
 from tests.giving.factories import Donor, create_brand, create_donor, create_ngo
 from tests.listings.factories import create_listing, get_relative_time
 from tests.organisations.factories import create_organisation
@@ -57,7 +59,7 @@ def use_profile(session, account):
 
 
 def use_organisations(session, account):
-    organisation = create_organisation(session)
+    account.organisation = organisation = create_organisation(session)
     session.add(Membership(organisation=organisation, user=account.user, role=MemberRole.OWNER))
     path = f"/manage/organisations/{organisation.id}/invitations"
     account.submit_json("POST", path, email="invitee@example.org", role="coordinator")
@@ -129,6 +131,21 @@ def use_moderation(session, account):
     account.submit_json("POST", "/reports", **report, details=FREE_TEXT)
 
 
+def use_panel_resources(session, account):
+    path = f"/manage/organisations/{account.organisation.id}/proposals"
+    account.submit_json("POST", path, title="Shore guardians", language="en")
+    session.add(
+        GrantReminder(
+            organisation_id=account.organisation.id,
+            user_id=account.user.id,
+            grant_id=create_grant(session).id,
+            deadline=get_relative_time(days=3).date(),
+            lead_days=3,
+        )
+    )
+    session.commit()
+
+
 USAGE_STEPS = [
     use_profile,
     use_organisations,
@@ -137,6 +154,7 @@ USAGE_STEPS = [
     use_blood_and_communities,
     use_giving,
     use_moderation,
+    use_panel_resources,
 ]
 
 

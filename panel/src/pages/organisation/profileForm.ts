@@ -1,27 +1,16 @@
 import { z } from 'zod';
 import { zOrganisationCreate } from '../../api/generated/zod.gen';
 import { cityFieldSchema } from '../../forms/citySchema';
+import { optionalUrlSchema } from '../../forms/urlSchema';
 
 const { name, type, description } = zOrganisationCreate.shape;
-
-/** People type `example.org`, and the server requires a scheme. */
-function normalizeWebsiteUrl(text: string): string | null {
-  if (text === '') {
-    return null;
-  }
-  return text.includes('://') ? text : `https://${text}`;
-}
 
 export const profileSchema = z.object({
   name: z.string().trim().pipe(name),
   type,
   city: cityFieldSchema.transform(city => city.id),
   description,
-  websiteUrl: z
-    .string()
-    .trim()
-    .transform(normalizeWebsiteUrl)
-    .pipe(z.httpUrl().nullable()),
+  websiteUrl: optionalUrlSchema,
 });
 
 export type ProfileValues = z.input<typeof profileSchema>;

@@ -1,5 +1,4 @@
 import { BRAND_CATEGORIES } from '@damla/common/giving';
-import { useLanguage } from '@damla/common/useLanguage';
 import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { type ManagedBrandResponse, saveBrand } from '../../../api/generated';
@@ -10,6 +9,7 @@ import { Form } from '../../../forms/Form';
 import { SelectField } from '../../../forms/SelectField';
 import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
+import { useCurrencyOptions } from '../../../forms/useCurrencyOptions';
 import {
   createNumberTextSchema,
   parseNumberText,
@@ -30,9 +30,7 @@ const EXAMPLE_PRICE = 1000;
 export function BrandForm({ brand }: { brand: ManagedBrandResponse | null }) {
   const { t } = useTranslation(['giving', 'common']);
   const { formatMoney } = useFormatters();
-  const currencyNames = new Intl.DisplayNames(useLanguage(), {
-    type: 'currency',
-  });
+  const currencyOptions = useCurrencyOptions();
   const organisation = useOrganisation();
   const form = useApiForm({
     schema: brandSchema,
@@ -104,10 +102,7 @@ export function BrandForm({ brand }: { brand: ManagedBrandResponse | null }) {
           searchable
           label={t('brand.currency')}
           description={t('brand.currencyHint')}
-          data={Intl.supportedValuesOf('currency').map(value => ({
-            value,
-            label: `${value} · ${currencyNames.of(value)}`,
-          }))}
+          data={currencyOptions}
         />
         <TextField
           {...fieldProps}
