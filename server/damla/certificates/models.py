@@ -22,7 +22,14 @@ class Certificate(Base):
     __tablename__ = "certificates"
     __table_args__ = (
         UniqueConstraint("user_id", "source_id"),
-        Index(None, "organisation_id", "issued_at", "id"),
+        Index(
+            None,
+            "organisation_id",
+            "issued_at",
+            "id",
+            # An organisation's totals read these from the index, instead of from scattered rows.
+            postgresql_include=["user_id", "start_at", "hours", "revoked"],
+        ),
         Index(
             "ix_certificates_unrendered", "issued_at", postgresql_where=text("rendered_at IS NULL")
         ),

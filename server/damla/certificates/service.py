@@ -23,8 +23,7 @@ INSERT_CERTIFICATE = (
     insert(Certificate)
     .values(search_vector=func.to_tsvector("simple", bindparam("search_text")))
     .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])
-    .returning(Certificate)
-    .execution_options(dml_strategy="orm")
+    .returning(Certificate.id)
 )
 
 
@@ -43,10 +42,8 @@ class CompletedWork:
     hours: Decimal
 
 
-def issue_certificate(
-    session: Session, user: User, work: CompletedWork, now: datetime
-) -> Certificate:
-    """Issue a certificate, or return the one that `user` has for this source, even if revoked."""
+def issue_certificate(session: Session, user: User, work: CompletedWork, now: datetime) -> UUID:
+    """Return the id of a new certificate, or of `user`'s for this source, even if revoked."""
     if not session.get_one(Organisation, work.organisation_id).verified:
         raise IssuerNotVerifiedError(f"Organisation {work.organisation_id} is not verified")
     values = {
@@ -58,13 +55,13 @@ def issue_certificate(
         "search_text": normalize_search_text(f"{user.display_name} {work.title}"),
         **vars(work),
     }
-    certificate = session.scalar(INSERT_CERTIFICATE, values)
-    if certificate is None:
+    certificate_id: UUID | None = session.connection().scalar(INSERT_CERTIFICATE, values)
+    if certificate_id is None:
         return session.scalars(
-            select(Certificate).filter_by(user_id=user.id, source_id=work.source_id)
+            select(Certificate.id).filter_by(user_id=user.id, source_id=work.source_id)
         ).one()
-    publish_change(session, [user.id], ["certificates"], certificate.id)
-    return certificate
+    publish_change(session, [user.id], ["certificates"], certificate_id)
+    return certificate_id
 
 
 def mark_certificate_revoked(session: Session, certificate: Certificate, now: datetime) -> None:

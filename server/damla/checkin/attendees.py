@@ -40,7 +40,9 @@ def fetch_attendee_list(session: Session, event: Event, since: datetime | None) 
     )
     if since is not None:
         statement = statement.where(Registration.updated_at >= since - DELTA_OVERLAP)
-    rows = session.connection().execute(statement)
+    result = session.connection().execute(statement)
+    # Over thousands of rows, `Row._asdict` would take a third of the request's time.
+    column_names = tuple(result.keys())
     return AttendeeList(
         event=CheckinEvent(
             id=event.id,
@@ -50,7 +52,9 @@ def fetch_attendee_list(session: Session, event: Event, since: datetime | None) 
             end_at=event.end_at,
             time_zone=event.city.time_zone,
         ),
-        items=[CheckinAttendee(**row._asdict()) for row in rows],
+        items=[
+            CheckinAttendee(**dict(zip(column_names, row, strict=True))) for row in result.all()
+        ],
         total_count=total_count,
         synced_at=synced_at,
     )

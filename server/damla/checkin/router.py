@@ -5,6 +5,7 @@ from damla.checkin import confirmations, print_router, service, staff_router
 from damla.checkin.jobs import handle_event_cancellation
 from damla.checkin.schemas import CheckinCreate, CheckinRequestCreate, CheckinResponse
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
+from damla.core.responses import build_json_response
 from damla.events.editing import register_cancellation_handler
 from damla.events.queries import fetch_registration
 from damla.events.schemas import RegistrationResponse
@@ -24,9 +25,7 @@ def check_in(
     settings: SettingsDep,
     now: NowDep,
 ) -> Response:
-    checkin = service.check_in_with_token(session, settings, user.id, body, now)
-    # A returned model would be validated a second time, which costs another thread switch.
-    return Response(checkin.model_dump_json(by_alias=True), media_type="application/json")
+    return build_json_response(service.check_in_with_token(session, settings, user.id, body, now))
 
 
 @router.post("/checkin-requests", tags=["checkin"])

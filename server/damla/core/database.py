@@ -77,6 +77,10 @@ def create_database_engine(
             "options": (
                 f"-c timezone=UTC -c statement_timeout={statement_timeout.total_seconds()}s"
                 f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}"
+                # Compiling a plan, or starting worker processes, outlasts most of our statements.
+                " -c jit=off -c max_parallel_workers_per_gather=0"
+                # The default models a spinning disk, and scans 880,000 scores for 5,000 members.
+                " -c random_page_cost=1.1"
             ),
             **KEEPALIVE_OPTIONS,
         },

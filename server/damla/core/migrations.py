@@ -1,7 +1,5 @@
 from pathlib import Path
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import Engine
 
 PACKAGED_DIRECTORY = Path(__file__).parents[1] / "migrations"
@@ -11,6 +9,10 @@ MIGRATIONS_DIRECTORY = PACKAGED_DIRECTORY if PACKAGED_DIRECTORY.is_dir() else CH
 
 
 def apply_migrations(engine: Engine) -> None:
+    # Imported here, because `damla serve` would otherwise hold Alembic's 8 MB in each worker.
+    from alembic import command
+    from alembic.config import Config
+
     config = Config(attributes={"engine": engine})
     config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY).replace("%", "%%"))
     command.upgrade(config, "head")

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import filterfalse
 from typing import Annotated, Any
 
 from pydantic import StringConstraints
@@ -45,7 +46,7 @@ def normalize_digits(text: str) -> str:
 def normalize_search_text(text: str) -> str:
     """Reduce `text` to lower-case words without accents, separated by single spaces."""
     decomposed = unicodedata.normalize("NFKD", text).casefold()
-    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
+    unaccented = "".join(filterfalse(unicodedata.combining, decomposed))
     folded = normalize_digits(unaccented.translate(LETTER_EQUIVALENTS))
     return " ".join(WORD_PATTERN.findall(folded))
 

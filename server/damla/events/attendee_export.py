@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import case
@@ -19,6 +20,7 @@ def build_attendee_table(session: Session, event: Event, language: Language) -> 
     """Return a header, the attendees by name, then the waitlist in order. Times are the city's."""
     time_zone = ZoneInfo(event.city.time_zone)
 
+    @cache
     def get_label(key: str) -> str:
         return translate(language, f"events:export.{key}")
 

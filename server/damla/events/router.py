@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body
+from fastapi import APIRouter, Body, Response
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
+from damla.core.responses import build_json_response
 from damla.events import manage_router, queries, registrations, search
 from damla.events.dependencies import OwnRegistrationDep
 from damla.events.queries import EventRelation
@@ -67,13 +68,18 @@ def get_event(
     return queries.fetch_event(session, settings, event_id, user.id)
 
 
-@router.post("/events/{event_id}/registrations", status_code=201, tags=["registrations"])
+@router.post(
+    "/events/{event_id}/registrations",
+    status_code=201,
+    tags=["registrations"],
+    response_model=RegistrationResponse,
+)
 def register_for_event(
     event_id: UUID, user: CurrentUserDep, session: SessionDep, settings: SettingsDep, now: NowDep
-) -> RegistrationResponse:
+) -> Response:
     event = get_published_event(session, event_id)
     registration = registrations.register_for_event(session, event, user.id, now)
-    return queries.fetch_registration(session, settings, registration)
+    return build_json_response(queries.fetch_registration(session, settings, registration), 201)
 
 
 @router.get("/registrations", tags=["registrations"])

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from damla.accounts.dependencies import CurrentUserDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
+from damla.core.responses import build_json_response
 from damla.listings import application_queries, applications, manage_router, queries, service
 from damla.listings.dependencies import OwnApplicationDep
 from damla.listings.feed import FeedFiltersDep, fetch_feed
@@ -30,9 +31,7 @@ def list_listings(
     settings: SettingsDep,
     now: NowDep,
 ) -> Response:
-    feed = fetch_feed(session, settings, user, filters, page, now)
-    # A returned model would be validated a second time, which costs another thread switch.
-    return Response(feed.model_dump_json(by_alias=True), media_type="application/json")
+    return build_json_response(fetch_feed(session, settings, user, filters, page, now))
 
 
 @router.get("/listings/{listing_id}", tags=["listings"])

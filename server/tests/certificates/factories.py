@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from decimal import Decimal
 from uuid import uuid4
 
-from damla.certificates.models import CertificateSourceType
+from damla.certificates.models import Certificate, CertificateSourceType
 from damla.certificates.service import CompletedWork, issue_certificate
 from tests.accounts.factories import create_user
 from tests.organisations.factories import create_organisation
@@ -27,6 +27,7 @@ def create_completed_work(session, organisation=None, **overrides):
 
 def create_certificate(session, user=None, issued_at=ISSUED_AT, **work_overrides):
     work = create_completed_work(session, **work_overrides)
-    certificate = issue_certificate(session, user or create_user(session), work, issued_at)
+    certificate_id = issue_certificate(session, user or create_user(session), work, issued_at)
+    certificate = session.get_one(Certificate, certificate_id)
     session.commit()
     return certificate

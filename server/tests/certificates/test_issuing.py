@@ -16,7 +16,7 @@ def test_concurrent_issuing_yields_one_certificate(session, engine, gateways):
 
     def issue_in_own_transaction(_index):
         with create_session_factory(engine, gateways).begin() as own_session:
-            return issue_certificate(own_session, user, work, ISSUED_AT).id
+            return issue_certificate(own_session, user, work, ISSUED_AT)
 
     assert len(set(run_concurrently(issue_in_own_transaction, range(8)))) == 1
 
