@@ -1,9 +1,13 @@
 import { expect } from '@playwright/test';
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { updateMe, type UpdateMeData, type UserResponse } from '../generated';
 import { type Client, createClient } from '../generated/client';
 import { API_URL } from './environment';
+
+// A reused connection can be reset when the server closes it as idle.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 /** A signed-in user. Pass `client` to a generated API function to call it as that user. */
 export interface Account {
