@@ -95,7 +95,7 @@ test('an empty installation leads to a first verified certificate', async ({
 
   await test.step('a volunteer signs up, applies and is accepted', async () => {
     await phone.launch();
-    await signUp(phone, t, { email: VOLUNTEER_EMAIL, cityName: 'Istanbul' });
+    await signUp(phone, t, { email: VOLUNTEER_EMAIL, cityName: 'İstanbul' });
     await phone.getText(LISTING_TITLE).click();
     await phone.getControl('Apply').click();
     await phone.getControl('Send application').click();

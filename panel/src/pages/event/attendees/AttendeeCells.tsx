@@ -40,6 +40,7 @@ export const AttendeeCells = memo(
             <Button
               variant="light"
               color="warning"
+              radius="xl"
               aria-label={t('request.confirmName', {
                 name: isolateText(displayName),
               })}

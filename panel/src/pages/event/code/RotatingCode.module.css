@@ -17,6 +17,6 @@
 
 @keyframes countDown {
   to {
-    width: 0;
+    transform: scaleX(0);
   }
 }
