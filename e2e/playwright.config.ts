@@ -10,6 +10,7 @@ import {
   PREVIEW_URL,
   ROOT_DIRECTORY,
 } from './support/environment';
+import { PHONE_VIEWPORT } from './support/phone';
 
 const serverOptions = {
   cwd: ROOT_DIRECTORY,
@@ -47,7 +48,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 15_000,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en',
     timezoneId: 'Europe/Istanbul',
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './environment';
-import { Phone } from './phone';
+import { Phone, PHONE_VIEWPORT } from './phone';
 import { loadTranslations, type Translate } from './translations';
 
 const TRANSITION_DURATION_MS = 500;
@@ -46,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
   phone: ({ page }, provide) => providePhone(page, provide),
 
   async secondPhone({ browser }, provide) {
-    const context = await browser.newContext();
+    const context = await browser.newContext({ viewport: PHONE_VIEWPORT });
     await providePhone(await context.newPage(), provide);
     await context.close();
   },

@@ -5,6 +5,8 @@ import type { ItemType } from '../../src/itemRoutes';
 import type { Account } from './api';
 import { API_URL, PREVIEW_URL } from './environment';
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 type FakeStates = {
   [Name in keyof FakeServices]: FakeServices[Name] extends {
     store: { getState(): infer State };

@@ -39,18 +39,18 @@ export function EventPage() {
                     timeZone={event.timeZone}
                   />
                 )}
-                <DetailsCard opportunity={event} />
               </>
             }
           >
             <AttendeeCard event={event} query={attendeesQuery} />
-            <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
-              <StaffCard eventId={event.id} />
-              <PosterCard event={event} />
-              <EventAnnouncementHistory eventId={event.id} />
-              <DescriptionCard opportunity={event} />
-            </SimpleGrid>
           </SplitLayout>
+          <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
+            <StaffCard eventId={event.id} />
+            <PosterCard event={event} />
+            <DetailsCard opportunity={event} />
+            <DescriptionCard opportunity={event} />
+          </SimpleGrid>
+          <EventAnnouncementHistory eventId={event.id} />
         </>
       )}
     </QueryContent>
