@@ -17,7 +17,7 @@ test('grants', async ({ page, panel, saveScreenshot }) => {
   await page
     .getByRole('tab', { name: panel.t('grants:views.tracker') })
     .click();
-  await panel.waitForContent();
+  await page.getByText(panel.t('grants:tracking.reminders')).waitFor();
   await saveScreenshot('grants-tracker');
 
   await panel.getButton('grants:form.addPrivate').click();

@@ -1,5 +1,6 @@
 """Whether a grant suits an organisation, as SQL conditions on `Grant`."""
 
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, datetime
 
@@ -17,7 +18,7 @@ from damla.organisations.models import Organisation
 class ApplicantProfile:
     organisation: Organisation
     today: date
-    opportunity_counts: dict[Category, int]
+    opportunity_counts: Counter[Category]
 
     @property
     def is_open(self) -> ColumnElement[bool]:
@@ -59,5 +60,5 @@ def fetch_applicant_profile(
     return ApplicantProfile(
         organisation,
         organisation.city.get_local_date(now),
-        {row.category: row.total for row in session.execute(counts)},
+        Counter({row.category: row.total for row in session.execute(counts.order_by("category"))}),
     )

@@ -110,7 +110,7 @@ def _build_response(profile: ApplicantProfile, row: AnyRow) -> OrganisationGrant
     grant: Grant = row.Grant
     shared_themes = [
         SharedTheme(theme=theme, opportunity_count=opportunity_count)
-        for theme, opportunity_count in sorted(profile.opportunity_counts.items())
+        for theme, opportunity_count in profile.opportunity_counts.most_common()
         if theme in grant.themes
     ]
     return OrganisationGrantResponse(

@@ -15,6 +15,9 @@ from damla.core.pdf import colors
 FONT_NAME = "Arial"
 TABLE_STYLE_NAME = "Proposal Table"
 TWIPS_PER_POINT = 20
+# In 240ths of a line. Arabic script needs room for its marks.
+LINE_SPACING = 264
+ARABIC_SCRIPT_LINE_SPACING = 300
 
 
 @dataclass(frozen=True)
@@ -65,12 +68,13 @@ def _get_hex(color: str) -> str:
 
 
 def _create_paragraph_properties(style: ParagraphStyle, language: Language) -> BaseOxmlElement:
+    line = ARABIC_SCRIPT_LINE_SPACING if language.is_right_to_left else LINE_SPACING
     children = f"""
         <w:keepNext w:val="{style.is_heading:d}"/>
         <w:widowControl/>
         <w:bidi w:val="{language.is_right_to_left:d}"/>
         <w:spacing w:before="{style.space_before * TWIPS_PER_POINT}"
-            w:after="{style.space_after * TWIPS_PER_POINT}" w:line="264" w:lineRule="auto"/>
+            w:after="{style.space_after * TWIPS_PER_POINT}" w:line="{line}" w:lineRule="auto"/>
         <w:outlineLvl w:val="{0 if style.is_heading else 9}"/>
     """
     return create_element("pPr", children=children)

@@ -88,8 +88,10 @@ def _write_text(paragraph: Paragraph, text: str, language: Language) -> None:
             paragraph.add_run(span).font.rtl = index % 2 == 0
 
 
-def _add_table(document: Document, widths_pct: list[float], language: Language) -> Table:
-    table = document.add_table(rows=0, cols=len(widths_pct), style=TABLE_STYLE_NAME)
+def _add_table(
+    document: Document, row_count: int, widths_pct: list[float], language: Language
+) -> Table:
+    table: Table = document.add_table(row_count, len(widths_pct), TABLE_STYLE_NAME)
     table.autofit = False
     table.alignment = WD_TABLE_ALIGNMENT.CENTER
     if language.is_right_to_left:
@@ -100,7 +102,7 @@ def _add_table(document: Document, widths_pct: list[float], language: Language) 
 
 
 def _write_cell(cell: _Cell, text: str, language: Language, *, is_label: bool) -> Paragraph:
-    paragraph = cell.paragraphs[0]
+    paragraph: Paragraph = cell.paragraphs[0]
     paragraph.style = "Table Label" if is_label else "Table Text"
     _write_text(paragraph, text.strip(), language)
     if is_label:
@@ -113,20 +115,21 @@ def _shade_cell(cell: _Cell, color: str) -> None:
 
 
 def _write_facts(document: Document, proposal: ProposalDocument) -> None:
-    table = _add_table(document, FACT_WIDTHS_PCT, proposal.language)
-    for fact in proposal.facts:
-        label_cell, value_cell = table.add_row().cells
+    table = _add_table(document, len(proposal.facts), FACT_WIDTHS_PCT, proposal.language)
+    for row, fact in zip(table.rows, proposal.facts, strict=True):
+        label_cell, value_cell = row.cells
         _write_cell(label_cell, fact.label, proposal.language, is_label=True)
         _write_cell(value_cell, fact.value, proposal.language, is_label=False)
 
 
 def _write_table(document: Document, source: DocumentTable, language: Language) -> None:
-    table = _add_table(document, [column.width_pct for column in source.columns], language)
+    row_texts = [[column.label for column in source.columns], *source.rows]
+    widths_pct = [column.width_pct for column in source.columns]
+    table = _add_table(document, len(row_texts), widths_pct, language)
     is_short = len(source.rows) <= MAX_UNSPLIT_ROW_COUNT
-    for index, texts in enumerate([[column.label for column in source.columns], *source.rows]):
+    for index, (row, texts) in enumerate(zip(table.rows, row_texts, strict=True)):
         is_header, is_last = index == 0, index == len(source.rows)
         is_label = is_header or (is_last and source.has_total_row)
-        row = table.add_row()
         row._tr.get_or_add_trPr().append(create_element("tblHeader" if is_header else "cantSplit"))
         for column, cell, text in zip(source.columns, row.cells, texts, strict=True):
             paragraph = _write_cell(cell, text, language, is_label=is_label)

@@ -6,7 +6,7 @@ from damla.core.languages import Language
 from damla.core.translations import translate
 from damla.proposals.budget import parse_number
 from damla.proposals.content import ActivityRow, ProposalContent, ProposalSection
-from damla.proposals.export.schemas import DocumentColumn, DocumentTable
+from damla.proposals.export.schemas import Alignment, DocumentColumn, DocumentTable
 from damla.proposals.formatting import format_amount
 from damla.proposals.schemas import ProposalResponse
 
@@ -39,11 +39,13 @@ def build_tables_by_section(
 
 def _build_columns(proposal: ProposalResponse, **widths_by_name: float) -> list[DocumentColumn]:
     currency = proposal.content.currency
+    # Digits run left to right in every language, so decimals line up only at the right edge.
+    right_edge: Alignment = "start" if proposal.language.is_right_to_left else "end"
     return [
         DocumentColumn(
             label=translate(proposal.language, f"proposals:columns.{name}", currency=currency),
             width_pct=width_pct,
-            alignment="end" if name in NUMERIC_COLUMN_NAMES else "start",
+            alignment=right_edge if name in NUMERIC_COLUMN_NAMES else "start",
         )
         for name, width_pct in widths_by_name.items()
     ]

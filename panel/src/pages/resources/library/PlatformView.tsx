@@ -44,7 +44,7 @@ export function PlatformView() {
           flex={1}
           size={14}
           radius="sm"
-          bg="transparent"
+          bg="var(--damla-muted)"
           color={BAR_COLORS[metric]}
           value={(value / maximum) * 100}
         />

@@ -27,6 +27,11 @@ export function ChecksCard({
   const { findings, grant } = useDraft().proposal;
   const getMessage = useFindingMessage();
   const getPath = useOrganisationPath();
+  // The navigation marks every empty section, so only the next one is listed.
+  const listedFindings = [
+    ...findings.filter(({ code }) => code !== 'section_empty'),
+    ...findings.filter(({ code }) => code === 'section_empty').slice(0, 1),
+  ];
 
   return (
     <Paper component="section" aria-label={t('checks.title')} withBorder p="xs">
@@ -51,7 +56,7 @@ export function ChecksCard({
           </Text>
         )}
       </Stack>
-      {findings.map(finding => (
+      {listedFindings.map(finding => (
         <UnstyledButton
           key={`${finding.section}.${finding.code}.${finding.value}`}
           className={classes.link}

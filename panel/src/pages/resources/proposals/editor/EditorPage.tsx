@@ -21,7 +21,9 @@ function EditorContent() {
 
   return (
     <>
-      <EditorHeader />
+      <div className={classes.header}>
+        <EditorHeader />
+      </div>
       <SaveErrorBanner />
       {draft.conflicts.length > 0 ? (
         <ConflictView key={draft.version} />

@@ -1,3 +1,19 @@
+.header {
+  @media (min-width: 78em) and (min-height: 40em) {
+    position: sticky;
+    top: 0;
+    z-index: var(--mantine-z-index-app);
+    margin-block: -0.75rem;
+    padding-block: 0.75rem;
+    background: var(--damla-page);
+  }
+}
+
+/* Keeps a focused field or heading clear of the sticky header. */
+:root:has(.header) {
+  scroll-padding-top: 9rem;
+}
+
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -41,6 +57,10 @@
   padding: var(--mantine-spacing-md);
   font-size: 0.9375rem;
   line-height: 1.7;
+}
+
+.cell {
+  padding-block: 0.625rem;
 }
 
 .row {
