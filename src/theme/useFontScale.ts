@@ -1,0 +1,5 @@
+import { useServices } from '../services';
+
+export function useFontScale(): number {
+  return useServices().textScaling.useFontScale();
+}
