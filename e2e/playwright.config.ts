@@ -15,6 +15,7 @@ import { PHONE_VIEWPORT } from './support/phone';
 const serverOptions = {
   cwd: ROOT_DIRECTORY,
   timeout: 300_000,
+  reuseExistingServer: Boolean(process.env.E2E_REUSE_SERVERS),
   env: {
     DATABASE_URL: getDatabaseUrl('e2e'),
     PORT: String(API_PORT),

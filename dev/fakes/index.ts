@@ -22,6 +22,7 @@ import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
 import { createFakeSystemSearch } from './systemSearch';
 import { createFakeStorage } from './storage';
+import { createFakeTextScaling } from './textScaling';
 import { createFakeTranslation } from './translation';
 import { createFakeWakeLock } from './wakeLock';
 import { createFakeWallet } from './wallet';
@@ -53,6 +54,7 @@ function createDefaultFakes() {
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),
     systemSearch: createFakeSystemSearch(),
+    textScaling: createFakeTextScaling(),
     translation: createFakeTranslation(),
     wakeLock: createFakeWakeLock(),
     wallet: createFakeWallet(),

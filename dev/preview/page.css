@@ -20,6 +20,12 @@ textarea {
   outline: none;
 }
 
+/* On a device, TextInput follows the font scale by itself. */
+input,
+textarea {
+  font-size: calc(16px * var(--font-scale)) !important;
+}
+
 /* react-native-safe-area-context reads its insets from this element's padding. */
 body > div[style*='safe-area-inset'] {
   padding: 20px 0 0 !important;

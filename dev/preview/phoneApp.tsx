@@ -18,10 +18,13 @@ function PhoneApp({ fakes, runtime }: PreviewHandle) {
     state => state.layoutDirection,
   );
 
+  const { fontScale } = useStore(fakes.textScaling.store);
+
   // Modals render outside the root view.
   useEffect(() => {
     document.dir = dir;
-  }, [dir]);
+    document.body.style.setProperty('--font-scale', String(fontScale));
+  }, [dir, fontScale]);
 
   // react-native-web resolves start and end from the nearest `dir` prop.
   return (

@@ -1,12 +1,14 @@
 import { defineConfig, type Project } from '@playwright/test';
 import baseConfig from '../playwright.config';
+import type { ProjectOptions } from '../support/fixtures';
 import { DESKTOP_VIEWPORT } from '../support/panel';
 
 const PANEL_FILES = '**/screenshots/panel/*.screenshots.ts';
 
-const phoneProjects: Project[] = [
-  { name: 'light' },
-  { name: 'dark', use: { colorScheme: 'dark' } },
+const phoneProjects: Project<ProjectOptions>[] = [
+  { name: 'light', use: { shouldRunAxe: true } },
+  { name: 'dark', use: { colorScheme: 'dark', shouldRunAxe: true } },
+  { name: 'large-text', use: { fontScale: 2 } },
   { name: 'arabic', use: { locale: 'ar' } },
   {
     name: 'small',
@@ -31,9 +33,10 @@ const panelProjects: Project[] = [
   },
 ];
 
-export default defineConfig({
+export default defineConfig<ProjectOptions>({
   ...baseConfig,
   testMatch: '*.screenshots.ts',
+  globalTeardown: '../support/faultReport.ts',
   projects: [
     ...phoneProjects.map(project => ({ ...project, testIgnore: PANEL_FILES })),
     ...panelProjects.map(project => ({ ...project, testMatch: PANEL_FILES })),

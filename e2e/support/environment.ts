@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 export const API_PORT = Number(process.env.E2E_BASE_PORT ?? 18000);
 export const PREVIEW_PORT = API_PORT + 1;

@@ -1,10 +1,20 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from './environment';
+import { findAccessibilityFaults } from './accessibility';
+import { SCREENSHOT_DIRECTORY } from './environment';
+import { saveFaults } from './faultReport';
+import { setFontScale } from './fontScale';
 import { Phone, PHONE_VIEWPORT } from './phone';
+import { findTextFaults } from './textFaults';
 import { loadTranslations, type Translate } from './translations';
 
 const TRANSITION_DURATION_MS = 500;
+
+export interface ProjectOptions {
+  fontScale: number;
+  /** Whether `saveScreenshot` also runs axe. */
+  shouldRunAxe: boolean;
+}
 
 interface Fixtures {
   phone: Phone;
@@ -12,7 +22,7 @@ interface Fixtures {
   secondPhone: Phone;
   /** The app's texts in the project's language. */
   t: Translate;
-  /** Save the page as `screenshots/<project>/<name>.png`. */
+  /** Save the page as `screenshots/<project>/<name>.png`, and its faults for the report. */
   saveScreenshot: (
     name: string,
     options?: { fullPage?: boolean },
@@ -30,7 +40,17 @@ async function providePhone(
   expect(uncaughtErrors).toEqual([]);
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<ProjectOptions & Fixtures>({
+  fontScale: [1, { option: true }],
+  shouldRunAxe: [false, { option: true }],
+
+  async page({ page, fontScale }, provide) {
+    if (fontScale !== 1) {
+      await setFontScale(page, fontScale);
+    }
+    await provide(page);
+  },
+
   /** Fails a test in which the website or the panel violates its content security policy. */
   async context({ context }, provide) {
     const violations: string[] = [];
@@ -55,19 +75,20 @@ export const test = baseTest.extend<Fixtures>({
     await provide(await loadTranslations('src/i18n/locales', locale ?? 'en'));
   },
 
-  async saveScreenshot({ page }, provide, { project }) {
+  async saveScreenshot({ page, shouldRunAxe }, provide, { project }) {
     await provide(async (name, options) => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(TRANSITION_DURATION_MS);
-      await page.screenshot({
-        ...options,
-        path: path.join(
-          ROOT_DIRECTORY,
-          'screenshots',
-          project.name,
-          `${name}.png`,
-        ),
-      });
+      const screenshotPath = path.join(
+        SCREENSHOT_DIRECTORY,
+        project.name,
+        `${name}.png`,
+      );
+      await page.screenshot({ ...options, path: screenshotPath });
+      saveFaults(screenshotPath, [
+        ...(await findTextFaults(page)),
+        ...(shouldRunAxe ? await findAccessibilityFaults(page) : []),
+      ]);
     });
   },
 });

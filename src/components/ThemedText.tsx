@@ -1,5 +1,6 @@
 import { isolateLeftToRight } from '@damla/common/bidi';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { useServices } from '../services';
 import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
@@ -24,6 +25,7 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const { textStyles, foregroundColors, direction } = useTheme();
+  const { Text } = useServices().textScaling;
 
   function preserveOrder(text: string): string {
     return isLeftToRight && direction === 'rtl'

@@ -22,6 +22,7 @@ import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
 import { systemSearch } from './systemSearch';
+import { textScaling } from './textScaling';
 import { createTranslation } from './translation/createTranslation';
 import { createWakeLock } from './wakeLock';
 import { wallet } from './wallet';
@@ -57,6 +58,7 @@ export function createNativeServices(config: AppConfig): Services {
     sharing,
     socialSignIn: createSocialSignIn(config),
     systemSearch,
+    textScaling,
     translation: createTranslation(),
     wakeLock: createWakeLock(),
     wallet,

@@ -28,6 +28,7 @@ import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
 import type { SystemSearchService } from './systemSearch';
+import type { TextScalingService } from './textScaling';
 import type { TranslationService } from './translation';
 import type { WakeLockService } from './wakeLock';
 import type { WalletService } from './wallet';
@@ -59,6 +60,7 @@ export interface Services {
   sharing: SharingService;
   socialSignIn: SocialSignInService;
   systemSearch: SystemSearchService;
+  textScaling: TextScalingService;
   translation: TranslationService;
   wakeLock: WakeLockService;
   wallet: WalletService;

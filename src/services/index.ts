@@ -23,6 +23,7 @@ export type * from './secureStorage';
 export type * from './sharing';
 export type * from './socialSignIn';
 export type * from './systemSearch';
+export type * from './textScaling';
 export type * from './translation';
 export type * from './wakeLock';
 export type * from './wallet';

@@ -8,6 +8,8 @@ const PERMISSION_STATUSES_BY_LABEL = {
   Denied: 'denied',
 };
 
+const FONT_SCALES_BY_LABEL = { '100%': 1, '130%': 1.3, '200%': 2 };
+
 function restartApp() {
   location.assign('/');
 }
@@ -35,6 +37,12 @@ export function DeviceSwitches({ fakes }: PreviewHandle) {
             valuesByLabel={PERMISSION_STATUSES_BY_LABEL}
           />
         ))}
+      <StateSelect
+        label="Text size"
+        store={fakes.textScaling.store}
+        field="fontScale"
+        valuesByLabel={FONT_SCALES_BY_LABEL}
+      />
       <div className="button-row">
         <button
           onClick={() =>

@@ -15,6 +15,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useFontScale } from '../../../theme/useFontScale';
 import type { RadiusKm } from '../searchRadius';
 import { RadiusSheet } from './RadiusSheet';
 import { ToolbarButton } from './ToolbarButton';
@@ -36,7 +37,8 @@ export function EventsToolbar({
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { cityDetails } = useCurrentUser();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
   const centreName = isAroundCityCentre
