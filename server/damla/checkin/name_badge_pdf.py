@@ -1,12 +1,13 @@
 """A4 sheets of ten name badges, 90 by 54 mm each."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from typing import cast
 
 from fpdf.enums import MethodReturnValue
 from qrcode import QRCode
 
+from damla.checkin.printing import NameBadge
 from damla.core.languages import Language
 from damla.core.pdf import colors
 from damla.core.pdf.document import A4_PORTRAIT, LINE_HEIGHT_RATIO, Box, PdfDocument, TextStyle
@@ -40,13 +41,6 @@ ATTENDEE_STYLE = TextStyle(8, colors.BRAND_TEXT, is_bold=True, align="center")
 VOLUNTEER_STYLE = replace(ATTENDEE_STYLE, color=colors.WHITE)
 
 TextLine = tuple[str, Box, TextStyle]
-
-
-@dataclass(frozen=True)
-class NameBadge:
-    display_name: str
-    ticket_code: str
-    is_volunteer: bool
 
 
 def render_name_badges(event: Event, badges: Sequence[NameBadge], language: Language) -> bytes:

@@ -1,5 +1,6 @@
 """The data of name badges and posters."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -10,7 +11,6 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.checkin.errors import NotRegisteredError
 from damla.checkin.models import StaticToken
-from damla.checkin.name_badge_pdf import NameBadge
 from damla.checkin.tokens import CheckinToken
 from damla.core.errors import NotFoundError
 from damla.core.schemas import ApiModel
@@ -18,6 +18,13 @@ from damla.events.attendees import IS_REGISTERED
 from damla.events.models import Registration
 
 MAX_BADGES_PER_FILE = 500
+
+
+@dataclass(frozen=True)
+class NameBadge:
+    display_name: str
+    ticket_code: str
+    is_volunteer: bool
 
 
 class NameBadgeSelection(ApiModel):
