@@ -62,6 +62,7 @@ module.exports = {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

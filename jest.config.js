@@ -27,6 +27,16 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
+  // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Math',
+    'Object',
+    'Reflect',
+    'Set',
+    'String',
+  ],
   // The first test of a file pays for transforming the app on a cold cache.
   testTimeout: 120_000,
 };

@@ -52,7 +52,7 @@ test('a deadline 8 days ahead is rejected by the form and by the server', async 
   await phone.getControl('Review request').click();
 
   await expect(
-    phone.getText('Choose a time within the next 7 days.').first(),
+    phone.getText('Choose a time within the next 7 days.'),
   ).toBeVisible();
   await expect(
     publishBloodRequest(creator, { neededBy }),

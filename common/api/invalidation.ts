@@ -6,12 +6,14 @@ function getQueryTags(query: Query): readonly string[] {
   return generatedKey.tags ?? [];
 }
 
-/** Mark the queries that have any of the OpenAPI `tags` as stale, and refetch the active ones. */
+/** Mark the queries that have any of the OpenAPI `tags` as stale, and refetch those of `refetchType`. */
 export function invalidateTags(
   queryClient: QueryClient,
   tags: readonly string[] = [],
+  refetchType: 'active' | 'none' = 'active',
 ): Promise<void> {
   return queryClient.invalidateQueries({
+    refetchType,
     predicate: query => getQueryTags(query).some(tag => tags.includes(tag)),
   });
 }
@@ -31,7 +33,8 @@ export function invalidateAffectedQueries(
       invalidateTags(queryClient, message.tags);
       break;
     case 'blood_request_created':
-      invalidateTags(queryClient, ['notifications', 'blood']);
+      // Thousands of clients receive this at once, and their requests would overload the API.
+      invalidateTags(queryClient, ['notifications', 'blood'], 'none');
       break;
     default:
       invalidateTags(queryClient, ['notifications']);

@@ -12,6 +12,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Each export becomes a host element, because the real shapes are slow to load and to render.
+jest.mock(
+  'react-native-svg',
+  () => new Proxy({}, { get: (_target, name) => `Svg.${String(name)}` }),
+);
+
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 

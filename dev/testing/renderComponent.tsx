@@ -1,4 +1,4 @@
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, cleanupAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppProviders } from '../../src/AppProviders';
 import {
@@ -12,6 +12,7 @@ export async function renderComponent(
   element: ReactElement,
   options?: TestOptions,
 ): Promise<TestContext> {
+  await cleanupAsync();
   const context = await startRuntime(options);
   await renderAsync(element, {
     wrapper: ({ children }) => (

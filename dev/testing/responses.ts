@@ -1,4 +1,4 @@
-import type { Page } from '../../src/api/usePaginatedQuery';
+import type { Page } from '@damla/common/api/usePaginatedQuery';
 import { HttpError } from './inMemoryServer';
 
 const DEFAULT_PAGE_SIZE = 20;

@@ -1,6 +1,6 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import { onlineManager } from '@tanstack/react-query';
 import { startRuntime } from '../../dev/testing/testRuntime';
-import { toApiError } from './ApiError';
 import { listCities } from './generated';
 
 beforeEach(() => jest.useFakeTimers());

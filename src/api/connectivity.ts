@@ -1,6 +1,6 @@
+import { getBackoffDelay } from '@damla/common/backoff';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { NetworkService } from '../services';
-import { getBackoffDelay } from '../utils/backoff';
 import { getHealth } from './generated';
 
 const HEALTH_CHECK_TIMEOUT_MS = 5_000;

@@ -1,10 +1,10 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import axios, {
   type AxiosAdapter,
   type AxiosError,
   isAxiosError,
   isCancel,
 } from 'axios';
-import { toApiError } from './ApiError';
 import type { ConnectivityMonitor } from './connectivity';
 import { client } from './generated/client.gen';
 

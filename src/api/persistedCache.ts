@@ -1,3 +1,4 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   type DehydratedState,
@@ -11,7 +12,6 @@ import {
   type PersistedClient,
   persistQueryClient,
 } from '@tanstack/react-query-persist-client';
-import { toApiError } from './ApiError';
 
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 

@@ -3,8 +3,6 @@ import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { CACHE_MAX_AGE_MS } from './persistedCache';
 
-export { invalidateTags } from '@damla/common/api/invalidation';
-
 function subscribeToAppFocus(
   setFocused: (isFocused: boolean) => void,
 ): () => void {

@@ -1,8 +1,8 @@
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Button, Text } from 'react-native';
 import { renderComponent } from '../../dev/testing/renderComponent';
 import { listCitiesInfiniteOptions } from './generated/@tanstack/react-query.gen';
-import { usePaginatedQuery } from './usePaginatedQuery';
 
 function CityNames() {
   const query = usePaginatedQuery(

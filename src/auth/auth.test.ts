@@ -1,3 +1,4 @@
+import { invalidateTags } from '@damla/common/api/invalidation';
 import { waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes';
 import { createServer } from '../../dev/testing/createServer';
@@ -9,7 +10,6 @@ import { getRestartOptions, startRuntime } from '../../dev/testing/testRuntime';
 import { listCities } from '../api/generated';
 import { listCitiesOptions } from '../api/generated/@tanstack/react-query.gen';
 import { getAuthHeaders } from '../api/httpClient';
-import { invalidateTags } from '../api/queryClient';
 
 const SHARED_ITEM = {
   type: 'listing',

@@ -1,9 +1,9 @@
+import { isNotFoundError } from '@damla/common/api/queryState';
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../api/useErrorMessage';
 import { EmptyState } from './EmptyState';
 import { ErrorIllustration } from './illustrations/ErrorIllustration';
 import { NotFoundState } from './NotFoundState';
-import { isNotFoundError } from './queryState';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {

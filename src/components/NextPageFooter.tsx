@@ -1,6 +1,6 @@
+import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { PaginatedQuery } from '../api/usePaginatedQuery';
 import { spacingScale } from '../theme/spacingScale';
 import { useTheme } from '../theme/useTheme';
 import { NoticeBanner } from './NoticeBanner';

@@ -1,8 +1,8 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import moment from 'moment';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../api/useIsOnline';
 import { useRetryConnection } from '../api/useRetryConnection';
 import { useFormatters } from '../i18n/useFormatters';
 import { NoticeBanner } from './NoticeBanner';

@@ -1,3 +1,5 @@
+import { ApiError } from '@damla/common/api/ApiError';
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   act,
@@ -7,8 +9,6 @@ import {
 } from '@testing-library/react-native';
 import { RefreshControl, Text } from 'react-native';
 import { renderComponent } from '../../dev/testing/renderComponent';
-import { ApiError } from '../api/ApiError';
-import { usePaginatedQuery } from '../api/usePaginatedQuery';
 import { PaginatedList } from './PaginatedList';
 import { SearchField } from './SearchField';
 

@@ -1,3 +1,6 @@
+import { getAvailableData } from '@damla/common/api/queryState';
+import { useIsOnline } from '@damla/common/api/useIsOnline';
+import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
@@ -13,12 +16,9 @@ import {
   type ReactNode,
 } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../api/useIsOnline';
-import type { PaginatedQuery } from '../api/usePaginatedQuery';
 import { spacingScale } from '../theme/spacingScale';
 import { NextPageFooter } from './NextPageFooter';
 import { QueryFallback } from './QueryFallback';
-import { getAvailableData } from './queryState';
 import { ScreenBodyContext } from './screenBodyContext';
 import { SkeletonRow } from './SkeletonRow';
 import { StaleDataBanner } from './StaleDataBanner';

@@ -1,9 +1,9 @@
+import { ApiError } from '@damla/common/api/ApiError';
 import { useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createFakeServices } from '../../dev/fakes';
 import { renderComponent } from '../../dev/testing/renderComponent';
-import { ApiError } from '../api/ApiError';
 import { QueryContent } from './QueryContent';
 
 const TIMEOUT_ERROR = new ApiError('timeout', 'Request timed out.');

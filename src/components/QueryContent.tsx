@@ -1,6 +1,9 @@
+import {
+  getAvailableData,
+  type QueryState,
+} from '@damla/common/api/queryState';
 import type { ReactNode } from 'react';
 import { QueryFallback } from './QueryFallback';
-import { getAvailableData, type QueryState } from './queryState';
 import { SkeletonDetail } from './SkeletonDetail';
 import { StaleDataBanner } from './StaleDataBanner';
 

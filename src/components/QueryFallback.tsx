@@ -1,9 +1,9 @@
+import type { QueryState } from '@damla/common/api/queryState';
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../api/useIsOnline';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { OfflineState } from './OfflineState';
-import type { QueryState } from './queryState';
 
 interface QueryFallbackProps {
   query: QueryState;

@@ -1,8 +1,11 @@
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { spacingScale } from '../theme/spacingScale';
-import { ScreenBodyContext } from './screenBodyContext';
+import { ScreenBodyContext, ScrollViewContext } from './screenBodyContext';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 /** Keeps the focused field's bottom edge and error message above the keyboard. */
@@ -33,6 +36,7 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps) {
   const refreshControl = useRefreshControl(onRefresh, { hasTabHeader });
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const body = useMemo(
     () => ({
       hasTabHeader,
@@ -51,12 +55,13 @@ export function ScreenBody({
 
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={footerHeight + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, body.contentPadding]}
     >
-      {children}
+      <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
     </KeyboardAwareScrollView>
   );
 }

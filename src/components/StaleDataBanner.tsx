@@ -1,9 +1,9 @@
+import type { QueryState } from '@damla/common/api/queryState';
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../api/useErrorMessage';
-import { useIsOnline } from '../api/useIsOnline';
 import { NoticeBanner } from './NoticeBanner';
 import { OfflineBanner } from './OfflineBanner';
-import type { QueryState } from './queryState';
 
 /** Explains cached data: the app is offline, or the last refetch failed. */
 export function StaleDataBanner({ query }: { query: QueryState }) {

@@ -1,5 +1,5 @@
-import { createContext } from 'react';
-import type { ViewStyle } from 'react-native';
+import { createContext, type RefObject } from 'react';
+import type { ScrollView, ViewStyle } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 
 interface ScreenBodyLayout {
@@ -11,3 +11,7 @@ export const ScreenBodyContext = createContext<ScreenBodyLayout>({
   contentPadding: { padding: spacingScale.gutter },
   hasTabHeader: false,
 });
+
+/** Null outside a scrollable layout. */
+export const ScrollViewContext =
+  createContext<RefObject<ScrollView | null> | null>(null);

@@ -1,5 +1,5 @@
+import type { Page } from '@damla/common/api/usePaginatedQuery';
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import type { Page } from '../api/usePaginatedQuery';
 
 /** Find the newest copy of an item among the cached pages of the list route `operationId`. */
 export function useCachedListItem<Item extends { id: string }>(

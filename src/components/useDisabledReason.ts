@@ -1,5 +1,5 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../api/useIsOnline';
 
 export interface DisabledReasonProps {
   /** Disables the control and is displayed with it. */

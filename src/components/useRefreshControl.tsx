@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useState, type ReactElement } from 'react';
 import {
   RefreshControl,
@@ -5,7 +6,6 @@ import {
   type RefreshControlProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../api/useIsOnline';
 import { useRetryConnection } from '../api/useRetryConnection';
 import { useTheme } from '../theme/useTheme';
 

@@ -1,8 +1,8 @@
 import { createFormatters, type Formatters } from '@damla/common/formatters';
+import { useLanguage } from '@damla/common/useLanguage';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services';
-import { useLanguage } from './useLanguage';
 
 export function useFormatters(): Formatters {
   const { t } = useTranslation('common');

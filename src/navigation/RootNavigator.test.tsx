@@ -155,6 +155,8 @@ describe('a sign-in link', () => {
 });
 
 test('reduced motion turns the stack animation off', async () => {
+  // Reanimated logs every override of the system's setting in development.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { runtime } = await renderApp();
   expect(
     screen.UNSAFE_queryAllByProps({ stackAnimation: 'none' }),

@@ -13,7 +13,7 @@ import { moderationStack } from './moderationStack';
 import { onboardingStack } from './onboardingStack';
 import { settingsStack } from './settingsStack';
 import { signInStack } from './signInStack';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 import { useIncomingLinks } from './useIncomingLinks';
 
@@ -27,7 +27,7 @@ export function RootNavigator() {
   useIncomingLinks();
 
   return (
-    <Stack.Navigator
+    <RootStack.Navigator
       layout={renderLayout}
       screenOptions={{
         headerShown: false,
@@ -38,7 +38,7 @@ export function RootNavigator() {
       {status === 'onboarding' && onboardingStack}
       {status === 'signedIn' && (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
           {bloodStack}
           {checkinStack}
           {discoverStack}
@@ -50,6 +50,6 @@ export function RootNavigator() {
           {settingsStack}
         </>
       )}
-    </Stack.Navigator>
+    </RootStack.Navigator>
   );
 }

@@ -3,23 +3,29 @@ import { BloodRequestEditScreen } from '../screens/blood/BloodRequestEditScreen'
 import { BloodRequestFormScreen } from '../screens/blood/BloodRequestFormScreen';
 import { BloodRequestHistoryScreen } from '../screens/blood/BloodRequestHistoryScreen';
 import { BloodRequestPublishedScreen } from '../screens/blood/BloodRequestPublishedScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const bloodStack = (
-  <Stack.Group>
-    <Stack.Screen
+  <RootStack.Group>
+    <RootStack.Screen
       name="BloodRequestDetail"
       component={BloodRequestDetailScreen}
     />
-    <Stack.Screen name="BloodRequestForm" component={BloodRequestFormScreen} />
-    <Stack.Screen
+    <RootStack.Screen
+      name="BloodRequestForm"
+      component={BloodRequestFormScreen}
+    />
+    <RootStack.Screen
       name="BloodRequestPublished"
       component={BloodRequestPublishedScreen}
     />
-    <Stack.Screen name="BloodRequestEdit" component={BloodRequestEditScreen} />
-    <Stack.Screen
+    <RootStack.Screen
+      name="BloodRequestEdit"
+      component={BloodRequestEditScreen}
+    />
+    <RootStack.Screen
       name="BloodRequestHistory"
       component={BloodRequestHistoryScreen}
     />
-  </Stack.Group>
+  </RootStack.Group>
 );

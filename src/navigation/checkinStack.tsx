@@ -5,16 +5,16 @@ import { CheckinScreen } from '../screens/checkin/CheckinScreen';
 import { CheckinTagsScreen } from '../screens/checkin/CheckinTagsScreen';
 import { StaffCheckinScreen } from '../screens/checkin/StaffCheckinScreen';
 import { TicketScannerScreen } from '../screens/checkin/TicketScannerScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const checkinStack = (
-  <Stack.Group>
-    <Stack.Screen name="Checkin" component={CheckinScreen} />
-    <Stack.Screen name="CheckinResult" component={CheckinResultScreen} />
-    <Stack.Screen name="StaffCheckin" component={StaffCheckinScreen} />
-    <Stack.Screen name="TicketScanner" component={TicketScannerScreen} />
-    <Stack.Screen name="AttendeeList" component={AttendeeListScreen} />
-    <Stack.Screen name="CheckinCode" component={CheckinCodeScreen} />
-    <Stack.Screen name="CheckinTags" component={CheckinTagsScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="Checkin" component={CheckinScreen} />
+    <RootStack.Screen name="CheckinResult" component={CheckinResultScreen} />
+    <RootStack.Screen name="StaffCheckin" component={StaffCheckinScreen} />
+    <RootStack.Screen name="TicketScanner" component={TicketScannerScreen} />
+    <RootStack.Screen name="AttendeeList" component={AttendeeListScreen} />
+    <RootStack.Screen name="CheckinCode" component={CheckinCodeScreen} />
+    <RootStack.Screen name="CheckinTags" component={CheckinTagsScreen} />
+  </RootStack.Group>
 );

@@ -4,21 +4,30 @@ import { ApplicationListScreen } from '../screens/discover/ApplicationListScreen
 import { ApplicationSentScreen } from '../screens/discover/ApplicationSentScreen';
 import { ListingDetailScreen } from '../screens/discover/ListingDetailScreen';
 import { OrganisationDetailScreen } from '../screens/discover/OrganisationDetailScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const discoverStack = (
-  <Stack.Group>
-    <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
-    <Stack.Screen
+  <RootStack.Group>
+    <RootStack.Screen name="ListingDetail" component={ListingDetailScreen} />
+    <RootStack.Screen
       name="OrganisationDetail"
       component={OrganisationDetailScreen}
     />
-    <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
-    <Stack.Screen name="ApplicationSent" component={ApplicationSentScreen} />
-    <Stack.Screen name="ApplicationList" component={ApplicationListScreen} />
-    <Stack.Screen
+    <RootStack.Screen
+      name="ApplicationForm"
+      component={ApplicationFormScreen}
+    />
+    <RootStack.Screen
+      name="ApplicationSent"
+      component={ApplicationSentScreen}
+    />
+    <RootStack.Screen
+      name="ApplicationList"
+      component={ApplicationListScreen}
+    />
+    <RootStack.Screen
       name="ApplicationDetail"
       component={ApplicationDetailScreen}
     />
-  </Stack.Group>
+  </RootStack.Group>
 );

@@ -1,10 +1,10 @@
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { TicketListScreen } from '../screens/events/TicketListScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const eventsStack = (
-  <Stack.Group>
-    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-    <Stack.Screen name="TicketList" component={TicketListScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
+    <RootStack.Screen name="TicketList" component={TicketListScreen} />
+  </RootStack.Group>
 );

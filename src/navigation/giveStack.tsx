@@ -4,15 +4,15 @@ import { DonationDetailScreen } from '../screens/give/DonationDetailScreen';
 import { DonationListScreen } from '../screens/give/DonationListScreen';
 import { GivingGuideScreen } from '../screens/give/GivingGuideScreen';
 import { ProductCompareScreen } from '../screens/give/ProductCompareScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const giveStack = (
-  <Stack.Group>
-    <Stack.Screen name="BrandList" component={BrandListScreen} />
-    <Stack.Screen name="BrandDetail" component={BrandDetailScreen} />
-    <Stack.Screen name="ProductCompare" component={ProductCompareScreen} />
-    <Stack.Screen name="DonationList" component={DonationListScreen} />
-    <Stack.Screen name="DonationDetail" component={DonationDetailScreen} />
-    <Stack.Screen name="GivingGuide" component={GivingGuideScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="BrandList" component={BrandListScreen} />
+    <RootStack.Screen name="BrandDetail" component={BrandDetailScreen} />
+    <RootStack.Screen name="ProductCompare" component={ProductCompareScreen} />
+    <RootStack.Screen name="DonationList" component={DonationListScreen} />
+    <RootStack.Screen name="DonationDetail" component={DonationDetailScreen} />
+    <RootStack.Screen name="GivingGuide" component={GivingGuideScreen} />
+  </RootStack.Group>
 );

@@ -1,10 +1,13 @@
 import { AlertPreferencesScreen } from '../screens/inbox/AlertPreferencesScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const inboxStack = (
-  <Stack.Group>
-    <Stack.Screen name="Inbox" component={InboxScreen} />
-    <Stack.Screen name="AlertPreferences" component={AlertPreferencesScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="Inbox" component={InboxScreen} />
+    <RootStack.Screen
+      name="AlertPreferences"
+      component={AlertPreferencesScreen}
+    />
+  </RootStack.Group>
 );

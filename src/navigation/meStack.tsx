@@ -11,28 +11,37 @@ import { ImpactMapScreen } from '../screens/me/map/ImpactMapScreen';
 import { PointsHistoryScreen } from '../screens/me/points/PointsHistoryScreen';
 import { RecapScreen } from '../screens/me/recap/RecapScreen';
 import { VolunteerCardScreen } from '../screens/me/volunteerCard/VolunteerCardScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const meStack = (
-  <Stack.Group>
-    <Stack.Screen name="CertificateList" component={CertificateListScreen} />
-    <Stack.Screen
+  <RootStack.Group>
+    <RootStack.Screen
+      name="CertificateList"
+      component={CertificateListScreen}
+    />
+    <RootStack.Screen
       name="CertificateDetail"
       component={CertificateDetailScreen}
     />
-    <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
-    <Stack.Screen name="VolunteerCard" component={VolunteerCardScreen} />
-    <Stack.Screen name="BadgeList" component={BadgeListScreen} />
-    <Stack.Screen name="BadgeDetail" component={BadgeDetailScreen} />
-    <Stack.Screen name="Recap" component={RecapScreen} />
-    <Stack.Screen name="ImpactMap" component={ImpactMapScreen} />
-    <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
-    <Stack.Screen name="CommunityList" component={CommunityListScreen} />
-    <Stack.Screen
+    <RootStack.Screen name="PointsHistory" component={PointsHistoryScreen} />
+    <RootStack.Screen name="VolunteerCard" component={VolunteerCardScreen} />
+    <RootStack.Screen name="BadgeList" component={BadgeListScreen} />
+    <RootStack.Screen name="BadgeDetail" component={BadgeDetailScreen} />
+    <RootStack.Screen name="Recap" component={RecapScreen} />
+    <RootStack.Screen name="ImpactMap" component={ImpactMapScreen} />
+    <RootStack.Screen name="Leaderboard" component={LeaderboardScreen} />
+    <RootStack.Screen name="CommunityList" component={CommunityListScreen} />
+    <RootStack.Screen
       name="CommunityJoinForm"
       component={CommunityJoinFormScreen}
     />
-    <Stack.Screen name="CommunityInvite" component={CommunityInviteScreen} />
-    <Stack.Screen name="CommunityDetail" component={CommunityDetailScreen} />
-  </Stack.Group>
+    <RootStack.Screen
+      name="CommunityInvite"
+      component={CommunityInviteScreen}
+    />
+    <RootStack.Screen
+      name="CommunityDetail"
+      component={CommunityDetailScreen}
+    />
+  </RootStack.Group>
 );

@@ -1,10 +1,10 @@
 import { BlockedUsersScreen } from '../screens/moderation/BlockedUsersScreen';
 import { ReportFormScreen } from '../screens/moderation/ReportFormScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const moderationStack = (
-  <Stack.Group>
-    <Stack.Screen name="ReportForm" component={ReportFormScreen} />
-    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="ReportForm" component={ReportFormScreen} />
+    <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+  </RootStack.Group>
 );

@@ -2,13 +2,13 @@ import { BloodTypeFormScreen } from '../screens/settings/BloodTypeFormScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
 import { ProfileFormScreen } from '../screens/settings/ProfileFormScreen';
-import { Stack } from './Stack';
+import { RootStack } from './RootStack';
 
 export const settingsStack = (
-  <Stack.Group>
-    <Stack.Screen name="Preferences" component={PreferencesScreen} />
-    <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
-    <Stack.Screen name="BloodTypeForm" component={BloodTypeFormScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-  </Stack.Group>
+  <RootStack.Group>
+    <RootStack.Screen name="Preferences" component={PreferencesScreen} />
+    <RootStack.Screen name="ProfileForm" component={ProfileFormScreen} />
+    <RootStack.Screen name="BloodTypeForm" component={BloodTypeFormScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </RootStack.Group>
 );

@@ -1,5 +1,5 @@
+import { useLanguage } from '@damla/common/useLanguage';
 import { useStore } from 'zustand';
-import { useLanguage } from '../i18n/useLanguage';
 import { useRuntime } from '../runtimeContext';
 
 /** The user's own choices. The theme combines them with the system's settings. */

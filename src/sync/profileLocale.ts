@@ -1,7 +1,7 @@
+import { invalidateTags } from '@damla/common/api/invalidation';
 import { findBestLanguage } from '@damla/common/languages';
 import { noop, onlineManager } from '@tanstack/react-query';
 import { updateMe } from '../api/generated';
-import { invalidateTags } from '../api/queryClient';
 import type { Cleanup } from '../auth/sessionTasks';
 import type { AppRuntime } from '../runtime';
 

@@ -24,7 +24,6 @@ interface SharedItemsState {
 export interface SharedItems {
   store: StoreApi<SharedItemsState>;
   addItem(item: ItemReference): void;
-  removeItem(id: string): void;
   startPersistence: SessionTask;
   observeHighlights(service: MessageHighlightsService): Cleanup;
 }
@@ -52,7 +51,6 @@ export function createSharedItems(): SharedItems {
       const items = [{ type, id }, ...getItemsExcept(id)];
       store.setState({ items: items.slice(0, MAX_SHARED_ITEMS) });
     },
-    removeItem: id => store.setState({ items: getItemsExcept(id) }),
     observeHighlights(service) {
       const unsubscribe = service.subscribe(urls =>
         store.setState({ highlights: parseHighlights(urls) }),
@@ -82,10 +80,10 @@ export function createSharedItems(): SharedItems {
 }
 
 export function useSharedItems() {
-  const { store, removeItem } = useRuntime().sharedItems;
+  const { store } = useRuntime().sharedItems;
   const { items, highlights } = useStore(store);
   const itemsById = new Map(
     [...highlights, ...items].map(item => [item.id, item]),
   );
-  return { items: [...itemsById.values()], removeItem };
+  return { items: [...itemsById.values()] };
 }

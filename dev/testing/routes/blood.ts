@@ -71,7 +71,7 @@ export function addBloodRoutes(
     ({ path }) => getById(requests, path.request_id),
   );
   server.on<Api.ListBloodRequestsData>('GET', '/blood-requests', ({ query }) =>
-    getPage(
+    getSummaryPage(
       requests.filter(request => request.status === 'open'),
       query,
     ),
@@ -80,7 +80,7 @@ export function addBloodRoutes(
     'GET',
     '/blood-requests/own',
     ({ query }) =>
-      getPage(
+      getSummaryPage(
         requests.filter(request => request.isOwn),
         query,
       ),
@@ -89,7 +89,7 @@ export function addBloodRoutes(
     'GET',
     '/blood-requests/answered',
     ({ query }) =>
-      getPage(
+      getSummaryPage(
         requests.filter(request => request.hasResponded),
         query,
       ),
@@ -140,5 +140,16 @@ export function addBloodRoutes(
         contactPhone: null,
       });
     },
+  );
+}
+
+/** Only a request's detail has `contactPhone`. */
+function getSummaryPage(
+  requests: Api.BloodRequestDetail[],
+  query: URLSearchParams,
+) {
+  return getPage(
+    requests.map(request => ({ ...request, contactPhone: undefined })),
+    query,
   );
 }

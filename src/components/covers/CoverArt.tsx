@@ -1,9 +1,9 @@
+import { computeChecksum } from '@damla/common/checksum';
 import { type ComponentType, memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 import type { Category } from '../../api/generated';
 import { useTheme } from '../../theme/useTheme';
-import { computeChecksum } from '../../utils/checksum';
 import { AnimalsScene } from './AnimalsScene';
 import { CommunityScene } from './CommunityScene';
 import {

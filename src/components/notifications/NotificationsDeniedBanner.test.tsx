@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes';
+import { returnToForeground } from '../../../dev/testing/appState';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderComponent } from '../../../dev/testing/renderComponent';
 import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
@@ -35,7 +35,7 @@ test('disappears when the user returns with the permission granted', async () =>
   const { notifications } = await renderBanner('denied');
 
   notifications.store.setState({ permissionStatus: 'granted' });
-  await act(async () => focusManager.setFocused(true));
+  await act(async () => returnToForeground());
 
   await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
 });

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { DEVICE_QUERY_OPTIONS } from '../../api/deviceQueryOptions';
 import { useServices } from '../../services';
 
 /** `status` is read again whenever the app returns from the system settings. */
@@ -7,9 +8,7 @@ export function useNotificationPermission() {
   const { data: status, refetch } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: notifications.getPermissionStatus,
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { isPersisted: false },
+    ...DEVICE_QUERY_OPTIONS,
   });
 
   async function requestPermission(): Promise<void> {

@@ -1,8 +1,8 @@
+import { useLanguage } from '@damla/common/useLanguage';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { CityResponse } from '../../api/generated';
 import { listCitiesOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services';
 import { EmptyState } from '../EmptyState';
 import { SearchIllustration } from '../illustrations/SearchIllustration';

@@ -1,6 +1,6 @@
+import { toggleValue } from '@damla/common/toggleValue';
 import { useTranslation } from 'react-i18next';
 import { Skill } from '../../api/generated';
-import { toggleValue } from '../../utils/toggleValue';
 import { ChipRow } from '../ChipRow';
 import { ChoiceChip } from '../ChoiceChip';
 

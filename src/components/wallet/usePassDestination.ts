@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { DEVICE_QUERY_OPTIONS } from '../../api/deviceQueryOptions';
 import { getConfigOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useServices, type WalletProvider } from '../../services';
 
@@ -12,9 +13,7 @@ export function usePassDestination(): PassDestination | null {
   const { data: provider } = useQuery({
     queryKey: ['walletProvider'],
     queryFn: wallet.getProvider,
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { isPersisted: false },
+    ...DEVICE_QUERY_OPTIONS,
   });
 
   if (!config || provider === undefined) {

@@ -46,7 +46,7 @@ function EditForm({
     onSaved();
   }
 
-  const saveChanges = form.createSubmitHandler(draft =>
+  const saveChanges = form.handleSubmit(draft =>
     update.mutate(
       { path: { request_id: request.id }, body: toRequestBody(draft) },
       { onSuccess: finishEditing, onError: form.showFieldErrors },

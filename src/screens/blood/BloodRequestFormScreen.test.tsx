@@ -1,6 +1,7 @@
 import { toIsoDate } from '@damla/common/timeZones';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
+import { ScrollView } from 'react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -80,20 +81,34 @@ test('a form submitted in Arabic sends the deadline as ASCII ISO 8601', async ()
   expect(getBodies()[0].neededBy).toMatch(/^[0-9-]{10}T[0-9:.]{12}Z$/);
 });
 
-test('an empty form names every missing field', async () => {
+test('an empty form names every missing field once', async () => {
   await renderScreen('BloodRequestForm', undefined);
 
   await pressButton('Review request');
 
   const alerts = await screen.findAllByText(/^(Choose|Enter) .*\.$/);
-  expect(new Set(alerts.map(alert => alert.props.children))).toEqual(
-    new Set([
-      'Choose the patient’s blood type.',
-      'Enter the hospital’s name.',
-      'Enter the street or district.',
-      'Choose a time within the next 7 days.',
-      'Enter a full phone number that donors can dial directly.',
-    ]),
+  expect(alerts.map(alert => alert.props.children)).toEqual([
+    'Choose the patient’s blood type.',
+    'Enter the hospital’s name.',
+    'Enter the street or district.',
+    'Choose a time within the next 7 days.',
+    'Enter a full phone number that donors can dial directly.',
+  ]);
+});
+
+test('an empty form scrolls to the blood type', async () => {
+  await renderScreen('BloodRequestForm', undefined);
+  fireEvent(screen.getByLabelText('B negative'), 'layout', {
+    nativeEvent: { layout: { y: 108 } },
+  });
+
+  await pressButton('Review request');
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+      y: 100,
+      animated: true,
+    }),
   );
 });
 
@@ -109,7 +124,7 @@ test('a deadline 8 days ahead does not reach the review', async () => {
 
   await pressButton('Review request');
 
-  await screen.findAllByText('Choose a time within the next 7 days.');
+  await screen.findByText('Choose a time within the next 7 days.');
   expect(screen.queryByText('Check and publish')).toBeNull();
 });
 

@@ -1,9 +1,9 @@
+import { getAvailableData } from '@damla/common/api/queryState';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getCertificateOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { QueryContent } from '../../components/QueryContent';
-import { getAvailableData } from '../../components/queryState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { ScreenProps } from '../../routes';
 import { CertificateCard } from './components/CertificateCard';

@@ -1,6 +1,6 @@
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useTranslation } from 'react-i18next';
 import { listCertificatesInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { usePaginatedQuery } from '../../api/usePaginatedQuery';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { GroupedCard } from '../../components/GroupedCard';
 import { PaginatedList } from '../../components/PaginatedList';

@@ -1,3 +1,4 @@
+import { getAvailableData } from '@damla/common/api/queryState';
 import { useQuery } from '@tanstack/react-query';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { getApplicationOptions } from '../../api/generated/@tanstack/react-query
 import { ActionButton } from '../../components/ActionButton';
 import { ContentCard } from '../../components/ContentCard';
 import { QueryContent } from '../../components/QueryContent';
-import { getAvailableData } from '../../components/queryState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ThemedText } from '../../components/ThemedText';

@@ -1,8 +1,8 @@
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApplicationStatus } from '../../api/generated';
 import { listApplicationsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { usePaginatedQuery } from '../../api/usePaginatedQuery';
 import { EmptyState } from '../../components/EmptyState';
 import { ApplicationsIllustration } from '../../components/illustrations/ApplicationsIllustration';
 import { PaginatedList } from '../../components/PaginatedList';

@@ -1,7 +1,7 @@
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { listListingsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { usePaginatedQuery } from '../../api/usePaginatedQuery';
 import { PaginatedList } from '../../components/PaginatedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCoverCard } from '../../components/SkeletonCoverCard';

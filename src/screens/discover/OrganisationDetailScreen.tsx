@@ -1,15 +1,15 @@
+import { getAvailableData } from '@damla/common/api/queryState';
+import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   getOrganisationOptions,
   listListingsInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
-import { usePaginatedQuery } from '../../api/usePaginatedQuery';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchIllustration } from '../../components/illustrations/SearchIllustration';
 import { PaginatedList } from '../../components/PaginatedList';
 import { QueryFallback } from '../../components/QueryFallback';
-import { getAvailableData } from '../../components/queryState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCoverCard } from '../../components/SkeletonCoverCard';

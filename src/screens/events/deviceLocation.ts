@@ -1,4 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
+import { DEVICE_QUERY_OPTIONS } from '../../api/deviceQueryOptions';
 import type { Coordinates, LocationService } from '../../services';
 
 /** About 1 km. */
@@ -19,8 +20,6 @@ export function getDevicePositionOptions(location: LocationService) {
       const position = await location.getCurrentPosition();
       return position && roundCoordinates(position);
     },
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { isPersisted: false },
+    ...DEVICE_QUERY_OPTIONS,
   });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listNotificationsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { useRefetchOnBloodAlert } from '../../components/notifications/useRefetchOnBloodAlert';
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { ScreenProps } from '../../routes';
@@ -14,6 +15,7 @@ import { useNewItemIds } from './hooks/useNewItemIds';
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation('inbox');
   const inboxQuery = usePaginatedQuery(listNotificationsInfiniteOptions());
+  useRefetchOnBloodAlert(inboxQuery);
   const newItemIds = useNewItemIds(inboxQuery.items);
   const openPreferences = () => navigation.navigate('AlertPreferences');
 

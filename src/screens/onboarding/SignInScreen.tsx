@@ -1,11 +1,11 @@
+import { toApiError } from '@damla/common/api/ApiError';
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { toApiError } from '../../api/ApiError';
-import { useErrorMessage } from '../../api/useErrorMessage';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
 import { ScreenLayout } from '../../components/ScreenLayout';

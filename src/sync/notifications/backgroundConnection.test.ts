@@ -1,5 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { returnToForeground } from '../../../dev/testing/appState';
 import {
   getRestartOptions,
   startRuntime,
@@ -15,8 +15,6 @@ async function startWithService() {
   await waitFor(() => expect(isServiceRunning(context)).toBe(true));
   return context;
 }
-
-afterEach(() => focusManager.setFocused(undefined));
 
 test('the service does not run until the user opts in', async () => {
   expect(isServiceRunning(await startRuntime())).toBe(false);
@@ -34,7 +32,7 @@ test('returning to the app restarts a service that the system ended', async () =
   const context = await startWithService();
   await context.services.backgroundWork.foregroundService.stop();
 
-  focusManager.setFocused(true);
+  returnToForeground();
 
   await waitFor(() => expect(isServiceRunning(context)).toBe(true));
 });

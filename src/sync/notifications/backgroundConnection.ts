@@ -45,8 +45,8 @@ export function createBackgroundConnection(
       runExclusive(isEnabled ? startServiceIfEnabled : stopService);
     });
     // Android does not restart the service after ending it, so each return to the app does.
-    const unsubscribeFromFocus = focusManager.subscribe(() =>
-      runExclusive(startServiceIfEnabled),
+    const unsubscribeFromFocus = focusManager.subscribe(
+      isFocused => isFocused && runExclusive(startServiceIfEnabled),
     );
 
     return async () => {

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes';
+import { returnToForeground } from '../../../dev/testing/appState';
 import {
   createUser,
   SESSION_TOKEN,
@@ -96,7 +97,7 @@ test('the collapsed count restarts after a dismissal', async () => {
 
 test.each([
   ['reconnection', phone => phone.pushMessage({ type: 'ready' })],
-  ['return to the foreground', () => focusManager.setFocused(true)],
+  ['return to the foreground', () => returnToForeground()],
   [
     'background fetch',
     phone => phone.services.backgroundWork.runPeriodicTask(),

@@ -1,4 +1,4 @@
-import { invalidateTags } from '../../api/queryClient';
+import { invalidateTags } from '@damla/common/api/invalidation';
 import type { AppRuntime } from '../../runtime';
 
 /** Refetch what the widgets and countdowns display, and wait until the system has it. */

@@ -1,3 +1,4 @@
+import { invalidateTags } from '@damla/common/api/invalidation';
 import { waitFor } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import {
@@ -10,7 +11,6 @@ import {
   createListing,
 } from '../../../dev/testing/routes/listings';
 import { startRuntime } from '../../../dev/testing/testRuntime';
-import { invalidateTags } from '../../api/queryClient';
 
 async function startWithSavedItems() {
   const event = buildEvent({ isSaved: true });

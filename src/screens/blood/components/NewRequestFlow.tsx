@@ -67,7 +67,7 @@ export function NewRequestFlow({ source, onPublished }: NewRequestFlowProps) {
       ) : (
         <RequestEntryStep
           form={form}
-          onContinue={form.createSubmitHandler(startReview)}
+          onContinue={form.handleSubmit(startReview)}
         />
       )}
       {form.discardDialog}

@@ -6,6 +6,7 @@ import { FieldLayout } from '../../../components/FieldLayout';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { BloodTypePicker } from '../../../components/pickers/BloodTypePicker';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScrollTarget } from '../../../components/ScrollTarget';
 import { useOwnOpenRequests } from '../hooks/useOwnOpenRequests';
 import type { RequestForm } from '../hooks/useRequestForm';
 import { RequestFields } from './RequestFields';
@@ -49,12 +50,14 @@ export function RequestEntryStep({ form, onContinue }: RequestEntryStepProps) {
           }}
         />
       )}
-      <FieldLayout
-        label={t('form.bloodType')}
-        error={fieldState.error?.message}
-      >
-        <BloodTypePicker value={field.value} onChange={field.onChange} />
-      </FieldLayout>
+      <ScrollTarget ref={field.ref}>
+        <FieldLayout
+          label={t('form.bloodType')}
+          error={fieldState.error?.message}
+        >
+          <BloodTypePicker value={field.value} onChange={field.onChange} />
+        </FieldLayout>
+      </ScrollTarget>
       <RequestFields form={form} />
     </ScreenLayout>
   );

@@ -1,7 +1,9 @@
-import { useController } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/FormTextField';
 import { CityField } from '../../../components/pickers/CityField';
+import { ScrollTarget } from '../../../components/ScrollTarget';
 import type { RequestForm } from '../hooks/useRequestForm';
 import { serverFields } from '../requestSchema';
 import { DeadlineField } from './DeadlineField';
@@ -9,11 +11,17 @@ import { UnitsField } from './UnitsField';
 
 /** Every field that can still be edited after publishing. */
 export function RequestFields({ form }: { form: RequestForm }) {
-  const { control, setFocus } = form;
+  const { control, setFocus, refusedField } = form;
   const { t } = useTranslation('blood');
   const units = useController({ control, name: 'units' });
   const city = useController({ control, name: 'city' });
-  const neededBy = useController({ control, name: 'neededBy' });
+
+  // These fields mount again after the review step, so `setError` cannot focus one.
+  useEffect(() => {
+    if (refusedField) {
+      setFocus(refusedField);
+    }
+  }, [refusedField, setFocus]);
 
   return (
     <>
@@ -43,11 +51,19 @@ export function RequestFields({ form }: { form: RequestForm }) {
         onChange={city.field.onChange}
         error={city.fieldState.error?.message}
       />
-      <DeadlineField
-        value={neededBy.field.value}
-        onChange={neededBy.field.onChange}
-        timeZone={city.field.value?.timeZone}
-        error={neededBy.fieldState.error?.message}
+      <Controller
+        control={control}
+        name="neededBy"
+        render={({ field, fieldState }) => (
+          <ScrollTarget ref={field.ref}>
+            <DeadlineField
+              value={field.value}
+              onChange={field.onChange}
+              timeZone={city.field.value?.timeZone}
+              error={fieldState.error?.message}
+            />
+          </ScrollTarget>
+        )}
       />
       <FormTextField
         control={control}

@@ -6,6 +6,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { listBloodRequestsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { useRefetchOnBloodAlert } from '../../../components/notifications/useRefetchOnBloodAlert';
 import { buildFeedRows, type FeedRow } from '../feedRows';
 import { useOwnOpenRequests } from './useOwnOpenRequests';
 
@@ -20,6 +21,7 @@ export function useBloodFeed(): PaginatedQuery<FeedRow> {
     ...listBloodRequestsInfiniteOptions(),
     refetchInterval: isFocused && REFETCH_INTERVAL_MS,
   });
+  useRefetchOnBloodAlert(feedQuery);
   const items = useMemo(
     () => buildFeedRows(ownRequests, feedQuery.items, bloodType),
     [ownRequests, feedQuery.items, bloodType],

@@ -1,10 +1,9 @@
 import { toApiError } from '@damla/common/api/ApiError';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type FieldErrors, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestDetail } from '../../../api/generated';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
-import { showToast } from '../../../components/showToast';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { formatPhone } from '../phoneNumbers';
 import {
@@ -53,18 +52,6 @@ export function useRequestForm(source?: BloodRequestDetail) {
     defaultValues: source ? toFormInput(source) : emptyInput,
   });
 
-  // A picker cannot take the focus, so its error may be scrolled out of view.
-  function showPickerError(errors: FieldErrors<RequestFormInput>) {
-    const message = (errors.bloodType ?? errors.neededBy)?.message;
-    if (message) {
-      showToast({ tone: 'warning', message });
-    }
-  }
-
-  function createSubmitHandler(onValid: (draft: RequestDraft) => void) {
-    return handleSubmit(draft => onValid(draft), showPickerError);
-  }
-
   /** Display the fields that the server refused. Returns false if `error` names none. */
   function showFieldErrors(error: unknown): boolean {
     const { fields } = toApiError(error);
@@ -72,9 +59,7 @@ export function useRequestForm(source?: BloodRequestDetail) {
       name => name in fields,
     );
     for (const name of refusedFields) {
-      const message = t(`form.errors.${name}`);
-      setError(name, { message });
-      showToast({ tone: 'warning', message });
+      setError(name, { type: 'server', message: t(`form.errors.${name}`) });
     }
     return refusedFields.length > 0;
   }
@@ -82,7 +67,10 @@ export function useRequestForm(source?: BloodRequestDetail) {
   return {
     control,
     setFocus,
-    createSubmitHandler,
+    handleSubmit,
+    refusedField: SERVER_VALIDATED_FIELDS.find(
+      name => formState.errors[name]?.type === 'server',
+    ),
     showFieldErrors,
     ...useDiscardConfirmation(formState.isDirty),
   };

@@ -1,3 +1,4 @@
+import { toggleValue } from '@damla/common/toggleValue';
 import { useTranslation } from 'react-i18next';
 import { Category } from '../../../api/generated';
 import { ActionButton } from '../../../components/ActionButton';
@@ -6,7 +7,6 @@ import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { FieldLayout } from '../../../components/FieldLayout';
 import { SkillChips } from '../../../components/pickers/SkillChips';
-import { toggleValue } from '../../../utils/toggleValue';
 import type { ListingFilterProps } from '../hooks/useListingFilters';
 
 interface FilterSheetProps extends ListingFilterProps {

@@ -1,9 +1,9 @@
+import { toggleValue } from '@damla/common/toggleValue';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { toggleValue } from '../../../utils/toggleValue';
 import type { ListingFilterProps } from '../hooks/useListingFilters';
 
 /** The three common filters, after a chip for each choice made in the filter sheet. */

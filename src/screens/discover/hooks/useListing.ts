@@ -1,10 +1,10 @@
+import type { QueryState } from '@damla/common/api/queryState';
 import { useQuery } from '@tanstack/react-query';
 import type {
   ListingDetailResponse,
   ListingResponse,
 } from '../../../api/generated';
 import { getListingOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import type { QueryState } from '../../../components/queryState';
 import { useCachedListItem } from '../../../components/useCachedListItem';
 
 export type Listing = ListingResponse & Partial<ListingDetailResponse>;

@@ -1,7 +1,7 @@
+import { useLanguage } from '@damla/common/useLanguage';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ListingResponse } from '../../../api/generated';
-import { useLanguage } from '../../../i18n/useLanguage';
 import { useServices } from '../../../services';
 
 export interface ListingTranslation {

@@ -1,3 +1,7 @@
+import {
+  getAvailableData,
+  type QueryState,
+} from '@damla/common/api/queryState';
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +14,6 @@ import { BloodTypeTile } from '../../../components/blood/BloodTypeTile';
 import { getRequestDetailOptions } from '../../../components/blood/requestDetailOptions';
 import { ListingCategoryIcon } from '../../../components/ListingCategoryIcon';
 import type { OpportunitySummary } from '../../../components/opportunities/opportunity';
-import {
-  getAvailableData,
-  type QueryState,
-} from '../../../components/queryState';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { ItemType } from '../../../itemRoutes';
 import type { ItemReference } from '../../../sync/parseLink';

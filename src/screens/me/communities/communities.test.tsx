@@ -105,7 +105,7 @@ test('leaving closes the community', async () => {
   expect(server.getRequests('DELETE', MEMBERSHIP_URL)).toHaveLength(1);
 });
 
-test('a failure to leave keeps the dialog open', async () => {
+test('a failure to leave is displayed', async () => {
   const { runtime, server } = await renderDetail();
   server.respondWithError('DELETE', MEMBERSHIP_URL, 500, 'internal_error');
 

@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@damla/common/languages';
+import { useLanguage } from '@damla/common/useLanguage';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguagePickerSheet } from '../../../components/pickers/LanguagePickerSheet';
 import { TextLink } from '../../../components/TextLink';
-import { useLanguage } from '../../../i18n/useLanguage';
 
 export function LanguageButton() {
   const { t } = useTranslation('onboarding');

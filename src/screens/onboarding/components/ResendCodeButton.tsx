@@ -1,6 +1,6 @@
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ActionButton } from '../../../components/ActionButton';
 import { showToast } from '../../../components/showToast';
 import { useCountdown } from '@damla/common/useCountdown';

@@ -1,6 +1,6 @@
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import {
   isCredentialRejected,
   useSignInVerification,

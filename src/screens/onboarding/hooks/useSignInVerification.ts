@@ -1,5 +1,5 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import { useMutation } from '@tanstack/react-query';
-import { toApiError } from '../../../api/ApiError';
 import { verifySignInMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { useAuth } from '../../../auth/useAuth';
 

@@ -1,7 +1,7 @@
+import { useLanguage } from '@damla/common/useLanguage';
 import { useMutation } from '@tanstack/react-query';
 import { createOauthNonce, signInWithOauth } from '../../../api/generated';
 import { useAuth } from '../../../auth/useAuth';
-import { useLanguage } from '../../../i18n/useLanguage';
 import { type SocialProvider, useServices } from '../../../services';
 
 /** Google's library does not accept a nonce. */

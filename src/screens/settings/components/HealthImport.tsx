@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
+import { DEVICE_QUERY_OPTIONS } from '../../../api/deviceQueryOptions';
 import { ActionButton } from '../../../components/ActionButton';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { useServices } from '../../../services';
@@ -18,9 +19,7 @@ export function HealthImport({ hasConsent, onImported }: HealthImportProps) {
   const { data: isAvailable } = useQuery({
     queryKey: ['healthAvailability'],
     queryFn: health.isAvailable,
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { isPersisted: false },
+    ...DEVICE_QUERY_OPTIONS,
   });
   const readMutation = useMutation({
     mutationFn: health.readBloodType,

@@ -1,1 +1,0 @@
-export * from '@damla/common/api/queryState';
