@@ -2,16 +2,17 @@ from datetime import datetime
 from functools import cache
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import case
+from sqlalchemy import case, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.csv_export import CsvRow
 from damla.core.languages import Language
 from damla.core.translations import translate
-from damla.events.attendees import IS_REGISTERED, select_attendees
+from damla.events.attendees import IS_REGISTERED
 from damla.events.codes import format_ticket_code
 from damla.events.models import Event, Registration
+from damla.events.queries import IS_ACTIVE_REGISTRATION
 
 COLUMN_KEYS = ("name", "ticketCode", "status", "role", "registeredAt", "checkedInAt", "method")
 
@@ -28,8 +29,7 @@ def build_attendee_table(session: Session, event: Event, language: Language) -> 
         return instant.astimezone(time_zone) if instant else None
 
     attendees = session.execute(
-        select_attendees(event.id)
-        .with_only_columns(
+        select(
             User.display_name,
             Registration.ticket_code,
             Registration.status,
@@ -38,6 +38,8 @@ def build_attendee_table(session: Session, event: Event, language: Language) -> 
             Registration.checked_in_at,
             Registration.method,
         )
+        .join_from(Registration, User)
+        .where(Registration.event_id == event.id, IS_ACTIVE_REGISTRATION)
         .order_by(
             case((IS_REGISTERED, User.display_name)).nulls_last(), Registration.sequence_number
         )

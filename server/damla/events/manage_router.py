@@ -13,7 +13,6 @@ from damla.core.pagination import Page, PageParamsDep
 from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, ImageUploadDep
 from damla.events import editing, staff
 from damla.events.attendee_export import build_attendee_table
-from damla.events.attendees import AttendeeFilters, fetch_attendees
 from damla.events.dependencies import ManagedEventDep
 from damla.events.manage_queries import (
     ManagedEventFilters,
@@ -21,7 +20,6 @@ from damla.events.manage_queries import (
     fetch_managed_events,
 )
 from damla.events.schemas import (
-    AttendeeResponse,
     EventCreate,
     EventStaffCreate,
     EventStaffResponse,
@@ -114,16 +112,6 @@ def add_event_staff(
 @router.delete("/events/{event_id}/staff/{staff_id}", status_code=204)
 def remove_event_staff(event: ManagedEventDep, staff_id: UUID, session: SessionDep) -> None:
     staff.remove_staff(session, event, staff_id)
-
-
-@router.get("/events/{event_id}/attendees", tags=["attendees"])
-def list_managed_attendees(
-    event: ManagedEventDep,
-    filters: Annotated[AttendeeFilters, Depends()],
-    page: PageParamsDep,
-    session: SessionDep,
-) -> Page[AttendeeResponse]:
-    return fetch_attendees(session, event.id, filters, page)
 
 
 @router.get("/events/{event_id}/attendees.csv", response_class=CsvResponse)

@@ -96,11 +96,6 @@ class ManagedEventResponse(BaseEventResponse):
     created_at: datetime
 
 
-class AttendeeResponse(RegistrationSummary):
-    user_id: UUID
-    display_name: str
-
-
 class EventStaffCreate(ApiModel):
     """Either `userId` or `email`."""
 
