@@ -6,12 +6,12 @@ from decimal import Decimal
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import SQLColumnExpression, func, select
+from sqlalchemy import ARRAY, DateTime, SQLColumnExpression, func, literal, select
 from sqlalchemy.orm import Session
 
 from damla.certificates.models import Certificate
 from damla.core.errors import FieldReason, InvalidFieldError
-from damla.core.months import MONTHS_PER_YEAR, add_months, list_recent_months, truncate_to_month
+from damla.core.months import MONTHS_PER_YEAR, add_months, list_recent_months
 from damla.core.pagination import AnyRow, AnySelect
 from damla.data_library.schemas import FigureMetric, FigureSeries, FiguresResponse
 from damla.events.models import Event, Registration
@@ -26,46 +26,51 @@ def fetch_figures(
     """Cover the months of `year` so far, or the last twelve if it is None."""
     time_zone = ZoneInfo(organisation.city.time_zone)
     months = _list_months(organisation.city.get_local_date(now), year)
-    start_at = datetime.combine(months[0], time(), time_zone)
-    end_at = datetime.combine(add_months(months[-1], 1), time(), time_zone)
-
-    def select_by_month(
-        instant: SQLColumnExpression[Any], total: SQLColumnExpression[Any]
-    ) -> AnySelect:
-        """ROLLUP adds the total of the whole period, as a row whose month is null."""
-        month = truncate_to_month(instant, time_zone.key)
-        return (
-            select(month.label("month"), total.label("total"))
-            .where(instant >= start_at, instant < end_at)
-            .group_by(func.rollup(month))
-        )
-
-    is_own_certificate = (Certificate.organisation_id == organisation.id) & ~Certificate.revoked
-    statements_by_metric = {
-        FigureMetric.VOLUNTEERS: select_by_month(
-            Certificate.start_at, func.count(Certificate.user_id.distinct())
-        ).where(is_own_certificate),
-        FigureMetric.HOURS: select_by_month(
-            Certificate.start_at, func.sum(Certificate.hours)
-        ).where(is_own_certificate),
-        FigureMetric.ATTENDANCE: select_by_month(Event.start_at, func.count())
-        .join_from(Event, Registration)
-        .where(Event.organisation_id == organisation.id, Registration.checked_in_at.is_not(None)),
-    }
-    series = [
-        _build_series(metric, None, session.execute(statement), months)
-        for metric, statement in statements_by_metric.items()
+    boundaries = [
+        datetime.combine(month, time(), time_zone) for month in (*months, add_months(months[-1], 1))
     ]
+    certificate_rows = session.execute(
+        _select_by_month(Certificate.start_at, boundaries)
+        .add_columns(
+            func.count(Certificate.user_id.distinct()).label(FigureMetric.VOLUNTEERS.value),
+            func.sum(Certificate.hours).label(FigureMetric.HOURS.value),
+        )
+        .where(Certificate.organisation_id == organisation.id, ~Certificate.revoked)
+    ).all()
+    attendance_rows = session.execute(
+        _select_by_month(Event.start_at, boundaries)
+        .add_columns(func.count().label(FigureMetric.ATTENDANCE.value))
+        .join_from(Event, Registration)
+        .where(Event.organisation_id == organisation.id, Registration.checked_in_at.is_not(None))
+    ).all()
     donation_rows = session.execute(
-        select_by_month(Donation.reported_at, func.sum(Donation.amount))
-        .add_columns(Donation.currency)
+        _select_by_month(Donation.reported_at, boundaries)
+        .add_columns(
+            func.sum(Donation.amount).label(FigureMetric.DONATIONS.value), Donation.currency
+        )
         .where(build_is_party_condition(Donation, organisation), Donation.amount > 0)
         .group_by(Donation.currency)
     ).all()
+    series = [
+        _build_series(FigureMetric.VOLUNTEERS, None, certificate_rows, months),
+        _build_series(FigureMetric.HOURS, None, certificate_rows, months),
+        _build_series(FigureMetric.ATTENDANCE, None, attendance_rows, months),
+    ]
     for currency in sorted({row.currency for row in donation_rows}):
         rows = [row for row in donation_rows if row.currency == currency]
         series.append(_build_series(FigureMetric.DONATIONS, currency, rows, months))
     return FiguresResponse(months=months, series=series)
+
+
+def _select_by_month(instant: SQLColumnExpression[Any], boundaries: list[datetime]) -> AnySelect:
+    """`month_number` counts from 1. It is null in ROLLUP's row for the whole period."""
+    # A search in `boundaries` avoids a time zone conversion for every row.
+    month_number = func.width_bucket(instant, literal(boundaries, ARRAY(DateTime(timezone=True))))
+    return (
+        select(month_number.label("month_number"))
+        .where(instant >= boundaries[0], instant < boundaries[-1])
+        .group_by(func.rollup(month_number))
+    )
 
 
 def _list_months(today: date, year: int | None) -> list[date]:
@@ -80,10 +85,10 @@ def _list_months(today: date, year: int | None) -> list[date]:
 def _build_series(
     metric: FigureMetric, currency: str | None, rows: Iterable[AnyRow], months: list[date]
 ) -> FigureSeries:
-    totals = {row.month: row.total for row in rows}
+    totals = {row.month_number: getattr(row, metric) for row in rows}
     return FigureSeries(
         metric=metric,
         currency=currency,
-        values=[totals.get(month, Decimal(0)) for month in months],
+        values=[totals.get(index + 1, Decimal(0)) for index in range(len(months))],
         total=totals.get(None) or Decimal(0),
     )

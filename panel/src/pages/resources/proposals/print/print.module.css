@@ -92,7 +92,8 @@
       box-shadow: none;
     }
 
-    & main > :not(.sheet) {
+    /* Any element after the sheet, even an empty portal, would start a blank page. */
+    & :is(body, :has(.sheet)) > :not(.sheet, :has(.sheet)) {
       display: none;
     }
   }
