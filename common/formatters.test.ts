@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { createFormatters } from './formatters';
+import { LANGUAGE_CODES } from './languages';
 import { toIsoDate, toIsoInstant } from './timeZones';
 import { activateLanguage, createI18n } from './translations';
 
@@ -13,7 +14,7 @@ async function loadFormatters(language = 'en', deviceTimeZone = ISTANBUL) {
 }
 
 describe('times', () => {
-  test.each(['en', 'tr', 'ar'])(
+  test.each(LANGUAGE_CODES)(
     '15:00Z in Istanbul is 18:00 in %s',
     async language => {
       const { formatTimeOfDay } = await loadFormatters(language);
@@ -44,16 +45,39 @@ describe('times', () => {
     ).toBe('01:30 – 03:30');
   });
 
-  test('relative time uses ASCII digits in Arabic', async () => {
-    const { formatRelativeTime } = await loadFormatters('ar');
+  test.each([
+    ['ar', 'منذ 8 دقائق'],
+    ['fa', '8 دقیقه پیش'],
+    ['ru', '8 минут назад'],
+    ['ha', 'minti 8 baya'],
+  ])('relative time in %s reads %s', async (language, expected) => {
+    const { formatRelativeTime } = await loadFormatters(language);
 
     expect(
       formatRelativeTime('2027-01-16T15:00:00Z', '2027-01-16T15:08:00Z'),
-    ).toBe('منذ 8 دقائق');
+    ).toBe(expected);
   });
 });
 
 describe('dates', () => {
+  test.each([
+    ['tr', '6 Mart 2027'],
+    ['en', '6 March 2027'],
+    ['de', '6. März 2027'],
+    ['fr', '6 mars 2027'],
+    ['es', '6 de marzo de 2027'],
+    ['ar', '6 مارس 2027'],
+    ['fa', '6 مارس 2027'],
+    ['ru', '6 марта 2027'],
+    ['hu', '2027. március 6.'],
+    ['az', '6 mart 2027'],
+    ['ha', '6 Maris, 2027'],
+  ])('%s writes the Gregorian date %s', async (language, expected) => {
+    const { formatCalendarDate } = await loadFormatters(language);
+
+    expect(formatCalendarDate('2027-03-06', 'UTC', 'full')).toBe(expected);
+  });
+
   test.each([
     ['en', 'Sunday 17 January'],
     ['tr', '17 Ocak Pazar'],
@@ -77,17 +101,38 @@ describe('dates', () => {
     ).toBe(expected);
   });
 
-  test('ISO output stays ASCII while Arabic is active', async () => {
-    await loadFormatters('ar');
-    const instant = new Date('2027-01-16T15:00:00Z');
+  test.each(['ar', 'fa'])(
+    'ISO output stays ASCII while %s is active',
+    async language => {
+      await loadFormatters(language);
+      const instant = new Date('2027-01-16T15:00:00Z');
 
-    expect(toIsoInstant(instant)).toBe('2027-01-16T15:00:00.000Z');
-    expect(toIsoDate(instant, ISTANBUL)).toBe('2027-01-16');
-    expect(moment.utc(instant).format()).toBe('2027-01-16T15:00:00Z');
-  });
+      expect(toIsoInstant(instant)).toBe('2027-01-16T15:00:00.000Z');
+      expect(toIsoDate(instant, ISTANBUL)).toBe('2027-01-16');
+      expect(moment.utc(instant).format()).toBe('2027-01-16T15:00:00Z');
+    },
+  );
 });
 
 describe('quantities', () => {
+  test.each([
+    ['tr', '12.345,5'],
+    ['en', '12,345.5'],
+    ['de', '12.345,5'],
+    ['fr', '12\u202f345,5'],
+    ['es', '12.345,5'],
+    ['ar', '12,345.5'],
+    ['fa', '12,345.5'],
+    ['ru', '12\u00a0345,5'],
+    ['hu', '12\u00a0345,5'],
+    ['az', '12.345,5'],
+    ['ha', '12,345.5'],
+  ])('%s writes the number %s', async (language, expected) => {
+    const { formatNumber } = await loadFormatters(language);
+
+    expect(formatNumber(12345.5)).toBe(expected);
+  });
+
   test.each([
     ['en', 1, '1 hour'],
     ['en', '1.50', '1.5 hours'],
@@ -119,6 +164,8 @@ describe('blood types and phone numbers', () => {
   test.each([
     ['en', '0-', 'O−'],
     ['tr', '0+', '0+'],
+    ['de', '0+', '0+'],
+    ['fr', '0+', 'O+'],
     ['en', 'unknown', 'Unknown'],
   ])('%s labels %s as %s', async (language, bloodType, expected) => {
     const { formatBloodType } = await loadFormatters(language);

@@ -25,25 +25,19 @@ export const LANGUAGES = {
 
 export type Language = keyof typeof LANGUAGES;
 
-/** The languages that have catalogues, in the order that pickers list them. */
-export const TRANSLATED_LANGUAGES = [
-  'tr',
-  'en',
-  'ar',
-] as const satisfies Language[];
+/** In the order that pickers list them. */
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 
-export type TranslatedLanguage = (typeof TRANSLATED_LANGUAGES)[number];
+const DEFAULT_LANGUAGE: Language = 'en';
 
-const DEFAULT_LANGUAGE: TranslatedLanguage = 'en';
-
-export function isTranslatedLanguage(code: string): code is TranslatedLanguage {
-  return TRANSLATED_LANGUAGES.some(language => language === code);
+function isLanguage(code: string): code is Language {
+  return LANGUAGE_CODES.some(language => language === code);
 }
 
-/** Return the first translated language among BCP 47 `languageTags`, or English. */
-export function findBestLanguage(
-  languageTags: readonly string[],
-): TranslatedLanguage {
+/** Return the first supported language among BCP 47 `languageTags`, or English. */
+export function findBestLanguage(languageTags: readonly string[]): Language {
   const codes = languageTags.map(tag => tag.split('-')[0].toLowerCase());
-  return codes.find(isTranslatedLanguage) ?? DEFAULT_LANGUAGE;
+  return codes.find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
+
+export const TRANSLATED_LANGUAGES = LANGUAGE_CODES;

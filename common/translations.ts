@@ -2,15 +2,12 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 import moment from 'moment';
-import type { TranslatedLanguage } from './languages';
+import type { Language } from './languages';
 import type * as englishCatalogues from './locales/en';
 import { formatLocalNumber } from './numbers';
 
 /** Dynamic imports of each `locales/<language>/index.ts`, so that only the active one is evaluated. */
-export type CatalogueLoaders = Record<
-  TranslatedLanguage,
-  () => Promise<object>
->;
+export type CatalogueLoaders = Record<Language, () => Promise<object>>;
 
 type UnionToIntersection<Union> = (
   Union extends unknown ? (member: Union) => void : never
@@ -33,7 +30,15 @@ declare module 'i18next' {
 
 const domainLoaders: CatalogueLoaders = {
   ar: () => import('./locales/ar'),
+  az: () => import('./locales/az'),
+  de: () => import('./locales/de'),
   en: () => import('./locales/en'),
+  es: () => import('./locales/es'),
+  fa: () => import('./locales/fa'),
+  fr: () => import('./locales/fr'),
+  ha: () => import('./locales/ha'),
+  hu: () => import('./locales/hu'),
+  ru: () => import('./locales/ru'),
   tr: () => import('./locales/tr'),
 };
 
@@ -56,7 +61,7 @@ export async function createI18n(): Promise<I18n> {
 /** Load the `common` namespace and the client's own namespaces, then switch to `language`. */
 export async function activateLanguage(
   i18n: I18n,
-  language: TranslatedLanguage,
+  language: Language,
   namespaceLoaders: CatalogueLoaders,
 ): Promise<void> {
   const [domains, namespaces] = await Promise.all([

@@ -1,8 +1,8 @@
-import { TRANSLATED_LANGUAGES } from '@damla/common/languages';
+import { LANGUAGE_CODES } from '@damla/common/languages';
 import { findMatches, readPlist, readText } from './projectFiles';
 import { projectText } from './xcodeProject';
 
-const LANGUAGES = [...TRANSLATED_LANGUAGES].sort();
+const LANGUAGES = [...LANGUAGE_CODES].sort();
 
 function readStringsKeys(filePath: string): string[] {
   return findMatches(readText(filePath), /^"(.+)" =/gm);
@@ -16,19 +16,19 @@ function readAndroidKeys(language: string): string[] {
   );
 }
 
-test('Info.plist lists the translated languages', () => {
+test('Info.plist lists every language', () => {
   const { CFBundleLocalizations } = readPlist('ios/Damla/Info.plist');
 
   expect(CFBundleLocalizations).toEqual(LANGUAGES);
 });
 
-test('the Xcode project lists the translated languages', () => {
+test('the Xcode project lists every language', () => {
   const [regions] = findMatches(projectText, /knownRegions = \(([^)]+)\)/g);
 
-  expect(findMatches(regions, /\b([a-z]+),/g)).toEqual(LANGUAGES);
+  expect(findMatches(regions, /\b([a-z]+),/g).sort()).toEqual(LANGUAGES);
 });
 
-test('locales_config.xml lists the translated languages', () => {
+test('locales_config.xml lists every language', () => {
   const config = readText('android/app/src/main/res/xml/locales_config.xml');
 
   expect(findMatches(config, /android:name="(\w+)"/g)).toEqual(LANGUAGES);

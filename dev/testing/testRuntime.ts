@@ -1,4 +1,4 @@
-import type { TranslatedLanguage } from '@damla/common/languages';
+import type { Language } from '@damla/common/languages';
 import { saveSession } from '../../src/auth/storedSession';
 import { type AppRuntime, createAppRuntime } from '../../src/runtime';
 import { createFakeServices, type FakeServices } from '../fakes';
@@ -12,7 +12,7 @@ export interface TestOptions {
   /** Whether to store a session for `server.user` first. Defaults to true. */
   isSignedIn?: boolean;
   /** The device's language. */
-  language?: TranslatedLanguage;
+  language?: Language;
 }
 
 export interface TestContext {

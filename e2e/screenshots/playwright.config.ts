@@ -4,16 +4,15 @@ import type { ProjectOptions } from '../support/fixtures';
 import { DESKTOP_VIEWPORT } from '../support/panel';
 
 const PANEL_FILES = '**/screenshots/panel/*.screenshots.ts';
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 const phoneProjects: Project<ProjectOptions>[] = [
   { name: 'light', use: { shouldRunAxe: true } },
   { name: 'dark', use: { colorScheme: 'dark', shouldRunAxe: true } },
   { name: 'large-text', use: { fontScale: 2 } },
   { name: 'arabic', use: { locale: 'ar' } },
-  {
-    name: 'small',
-    use: { locale: 'tr', viewport: { width: 320, height: 568 } },
-  },
+  { name: 'hungarian', use: { locale: 'hu', viewport: SMALL_VIEWPORT } },
+  { name: 'russian', use: { locale: 'ru', viewport: SMALL_VIEWPORT } },
 ];
 
 const panelProjects: Project[] = [

@@ -1,23 +1,17 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { TRANSLATED_LANGUAGES } from '@damla/common/languages';
+import { LANGUAGE_CODES } from '@damla/common/languages';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const SOURCE_DIRECTORIES = ['common', 'src', 'panel/src', 'server/damla'];
+const CLIENT_DIRECTORIES = [
+  'common/locales',
+  'src/i18n/locales',
+  'panel/src/i18n/locales',
+];
+const LOCALE_DIRECTORIES = [...CLIENT_DIRECTORIES, 'server/damla/locales'];
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-
-// These forms may spell the number out: "one hour", "ساعتان".
-const SPELLED_OUT_FORMS = /_(zero|one|two)$/;
-
-function findLocaleDirectories() {
-  return SOURCE_DIRECTORIES.filter(directory =>
-    existsSync(path.join(PROJECT_ROOT, directory)),
-  ).flatMap(directory =>
-    readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true })
-      .filter(entry => path.basename(entry) === 'locales')
-      .map(entry => path.join(directory, entry)),
-  );
-}
+const PLACEHOLDER_OR_TAG = /\{\{\w+|<\/?\w+>/g;
+const SAMPLE_COUNTS = Array.from({ length: 102 }, (_, count) => count);
 
 function listNamespaces(directory, language) {
   return readdirSync(path.join(PROJECT_ROOT, directory, language))
@@ -63,20 +57,31 @@ function getExpectedKeys(englishTexts, language) {
   return [...new Set(keys)].sort();
 }
 
-function getPlaceholders(key, text = '') {
-  const names = new Set(
-    Array.from(text.matchAll(/\{\{\s*(\w+)/g), match => match[1]),
-  );
-  if (SPELLED_OUT_FORMS.test(key)) {
-    names.delete('count');
+/**
+ * A plural form that only one count selects may spell it out, as "ساعتان"
+ * does. Russian `one` may not, since 21 selects it too.
+ */
+function isCountOptional(key, language) {
+  const form = key.match(PLURAL_SUFFIX)?.[1];
+  if (!form) {
+    return false;
   }
-  return [...names].sort().join();
+  const rules = new Intl.PluralRules(language);
+  return (
+    SAMPLE_COUNTS.filter(count => rules.select(count) === form).length === 1
+  );
 }
 
-const localeDirectories = findLocaleDirectories();
+function getPlaceholders(key, language, text = '') {
+  const placeholders = new Set(text.match(PLACEHOLDER_OR_TAG));
+  if (isCountOptional(key, language)) {
+    placeholders.delete('{{count');
+  }
+  return [...placeholders].sort().join();
+}
 
-describe.each(TRANSLATED_LANGUAGES)('%s', language => {
-  describe.each(localeDirectories)('in %s', directory => {
+describe.each(LANGUAGE_CODES)('%s', language => {
+  describe.each(LOCALE_DIRECTORIES)('in %s', directory => {
     const englishTexts = readTexts(directory, 'en');
     const texts = readTexts(directory, language);
 
@@ -86,12 +91,13 @@ describe.each(TRANSLATED_LANGUAGES)('%s', language => {
       );
     });
 
-    test('has the English placeholders', () => {
+    test('has the English placeholders and tags', () => {
       const mismatchedKeys = Object.keys(texts).filter(
         key =>
-          getPlaceholders(key, texts[key]) !==
+          getPlaceholders(key, language, texts[key]) !==
           getPlaceholders(
             key,
+            language,
             englishTexts[getReferenceKey(key, englishTexts)],
           ),
       );
@@ -104,13 +110,14 @@ describe.each(TRANSLATED_LANGUAGES)('%s', language => {
     });
   });
 
-  test.each(
-    localeDirectories.filter(directory => !directory.startsWith('server')),
-  )('the index in %s exports every catalogue', directory => {
-    const index = require(path.join(PROJECT_ROOT, directory, language));
+  test.each(CLIENT_DIRECTORIES)(
+    'the index in %s exports every catalogue',
+    directory => {
+      const index = require(path.join(PROJECT_ROOT, directory, language));
 
-    expect(Object.keys(index).sort()).toEqual(
-      listNamespaces(directory, language).sort(),
-    );
-  });
+      expect(Object.keys(index).sort()).toEqual(
+        listNamespaces(directory, language).sort(),
+      );
+    },
+  );
 });

@@ -1,8 +1,8 @@
 import {
   findBestLanguage,
   LANGUAGES,
-  TRANSLATED_LANGUAGES,
-  type TranslatedLanguage,
+  LANGUAGE_CODES,
+  type Language,
 } from '@damla/common/languages';
 import { activateLanguage } from '@damla/common/translations';
 import type { i18n as I18n } from 'i18next';
@@ -16,7 +16,7 @@ const PREFERENCES_KEY = 'preferences';
 
 const preferencesSchema = z.object({
   /** Null follows the device's language. */
-  language: z.enum(TRANSLATED_LANGUAGES).nullable().default(null),
+  language: z.enum(LANGUAGE_CODES).nullable().default(null),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
   isMotionReduced: z.boolean().default(false),
 });
@@ -29,7 +29,7 @@ export type Appearance = PreferenceValues['appearance'];
 export interface Preferences {
   store: StoreApi<PreferenceValues>;
   /** Restarts the app when the layout direction changes. */
-  setLanguage(language: TranslatedLanguage): Promise<void>;
+  setLanguage(language: Language): Promise<void>;
   setAppearance(appearance: Appearance): Promise<void>;
   setMotionReduced(isMotionReduced: boolean): Promise<void>;
 }

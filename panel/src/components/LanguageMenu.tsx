@@ -1,4 +1,4 @@
-import { LANGUAGES, TRANSLATED_LANGUAGES } from '@damla/common/languages';
+import { LANGUAGES, LANGUAGE_CODES } from '@damla/common/languages';
 import { useLanguage } from '@damla/common/useLanguage';
 import { ActionIcon, Menu } from '@mantine/core';
 import { Check, Languages } from 'lucide-react';
@@ -17,7 +17,7 @@ export function LanguageMenu() {
         </ActionIcon>
       </Menu.Target>
       <Menu.Dropdown>
-        {TRANSLATED_LANGUAGES.map(language => (
+        {LANGUAGE_CODES.map(language => (
           <Menu.Item
             key={language}
             lang={language}

@@ -1,7 +1,7 @@
 import {
   findBestLanguage,
   LANGUAGES,
-  type TranslatedLanguage,
+  type Language,
 } from '@damla/common/languages';
 import { activateLanguage } from '@damla/common/translations';
 import type { i18n as I18n } from 'i18next';
@@ -9,10 +9,7 @@ import { namespaceLoaders } from './namespaces';
 
 const STORAGE_KEY = 'damla.language';
 
-async function applyLanguage(
-  i18n: I18n,
-  language: TranslatedLanguage,
-): Promise<void> {
+async function applyLanguage(i18n: I18n, language: Language): Promise<void> {
   await activateLanguage(i18n, language, namespaceLoaders);
   const { direction, fontFamily } = LANGUAGES[language];
   const root = document.documentElement;
@@ -30,10 +27,7 @@ export function restoreLanguage(i18n: I18n): Promise<void> {
   );
 }
 
-export function selectLanguage(
-  i18n: I18n,
-  language: TranslatedLanguage,
-): Promise<void> {
+export function selectLanguage(i18n: I18n, language: Language): Promise<void> {
   localStorage.setItem(STORAGE_KEY, language);
   return applyLanguage(i18n, language);
 }

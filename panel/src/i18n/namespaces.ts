@@ -3,7 +3,15 @@ import type * as panelNamespaces from './locales/en';
 
 export const namespaceLoaders: CatalogueLoaders = {
   ar: () => import('./locales/ar'),
+  az: () => import('./locales/az'),
+  de: () => import('./locales/de'),
   en: () => import('./locales/en'),
+  es: () => import('./locales/es'),
+  fa: () => import('./locales/fa'),
+  fr: () => import('./locales/fr'),
+  ha: () => import('./locales/ha'),
+  hu: () => import('./locales/hu'),
+  ru: () => import('./locales/ru'),
   tr: () => import('./locales/tr'),
 };
 

@@ -8,7 +8,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from damla.core.formatting import format_calendar_date, format_date_range, format_time_of_day
 from damla.core.languages import Language
-from damla.core.translations import resolve_language, translate
+from damla.core.translations import translate
 
 _environment = Environment(
     loader=PackageLoader("damla"),
@@ -53,7 +53,6 @@ class RenderedMail:
 
 def render_template(name: str, language: Language, /, **context: object) -> str:
     """Render the template `name`, with `t` and the date formatters bound to `language`."""
-    language = resolve_language(language)
     return _environment.get_template(name).render(
         language=language,
         direction="rtl" if language.is_right_to_left else "ltr",

@@ -10,7 +10,7 @@ from pathlib import Path
 from babel import Locale
 
 from damla.core.formatting import format_number
-from damla.core.languages import DEFAULT_LANGUAGE, Language
+from damla.core.languages import Language
 
 LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
 PLACEHOLDER_PATTERN = re.compile(r"\{\{(\w+)\}\}")
@@ -21,23 +21,14 @@ def translate(
 ) -> str:
     """Return the message for `key` (`namespace:dotted.path`) with its placeholders filled.
 
-    `count` selects the plural form. A key that `language` lacks is read from English.
+    `count` selects the plural form.
     """
-    message = _find_message(language, key, count) or _find_message(DEFAULT_LANGUAGE, key, count)
+    message = _find_message(language, key, count)
     if message is None:
-        raise KeyError(f"No message for key={key!r} in language={language} or in English")
+        raise KeyError(f"No message for key={key!r} in language={language}")
     if count is not None:
         values["count"] = format_number(count, language)
     return PLACEHOLDER_PATTERN.sub(lambda match: str(values[match[1]]), message)
-
-
-def resolve_language(language: Language) -> Language:
-    """Return `language` if it has a catalogue, otherwise English."""
-    return language if load_catalogue(language) else DEFAULT_LANGUAGE
-
-
-def list_translated_languages() -> list[Language]:
-    return [language for language in Language if load_catalogue(language)]
 
 
 @cache
@@ -64,3 +55,7 @@ def _find_message(language: Language, key: str, count: int | Decimal | None) -> 
     # CLDR rules count visible fraction digits, so Decimal("1.00") alone would select "other".
     plural_form = Locale(language).plural_form(Decimal(count).normalize())
     return catalogue.get(f"{key}_{plural_form}") or catalogue.get(key)
+
+
+def resolve_language(language: Language) -> Language:
+    return language

@@ -7,7 +7,7 @@ from damla.accounts.models import User
 from damla.certificates.service import count_valid_certificates
 from damla.core.formatting import format_calendar_date, format_number, format_time_of_day
 from damla.core.languages import Language
-from damla.core.translations import resolve_language, translate
+from damla.core.translations import translate
 from damla.events.errors import EventEndedError
 from damla.events.models import Registration, RegistrationStatus
 from damla.events.rules import validate_not_cancelled
@@ -19,7 +19,7 @@ from damla.wallet.errors import TicketNotActiveError
 def build_ticket(registration: Registration, now: datetime) -> PassContent:
     _validate_ticket(registration, now)
     event, holder = registration.event, registration.user
-    language = resolve_language(holder.locale)
+    language = holder.locale
     time_zone = event.city.time_zone
     return PassContent(
         holder_id=holder.id,
@@ -54,7 +54,7 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
 
 def build_volunteer_card(session: Session, user: User, now: datetime) -> PassContent:
     """The wallet's vendor stores the card, so it holds no health data."""
-    language = resolve_language(user.locale)
+    language = user.locale
     impact = get_impact_summary(session, user.id, now)
     certificate_count = count_valid_certificates(session, user.id)
     time_zone = user.city.time_zone if user.city else "UTC"

@@ -5,7 +5,6 @@ import re
 from fastapi import Request
 
 from damla.core.languages import DEFAULT_LANGUAGE, Language
-from damla.core.translations import list_translated_languages
 
 NEGOTIATED_HEADERS = "Accept, Accept-Language"
 QUALITY_PATTERN = re.compile(r"\bq=([01](?:\.[0-9]*)?)")
@@ -16,11 +15,11 @@ LINK_PREVIEW_AGENT_PATTERN = re.compile(
 
 
 def negotiate_language(request: Request) -> Language:
-    """Return the first translated language of `?lang` and then Accept-Language, or English."""
+    """Return the first supported language of `?lang` and then Accept-Language, or English."""
     accepted_tags = _parse_accept_header(request.headers.get("Accept-Language", ""))
     for tag in [request.query_params.get("lang", ""), *accepted_tags]:
         code = tag.partition("-")[0]
-        if code in list_translated_languages():
+        if code in list(Language):
             return Language(code)
     return DEFAULT_LANGUAGE
 

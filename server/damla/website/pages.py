@@ -2,9 +2,9 @@ from babel import Locale
 from fastapi import Request
 from fastapi.responses import HTMLResponse
 
+from damla.core.languages import Language
 from damla.core.settings import Settings
 from damla.core.templates import render_template
-from damla.core.translations import list_translated_languages
 from damla.website.negotiation import NEGOTIATED_HEADERS, negotiate_language
 
 PAGE_HEADERS = {
@@ -26,7 +26,7 @@ def render_page(
         page_url=f"{settings.public_url}{request.url.path}",
         app_link_base=settings.app_link_base,
         app_url=f"{settings.app_link_base}{request.url.path.lstrip('/')}",
-        language_names={code: Locale(code).language_name for code in list_translated_languages()},
+        language_names={code: Locale(code).language_name for code in Language},
         **context,
     )
     return HTMLResponse(html, status_code, PAGE_HEADERS)

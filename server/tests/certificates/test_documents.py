@@ -65,7 +65,7 @@ def test_emoji_is_dropped_and_unsupported_letter_is_replaced(render_for_holder):
     assert "Deniz ? Yıldız" in extract_text(render_for_holder("Deniz 🌊 海 Yıldız"))
 
 
-@pytest.mark.parametrize("language", [Language.EN, Language.AR])
+@pytest.mark.parametrize("language", Language)
 @pytest.mark.parametrize("word", ["W", "Wolfeschlegel "])
 def test_longest_texts_are_complete_and_do_not_overlap(session, settings, language, word):
     name, title = (

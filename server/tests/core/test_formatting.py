@@ -1,5 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
+
 from damla.core.formatting import format_calendar_date, format_date_range, format_time_of_day
 from damla.core.languages import Language
 
@@ -9,6 +11,24 @@ TIME_ZONE = "Europe/Istanbul"
 
 def test_date_is_local_to_the_time_zone():
     assert format_calendar_date(INSTANT, TIME_ZONE, Language.TR) == "16 Ocak 2027"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        (Language.DE, "16. Januar 2027"),
+        (Language.FR, "16 janvier 2027"),
+        (Language.ES, "16 de enero de 2027"),
+        (Language.AR, "16 يناير 2027"),
+        (Language.FA, "16 ژانویه 2027"),
+        (Language.RU, "16 января 2027\u202fг."),
+        (Language.HU, "2027. január 16."),
+        (Language.AZ, "16 yanvar 2027"),
+        (Language.HA, "16 Janairu, 2027"),
+    ],
+)
+def test_date_is_gregorian_with_ascii_digits(language, expected):
+    assert format_calendar_date(INSTANT, TIME_ZONE, language) == expected
 
 
 def test_time_is_local_to_the_time_zone():

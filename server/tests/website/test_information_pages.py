@@ -2,12 +2,12 @@ import re
 
 import pytest
 
-from damla.core.translations import list_translated_languages
+from damla.core.languages import Language
 
 PATHS = ["/", "/privacy", "/terms", "/support", "/delete-account"]
 
 
-@pytest.mark.parametrize("language", list_translated_languages())
+@pytest.mark.parametrize("language", Language)
 def test_pages_are_indexable_in_every_language(browser, language):
     for path in PATHS:
         assert 'name="robots" content="index"' in browser.get(path, params={"lang": language}).text

@@ -1,7 +1,7 @@
 import {
   LANGUAGES,
-  TRANSLATED_LANGUAGES,
-  type TranslatedLanguage,
+  LANGUAGE_CODES,
+  type Language,
 } from '@damla/common/languages';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../preferences/usePreferences';
@@ -24,7 +24,7 @@ export function LanguagePickerSheet({
   const { t } = useTranslation('pickers');
   const { language: currentLanguage, setLanguage } = usePreferences();
 
-  async function selectLanguage(language: TranslatedLanguage) {
+  async function selectLanguage(language: Language) {
     onClose();
     await setLanguage(language);
   }
@@ -32,7 +32,7 @@ export function LanguagePickerSheet({
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('language.title')}>
       <RadioGroup label={t('language.title')}>
-        {TRANSLATED_LANGUAGES.map(language => (
+        {LANGUAGE_CODES.map(language => (
           <OptionCard
             key={language}
             title={

@@ -9,14 +9,13 @@ from damla.core.formatting import format_calendar_date, format_time_of_day
 from damla.core.languages import Language
 from damla.core.settings import Settings
 from damla.core.templates import MailAction, MailContent, render_mail
-from damla.core.translations import resolve_language, translate
+from damla.core.translations import translate
 from damla.gateways.mail import MailMessage
 
 
 def build_alert_mail(
-    request: BloodRequest, user_id: UUID, email: str, locale: Language, settings: Settings
+    request: BloodRequest, user_id: UUID, email: str, language: Language, settings: Settings
 ) -> MailMessage:
-    language = resolve_language(locale)
     t = partial(translate, language)
     city = request.city
     unsubscribe_url = build_unsubscribe_url(user_id, language, settings)

@@ -8,7 +8,6 @@ from fpdf.enums import Align, MethodReturnValue
 from damla.core.languages import Language
 from damla.core.pdf import colors
 from damla.core.pdf.fonts import get_font_path, make_printable, select_font_families
-from damla.core.translations import resolve_language
 
 A4_PORTRAIT = (210, 297)
 A4_LANDSCAPE = (297, 210)
@@ -43,7 +42,7 @@ class PdfDocument(FPDF):
 
     def __init__(self, title: str, language: Language, page_size: tuple[float, float]) -> None:
         super().__init__(format=page_size)
-        self.language = resolve_language(language)
+        self.language = language
         self.set_title(title)
         self.set_creator("Damla")
         self.set_lang(self.language)

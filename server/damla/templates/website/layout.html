@@ -37,9 +37,9 @@
       <a href="/terms?lang={{ language }}">{{ t("terms:title") }}</a>
       <a href="/delete-account?lang={{ language }}">{{ t("deletion:title") }}</a>
     </nav>
-    <nav aria-label="{{ t('website:language') }}">
+    <nav class="language-links" aria-label="{{ t('website:language') }}">
       {% for code, name in language_names.items() %}
-      <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}"{% if code == language %} aria-current="true"{% endif %}>{{ name }}</a>
+      <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}"{% if code == language %} aria-current="true"{% endif %}>{{ name | capitalize }}</a>
       {% endfor %}
     </nav>
   </footer>

@@ -100,6 +100,13 @@ main {
   justify-content: center;
 }
 
+.language-links {
+  max-width: 560px;
+  margin: 12px auto 0;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+
 .site-footer a {
   padding: 12px;
   color: inherit;
