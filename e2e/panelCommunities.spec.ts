@@ -21,21 +21,19 @@ test('an organisation creates, manages and deletes a community', async ({
   const { client } = await createVolunteer({ displayName: 'Çağrı Işık' });
   await joinCommunity({ client, body: { code } });
   await page.getByRole('link', { name: 'Night Walkers' }).click();
-  await panel.selectRowAction(
+  await panel.confirmRowAction(
     panel.getRow('Çağrı Işık'),
     'communities:remove.action',
   );
-  await panel.confirmDialog('communities:remove.action');
   await expect(page.getByText('No members yet')).toBeVisible();
 
   await panel.getButton('communities:rotate.action').click();
   await panel.confirmDialog('communities:rotate.action');
   await expect(joinCode).not.toHaveText(code);
 
-  await panel.selectRowAction(
+  await panel.confirmRowAction(
     page.getByRole('main'),
     'communities:delete.action',
   );
-  await panel.confirmDialog('communities:delete.action');
   await expect(page.getByText('Bring your volunteers together')).toBeVisible();
 });

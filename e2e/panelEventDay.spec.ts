@@ -33,8 +33,7 @@ test('a check-in by hand grants the award, and undo takes it back', async ({
   await panel.selectRowAction(row, 'eventDay:checkIn.action');
   await expect(row).toContainText('By staff');
   expect(await getAward(attendee)).toMatchObject({ points: 50 });
-  await panel.selectRowAction(row, 'eventDay:undo.action');
-  await panel.confirmDialog('eventDay:undo.action');
+  await panel.confirmRowAction(row, 'eventDay:undo.action');
 
   await expect(row).toContainText('Not arrived');
   expect(await getAward(attendee)).toMatchObject({ points: 0 });
@@ -47,6 +46,21 @@ test('a request arrives live and is confirmed', async ({ panel, page }) => {
   await page.getByRole('button', { name: 'Confirm' }).click();
 
   await expect(panel.getRow('Ece Demir')).toContainText('By staff');
+});
+
+test('a declined request notifies the attendee', async ({ panel }) => {
+  const { attendee, ticketCode } = await openNewEvent(panel);
+  const { client } = attendee;
+  await requestCheckin({ client, body: { ticketCode } });
+
+  await panel.selectRowAction(
+    panel.getRow('Asks to be confirmed'),
+    'eventDay:request.decline',
+  );
+
+  await expect(panel.getRow('Ece Demir')).toContainText('Not arrived');
+  const { data: inbox } = await listNotifications({ client });
+  expect(inbox.items[0].type).toBe('checkin_declined');
 });
 
 test('attendees are searched, filtered and exported', async ({
@@ -87,11 +101,10 @@ test('a poster’s code stops working once it is switched off', async ({
     path: { event_id: event.id },
   });
 
-  await panel.selectRowAction(
+  await panel.confirmRowAction(
     page.getByRole('region', { name: 'Posters' }),
     'eventDay:posters.revoke.action',
   );
-  await panel.confirmDialog('eventDay:posters.revoke.action');
 
   await expect(
     checkIn({
@@ -111,11 +124,10 @@ test('staff are added by address, and removed', async ({ panel, page }) => {
   await panel.getField('team:email').fill(email);
   await panel.confirmDialog('eventDay:staff.add');
   expect(await fetchIsStaff()).toBe(true);
-  await panel.selectRowAction(
+  await panel.confirmRowAction(
     page.getByRole('listitem').filter({ hasText: email }),
     'eventDay:staff.remove.action',
   );
-  await panel.confirmDialog('eventDay:staff.remove.action');
 
   expect(await fetchIsStaff()).toBe(false);
 });

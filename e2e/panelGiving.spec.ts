@@ -103,7 +103,6 @@ test('a brand adds, edits and deletes a product', async ({ panel, page }) => {
   await panel.confirmDialog('components:save');
   await expect(row).toContainText('4.5%');
 
-  await panel.selectRowAction(row, 'giving:products.delete.action');
-  await panel.confirmDialog('giving:products.delete.action');
+  await panel.confirmRowAction(row, 'giving:products.delete.action');
   await expect(page.getByText('No products yet')).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { createEmailAddress } from './support/api';
+import { acceptInvitation, inviteMember } from './generated';
+import { createEmailAddress, createVolunteer } from './support/api';
 import { createVerifiedOrganisation } from './support/organisations';
 import { DESKTOP_VIEWPORT } from './support/panel';
 import { expect, test } from './support/panelFixtures';
@@ -28,4 +29,53 @@ test('an invited coordinator signs in by link and joins', async ({
   await page.getByRole('link', { name: 'Team' }).click();
 
   await expect(panel.getRow(email)).toContainText('Coordinator');
+});
+
+test('an owner makes a coordinator an owner, and then leaves', async ({
+  panel,
+  page,
+}) => {
+  const owner = await createVerifiedOrganisation();
+  const { client, email } = await createVolunteer();
+  const { data: invitation } = await inviteMember({
+    client: owner.client,
+    path: { organisation_id: owner.organisationId },
+    body: { email },
+  });
+  await acceptInvitation({ client, path: { invitation_id: invitation.id } });
+  await panel.signIn(owner.email);
+  await panel.openPage('team');
+
+  await panel.confirmRowAction(panel.getRow(email), 'team:changeRole.owner');
+  await expect(panel.getRow(email)).toContainText('Owner');
+  await panel.confirmRowAction(panel.getRow(owner.email), 'team:leave.action');
+
+  await expect(page.getByText('Welcome to Damla')).toBeVisible();
+});
+
+test('an owner joins a second organisation and switches back', async ({
+  panel,
+  page,
+}) => {
+  const { email } = await createVerifiedOrganisation({ name: 'River Watch' });
+  const inviter = await createVerifiedOrganisation({ name: 'Book Bridge' });
+  await inviteMember({
+    client: inviter.client,
+    path: { organisation_id: inviter.organisationId },
+    body: { email },
+  });
+  const switcher = page.getByTitle('Switch organisation');
+  await panel.signIn(email);
+  await panel.openPage('team');
+
+  await switcher.click();
+  await page.getByRole('menuitem', { name: 'Your invitations' }).click();
+  await page.getByRole('button', { name: 'Join' }).click();
+  await expect(switcher).toContainText('Book Bridge');
+  await switcher.click();
+  await page.getByRole('menuitem', { name: 'River Watch' }).click();
+  await expect(switcher).toContainText('River Watch');
+  await page.getByRole('link', { name: 'Team' }).click();
+
+  await expect(panel.getRow(email)).toContainText('Owner');
 });

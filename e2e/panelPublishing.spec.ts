@@ -126,13 +126,46 @@ test('applicants are accepted in bulk, and the listing is then cancelled', async
   await page.getByRole('link', { name: 'Listings' }).click();
   await expect(panel.getRow(listing.title)).toContainText('2 of 2');
 
-  await panel.selectRowAction(
+  await panel.confirmRowAction(
     panel.getRow(listing.title),
     'opportunities:listings.cancel',
   );
-  await panel.confirmDialog('opportunities:listings.cancel');
 
   await expect(panel.getRow(listing.title)).toContainText('Cancelled');
+});
+
+test('a closed listing refuses applications until it is reopened', async ({
+  panel,
+}) => {
+  const listing = await publishListing(owner);
+  const { client } = await createVolunteer();
+  const request = { client, path: { listing_id: listing.id }, body: {} };
+  const row = panel.getRow(listing.title);
+  await panel.openPage('listings');
+
+  await panel.selectRowAction(row, 'opportunities:listings.close');
+  await expect(row).toContainText('Closed');
+  await expect(applyToListing(request)).rejects.toHaveProperty('status', 409);
+  await panel.selectRowAction(row, 'opportunities:listings.reopen');
+  await expect(row).toContainText('Open');
+
+  expect((await applyToListing(request)).data.status).toBe('pending');
+});
+
+test('a listing is linked to an event that is found by its title', async ({
+  panel,
+  page,
+}) => {
+  const listing = await publishListing(owner);
+  const event = await publishEvent(owner);
+  await panel.openPage(`listings/${listing.id}/edit`);
+
+  await panel.getField('opportunities:fields.event').fill(event.title);
+  await page.getByRole('option', { name: event.title }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('link', { name: 'Open the linked event' }).click();
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(event.title);
 });
 
 test('a logo of the wrong type or size gets a clear refusal', async ({

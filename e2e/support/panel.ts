@@ -69,6 +69,12 @@ export class Panel {
     await this.page.getByRole('menuitem', { name: this.t(key) }).click();
   }
 
+  /** Choose the action `key` from the menu of `row`, and confirm it in its dialog. */
+  async confirmRowAction(row: Locator, key: string): Promise<void> {
+    await this.selectRowAction(row, key);
+    await this.confirmDialog(key);
+  }
+
   /** Click the button `key` in the open dialog, and wait until the dialog closes. */
   async confirmDialog(key: string): Promise<void> {
     const dialog = this.page.getByRole('dialog');

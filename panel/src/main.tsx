@@ -1,10 +1,7 @@
 import '@mantine/core/styles.layer.css';
-import '@mantine/charts/styles.layer.css';
-import '@mantine/dates/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './theme/global.css';
 import './forms/configureZod';
-import { createQueryClient } from '@damla/common/api/queryClient';
 import { createI18n } from '@damla/common/translations';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
@@ -13,23 +10,22 @@ import { I18nextProvider } from 'react-i18next';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { configureHttpClient } from './api/httpClient';
+import { queryClient } from './api/queryClient';
 import { restoreLanguage } from './i18n/language';
 import { routes } from './routes';
 import { redirectToSignIn } from './session/redirectToSignIn';
 import { registerFonts } from './theme/fonts';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-const UNUSED_QUERY_LIFETIME_MS = 10 * 60_000;
-
 async function startPanel(container: HTMLElement): Promise<void> {
   registerFonts();
-  const i18n = await createI18n();
-  await restoreLanguage(i18n);
-  const queryClient = createQueryClient(UNUSED_QUERY_LIFETIME_MS);
+  configureHttpClient({ onSessionRejected: () => redirectToSignIn(router) });
+  // The router starts loading its page at once, in parallel with the translations.
   const router = createBrowserRouter(routes, {
     basename: import.meta.env.BASE_URL,
   });
-  configureHttpClient({ onSessionRejected: () => redirectToSignIn(router) });
+  const i18n = await createI18n();
+  await restoreLanguage(i18n);
 
   createRoot(container).render(
     <StrictMode>

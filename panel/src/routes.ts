@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
-import { replace, type RouteObject } from 'react-router';
+import { type Params, replace, type RouteObject } from 'react-router';
 import { NotFoundState } from './components/NotFoundState';
+import { prefetchEvent } from './pages/event/eventQueries';
 import { SIGN_IN_PATH } from './session/redirectToSignIn';
+import { prefetchSession } from './session/sessionQueries';
 import { AdminLayout } from './shell/AdminLayout';
 import { OrganisationLayout } from './shell/OrganisationLayout';
 import { RootLayout } from './shell/RootLayout';
@@ -17,6 +19,16 @@ function definePage(
     path,
     lazy: { Component: loadComponent },
     ErrorBoundary: RouteError,
+  };
+}
+
+/** Start a route's requests in parallel with its chunk. The navigation does not await them. */
+function definePrefetch(
+  prefetchQueries: (params: Params) => void,
+): Pick<RouteObject, 'loader' | 'shouldRevalidate'> {
+  return {
+    loader: ({ params }) => prefetchQueries(params),
+    shouldRevalidate: () => false,
   };
 }
 
@@ -54,10 +66,13 @@ const organisationRoutes: RouteObject[] = [
     'events',
     async () => (await import('./pages/opportunities/EventsPage')).EventsPage,
   ),
-  definePage(
-    'events/:eventId',
-    async () => (await import('./pages/event/EventPage')).EventPage,
-  ),
+  {
+    ...definePage(
+      'events/:eventId',
+      async () => (await import('./pages/event/EventPage')).EventPage,
+    ),
+    ...definePrefetch(prefetchEvent),
+  },
   definePage('events/new', async () => (await loadFormPages()).NewEventPage),
   definePage(
     'events/:eventId/edit',
@@ -228,6 +243,7 @@ export const routes: RouteObject[] = [
         async () => (await import('./pages/signIn/SignInPage')).SignInPage,
       ),
       {
+        ...definePrefetch(prefetchSession),
         Component: SessionLayout,
         children: [{ Component: SidebarLayout, children: signedInRoutes }],
       },

@@ -1,3 +1,4 @@
+import '@mantine/charts/styles.layer.css';
 import { BarChart } from '@mantine/charts';
 import { useDirection, VisuallyHidden } from '@mantine/core';
 import { useFormatters } from '../i18n/useFormatters';

@@ -1,3 +1,4 @@
+import '@mantine/dates/styles.layer.css';
 import type { DateStyle } from '@damla/common/dateFormatters';
 import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
 import dayjs from 'dayjs';

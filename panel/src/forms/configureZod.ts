@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { config } from 'zod/v4/core';
 
 // The content security policy forbids eval, which zod otherwise tries when a schema is created.
-z.config({ jitless: true });
+config({ jitless: true });

@@ -4,14 +4,13 @@ import {
   UnstyledButton,
   useMantineColorScheme,
 } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { Check, LogOut, Monitor, Moon, Pencil, Sun } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { getAccountName } from '../components/AccountCell';
 import { LanguageMenu } from '../components/LanguageMenu';
 import { Monogram } from '../components/Monogram';
+import { useLazyDialog } from '../forms/useLazyDialog';
 import { useSession } from '../session/useSession';
-import { DisplayNameDialog } from './DisplayNameDialog';
 import classes from './shell.module.css';
 import { useSignOut } from './useSignOut';
 
@@ -25,7 +24,9 @@ export function AccountMenu() {
   const { t } = useTranslation('shell');
   const { user } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
-  const [isEditingName, nameDialog] = useDisclosure();
+  const nameEditor = useLazyDialog(
+    async () => (await import('./DisplayNameDialog')).DisplayNameDialog,
+  );
   const signOut = useSignOut();
   const name = getAccountName(user);
 
@@ -61,7 +62,7 @@ export function AccountMenu() {
           <Menu.Label>
             <bdi>{user.email}</bdi>
           </Menu.Label>
-          <Menu.Item leftSection={<Pencil />} onClick={nameDialog.open}>
+          <Menu.Item leftSection={<Pencil />} onClick={nameEditor.open}>
             {t('account.editName')}
           </Menu.Item>
           <Menu.Item
@@ -75,7 +76,7 @@ export function AccountMenu() {
         </Menu.Dropdown>
       </Menu>
       <LanguageMenu />
-      {isEditingName && <DisplayNameDialog onClose={nameDialog.close} />}
+      {nameEditor.Dialog && <nameEditor.Dialog onClose={nameEditor.close} />}
     </div>
   );
 }

@@ -3,13 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { toApiError } from '@damla/common/api/ApiError';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
-import {
-  getMeOptions,
-  listManagedOrganisationsOptions,
-} from '../api/generated/@tanstack/react-query.gen';
-import { MAX_PAGE_SIZE } from '../api/limits';
+import { getMeOptions } from '../api/generated/@tanstack/react-query.gen';
 import { useLiveUpdates } from '../api/useLiveUpdates';
 import { ErrorState } from '../components/ErrorState';
+import { getOrganisationsOptions } from '../session/sessionQueries';
 import { SessionContext } from '../session/useSession';
 
 function LiveOutlet() {
@@ -21,16 +18,14 @@ function LiveOutlet() {
 export function SessionLayout() {
   const { t } = useTranslation('components');
   const userQuery = useQuery(getMeOptions());
-  const organisationsQuery = useQuery(
-    listManagedOrganisationsOptions({ query: { limit: MAX_PAGE_SIZE } }),
-  );
+  const organisationsQuery = useQuery(getOrganisationsOptions());
 
   if (userQuery.data && organisationsQuery.data) {
     return (
       <SessionContext
         value={{
           user: userQuery.data,
-          organisations: organisationsQuery.data.items,
+          organisations: organisationsQuery.data,
         }}
       >
         <LiveOutlet />

@@ -2,17 +2,27 @@
 
 from pathlib import Path
 
-from fastapi import FastAPI
+from fastapi import FastAPI, Response
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
+from starlette.types import Scope
 
 from damla.core.settings import Settings
-from damla.system.security_headers import build_content_security_policy
+from damla.system.security_headers import ONE_YEAR_SECONDS, build_content_security_policy
+
+
+class HashedAssets(StaticFiles):
+    """Each file name contains a hash of its content, so a browser need not revalidate it."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = f"public, max-age={ONE_YEAR_SECONDS}, immutable"
+        return response
 
 
 def install_panel(app: FastAPI, settings: Settings, build_directory: Path) -> None:
     """Answer every path below /panel, except the assets, with the page that routes it."""
-    app.mount("/panel/assets", StaticFiles(directory=build_directory / "assets", check_dir=False))
+    app.mount("/panel/assets", HashedAssets(directory=build_directory / "assets", check_dir=False))
     policy = build_content_security_policy(
         settings,
         # Vite inlines small images, and a chosen cover is previewed from a blob.

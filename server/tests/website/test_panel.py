@@ -27,5 +27,9 @@ def test_asset_is_served(client):
     assert client.get("/panel/assets/index-1a2b.js").text == "start();"
 
 
+def test_asset_is_cached_without_revalidation(client):
+    assert "immutable" in client.get("/panel/assets/index-1a2b.js").headers["Cache-Control"]
+
+
 def test_asset_of_previous_build_is_not_found(client):
     assert client.get("/panel/assets/index-0000.js").status_code == 404

@@ -1,9 +1,8 @@
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { Megaphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useLazyDialog } from '../../forms/useLazyDialog';
 import { getKind, type Opportunity } from '../opportunities/opportunity';
-import { AnnouncementDialog } from './AnnouncementDialog';
 
 export function AnnouncementButton({
   opportunity,
@@ -11,16 +10,16 @@ export function AnnouncementButton({
   opportunity: Opportunity;
 }) {
   const { t } = useTranslation('announcements');
-  const [isOpen, { open, close }] = useDisclosure();
+  const { Dialog, open, close } = useLazyDialog(
+    async () => (await import('./AnnouncementDialog')).AnnouncementDialog,
+  );
 
   return (
     <>
       <Button leftSection={<Megaphone />} onClick={open}>
         {t(`compose.${getKind(opportunity)}`)}
       </Button>
-      {isOpen && (
-        <AnnouncementDialog opportunity={opportunity} onClose={close} />
-      )}
+      {Dialog && <Dialog opportunity={opportunity} onClose={close} />}
     </>
   );
 }

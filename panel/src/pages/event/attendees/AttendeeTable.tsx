@@ -11,7 +11,7 @@ import { AttendeeCells } from './AttendeeCells';
 import classes from './AttendeeTable.module.css';
 
 const ESTIMATED_ROW_HEIGHT = 53;
-const OVERSCAN_ROW_COUNT = 6;
+const OVERSCAN_ROW_COUNT = 3;
 /** `aria-rowindex` counts from 1, and includes the header. */
 const FIRST_ROW_INDEX = 2;
 

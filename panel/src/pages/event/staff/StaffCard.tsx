@@ -1,7 +1,6 @@
 import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { isolateText } from '@damla/common/bidi';
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { UserMinus, UserPlus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,7 +13,7 @@ import { createConfirmedAction } from '../../../components/confirmDialog';
 import { NameCell } from '../../../components/NameCell';
 import { PaginatedRows } from '../../../components/PaginatedRows';
 import { SectionCard } from '../../../components/SectionCard';
-import { StaffDialog } from './StaffDialog';
+import { useLazyDialog } from '../../../forms/useLazyDialog';
 
 function StaffRow({
   eventId,
@@ -47,7 +46,9 @@ function StaffRow({
 
 export function StaffCard({ eventId }: { eventId: string }) {
   const { t } = useTranslation('eventDay');
-  const [isAdding, { open, close }] = useDisclosure();
+  const { Dialog, open, close } = useLazyDialog(
+    async () => (await import('./StaffDialog')).StaffDialog,
+  );
   const staffQuery = usePaginatedQuery(
     listEventStaffInfiniteOptions({ path: { event_id: eventId } }),
   );
@@ -60,7 +61,7 @@ export function StaffCard({ eventId }: { eventId: string }) {
       <Button variant="light" leftSection={<UserPlus />} onClick={open}>
         {t('staff.add')}
       </Button>
-      {isAdding && <StaffDialog eventId={eventId} onClose={close} />}
+      {Dialog && <Dialog eventId={eventId} onClose={close} />}
     </SectionCard>
   );
 }

@@ -3,12 +3,12 @@ import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Skill } from '../../../api/generated';
+import { fetchAllPages } from '../../../api/fetchAllPages';
+import { listManagedEvents, Skill } from '../../../api/generated';
 import {
   getManagedEventOptions,
-  listManagedEventsOptions,
+  listManagedEventsQueryKey,
 } from '../../../api/generated/@tanstack/react-query.gen';
-import { MAX_PAGE_SIZE } from '../../../api/limits';
 import { MultiSelectField } from '../../../forms/MultiSelectField';
 import { SelectField } from '../../../forms/SelectField';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -17,16 +17,20 @@ import type { OpportunityControl } from './opportunitySchema';
 
 /** The organisation's upcoming events, and the linked one even if it is not among them. */
 function useLinkableEvents(linkedEventId: string | null) {
-  const { id } = useOrganisation();
-  const upcomingQuery = useQuery(
-    listManagedEventsOptions({
-      path: { organisation_id: id },
-      query: { ended: false, limit: MAX_PAGE_SIZE },
-    }),
-  );
+  const path = { organisation_id: useOrganisation().id };
+  const upcomingQuery = useQuery({
+    queryKey: [...listManagedEventsQueryKey({ path }), 'linkable'],
+    queryFn: ({ signal }) =>
+      fetchAllPages(pageQuery =>
+        listManagedEvents({
+          path,
+          query: { ...pageQuery, ended: false },
+          signal,
+        }),
+      ),
+  });
   const events =
-    upcomingQuery.data?.items.filter(event => event.status !== 'cancelled') ??
-    [];
+    upcomingQuery.data?.filter(event => event.status !== 'cancelled') ?? [];
   const isLinkedEventMissing =
     linkedEventId !== null && !events.some(event => event.id === linkedEventId);
   const { data: linkedEvent } = useQuery({
@@ -48,7 +52,7 @@ export function ListingFields({
   control: OpportunityControl;
   isEventLocked: boolean;
 }) {
-  const { t } = useTranslation(['opportunities', 'common']);
+  const { t } = useTranslation(['opportunities', 'components', 'common']);
   const { formatCalendarDate } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const { events, error } = useLinkableEvents(
@@ -81,8 +85,13 @@ export function ListingFields({
         label={t('fields.event')}
         description={error ? getErrorMessage(error) : eventHint}
         data={eventOptions}
-        nothingFoundMessage={t('events.emptyTitle')}
+        nothingFoundMessage={t(
+          events.length > 0
+            ? 'components:noResults.title'
+            : 'events.emptyTitle',
+        )}
         disabled={isEventLocked}
+        searchable
         allowDeselect
         clearable
       />
