@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.idempotency import find_previously_created
-from damla.core.translations import resolve_language
 from damla.funding.service import find_visible_grant, get_visible_grant, start_drafting
 from damla.organisations.members import publish_change_to_members
 from damla.organisations.models import Organisation
@@ -32,7 +31,7 @@ def create_proposal(
     proposal = Proposal(
         id=body.id or uuid4(),
         organisation=organisation,
-        language=resolve_language(body.language),
+        language=body.language,
         updated_at=now,
         editor=user,
     )

@@ -1,4 +1,4 @@
-import { LANGUAGES, TRANSLATED_LANGUAGES } from '@damla/common/languages';
+import { LANGUAGES } from '@damla/common/languages';
 import { useLanguage } from '@damla/common/useLanguage';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,9 +68,9 @@ export function NewProposalDialog({
         name="language"
         label={t('create.language')}
         description={t('create.languageHint')}
-        data={TRANSLATED_LANGUAGES.map(value => ({
+        data={Object.entries(LANGUAGES).map(([value, { nativeName }]) => ({
           value,
-          label: LANGUAGES[value].nativeName,
+          label: nativeName,
         }))}
       />
     </FormDialog>
