@@ -3,11 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, delete, exists, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User, UserBlock
+from damla.accounts.users import FIRST_NAME
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.schemas import ApiModel
@@ -15,7 +16,6 @@ from damla.core.schemas import ApiModel
 
 class BlockedUserResponse(ApiModel):
     user_id: UUID
-    # Not the full name, which blocking would otherwise reveal to anyone who has the user's id.
     first_name: str
     created_at: datetime
 
@@ -23,7 +23,7 @@ class BlockedUserResponse(ApiModel):
 _BLOCKED_USERS = (
     select(
         UserBlock.blocked_id.label("user_id"),
-        func.split_part(User.display_name, " ", 1).label("first_name"),
+        FIRST_NAME.label("first_name"),
         UserBlock.created_at,
     )
     .join(User, User.id == UserBlock.blocked_id)

@@ -39,6 +39,3 @@ async def require_admin(user: CurrentUserDep) -> User:
     if not user.is_admin:
         raise ForbiddenError(f"User {user.id} is not an administrator")
     return user
-
-
-AdminDep = Annotated[User, Depends(require_admin)]

@@ -102,6 +102,10 @@ class User(Base):
     city: Mapped[City | None] = relationship()
 
     @property
+    def time_zone(self) -> str:
+        return self.city.time_zone if self.city else "UTC"
+
+    @property
     def blood_type_source(self) -> BloodTypeSource:
         return BloodTypeSource.HEALTH if self.health_blood_type else BloodTypeSource.MANUAL
 

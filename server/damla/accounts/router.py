@@ -3,7 +3,6 @@ from datetime import timedelta
 from fastapi import APIRouter, Depends, Request, Response
 
 from damla.accounts import oauth, sessions, sign_in_requests
-from damla.accounts.blocks_router import router as blocks_router
 from damla.accounts.cookies import delete_session_cookie, set_session_cookie
 from damla.accounts.dependencies import UserSessionDep
 from damla.accounts.jobs import send_sign_in_mail
@@ -25,7 +24,7 @@ from damla.core.tokens import hash_with_key
 # Enough for 400 people on one Wi-Fi network to use all their mails.
 SIGN_IN_IP_LIMIT = RateLimit("sign-in per IP address", max_count=2000, window=timedelta(hours=1))
 
-auth_router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 def enforce_ip_limit(
@@ -35,7 +34,7 @@ def enforce_ip_limit(
     enforce_rate_limit(session, SIGN_IN_IP_LIMIT, ip_hash, now)
 
 
-@auth_router.post("/email", status_code=202, dependencies=[Depends(enforce_ip_limit)])
+@router.post("/email", status_code=202, dependencies=[Depends(enforce_ip_limit)])
 def request_sign_in_mail(body: SignInMailRequest, session: SessionDep, now: NowDep) -> None:
     """Send a link and a code. The response does not reveal whether the account exists."""
     request = sign_in_requests.create_sign_in_request(
@@ -44,7 +43,7 @@ def request_sign_in_mail(body: SignInMailRequest, session: SessionDep, now: NowD
     enqueue_job(session, send_sign_in_mail, request.id)
 
 
-@auth_router.post("/verify")
+@router.post("/verify")
 def verify_sign_in(
     body: VerifySignInRequest,
     response: Response,
@@ -62,13 +61,13 @@ def verify_sign_in(
     return _deliver_session_token(session_token, body.client, response, settings)
 
 
-@auth_router.post("/nonce", dependencies=[Depends(enforce_ip_limit)])
+@router.post("/nonce", dependencies=[Depends(enforce_ip_limit)])
 def create_oauth_nonce(session: SessionDep, now: NowDep) -> NonceResponse:
     """Issue the single-use nonce that a sign-in with Apple requires."""
     return NonceResponse(nonce=oauth.issue_nonce(session, now))
 
 
-@auth_router.post("/oauth")
+@router.post("/oauth")
 def sign_in_with_oauth(
     body: OAuthSignInRequest,
     response: Response,
@@ -82,7 +81,7 @@ def sign_in_with_oauth(
     return _deliver_session_token(session_token, body.client, response, settings)
 
 
-@auth_router.delete("/session", status_code=204)
+@router.delete("/session", status_code=204)
 def sign_out(user_session: UserSessionDep, response: Response, session: SessionDep) -> None:
     sessions.revoke_session(session, user_session)
     delete_session_cookie(response)
@@ -94,8 +93,3 @@ def _deliver_session_token(
     if client is SignInClient.PANEL:
         set_session_cookie(response, session_token, settings)
     return SessionResponse(session_token=session_token)
-
-
-router = APIRouter()
-router.include_router(auth_router)
-router.include_router(blocks_router)

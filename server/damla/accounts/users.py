@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from email_validator import validate_email
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -10,6 +10,9 @@ from damla.accounts.models import User
 from damla.accounts.sessions import revoke_all_sessions
 from damla.core.errors import ForbiddenError, NotFoundError
 from damla.core.languages import DEFAULT_LANGUAGE, Language
+
+# What a caller learns from a user's id alone, which any blood request reveals as `creatorId`.
+FIRST_NAME = func.split_part(User.display_name, " ", 1)
 
 
 def normalize_email(email: str) -> str:

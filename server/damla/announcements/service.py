@@ -17,9 +17,9 @@ from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.events.models import Event
 from damla.listings.models import Listing
-from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
-from damla.organisations.members import list_member_ids
+from damla.opportunities.notifications import notify_about_opportunity
+from damla.organisations.members import publish_change_to_members
 
 ANNOUNCEMENTS_PER_OPPORTUNITY = RateLimit("announcements", max_count=10, window=timedelta(days=1))
 
@@ -48,20 +48,15 @@ def send_announcement(
     )
     session.add(announcement)
     session.flush()
-    notify_users(
-        session,
-        recipient_ids,
-        NotificationType.LISTING_ANNOUNCEMENT
-        if is_listing
-        else NotificationType.EVENT_ANNOUNCEMENT,
-        opportunity.id,
-        now,
-        title=opportunity.title,
-        organisation_name=opportunity.organisation.name,
-        body=request.body,
+    notification_type = (
+        NotificationType.LISTING_ANNOUNCEMENT if is_listing else NotificationType.EVENT_ANNOUNCEMENT
     )
-    member_ids = list_member_ids(session, opportunity.organisation_id)
-    publish_change(session, member_ids, ["announcements"], opportunity.id)
+    notify_about_opportunity(
+        session, opportunity, recipient_ids, notification_type, now, request.body
+    )
+    publish_change_to_members(
+        session, opportunity.organisation_id, ["announcements"], opportunity.id
+    )
     return announcement
 
 

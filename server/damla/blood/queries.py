@@ -18,6 +18,7 @@ from damla.cities.schemas import CityResponse
 from damla.core.errors import NotFoundError
 from damla.core.pagination import AnyRow, KeysetQuery, Page, PageParams
 from damla.core.settings import Settings
+from damla.core.share_urls import build_share_url
 
 
 @dataclass(frozen=True)
@@ -110,10 +111,6 @@ def fetch_visible_row(session: Session, user_id: UUID, request_id: UUID) -> AnyR
     return row
 
 
-def build_share_url(settings: Settings, request_id: UUID) -> str:
-    return f"{settings.public_url}/share/blood-request/{request_id}"
-
-
 def _convert_row(viewer: Viewer, row: AnyRow) -> BloodRequestSummary:
     request: BloodRequest = row.BloodRequest
     return BloodRequestSummary(
@@ -133,7 +130,7 @@ def _convert_row(viewer: Viewer, row: AnyRow) -> BloodRequestSummary:
         status=get_current_status(request, viewer.now),
         responder_count=request.responder_count,
         created_at=request.created_at,
-        share_url=build_share_url(viewer.settings, request.id),
+        share_url=build_share_url(viewer.settings, "blood-request", request.id),
         is_removed=request.removed_at is not None,
         is_own=request.creator_id == viewer.user.id,
         is_match=is_compatible(viewer.user.blood_type, request.blood_type),

@@ -10,7 +10,7 @@ from damla.accounts.models import User
 from damla.blood.errors import DailyResponseLimitReachedError, OwnRequestError
 from damla.blood.models import BloodRequest, BloodResponse
 from damla.blood.notifications import notify_creator, publish_request_change
-from damla.blood.rules import validate_is_open
+from damla.blood.rules import build_is_open_condition, validate_is_open
 from damla.blood.schemas import BloodResponseDetail
 from damla.blood.service import DAILY_LIMIT_WINDOW, lock_blood_request
 from damla.core.pagination import KeysetQuery, Page, PageParams
@@ -74,6 +74,24 @@ def withdraw_response(
     response.withdrawn_at = now
     request.responder_count -= 1
     _announce_response(session, request, response, NotificationType.BLOOD_RESPONSE_WITHDRAWN, now)
+
+
+def withdraw_open_responses(
+    session: Session, user_id: UUID, now: datetime, creator_id: UUID | None = None
+) -> None:
+    """Withdraw the user's responses to every open request, or only to those of `creator_id`."""
+    statement = (
+        select(BloodRequest)
+        .join(BloodResponse)
+        .where(BloodResponse.user_id == user_id, build_is_open_condition(now))
+        .order_by(BloodRequest.id)
+        # The lock skips a request that is being closed, for which a withdrawal would be refused.
+        .with_for_update(key_share=True, of=BloodRequest)
+    )
+    if creator_id:
+        statement = statement.where(BloodRequest.creator_id == creator_id)
+    for request in session.scalars(statement).all():
+        withdraw_response(session, request, user_id, now)
 
 
 def fetch_responses(

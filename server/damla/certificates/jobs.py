@@ -16,10 +16,10 @@ RENDER_RETRY_PERIOD = timedelta(days=1)
 
 @define_job(is_low_priority=True)
 def store_certificate_pdf(context: JobContext, certificate_id: UUID) -> None:
-    # The lock makes an erasure wait, so that its file deletion runs after this save.
+    # The lock makes an erasure or a revocation wait, so that its file deletion follows this save.
     certificate = context.session.scalar(
         select(Certificate)
-        .filter_by(id=certificate_id, rendered_at=None)
+        .filter_by(id=certificate_id, rendered_at=None, revoked=False)
         .with_for_update(key_share=True, skip_locked=True)
     )
     if certificate is None:

@@ -57,7 +57,7 @@ def render_volunteer_record(
 
 
 def _draw_header(document: PdfDocument, heading: str, user: User, now: datetime) -> None:
-    date = format_calendar_date(now, user.city.time_zone if user.city else "UTC", document.language)
+    date = format_calendar_date(now, user.time_zone, document.language)
     document.fill_box(Box(0, 0, document.w, 70), colors.BRAND)
     draw_logo(document, Box(MARGIN - 1.5, 11, 10, 10), colors.WHITE, colors.BRAND)
     document.draw_text("Damla", Box(25.5, 12, 40, 9), TextStyle(15, colors.WHITE, is_bold=True))

@@ -44,24 +44,16 @@ class CompletedWork:
 
 def issue_certificate(session: Session, user: User, work: CompletedWork, now: datetime) -> UUID:
     """Return the id of a new certificate, or of `user`'s for this source, even if revoked."""
-    if not session.get_one(Organisation, work.organisation_id).verified:
+    is_issuer_verified = session.get_one(Organisation, work.organisation_id).verified
+    if is_issuer_verified and (new_id := _insert_certificate(session, user, work, now)):
+        publish_change(session, [user.id], ["certificates"], new_id)
+        return new_id
+    existing_id = session.scalar(
+        select(Certificate.id).filter_by(user_id=user.id, source_id=work.source_id)
+    )
+    if existing_id is None:
         raise IssuerNotVerifiedError(f"Organisation {work.organisation_id} is not verified")
-    values = {
-        "user_id": user.id,
-        "holder_name": user.display_name,
-        "language": user.locale,
-        "verify_code": generate_code(VERIFY_CODE_LENGTH),
-        "issued_at": now,
-        "search_text": normalize_search_text(f"{user.display_name} {work.title}"),
-        **vars(work),
-    }
-    certificate_id: UUID | None = session.connection().scalar(INSERT_CERTIFICATE, values)
-    if certificate_id is None:
-        return session.scalars(
-            select(Certificate.id).filter_by(user_id=user.id, source_id=work.source_id)
-        ).one()
-    publish_change(session, [user.id], ["certificates"], certificate_id)
-    return certificate_id
+    return existing_id
 
 
 def mark_certificate_revoked(session: Session, certificate: Certificate, now: datetime) -> None:
@@ -73,6 +65,7 @@ def mark_certificate_revoked(session: Session, certificate: Certificate, now: da
         .returning(Certificate.id)
     )
     if revoked_id is not None:
+        schedule_file_deletion(session, build_pdf_key(certificate.id))
         notify_users(
             session,
             [certificate.user_id],
@@ -101,3 +94,20 @@ def erase_user_certificates(session: Session, user_id: UUID) -> None:
 def count_valid_certificates(session: Session, user_id: UUID) -> int:
     statement = select(func.count()).where(Certificate.user_id == user_id, ~Certificate.revoked)
     return session.execute(statement).scalar_one()
+
+
+def _insert_certificate(
+    session: Session, user: User, work: CompletedWork, now: datetime
+) -> UUID | None:
+    """Returns None if `user` already has a certificate for `work.source_id`."""
+    values = {
+        "user_id": user.id,
+        "holder_name": user.display_name,
+        "language": user.locale,
+        "verify_code": generate_code(VERIFY_CODE_LENGTH),
+        "issued_at": now,
+        "search_text": normalize_search_text(f"{user.display_name} {work.title}"),
+        **vars(work),
+    }
+    certificate_id: UUID | None = session.connection().scalar(INSERT_CERTIFICATE, values)
+    return certificate_id

@@ -16,8 +16,8 @@ from damla.checkin.service import (
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.events.access import list_staff_user_ids
 from damla.events.models import CheckinMethod, Registration
-from damla.events.service import notify_about_event
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 
 # Each request notifies all staff, and can be repeated after they decline it.
 REQUESTS_PER_REGISTRATION = RateLimit("checkin_requests", max_count=3, window=timedelta(days=1))
@@ -48,7 +48,7 @@ def request_confirmation(
         enforce_rate_limit(session, REQUESTS_PER_REGISTRATION, str(registration.id), now)
         registration.checkin_requested_at = now
         staff_ids = list_staff_user_ids(session, event)
-        notify_about_event(session, event, staff_ids, NotificationType.CHECKIN_REQUESTED, now)
+        notify_about_opportunity(session, event, staff_ids, NotificationType.CHECKIN_REQUESTED, now)
         publish_checkin_change(session, event, [user_id])
     return registration
 
@@ -62,5 +62,7 @@ def decline_confirmation(session: Session, registration: Registration, now: date
 def notify_attendee(
     session: Session, registration: Registration, notification_type: NotificationType, now: datetime
 ) -> None:
-    notify_about_event(session, registration.event, [registration.user_id], notification_type, now)
+    notify_about_opportunity(
+        session, registration.event, [registration.user_id], notification_type, now
+    )
     publish_checkin_change(session, registration.event, [registration.user_id])

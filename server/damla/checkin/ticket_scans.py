@@ -16,8 +16,8 @@ from damla.checkin.service import (
 )
 from damla.core.errors import ApiError
 from damla.events.models import Event, Registration
-from damla.events.service import notify_about_event
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 
 
 def record_ticket_scans(
@@ -48,7 +48,9 @@ def record_ticket_scans(
             if result.status is TicketScanStatus.CHECKED_IN:
                 checked_in_user_ids.append(registration.user_id)
 
-    notify_about_event(session, event, checked_in_user_ids, NotificationType.CHECKIN_CONFIRMED, now)
+    notify_about_opportunity(
+        session, event, checked_in_user_ids, NotificationType.CHECKIN_CONFIRMED, now
+    )
     publish_checkin_change(session, event, checked_in_user_ids)
     return results
 

@@ -20,10 +20,6 @@ def generate_join_code() -> str:
     return generate_code(JOIN_CODE_LENGTH)
 
 
-def build_invite_url(settings: Settings, join_code: str) -> str:
-    return f"{settings.public_url}/share/invite/{join_code}"
-
-
 def resolve_join_code(
     session: Session, settings: Settings, code: str, limit: RateLimit, subject: str, now: datetime
 ) -> Community:

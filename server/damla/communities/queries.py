@@ -6,14 +6,13 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from damla.accounts.models import User
-from damla.communities.join_codes import build_invite_url
 from damla.communities.models import Community, CommunityMember
 from damla.communities.schemas import CommunityMemberResponse, CommunityResponse
-from damla.core.images import build_image_url
 from damla.core.pagination import AnyRow, KeysetQuery, Page, PageParams
 from damla.core.settings import Settings
+from damla.core.share_urls import build_share_url
 from damla.organisations.models import Organisation
-from damla.organisations.schemas import OrganisationSummary
+from damla.organisations.queries import build_organisation_summary
 
 MEMBER_COUNT = (
     select(func.count())
@@ -68,20 +67,13 @@ def fetch_members(
 
 def _convert_row(settings: Settings, row: AnyRow) -> CommunityResponse:
     community: Community = row.Community
-    organisation = community.organisation
     return CommunityResponse(
         id=community.id,
         name=community.name,
         description=community.description,
-        organisation=OrganisationSummary(
-            id=organisation.id,
-            name=organisation.name,
-            type=organisation.type,
-            logo_url=build_image_url(settings, organisation.logo_key),
-            verified=organisation.verified,
-        ),
+        organisation=build_organisation_summary(settings, community.organisation),
         member_count=row.member_count,
         join_code=community.join_code,
-        invite_url=build_invite_url(settings, community.join_code),
+        invite_url=build_share_url(settings, "invite", community.join_code),
         created_at=community.created_at,
     )

@@ -9,6 +9,7 @@ from PIL import Image, ImageOps
 from sqlalchemy.orm import Session
 
 from damla.core.errors import FieldReason, InvalidFieldError
+from damla.core.jobs import get_session_gateways
 from damla.core.settings import Settings
 from damla.core.transactions import run_after_commit
 from damla.gateways.storage import StorageGateway
@@ -46,8 +47,9 @@ async def store_image(storage: StorageGateway, image: EncodedImage) -> str:
     return key
 
 
-def delete_image_after_commit(session: Session, storage: StorageGateway, key: str | None) -> None:
+def delete_image_after_commit(session: Session, key: str | None) -> None:
     if key is not None:
+        storage = get_session_gateways(session).storage
         run_after_commit(session, lambda: storage.delete(key))
 
 

@@ -3,10 +3,10 @@
 import re
 import unicodedata
 from itertools import filterfalse
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVarTuple
 
 from pydantic import StringConstraints
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func
 
 MAX_SEARCH_TEXT_LENGTH = 200
 
@@ -37,6 +37,8 @@ LETTER_EQUIVALENTS = str.maketrans(
 WORD_PATTERN = re.compile(r"[^\W_]+")
 NON_ASCII_DIGIT_PATTERN = re.compile(r"[^\D0-9]")
 
+ColumnTypes = TypeVarTuple("ColumnTypes")
+
 
 def normalize_digits(text: str) -> str:
     """Replace the digits of any script, such as Arabic and Persian, with ASCII digits."""
@@ -66,3 +68,13 @@ def match_search_query(
 ) -> ColumnElement[bool]:
     """`search_query` is a result of `build_search_query`, or a `bindparam` that receives one."""
     return search_vector.bool_op("@@")(func.to_tsquery("simple", search_query))
+
+
+def filter_by_search_text(
+    statement: Select[*ColumnTypes], search_vector: SQLColumnExpression[Any], search_text: str
+) -> Select[*ColumnTypes]:
+    """Return `statement` unchanged if `search_text` has no word."""
+    search_query = build_search_query(search_text)
+    if search_query is None:
+        return statement
+    return statement.where(match_search_query(search_vector, search_query))

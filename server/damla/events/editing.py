@@ -16,12 +16,12 @@ from damla.events.schemas import EventCreate, EventUpdate
 from damla.events.service import (
     list_attendee_ids,
     lock_event,
-    notify_about_event,
     publish_event_change,
 )
 from damla.events.staff import replace_staff_users
 from damla.notifications.types import NotificationType
-from damla.opportunities.service import build_opportunity_columns, update_opportunity
+from damla.opportunities.notifications import notify_about_opportunity
+from damla.opportunities.service import build_opportunity_columns, replace_cover, update_opportunity
 from damla.organisations.members import list_member_ids
 from damla.organisations.models import Organisation
 
@@ -94,11 +94,12 @@ def remove_event(session: Session, event: Event, now: datetime) -> None:
     if event.removed_at is not None:
         return
     event.removed_at = now
+    replace_cover(session, event, None)
     event.status = EventStatus.CANCELLED
     _run_cancellation_handlers(session, event, now)
     attendee_ids = list_attendee_ids(session, event, *ACTIVE_STATUSES)
     user_ids = {*attendee_ids, *list_staff_user_ids(session, event)}
-    notify_about_event(session, event, user_ids, NotificationType.EVENT_REMOVED, now)
+    notify_about_opportunity(session, event, user_ids, NotificationType.EVENT_REMOVED, now)
     publish_event_change(session, event, attendee_ids)
 
 
@@ -114,4 +115,4 @@ def _notify_participants(
     member_ids = list_member_ids(session, event.organisation_id)
     external_staff_ids = set(list_staff_user_ids(session, event)).difference(member_ids)
     user_ids = external_staff_ids.union(list_attendee_ids(session, event, *ACTIVE_STATUSES))
-    notify_about_event(session, event, user_ids, notification_type, now)
+    notify_about_opportunity(session, event, user_ids, notification_type, now)

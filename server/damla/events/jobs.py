@@ -4,8 +4,9 @@ from sqlalchemy import select
 
 from damla.core.jobs import JobContext, define_job
 from damla.events.models import Event, EventStatus, RegistrationStatus
-from damla.events.service import list_attendee_ids, notify_about_event
+from damla.events.service import list_attendee_ids
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 
 REMINDER_LEAD_TIME = timedelta(days=1)
 MAX_REMINDED_EVENTS_PER_RUN = 200
@@ -29,4 +30,4 @@ def send_event_reminders(context: JobContext) -> None:
     for event in events:
         event.reminded_at = now
         user_ids = list_attendee_ids(session, event, RegistrationStatus.REGISTERED)
-        notify_about_event(session, event, user_ids, NotificationType.EVENT_REMINDER, now)
+        notify_about_opportunity(session, event, user_ids, NotificationType.EVENT_REMINDER, now)

@@ -9,12 +9,16 @@ from sqlalchemy import ScalarSelect, func, select
 from sqlalchemy.orm import Session
 
 from damla.core.pagination import AnyRow, Page, PageParams
-from damla.core.search import SearchText, build_search_query, match_search_query
+from damla.core.search import (
+    SearchText,
+    filter_by_search_text,
+)
 from damla.core.settings import Settings
 from damla.events.attendees import CONDITIONS_BY_GROUP, AttendeeGroup
 from damla.events.models import Event, EventStaff, EventStatus, Registration
-from damla.events.queries import SELECT_EVENTS, build_schedule_query, convert_event_row
+from damla.events.queries import SELECT_EVENTS, convert_event_row
 from damla.events.schemas import ManagedEventResponse
+from damla.opportunities.queries import build_schedule_query
 
 
 @dataclass(frozen=True)
@@ -59,9 +63,8 @@ def fetch_managed_events(
     statement = SELECT_MANAGED_EVENTS.where(Event.organisation_id == organisation_id)
     if filters.status is not None:
         statement = statement.where(Event.status == filters.status)
-    if search_query := build_search_query(filters.q):
-        statement = statement.where(match_search_query(Event.search_vector, search_query))
-    query = build_schedule_query(statement, filters.ended, now)
+    statement = filter_by_search_text(statement, Event.search_vector, filters.q)
+    query = build_schedule_query(Event, statement, filters.ended, now)
     return query.fetch_page(session, page, partial(_build_response, settings))
 
 

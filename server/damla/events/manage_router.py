@@ -7,7 +7,7 @@ from fastapi.concurrency import run_in_threadpool
 from damla.accounts.dependencies import CurrentUserDep
 from damla.core.csv_export import CsvResponse, build_csv_response
 from damla.core.dependencies import GatewaysDep, NowDep, SessionDep, SettingsDep
-from damla.core.images import delete_image_after_commit, store_image
+from damla.core.images import store_image
 from damla.core.languages import Language
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, ImageUploadDep
@@ -26,6 +26,7 @@ from damla.events.schemas import (
     EventUpdate,
     ManagedEventResponse,
 )
+from damla.opportunities.service import replace_cover
 from damla.organisations.dependencies import ManagedOrganisationDep
 
 router = APIRouter(prefix="/manage", tags=["manage", "events"])
@@ -83,15 +84,13 @@ async def upload_event_cover(
     settings: SettingsDep,
     gateways: GatewaysDep,
 ) -> ManagedEventResponse:
-    delete_image_after_commit(session, gateways.storage, event.cover_key)
-    event.cover_key = await store_image(gateways.storage, image)
+    replace_cover(session, event, await store_image(gateways.storage, image))
     return await run_in_threadpool(fetch_managed_event, session, settings, event.id)
 
 
 @router.delete("/events/{event_id}/cover", status_code=204)
-def delete_event_cover(event: ManagedEventDep, session: SessionDep, gateways: GatewaysDep) -> None:
-    delete_image_after_commit(session, gateways.storage, event.cover_key)
-    event.cover_key = None
+def delete_event_cover(event: ManagedEventDep, session: SessionDep) -> None:
+    replace_cover(session, event, None)
 
 
 @router.get("/events/{event_id}/staff")

@@ -11,13 +11,18 @@ from sqlalchemy.orm import Bundle, Session, aliased
 
 from damla.certificates.models import Certificate
 from damla.core.errors import NotFoundError
-from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
+from damla.core.pagination import AnyRow, Page, PageParams
 from damla.core.settings import Settings
+from damla.core.share_urls import build_share_url
 from damla.events.access import build_is_staff_condition, select_staffed_event_ids
 from damla.events.models import Event, Registration, RegistrationStatus
 from damla.events.rules import ACTIVE_STATUSES, CHECKIN_OPENS_BEFORE_START
 from damla.events.schemas import EventResponse, RegistrationResponse
-from damla.opportunities.queries import convert_opportunity_row, select_opportunities
+from damla.opportunities.queries import (
+    build_schedule_query,
+    convert_opportunity_row,
+    select_opportunities,
+)
 from damla.organisations.models import Organisation
 from damla.saved_items.models import SavedItemType
 from damla.saved_items.service import build_is_saved_condition
@@ -87,7 +92,7 @@ def convert_event_row(settings: Settings, row: AnyRow) -> dict[str, Any]:
     """Return the fields of BaseEventResponse for a row of SELECT_EVENTS."""
     return convert_opportunity_row(settings, row) | {
         "checkin_opens_at": row.start_at - CHECKIN_OPENS_BEFORE_START,
-        "share_url": f"{settings.public_url}/share/event/{row.id}",
+        "share_url": build_share_url(settings, "event", row.id),
     }
 
 
@@ -96,13 +101,6 @@ def convert_user_event_row(settings: Settings, row: AnyRow) -> dict[str, Any]:
     is_active = row.registration.status in ACTIVE_STATUSES
     registration = row.registration._asdict() if is_active else None
     return convert_event_row(settings, row) | {"registration": registration}
-
-
-def build_schedule_query(statement: AnySelect, ended: bool | None, now: datetime) -> KeysetQuery:
-    """Latest start first, or earliest first when `ended` is False."""
-    if ended is not None:
-        statement = statement.where(Event.end_at <= now if ended else Event.end_at > now)
-    return KeysetQuery(statement, Event.start_at, Event.id, descending=ended is not False)
 
 
 def fetch_event(
@@ -124,7 +122,7 @@ def fetch_related_events(
     now: datetime,
 ) -> Page[EventResponse]:
     statement = SELECT_USER_EVENTS.where(Organisation.verified, CONDITIONS_BY_RELATION[relation])
-    return build_schedule_query(statement, ended=False, now=now).fetch_page(
+    return build_schedule_query(Event, statement, ended=False, now=now).fetch_page(
         session, page, partial(_build_event_response, settings), {"user_id": user_id}
     )
 
@@ -147,7 +145,9 @@ def fetch_user_registrations(
     page: PageParams,
     now: datetime,
 ) -> Page[RegistrationResponse]:
-    query = build_schedule_query(SELECT_USER_EVENTS.where(IS_ACTIVE_REGISTRATION), ended, now)
+    query = build_schedule_query(
+        Event, SELECT_USER_EVENTS.where(IS_ACTIVE_REGISTRATION), ended, now
+    )
     return query.fetch_page(
         session, page, partial(_build_registration_response, settings), {"user_id": user_id}
     )

@@ -13,10 +13,10 @@ from damla.events.rules import validate_not_cancelled, validate_takes_registrati
 from damla.events.service import (
     list_attendee_ids,
     lock_event,
-    notify_about_event,
     publish_event_change,
 )
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 
 SELECT_REGISTRATION = (
     select(Registration)
@@ -78,7 +78,7 @@ def promote_waitlisted(session: Session, event: Event, now: datetime) -> None:
     for registration in registrations:
         _assign_seat(event, registration)
     user_ids = [registration.user_id for registration in registrations]
-    notify_about_event(session, event, user_ids, NotificationType.WAITLIST_PROMOTED, now)
+    notify_about_opportunity(session, event, user_ids, NotificationType.WAITLIST_PROMOTED, now)
 
 
 def register_volunteers(

@@ -1,7 +1,6 @@
 """What every change to an event or to its registrations needs."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -10,8 +9,7 @@ from sqlalchemy.orm import Session
 from damla.core.errors import NotFoundError
 from damla.events.access import list_staff_user_ids
 from damla.events.models import Event, Registration, RegistrationStatus
-from damla.notifications.service import notify_users, publish_change
-from damla.notifications.types import NotificationType
+from damla.notifications.service import publish_change
 from damla.organisations.models import Organisation
 
 SELECT_PUBLISHED_EVENT = (
@@ -46,24 +44,6 @@ def list_attendee_ids(
             Registration.event_id == event.id, Registration.status.in_(statuses)
         )
     ).all()
-
-
-def notify_about_event(
-    session: Session,
-    event: Event,
-    user_ids: Collection[UUID],
-    notification_type: NotificationType,
-    now: datetime,
-) -> None:
-    notify_users(
-        session,
-        user_ids,
-        notification_type,
-        event.id,
-        now,
-        title=event.title,
-        organisation_name=event.organisation.name,
-    )
 
 
 def publish_event_change(session: Session, event: Event, attendee_ids: Collection[UUID]) -> None:

@@ -7,19 +7,21 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
+from damla.accounts.users import FIRST_NAME
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.events.errors import StaffLimitReachedError
 from damla.events.models import Event, EventStaff
 from damla.events.schemas import MAX_STAFF_COUNT, EventStaffCreate, EventStaffResponse
-from damla.events.service import lock_event, notify_about_event, publish_event_change
+from damla.events.service import lock_event, publish_event_change
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 
 ASSIGNMENTS_PER_ORGANISATION = RateLimit("staff_assignments", 500, timedelta(days=1))
 
 SELECT_STAFF = select(
-    EventStaff.id, EventStaff.user_id, EventStaff.email, User.display_name
+    EventStaff.id, EventStaff.user_id, EventStaff.email, FIRST_NAME.label("display_name")
 ).outerjoin_from(EventStaff, User)
 
 
@@ -91,5 +93,7 @@ def _insert_staff(
     if event.organisation.verified:
         is_assignee = User.email == body.email if body.email else User.id == body.user_id
         user_ids = session.scalars(select(User.id).where(is_assignee)).all()
-        notify_about_event(session, event, user_ids, NotificationType.EVENT_STAFF_ASSIGNED, now)
+        notify_about_opportunity(
+            session, event, user_ids, NotificationType.EVENT_STAFF_ASSIGNED, now
+        )
     return staff

@@ -17,6 +17,9 @@ from damla.organisations.models import Organisation, OrganisationType
 
 API_KEY_PREFIX = "damla_"
 
+# An organisation can save brand settings and then change its type before it is verified.
+IS_VERIFIED_BRAND = Organisation.verified & (Organisation.type == OrganisationType.BRAND)
+
 
 def build_donation_rate(
     product_commission_rate: SQLColumnExpression[Any] | None = None,
@@ -35,7 +38,7 @@ def get_organisation_brand(session: Session, organisation_id: UUID) -> Brand:
 
 def get_visible_brand(session: Session, brand_id: UUID) -> Brand:
     brand = session.scalar(
-        select(Brand).join(Brand.organisation).where(Brand.id == brand_id, Organisation.verified)
+        select(Brand).join(Brand.organisation).where(Brand.id == brand_id, IS_VERIFIED_BRAND)
     )
     if brand is None:
         raise NotFoundError(f"No verified brand has id {brand_id}")

@@ -7,14 +7,13 @@ from sqlalchemy.orm import Session, contains_eager
 
 from damla.core.images import build_image_url
 from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
-from damla.core.search import build_search_query, match_search_query
+from damla.core.search import build_search_query, filter_by_search_text, match_search_query
 from damla.core.settings import Settings
-from damla.giving.brands import build_donation_rate
+from damla.giving.brands import IS_VERIFIED_BRAND, build_donation_rate
 from damla.giving.manage_schemas import ManagedBrandResponse, ManagedProductResponse
 from damla.giving.models import Brand, BrandCategory, Product
 from damla.giving.money import calculate_share
 from damla.giving.schemas import BrandResponse, GivingParty, ProductResponse
-from damla.organisations.models import Organisation
 
 MAX_RESOLVED_MATCHES = 300
 
@@ -58,11 +57,10 @@ def fetch_brands(
     category: BrandCategory | None,
     page: PageParams,
 ) -> Page[BrandResponse]:
-    statement = SELECT_BRANDS.where(Organisation.verified)
+    statement = SELECT_BRANDS.where(IS_VERIFIED_BRAND)
     if category:
         statement = statement.where(Brand.category == category)
-    if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(Brand.search_vector, search_query))
+    statement = filter_by_search_text(statement, Brand.search_vector, search_text)
     return KeysetQuery(statement, MAX_DONATION_RATE, Brand.id, descending=True).fetch_page(
         session, page, lambda row: _convert_brand_row(settings, row)
     )
@@ -75,7 +73,7 @@ def fetch_products(
         _select_products(session, search_text, brand_id)
         .join(Product.brand)
         .join(Brand.organisation)
-        .where(Organisation.verified)
+        .where(IS_VERIFIED_BRAND)
         .options(contains_eager(Product.brand).contains_eager(Brand.organisation))
     )
     query = KeysetQuery(statement, Product.donation_rate_pct, Product.id, descending=True)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.images import build_image_url
 from damla.core.pagination import KeysetQuery, Page, PageParams
-from damla.core.search import build_search_query, match_search_query
+from damla.core.search import filter_by_search_text
 from damla.core.settings import Settings
 from damla.giving.models import NgoChoice
 from damla.giving.schemas import GivingParty
@@ -45,8 +45,7 @@ def fetch_ngos(
     session: Session, settings: Settings, search_text: str, page: PageParams
 ) -> Page[OrganisationResponse]:
     statement = SELECT_VERIFIED_NGOS.options(joinedload(Organisation.city))
-    if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(Organisation.search_vector, search_query))
+    statement = filter_by_search_text(statement, Organisation.search_vector, search_text)
     return KeysetQuery(statement, Organisation.name, Organisation.id).fetch_page(
         session, page, lambda row: build_organisation_response(settings, row.Organisation)
     )

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
+from damla.core.months import add_months
 from damla.impact.awards import count_places
 from damla.impact.leaderboards import fetch_standing
 from damla.impact.models import Activity
@@ -53,5 +54,5 @@ def _fetch_latest_recap(session: Session, user_id: UUID, today: date) -> RecapSu
         for summary in list_recap_summaries(session, user_id)
         if parse_recap_period(summary.period).month
     }
-    previous_month_key = format_month_key(today.replace(day=1) - timedelta(days=1))
+    previous_month_key = format_month_key(add_months(today, -1))
     return months.get(previous_month_key) or next(iter(months.values()), None)

@@ -17,7 +17,7 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
 
 
 def get_profile_date(user: User, instant: datetime) -> date:
-    return get_local_date(instant, user.city.time_zone if user.city else "UTC")
+    return get_local_date(instant, user.time_zone)
 
 
 def format_month_key(day: date) -> str:

@@ -2,8 +2,9 @@ from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from damla.core.months import MONTHS_PER_YEAR
+
 RECAP_PERIOD_PATTERN = r"^2[0-9]{3}(-(0[1-9]|1[0-2]))?$"
-MONTHS_PER_YEAR = 12
 
 
 @dataclass(frozen=True)

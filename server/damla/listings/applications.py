@@ -23,8 +23,9 @@ from damla.listings.rules import (
     validate_transition,
 )
 from damla.listings.schemas import Decision
-from damla.listings.service import lock_listing, notify_about_listing, publish_listing_change
+from damla.listings.service import lock_listing, publish_listing_change
 from damla.notifications.types import NotificationType
+from damla.opportunities.notifications import notify_about_opportunity
 from damla.organisations.members import list_member_ids
 
 TIMESTAMP_COLUMNS_BY_STATUS = {
@@ -109,7 +110,9 @@ def decide_applications(
         register_volunteers(session, listing.event, user_ids, now)
     elif status is ApplicationStatus.REJECTED:
         release_linked_registrations(session, listing, user_ids, now)
-    notify_about_listing(session, listing, user_ids, NOTIFICATION_TYPES_BY_DECISION[status], now)
+    notify_about_opportunity(
+        session, listing, user_ids, NOTIFICATION_TYPES_BY_DECISION[status], now
+    )
     publish_listing_change(session, listing, user_ids)
 
 
@@ -147,4 +150,4 @@ def _notify_members(
     session: Session, listing: Listing, notification_type: NotificationType, now: datetime
 ) -> None:
     member_ids = list_member_ids(session, listing.organisation_id)
-    notify_about_listing(session, listing, member_ids, notification_type, now)
+    notify_about_opportunity(session, listing, member_ids, notification_type, now)

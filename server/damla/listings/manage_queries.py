@@ -13,13 +13,16 @@ from sqlalchemy.orm import Bundle, Session, aliased
 
 from damla.accounts.models import User
 from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
-from damla.core.search import SearchText, build_search_query, match_search_query
+from damla.core.search import (
+    SearchText,
+    filter_by_search_text,
+)
 from damla.core.settings import Settings
 from damla.listings.application_queries import SELECT_APPLICATIONS, convert_application_row
 from damla.listings.models import Application, ApplicationStatus, Listing, ListingStatus
 from damla.listings.queries import SELECT_LISTINGS
 from damla.listings.schemas import ManagedApplicationResponse, ManagedListingResponse
-from damla.opportunities.queries import convert_opportunity_row
+from damla.opportunities.queries import build_schedule_query, convert_opportunity_row
 
 
 @dataclass(frozen=True)
@@ -108,17 +111,11 @@ def fetch_managed_listings(
     page: PageParams,
     now: datetime,
 ) -> Page[ManagedListingResponse]:
-    """Latest start first, or earliest first when `filters` excludes ended listings."""
     statement = SELECT_MANAGED_LISTINGS.where(Listing.organisation_id == organisation_id)
     if filters.status is not None:
         statement = statement.where(Listing.status == filters.status)
-    if filters.ended is not None:
-        has_ended = Listing.end_at <= now
-        statement = statement.where(has_ended if filters.ended else ~has_ended)
-    if search_query := build_search_query(filters.q):
-        statement = statement.where(match_search_query(Listing.search_vector, search_query))
-    descending = filters.ended is not False
-    query = KeysetQuery(statement, Listing.start_at, Listing.id, descending=descending)
+    statement = filter_by_search_text(statement, Listing.search_vector, filters.q)
+    query = build_schedule_query(Listing, statement, filters.ended, now)
     return query.fetch_page(session, page, partial(_build_listing_response, settings))
 
 

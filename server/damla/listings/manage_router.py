@@ -5,10 +5,10 @@ from fastapi.concurrency import run_in_threadpool
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.core.dependencies import GatewaysDep, NowDep, SessionDep, SettingsDep
-from damla.core.images import delete_image_after_commit, store_image
+from damla.core.images import store_image
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, ImageUploadDep
-from damla.listings import manage_queries, service
+from damla.listings import editing, manage_queries
 from damla.listings.applications import decide_applications
 from damla.listings.dependencies import ManagedApplicationDep, ManagedListingDep
 from damla.listings.manage_queries import ManagedApplicationFilters, ManagedListingFilters
@@ -20,6 +20,7 @@ from damla.listings.schemas import (
     ManagedApplicationResponse,
     ManagedListingResponse,
 )
+from damla.opportunities.service import replace_cover
 from damla.organisations.dependencies import ManagedOrganisationDep
 
 router = APIRouter(prefix="/manage", tags=["manage"])
@@ -34,7 +35,7 @@ def create_listing(
     settings: SettingsDep,
     now: NowDep,
 ) -> ManagedListingResponse:
-    listing = service.create_listing(session, organisation, user, body, now)
+    listing = editing.create_listing(session, organisation, user, body, now)
     return manage_queries.fetch_managed_listing(session, settings, listing.id)
 
 
@@ -67,7 +68,7 @@ def update_listing(
     settings: SettingsDep,
     now: NowDep,
 ) -> ManagedListingResponse:
-    service.update_listing(session, listing, body, now)
+    editing.update_listing(session, listing, body, now)
     return manage_queries.fetch_managed_listing(session, settings, listing.id)
 
 
@@ -79,19 +80,15 @@ async def upload_listing_cover(
     settings: SettingsDep,
     gateways: GatewaysDep,
 ) -> ManagedListingResponse:
-    delete_image_after_commit(session, gateways.storage, listing.cover_key)
-    listing.cover_key = await store_image(gateways.storage, image)
+    replace_cover(session, listing, await store_image(gateways.storage, image))
     return await run_in_threadpool(
         manage_queries.fetch_managed_listing, session, settings, listing.id
     )
 
 
 @router.delete("/listings/{listing_id}/cover", status_code=204, tags=["listings"])
-def delete_listing_cover(
-    listing: ManagedListingDep, session: SessionDep, gateways: GatewaysDep
-) -> None:
-    delete_image_after_commit(session, gateways.storage, listing.cover_key)
-    listing.cover_key = None
+def delete_listing_cover(listing: ManagedListingDep, session: SessionDep) -> None:
+    replace_cover(session, listing, None)
 
 
 @router.get("/organisations/{organisation_id}/applications", tags=["applications"])

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from damla.core.errors import NotFoundError
 from damla.core.pagination import AnyRow
 from damla.core.settings import Settings
+from damla.core.share_urls import build_share_url
 from damla.listings.models import Application, ApplicationStatus, Listing, ListingStatus
 from damla.listings.rules import get_apply_refusal
 from damla.listings.schemas import ListingDetailResponse, ListingSummary
@@ -40,7 +41,7 @@ SELECT_PUBLISHED_LISTINGS = (
     )
     .where(Organisation.verified, Listing.removed_at.is_(None))
 )
-SELECT_PUBLISHED_LISTING = SELECT_PUBLISHED_LISTINGS.where(Listing.id == bindparam("listing_id"))
+SELECT_LISTING_DETAIL = SELECT_PUBLISHED_LISTINGS.where(Listing.id == bindparam("listing_id"))
 SELECT_OVERLAPPING_LISTING = (
     SELECT_LISTING_SUMMARIES.join(Application, Application.listing_id == Listing.id)
     .where(
@@ -71,12 +72,12 @@ def fetch_listing_detail(
     session: Session, settings: Settings, listing_id: UUID, user_id: UUID, now: datetime
 ) -> ListingDetailResponse:
     parameters = {"listing_id": listing_id, "user_id": user_id}
-    row = session.execute(SELECT_PUBLISHED_LISTING, parameters).one_or_none()
+    row = session.execute(SELECT_LISTING_DETAIL, parameters).one_or_none()
     if row is None:
         raise NotFoundError(f"No published listing has id {listing_id}")
     return ListingDetailResponse(
         **convert_listing_row(settings, row, now),
-        share_url=f"{settings.public_url}/share/listing/{listing_id}",
+        share_url=build_share_url(settings, "listing", listing_id),
         overlapping_listing=_find_overlapping_listing(session, settings, row, user_id),
     )
 

@@ -7,8 +7,10 @@ from damla.accounts.dependencies import CurrentUserDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
 from damla.core.responses import build_json_response
+from damla.events.editing import register_cancellation_handler
 from damla.listings import application_queries, applications, manage_router, queries, service
 from damla.listings.dependencies import OwnApplicationDep
+from damla.listings.editing import cancel_linked_listings
 from damla.listings.feed import FeedFiltersDep, fetch_feed
 from damla.listings.models import ApplicationStatus
 from damla.listings.schemas import (
@@ -17,6 +19,8 @@ from damla.listings.schemas import (
     ListingDetailResponse,
     ListingResponse,
 )
+
+register_cancellation_handler(cancel_linked_listings)
 
 router = APIRouter()
 router.include_router(manage_router.router)

@@ -1,33 +1,29 @@
-"""Creating and editing listings."""
+"""What every change to a listing or to its applications needs."""
 
 from collections.abc import Collection
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from damla.accounts.models import User
-from damla.core.errors import FieldReason, InvalidFieldError, NotFoundError
-from damla.core.idempotency import find_previously_created
+from damla.core.errors import NotFoundError
 from damla.events.service import lock_event
-from damla.listings.event_link import link_listing_to_event, release_linked_registrations
-from damla.listings.models import Application, Listing, ListingStatus
-from damla.listings.rules import ACTIVE_STATUSES, validate_not_cancelled
-from damla.listings.schemas import ListingCreate, ListingUpdate
-from damla.notifications.service import notify_users, publish_change
-from damla.notifications.types import NotificationType
-from damla.opportunities.service import build_opportunity_columns, update_opportunity
+from damla.listings.models import Listing
+from damla.notifications.service import publish_change
 from damla.organisations.members import list_member_ids
 from damla.organisations.models import Organisation
 
+SELECT_PUBLISHED_LISTING = (
+    select(Listing)
+    .join(Organisation)
+    .where(
+        Listing.id == bindparam("listing_id"), Listing.removed_at.is_(None), Organisation.verified
+    )
+)
+
 
 def get_published_listing(session: Session, listing_id: UUID) -> Listing:
-    listing = session.scalar(
-        select(Listing)
-        .join(Organisation)
-        .where(Listing.id == listing_id, Organisation.verified, Listing.removed_at.is_(None))
-    )
+    listing = session.scalar(SELECT_PUBLISHED_LISTING, {"listing_id": listing_id})
     if listing is None:
         raise NotFoundError(f"No published listing has id {listing_id}")
     return listing
@@ -45,95 +41,9 @@ def lock_listing(session: Session, listing: Listing) -> None:
     session.refresh(listing, with_for_update={"key_share": True})
 
 
-def create_listing(
-    session: Session, organisation: Organisation, author: User, body: ListingCreate, now: datetime
-) -> Listing:
-    is_own_listing = Listing.organisation_id == organisation.id
-    if existing := find_previously_created(session, Listing, body.id, is_own_listing):
-        return existing
-
-    listing = Listing(
-        **build_opportunity_columns(session, author, body, now),
-        organisation=organisation,
-        skills=body.skills,
-        slots=body.slots,
-    )
-    session.add(listing)
-    session.flush()
-    link_listing_to_event(session, listing, body.event_id)
-    publish_listing_change(session, listing, applicant_ids=[])
-    return listing
-
-
-def update_listing(session: Session, listing: Listing, body: ListingUpdate, now: datetime) -> None:
-    """Edit, close, reopen or cancel `listing`. Cancelling is final, and can be repeated."""
-    lock_listing(session, listing)
-    if body.model_dump(exclude_unset=True) == {"status": listing.status}:
-        return
-    validate_not_cancelled(listing)
-    if body.slots is not None and body.slots < listing.filled:
-        raise InvalidFieldError(
-            "slots", FieldReason.TOO_SMALL, f"slots {body.slots} is below filled {listing.filled}"
-        )
-
-    if "event_id" in body.model_fields_set:
-        link_listing_to_event(session, listing, body.event_id)
-    has_time_or_location_changed = update_opportunity(session, listing, body, now)
-    changes = body.model_dump(include={"skills", "slots", "status"}, exclude_unset=True)
-    for name, value in changes.items():
-        setattr(listing, name, value)
-
-    applicant_ids = _list_active_applicant_ids(session, listing)
-    if listing.status is ListingStatus.CANCELLED:
-        release_linked_registrations(session, listing, applicant_ids, now)
-        notify_about_listing(
-            session, listing, applicant_ids, NotificationType.LISTING_CANCELLED, now
-        )
-    elif has_time_or_location_changed:
-        notify_about_listing(session, listing, applicant_ids, NotificationType.LISTING_CHANGED, now)
-    publish_listing_change(session, listing, applicant_ids)
-
-
-def remove_listing(session: Session, listing: Listing, now: datetime) -> None:
-    """Cancel and hide `listing` on an administrator's decision."""
-    lock_listing(session, listing)
-    listing.status = ListingStatus.CANCELLED
-    listing.removed_at = now
-    applicant_ids = _list_active_applicant_ids(session, listing)
-    user_ids = [*applicant_ids, *list_member_ids(session, listing.organisation_id)]
-    notify_about_listing(session, listing, user_ids, NotificationType.LISTING_REMOVED, now)
-    publish_listing_change(session, listing, applicant_ids)
-
-
-def notify_about_listing(
-    session: Session,
-    listing: Listing,
-    user_ids: Collection[UUID],
-    notification_type: NotificationType,
-    now: datetime,
-) -> None:
-    notify_users(
-        session,
-        user_ids,
-        notification_type,
-        listing.id,
-        now,
-        title=listing.title,
-        organisation_name=listing.organisation.name,
-    )
-
-
 def publish_listing_change(
     session: Session, listing: Listing, applicant_ids: Collection[UUID]
 ) -> None:
     """Refresh the open screens of `applicant_ids` and of the organisation's members."""
     user_ids = [*applicant_ids, *list_member_ids(session, listing.organisation_id)]
     publish_change(session, user_ids, ["listings", "applications"], listing.id)
-
-
-def _list_active_applicant_ids(session: Session, listing: Listing) -> Collection[UUID]:
-    return session.scalars(
-        select(Application.user_id).where(
-            Application.listing_id == listing.id, Application.status.in_(ACTIVE_STATUSES)
-        )
-    ).all()

@@ -13,8 +13,8 @@ from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.core.transactions import acquire_transaction_lock
 from damla.events.editing import remove_event
 from damla.events.models import Event
+from damla.listings.editing import remove_listing
 from damla.listings.models import Listing
-from damla.listings.service import remove_listing
 from damla.moderation.errors import ReportAlreadyResolvedError
 from damla.moderation.models import IS_OPEN, ContentReport, ContentReportStatus, ReportedItemType
 from damla.moderation.schemas import ContentReportCreate

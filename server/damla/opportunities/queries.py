@@ -1,5 +1,6 @@
 """Building blocks of listing and event reads, which select rows instead of ORM objects."""
 
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
@@ -7,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from damla.cities.models import City
 from damla.core.images import build_image_url
-from damla.core.pagination import AnyRow, AnySelect
+from damla.core.pagination import AnyRow, AnySelect, KeysetQuery
 from damla.core.search import match_search_query
 from damla.core.settings import Settings
 from damla.opportunities.models import Opportunity
@@ -74,3 +75,12 @@ def build_search_condition(
         match_search_query(model.search_vector, search_query),
         model.organisation_id.in_(organisation_ids),
     )
+
+
+def build_schedule_query(
+    model: type[Opportunity], statement: AnySelect, ended: bool | None, now: datetime
+) -> KeysetQuery:
+    """Latest start first, or earliest first when `ended` is False."""
+    if ended is not None:
+        statement = statement.where(model.end_at <= now if ended else model.end_at > now)
+    return KeysetQuery(statement, model.start_at, model.id, descending=ended is not False)

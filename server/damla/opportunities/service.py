@@ -10,6 +10,7 @@ from damla.accounts.models import User
 from damla.cities.models import City
 from damla.cities.service import get_city
 from damla.core.errors import FieldReason, InvalidFieldError
+from damla.core.images import delete_image_after_commit
 from damla.opportunities.models import Opportunity
 from damla.opportunities.schemas import OpportunityCreate, OpportunityUpdate
 
@@ -66,6 +67,11 @@ def update_opportunity(
     for name, value in columns.items():
         setattr(opportunity, name, value)
     return has_time_or_location_changed
+
+
+def replace_cover(session: Session, opportunity: Opportunity, cover_key: str | None) -> None:
+    delete_image_after_commit(session, opportunity.cover_key)
+    opportunity.cover_key = cover_key
 
 
 def _validate_future_end(end_at: datetime, now: datetime) -> None:

@@ -39,7 +39,7 @@ def list_managed_organisations(
 
 @router.get("/{organisation_id}")
 def get_managed_organisation(
-    membership: MembershipDep, session: SessionDep, settings: SettingsDep
+    membership: MembershipDep, settings: SettingsDep
 ) -> ManagedOrganisationResponse:
     return queries.build_managed_organisation_response(settings, membership)
 
@@ -63,14 +63,12 @@ async def upload_organisation_logo(
     settings: SettingsDep,
     gateways: GatewaysDep,
 ) -> OrganisationResponse:
-    delete_image_after_commit(session, gateways.storage, organisation.logo_key)
+    delete_image_after_commit(session, organisation.logo_key)
     organisation.logo_key = await store_image(gateways.storage, image)
     return await run_in_threadpool(queries.build_organisation_response, settings, organisation)
 
 
 @router.delete("/{organisation_id}/logo", status_code=204)
-def delete_organisation_logo(
-    organisation: OwnedOrganisationDep, session: SessionDep, gateways: GatewaysDep
-) -> None:
-    delete_image_after_commit(session, gateways.storage, organisation.logo_key)
+def delete_organisation_logo(organisation: OwnedOrganisationDep, session: SessionDep) -> None:
+    delete_image_after_commit(session, organisation.logo_key)
     organisation.logo_key = None

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 from damla.accounts.models import User
 from damla.core.images import build_image_url
 from damla.core.pagination import KeysetQuery, Page, PageParams
-from damla.core.search import build_search_query, match_search_query
+from damla.core.search import filter_by_search_text
 from damla.core.settings import Settings
 from damla.organisations.models import Invitation, MemberRole, Membership, Organisation
 from damla.organisations.schemas import (
@@ -18,18 +18,27 @@ from damla.organisations.schemas import (
     ManagedOrganisationResponse,
     MemberResponse,
     OrganisationResponse,
+    OrganisationSummary,
 )
+
+
+def build_organisation_summary(
+    settings: Settings, organisation: Organisation
+) -> OrganisationSummary:
+    return OrganisationSummary(
+        id=organisation.id,
+        name=organisation.name,
+        type=organisation.type,
+        logo_url=build_image_url(settings, organisation.logo_key),
+        verified=organisation.verified,
+    )
 
 
 def build_organisation_response(
     settings: Settings, organisation: Organisation
 ) -> OrganisationResponse:
     return OrganisationResponse(
-        id=organisation.id,
-        name=organisation.name,
-        type=organisation.type,
-        logo_url=build_image_url(settings, organisation.logo_key),
-        verified=organisation.verified,
+        **dict(build_organisation_summary(settings, organisation)),
         description=organisation.description,
         website_url=organisation.website_url,
         city=organisation.city.id,
@@ -100,8 +109,7 @@ def fetch_organisations_for_admin(
     )
     if verified is not None:
         statement = statement.where(Organisation.verified == verified)
-    if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(Organisation.search_vector, search_query))
+    statement = filter_by_search_text(statement, Organisation.search_vector, search_text)
     return KeysetQuery(statement, Organisation.created_at, Organisation.id).fetch_page(
         session,
         page,

@@ -22,7 +22,7 @@ MONTH_COUNT = 6
 
 def fetch_history(session: Session, organisation: Organisation, now: datetime) -> OverviewHistory:
     time_zone = ZoneInfo(organisation.city.time_zone)
-    months = list_recent_months(now.astimezone(time_zone).date(), MONTH_COUNT)
+    months = list_recent_months(organisation.city.get_local_date(now), MONTH_COUNT)
 
     def select_by_month(
         instant: SQLColumnExpression[Any], total: SQLColumnExpression[Any]

@@ -9,12 +9,12 @@ from sqlalchemy.orm import Session
 from damla.accounts import personal_data as accounts
 from damla.accounts.models import User
 from damla.blood import personal_data as blood
+from damla.blood.alerts import personal_data as alerts
 from damla.certificates import personal_data as certificates
 from damla.events import personal_data as events
 from damla.listings import personal_data as listings
 from damla.moderation import personal_data as moderation
 from damla.organisations import personal_data as organisations
-from damla.profile.mail_cursors import erase_mail_cursors
 
 # Below PostgreSQL's deadlock_timeout, so that the deletion restarts before another request fails.
 LOCK_TIMEOUT = "400ms"
@@ -25,7 +25,7 @@ ERASURE_STEPS = [
     events.erase_personal_data,
     listings.erase_personal_data,
     blood.erase_personal_data,
-    erase_mail_cursors,
+    alerts.erase_personal_data,
     certificates.erase_personal_data,
     moderation.erase_personal_data,
     organisations.erase_personal_data,

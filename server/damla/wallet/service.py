@@ -57,8 +57,7 @@ def build_volunteer_card(session: Session, user: User, now: datetime) -> PassCon
     language = user.locale
     impact = get_impact_summary(session, user.id, now)
     certificate_count = count_valid_certificates(session, user.id)
-    time_zone = user.city.time_zone if user.city else "UTC"
-    join_date = format_calendar_date(user.created_at, time_zone, language)
+    join_date = format_calendar_date(user.created_at, user.time_zone, language)
     return PassContent(
         holder_id=user.id,
         language=language,

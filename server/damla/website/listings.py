@@ -2,12 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
-from sqlalchemy.orm import joinedload
 
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.images import build_image_url
-from damla.listings.models import Listing
 from damla.listings.rules import get_apply_refusal
+from damla.listings.service import SELECT_PUBLISHED_LISTING
 from damla.website.pages import render_not_found_page, render_page
 
 router = APIRouter(include_in_schema=False)
@@ -17,10 +16,8 @@ router = APIRouter(include_in_schema=False)
 def show_listing_page(
     request: Request, session: SessionDep, settings: SettingsDep, now: NowDep, listing_id: UUID
 ) -> HTMLResponse:
-    listing = session.get(
-        Listing, listing_id, options=[joinedload(Listing.organisation), joinedload(Listing.city)]
-    )
-    if listing is None or listing.removed_at or not listing.organisation.verified:
+    listing = session.scalar(SELECT_PUBLISHED_LISTING, {"listing_id": listing_id})
+    if listing is None:
         return render_not_found_page(request)
     free_slot_count = listing.slots - listing.filled
     return render_page(

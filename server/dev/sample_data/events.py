@@ -1,11 +1,7 @@
 from datetime import datetime, timedelta
 from itertools import product
 
-from pydantic import BaseModel
-
 from damla.accounts.models import User
-from damla.core.languages import Language
-from damla.core.taxonomy import Category
 from damla.events.editing import create_event, update_event
 from damla.events.models import Event, EventStatus, Registration, RegistrationStatus
 from damla.events.schemas import EventCreate, EventUpdate
@@ -13,7 +9,11 @@ from damla.listings.event_link import link_listing_to_event
 from damla.saved_items.models import SavedItemType
 from damla.saved_items.service import add_saved_item
 from dev.sample_data.context import DEFAULT_CITY_ID, SeedContext, build_sample_id, load_records
-from dev.sample_data.listings import PUBLICATION_LEAD_TIME, PlaceRecord, ScheduleRecord
+from dev.sample_data.listings import (
+    PUBLICATION_LEAD_TIME,
+    OpportunityRecord,
+    ScheduleRecord,
+)
 
 EXTRA_ATTENDEE_COUNT = 100
 IMMINENT_EVENT_HOURS = 3
@@ -21,14 +21,7 @@ SAVED_BY_DENIZ = ["seed_swap", "long_table"]
 EVENT_KEYS_BY_LISTING_KEY = {"health_day": "health_day"}
 
 
-class EventRecord(BaseModel):
-    organisation: str
-    title: str
-    description: str
-    language: Language = Language.EN
-    city: str = DEFAULT_CITY_ID
-    category: Category
-    place: PlaceRecord
+class EventRecord(OpportunityRecord):
     # Without it, the event starts at the next full hour, so that its check-in is open.
     schedule: ScheduleRecord | None = None
     capacity: int
@@ -37,7 +30,6 @@ class EventRecord(BaseModel):
     # Deniz's index among the registrations.
     deniz_index: int | None = None
     is_cancelled: bool = False
-    points: int
 
 
 def seed_events(context: SeedContext) -> None:

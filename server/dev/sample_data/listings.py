@@ -4,9 +4,9 @@ from pydantic import BaseModel
 
 from damla.core.languages import Language
 from damla.core.taxonomy import Category, Skill
+from damla.listings.editing import create_listing
 from damla.listings.models import Listing
 from damla.listings.schemas import ListingCreate
-from damla.listings.service import create_listing
 from damla.saved_items.models import SavedItemType
 from damla.saved_items.service import add_saved_item
 from dev.sample_data.context import DEFAULT_CITY_ID, SeedContext, build_sample_id, load_records
@@ -27,20 +27,23 @@ class ScheduleRecord(BaseModel):
     hours: float
 
 
-class ListingRecord(BaseModel):
+class OpportunityRecord(BaseModel):
     organisation: str
     title: str
     description: str
     language: Language = Language.EN
     city: str = DEFAULT_CITY_ID
     category: Category
-    skills: list[Skill]
     place: PlaceRecord
+    points: int
+
+
+class ListingRecord(OpportunityRecord):
+    skills: list[Skill]
     schedule: ScheduleRecord
     slots: int
     # How many of the other volunteers hold a slot, in addition to Deniz and Leyla.
     accepted_count: int
-    points: int
 
 
 def load_listing_records() -> dict[str, ListingRecord]:

@@ -4,7 +4,7 @@ from damla.certificates.codes import format_verify_code
 from damla.certificates.errors import IssuerNotVerifiedError
 from damla.certificates.files import build_pdf_key
 from damla.certificates.jobs import enqueue_unrendered_certificates
-from damla.certificates.service import erase_certificate
+from damla.certificates.service import erase_certificate, mark_certificate_revoked
 from damla.core.file_deletion import delete_pending_files
 from damla.core.languages import Language
 from damla.gateways.errors import GatewayUnavailableError
@@ -93,6 +93,15 @@ def test_failed_file_deletion_is_retried(session, gateways, certificate, monkeyp
     assert gateways.storage.files != {}
 
     run_periodic_job(gateways, delete_pending_files)
+
+    assert gateways.storage.files == {}
+
+
+def test_revocation_deletes_the_stored_file(session, clock, gateways, certificate):
+    gateways.storage.save(build_pdf_key(certificate.id), b"pdf")
+
+    mark_certificate_revoked(session, certificate, clock.get_now())
+    session.commit()
 
     assert gateways.storage.files == {}
 

@@ -1,7 +1,7 @@
 import pytest
 
 from damla.listings.applications import decide_applications
-from damla.listings.models import ApplicationStatus
+from damla.listings.models import ApplicationStatus, ListingStatus
 from tests.checkin.helpers import EVENT_AWARD, NO_AWARD, get_award
 from tests.listings.factories import create_application, create_listing
 
@@ -77,4 +77,36 @@ def test_undo_passes_the_award_to_a_later_completion(
 
     undo_checkin()
 
+    assert get_award(session, attendee) == LISTING_AWARD
+
+
+def test_check_in_skips_a_cancelled_listing(accept_volunteer, create_payload, post_checkin):
+    application = accept_volunteer()
+    application.listing.status = ListingStatus.CANCELLED
+
+    post_checkin(create_payload()).raise_for_status()
+
+    assert application.status == "accepted"
+
+
+def test_undo_reopens_the_application_of_a_cancelled_listing(
+    accept_volunteer, create_payload, post_checkin, undo_checkin
+):
+    application = accept_volunteer()
+    post_checkin(create_payload()).raise_for_status()
+    application.listing.status = ListingStatus.CANCELLED
+
+    undo_checkin()
+
+    assert application.status == "accepted"
+
+
+def test_undo_works_after_the_organisation_loses_verification(
+    session, event, attendee, accept_volunteer, create_payload, post_checkin, undo_checkin
+):
+    complete_application(session, accept_volunteer())
+    post_checkin(create_payload()).raise_for_status()
+    event.organisation.verified = False
+
+    assert undo_checkin().status_code == 200
     assert get_award(session, attendee) == LISTING_AWARD

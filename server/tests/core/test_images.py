@@ -96,7 +96,7 @@ def test_unknown_image_is_not_found(client):
 def test_image_is_deleted_only_after_commit(session, gateways):
     gateways.storage.save("images/previous.png", b"content")
 
-    delete_image_after_commit(session, gateways.storage, "images/previous.png")
+    delete_image_after_commit(session, "images/previous.png")
 
     assert list(gateways.storage.files) == ["images/previous.png"]
     session.commit()

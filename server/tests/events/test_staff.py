@@ -41,12 +41,12 @@ def test_address_does_not_reveal_its_owner(user, add_staff):
     assert (staff["userId"], staff["displayName"]) == (None, None)
 
 
-def test_user_id_does_not_reveal_the_address(client, user, add_staff, staff_path, owner_headers):
+def test_user_id_reveals_only_the_first_name(client, user, add_staff, staff_path, owner_headers):
     add_staff(userId=str(user.id))
 
     [staff] = client.get(staff_path, headers=owner_headers).json()["items"]
 
-    assert (staff["displayName"], staff["email"]) == (user.display_name, None)
+    assert (staff["displayName"], staff["email"]) == ("Deniz", None)
 
 
 def test_unknown_user_is_refused(add_staff):

@@ -1,7 +1,7 @@
 import pytest
 
 from damla.giving.models import Brand
-from damla.organisations.models import MemberRole
+from damla.organisations.models import MemberRole, OrganisationType
 from tests.giving.factories import BRAND_SETTINGS, create_brand
 from tests.organisations.factories import create_member_headers
 from tests.responses import get_error, get_field_errors
@@ -65,6 +65,14 @@ def test_brands_can_be_filtered(client, session, brand, donor, query):
 def test_unverified_brand_is_invisible(brand, donor):
     brand.create_product()
     brand.organisation.verified = False
+
+    assert donor.list_items("/brands") == donor.list_items("/products") == []
+    assert donor.send_click(brand).status_code == 404
+
+
+def test_brand_of_an_organisation_verified_as_a_club_is_invisible(brand, donor):
+    brand.create_product()
+    brand.organisation.type = OrganisationType.CLUB
 
     assert donor.list_items("/brands") == donor.list_items("/products") == []
     assert donor.send_click(brand).status_code == 404

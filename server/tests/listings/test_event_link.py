@@ -2,8 +2,12 @@ import pytest
 
 from damla.certificates.models import Certificate
 from damla.events.models import Registration, RegistrationStatus
+from damla.listings.editing import remove_listing
+from damla.listings.models import ListingStatus
+from damla.notifications.types import NotificationType
 from tests.events.factories import create_event, create_registration
 from tests.listings.factories import build_listing_body, create_application, create_listing
+from tests.recipients import list_notified_user_ids
 from tests.responses import get_error, get_field_errors
 
 
@@ -35,6 +39,13 @@ def patch_listing(client, coordinator_headers):
     return lambda listing, **body: client.patch(
         f"/manage/listings/{listing.id}", json=body, headers=coordinator_headers
     )
+
+
+@pytest.fixture
+def cancel_event(client, event, coordinator_headers):
+    return lambda: client.patch(
+        f"/manage/events/{event.id}", json={"status": "cancelled"}, headers=coordinator_headers
+    ).raise_for_status()
 
 
 def test_listing_links_to_an_event_of_its_organisation(event, post_listing):
@@ -89,6 +100,36 @@ def test_cancelling_the_listing_releases_the_registration(
     patch_listing(accept_volunteer().listing, status="cancelled")
 
     assert get_registration_status() is RegistrationStatus.CANCELLED
+
+
+def test_removing_the_listing_releases_the_registration(
+    session, clock, accept_volunteer, get_registration_status
+):
+    remove_listing(session, accept_volunteer().listing, clock.get_now())
+
+    assert get_registration_status() is RegistrationStatus.CANCELLED
+
+
+def test_cancelling_the_event_cancels_its_listings(session, event, volunteer, cancel_event):
+    listing = create_listing(session, event.organisation, event=event)
+    create_application(session, listing, volunteer)
+
+    cancel_event()
+
+    assert listing.status is ListingStatus.CANCELLED
+    assert list_notified_user_ids(session, NotificationType.LISTING_CANCELLED) == [volunteer.id]
+
+
+def test_started_listing_of_a_cancelled_event_closes_and_can_be_completed(
+    clock, accept_volunteer, cancel_event, decide_application
+):
+    application = accept_volunteer()
+    clock.set(application.listing.start_at)
+
+    cancel_event()
+
+    assert application.listing.status is ListingStatus.CLOSED
+    assert decide_application(application, "completed").json()["status"] == "completed"
 
 
 def test_rejected_volunteer_keeps_their_own_seat(

@@ -1,5 +1,7 @@
 import pytest
 
+from damla.events.editing import remove_event
+from damla.listings.editing import remove_listing
 from damla.notifications.types import NotificationType
 from damla.organisations.members import list_member_ids
 from tests.accounts.factories import get_auth_headers
@@ -89,3 +91,16 @@ def test_removed_blood_request_leaves_the_inbox(client, session, remove_item):
     remove_item("blood_request", create_blood_request(session))
 
     assert list_inbox_item_ids(client, session, donor) == []
+
+
+@pytest.mark.parametrize(
+    ("create_item", "remove_item"), [(create_listing, remove_listing), (create_event, remove_event)]
+)
+def test_removal_deletes_the_public_cover_image(session, clock, gateways, create_item, remove_item):
+    gateways.storage.save("images/cover.jpeg", b"image")
+    item = create_item(session, cover_key="images/cover.jpeg")
+
+    remove_item(session, item, clock.get_now())
+    session.commit()
+
+    assert (item.cover_key, gateways.storage.files) == (None, {})

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.accounts.factories import create_user
-from tests.blood.factories import create_blood_request
+from tests.blood.factories import create_blood_request, create_blood_response
 from tests.listings.factories import get_relative_time
 
 
@@ -40,3 +40,12 @@ def test_suspension_removes_open_blood_requests(client, session, headers, admin_
     client.put(f"/admin/users/{request.creator_id}/suspension", headers=admin_headers)
 
     assert client.get(f"/blood-requests/{request.id}", headers=headers).status_code == 404
+
+
+def test_suspension_withdraws_the_users_blood_responses(client, session, admin_headers):
+    request = create_blood_request(session)
+    donor_id = create_blood_response(session, request).user_id
+
+    client.put(f"/admin/users/{donor_id}/suspension", headers=admin_headers)
+
+    assert request.responder_count == 0

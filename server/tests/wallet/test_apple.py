@@ -1,10 +1,11 @@
 import json
 import subprocess
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from hashlib import sha1
 from io import BytesIO
 from zipfile import ZipFile
 
+from damla.cities.service import get_city
 from damla.core.languages import Language
 from tests.accounts.factories import create_user
 from tests.impact.factories import create_scored_user
@@ -104,6 +105,20 @@ def test_ticket_uses_holder_language_and_event_time_zone(request_ticket, registr
     fields = list_fields(request_ticket("apple"), "eventTicket")
 
     assert {"key": "start", "label": "Başlangıç", "value": "12 Haziran 2026, 10:00"} in fields
+
+
+def test_berlin_ticket_shows_local_summer_time(session, request_ticket, registration):
+    event = registration.event
+    event.city = get_city(session, "berlin-de")
+    event.start_at = datetime(2027, 7, 10, 7, tzinfo=UTC)
+    event.end_at = datetime(2027, 7, 10, 9, tzinfo=UTC)
+
+    values = {
+        field["key"]: field["value"]
+        for field in list_fields(request_ticket("apple"), "eventTicket")
+    }
+
+    assert values["start"] == "10 July 2027, 09:00"
 
 
 def test_ticket_omits_location_that_is_only_city_centre(request_ticket, registration):

@@ -4,10 +4,10 @@ from uuid import UUID
 from damla.blood.alerts.unsubscribe import build_unsubscribe_url
 from damla.blood.formatting import format_blood_type
 from damla.blood.models import BloodRequest
-from damla.blood.queries import build_share_url
 from damla.core.formatting import format_calendar_date, format_time_of_day
 from damla.core.languages import Language
 from damla.core.settings import Settings
+from damla.core.share_urls import build_share_url
 from damla.core.templates import MailAction, MailContent, render_mail
 from damla.core.translations import translate
 from damla.gateways.mail import MailMessage
@@ -18,6 +18,7 @@ def build_alert_mail(
 ) -> MailMessage:
     t = partial(translate, language)
     city = request.city
+    share_url = build_share_url(settings, "blood-request", request.id)
     unsubscribe_url = build_unsubscribe_url(user_id, language, settings)
     heading = t(
         "alerts:mail.heading",
@@ -37,7 +38,7 @@ def build_alert_mail(
             ),
             t("alerts:mail.match"),
         ],
-        action=MailAction(t("alerts:mail.action"), build_share_url(settings, request.id)),
+        action=MailAction(t("alerts:mail.action"), share_url),
         footnote=t("alerts:mail.footnote"),
         footnote_link=MailAction(t("alerts:mail.unsubscribe"), unsubscribe_url),
     )

@@ -6,6 +6,7 @@ from damla.accounts import blocks
 from damla.accounts.blocks import BlockedUserResponse
 from damla.accounts.dependencies import CurrentUserDep
 from damla.accounts.users import get_user
+from damla.blood.responses import withdraw_open_responses
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.pagination import Page, PageParamsDep
 
@@ -24,6 +25,8 @@ def list_blocked_users(
 def block_user(user_id: UUID, session: SessionDep, user: CurrentUserDep, now: NowDep) -> None:
     """Hide this user's blood requests and alerts from the caller. The user is not told."""
     blocks.block_user(session, user, get_user(session, user_id), now)
+    # The caller can no longer open those requests, so could not withdraw later.
+    withdraw_open_responses(session, user.id, now, creator_id=user_id)
 
 
 @router.delete("/{user_id}", status_code=204)

@@ -8,7 +8,7 @@ from damla.accounts.models import User
 from damla.blood.alerts.models import AlertDelivery
 
 
-def erase_mail_cursors(session: Session, user_id: UUID, _now: datetime) -> None:
+def erase_personal_data(session: Session, user_id: UUID, _now: datetime) -> None:
     """Replace `user_id` in blood alert mail cursors by the preceding id: the same position."""
     preceding_id = select(User.id).where(User.id < user_id).order_by(User.id.desc()).limit(1)
     session.execute(
