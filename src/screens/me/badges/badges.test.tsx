@@ -1,20 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { createServer } from '../../../../dev/testing/createServer';
-import {
-  pressButton,
-  advanceTimers,
-} from '../../../../dev/testing/interactions';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import {
   addImpactRoutes,
   createBadge,
   createEarnedBadge,
 } from '../../../../dev/testing/routes/impact';
-import {
-  CELEBRATION_DELAY_MS,
-  CELEBRATION_DURATION_MS,
-} from './useBadgeCelebration';
+import { CELEBRATION_DELAY_MS } from './useBadgeCelebration';
 
 function renderWithBadges(routeName, params, badges) {
   const server = createServer();
@@ -74,16 +69,12 @@ describe('celebration', () => {
 
   /** The first interval delivers the responses, and the second starts the celebration. */
   async function waitPastDelay() {
-    await advanceTimers(CELEBRATION_DELAY_MS);
-    await advanceTimers(CELEBRATION_DELAY_MS);
+    await act(() => setTimeout(CELEBRATION_DELAY_MS + 100));
+    await act(() => setTimeout(CELEBRATION_DELAY_MS + 100));
   }
-
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   test('opens the badge when pressed', async () => {
     const { server } = await renderTab('Me');
-    await waitPastDelay();
 
     await pressButton(/You earned a badge/);
 
@@ -93,14 +84,15 @@ describe('celebration', () => {
   });
 
   test('displays several badges in turn', async () => {
-    await renderTab('Me', ['first_step', 'lifeline'].map(createNewBadge));
-    await waitPastDelay();
+    const { runtime } = await renderTab(
+      'Me',
+      ['first_step', 'lifeline'].map(createNewBadge),
+    );
 
-    await advanceTimers(CELEBRATION_DURATION_MS);
-    await waitPastDelay();
+    await pressButton(runtime.i18n.t('me:badges.dismiss'));
 
     expect(
-      screen.getByRole('button', { name: /You earned a badge/ }),
+      await screen.findByRole('button', { name: /You earned a badge/ }),
     ).toHaveTextContent(/Lifeline/);
   });
 
@@ -113,9 +105,10 @@ describe('celebration', () => {
   });
 
   test('is postponed while the app is in the background', async () => {
-    const { server } = await renderTab('Me');
-
+    const { server } = await renderTab('Discover');
     await act(async () => focusManager.setFocused(false));
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Me' }));
     await waitPastDelay();
 
     expect(server.getRequests('POST', CELEBRATION_URL)).toEqual([]);
