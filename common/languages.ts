@@ -39,5 +39,3 @@ export function findBestLanguage(languageTags: readonly string[]): Language {
   const codes = languageTags.map(tag => tag.split('-')[0].toLowerCase());
   return codes.find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
-
-export const TRANSLATED_LANGUAGES = LANGUAGE_CODES;

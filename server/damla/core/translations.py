@@ -55,7 +55,3 @@ def _find_message(language: Language, key: str, count: int | Decimal | None) -> 
     # CLDR rules count visible fraction digits, so Decimal("1.00") alone would select "other".
     plural_form = Locale(language).plural_form(Decimal(count).normalize())
     return catalogue.get(f"{key}_{plural_form}") or catalogue.get(key)
-
-
-def resolve_language(language: Language) -> Language:
-    return language
