@@ -15,18 +15,25 @@ const phoneProjects: Project<ProjectOptions>[] = [
   { name: 'russian', use: { locale: 'ru', viewport: SMALL_VIEWPORT } },
 ];
 
-const panelProjects: Project[] = [
-  { name: 'panel-light', use: { viewport: DESKTOP_VIEWPORT } },
+const panelProjects: Project<ProjectOptions>[] = [
+  {
+    name: 'panel-light',
+    use: { viewport: DESKTOP_VIEWPORT, shouldRunAxe: true },
+  },
   {
     name: 'panel-dark',
-    use: { viewport: DESKTOP_VIEWPORT, colorScheme: 'dark' },
+    use: {
+      viewport: DESKTOP_VIEWPORT,
+      colorScheme: 'dark',
+      shouldRunAxe: true,
+    },
   },
   { name: 'panel-arabic', use: { viewport: DESKTOP_VIEWPORT, locale: 'ar' } },
   {
     name: 'panel-tablet',
     use: {
       viewport: { width: 820, height: 1180 },
-      locale: 'tr',
+      locale: 'de',
       hasTouch: true,
     },
   },

@@ -2,7 +2,7 @@ import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { Skeleton } from '@mantine/core';
 import type { ReactNode } from 'react';
 import classes from './PaginatedRows.module.css';
-import { PaginationFooter } from './PaginatedTable';
+import { PaginationFooter } from './PaginationFooter';
 
 interface PaginatedRowsProps<Item> {
   query: PaginatedQuery<Item>;

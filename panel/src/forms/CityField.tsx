@@ -4,12 +4,12 @@ import { Combobox, Text, TextInput, useCombobox } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MapPin } from 'lucide-react';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listCitiesOptions } from '../api/generated/@tanstack/react-query.gen';
 import { type SelectedCity, selectedCitySchema } from './citySchema';
-import { type FieldProps, useFieldProps } from './useFieldProps';
+import { type FieldBinding, useFieldProps } from './useFieldProps';
 
 const SEARCH_DEBOUNCE_MS = 200;
 const RESULT_COUNT = 6;
@@ -17,8 +17,7 @@ const RESULT_COUNT = 6;
 export function CityField<Values extends FieldValues, Output>({
   control,
   name,
-  disabled,
-}: FieldProps<Values, Output, { disabled?: boolean }>) {
+}: FieldBinding<Values, Output>) {
   const { t } = useTranslation('components');
   const getErrorMessage = useErrorMessage();
   const locale = useLanguage();
@@ -38,6 +37,14 @@ export function CityField<Values extends FieldValues, Output>({
     ? getErrorMessage(citiesQuery.error)
     : t(citiesQuery.isPending ? 'loading' : 'city.empty');
 
+  // Enter then picks the best match, instead of submitting the form.
+  const { selectFirstOption } = combobox;
+  useEffect(() => {
+    if (q) {
+      selectFirstOption();
+    }
+  }, [q, citiesQuery.data, selectFirstOption]);
+
   function selectCity(cityId: string): void {
     onChange(selectedCitySchema.parse(cities.find(city => city.id === cityId)));
     combobox.closeDropdown();
@@ -52,7 +59,6 @@ export function CityField<Values extends FieldValues, Output>({
           label={t('city.label')}
           placeholder={t('city.placeholder')}
           leftSection={<MapPin />}
-          disabled={disabled}
           error={error}
           value={searchText ?? selectedCity?.name ?? ''}
           onChange={event => {

@@ -17,7 +17,6 @@ export function TimeField<Values extends FieldValues, Output>({
       {...fieldProps}
       label={label}
       leftSection={<Clock />}
-
       inputMode="numeric"
       autoComplete="off"
       onBlur={() => fieldProps.onChange(normalizeTimeText(fieldProps.value))}

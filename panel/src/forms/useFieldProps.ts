@@ -6,7 +6,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-interface FieldBinding<Values extends FieldValues, Output> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -1,5 +1,4 @@
 import { Checkbox, Group } from '@mantine/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -14,6 +13,7 @@ import { FormDialog } from '../../forms/FormDialog';
 import { TextAreaField } from '../../forms/TextAreaField';
 import { useApiForm } from '../../forms/useApiForm';
 import { useFieldProps } from '../../forms/useFieldProps';
+import { useNewItemId } from '../../forms/useNewItemId';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
   getKind,
@@ -32,8 +32,7 @@ export function AnnouncementDialog({
 }) {
   const { t } = useTranslation('announcements');
   const { formatNumber } = useFormatters();
-  // Sending again after a timeout repeats this id, so nobody is notified twice.
-  const [id] = useState(() => crypto.randomUUID());
+  const id = useNewItemId();
   const options = listRecipientOptions(opportunity);
   const form = useApiForm({
     schema: zAnnouncementCreate.extend({

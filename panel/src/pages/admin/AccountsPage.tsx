@@ -49,7 +49,7 @@ function SuspensionMenu({ user }: { user: AdminUserResponse }) {
 
 export function AccountsPage() {
   const { t } = useTranslation(['admin', 'shell']);
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
   const [filter, setFilter] = useUrlFilter(FILTERS);
   const [searchText, setSearchText] = useState('');
   const suspended = filter === 'suspended' ? true : undefined;
@@ -63,7 +63,7 @@ export function AccountsPage() {
     },
     {
       header: t('registered'),
-      renderCell: user => formatRelativeTime(user.createdAt),
+      renderCell: user => formatElapsedTime(user.createdAt),
     },
     {
       header: t('accounts.status'),

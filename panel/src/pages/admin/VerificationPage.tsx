@@ -22,7 +22,7 @@ const FILTERS = ['waiting', 'verified'] as const;
 
 function useOrganisationColumns(): Column<AdminOrganisationResponse>[] {
   const { t } = useTranslation(['admin', 'common']);
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
 
   return [
     {
@@ -68,7 +68,7 @@ function useOrganisationColumns(): Column<AdminOrganisationResponse>[] {
     {
       header: t('registered'),
       isSecondary: true,
-      renderCell: ({ createdAt }) => formatRelativeTime(createdAt),
+      renderCell: ({ createdAt }) => formatElapsedTime(createdAt),
     },
     {
       renderCell: organisation => (

@@ -25,7 +25,7 @@ export function ReportedItemCell({ item }: { item: ReportedItem }) {
 
 export function ReasonCell({ report }: { report: ContentReportResponse }) {
   const { t } = useTranslation(['admin', 'common']);
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
 
   return (
     <Stack gap={4} py={4} maw={360}>
@@ -35,7 +35,7 @@ export function ReasonCell({ report }: { report: ContentReportResponse }) {
       {report.details && <UserText text={report.details} />}
       <Text size="xs" c="dimmed">
         <bdi>{report.reporterName ?? t('reports.deletedAccount')}</bdi> ·{' '}
-        {formatRelativeTime(report.createdAt)}
+        {formatElapsedTime(report.createdAt)}
       </Text>
     </Stack>
   );

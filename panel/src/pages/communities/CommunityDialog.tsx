@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import {
   type CommunityResponse,
   createCommunity,
@@ -12,6 +10,7 @@ import { FormDialog } from '../../forms/FormDialog';
 import { TextAreaField } from '../../forms/TextAreaField';
 import { TextField } from '../../forms/TextField';
 import { useApiForm } from '../../forms/useApiForm';
+import { useNewItemId } from '../../forms/useNewItemId';
 import { useOrganisation } from '../../session/useOrganisation';
 
 interface CommunityDialogProps {
@@ -23,7 +22,7 @@ interface CommunityDialogProps {
 export function CommunityDialog({ community, onClose }: CommunityDialogProps) {
   const { t } = useTranslation('communities');
   const organisation = useOrganisation();
-  const [newCommunityId] = useState(() => createUuid());
+  const newCommunityId = useNewItemId();
   const mode = community ? 'edit' : 'create';
   const form = useApiForm({
     schema: zCommunityCreate.omit({ id: true }),

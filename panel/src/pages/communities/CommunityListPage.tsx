@@ -12,6 +12,7 @@ import { NameCell } from '../../components/NameCell';
 import { PageHeader } from '../../components/PageHeader';
 import { PaginatedTable } from '../../components/PaginatedTable';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useFullDate } from '../../i18n/useFullDate';
 import {
   useOrganisation,
   useOrganisationPath,
@@ -20,8 +21,9 @@ import { CommunityDialog } from './CommunityDialog';
 
 export function CommunityListPage() {
   const { t } = useTranslation(['communities', 'shell', 'common']);
-  const { formatCalendarDate, formatNumber } = useFormatters();
-  const { id, timeZone, verified } = useOrganisation();
+  const { formatNumber } = useFormatters();
+  const formatFullDate = useFullDate();
+  const { id, verified } = useOrganisation();
   const getPath = useOrganisationPath();
   const [isCreating, creationDialog] = useDisclosure();
   const communitiesQuery = usePaginatedQuery(
@@ -52,8 +54,7 @@ export function CommunityListPage() {
     {
       header: t('created'),
       isSecondary: true,
-      renderCell: community =>
-        formatCalendarDate(community.createdAt, timeZone, 'full'),
+      renderCell: community => formatFullDate(community.createdAt),
     },
   ];
 

@@ -13,13 +13,11 @@ import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { NameCell } from '../../components/NameCell';
 import { PaginatedTable } from '../../components/PaginatedTable';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useOrganisation } from '../../session/useOrganisation';
+import { useFullDate } from '../../i18n/useFullDate';
 
 export function CommunityMemberTable({ communityId }: { communityId: string }) {
   const { t } = useTranslation('communities');
-  const { formatCalendarDate } = useFormatters();
-  const { timeZone } = useOrganisation();
+  const formatFullDate = useFullDate();
   const path = { community_id: communityId };
   const membersQuery = usePaginatedQuery(
     listCommunityMembersInfiniteOptions({ path }),
@@ -49,8 +47,7 @@ export function CommunityMemberTable({ communityId }: { communityId: string }) {
     },
     {
       header: t('members.joined'),
-      renderCell: member =>
-        formatCalendarDate(member.joinedAt, timeZone, 'full'),
+      renderCell: member => formatFullDate(member.joinedAt),
     },
     {
       renderCell: member => (

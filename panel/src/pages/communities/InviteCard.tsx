@@ -1,7 +1,8 @@
-import { Button, CopyButton, Stack, Text } from '@mantine/core';
-import { Check, Copy, RefreshCw } from 'lucide-react';
+import { Button, Stack, Text } from '@mantine/core';
+import { RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { type CommunityResponse, rotateJoinCode } from '../../api/generated';
+import { ClipboardButton } from '../../components/ClipboardButton';
 import { openConfirmDialog } from '../../components/confirmDialog';
 import { QrCode } from '../../components/QrCode';
 import { SectionCard } from '../../components/SectionCard';
@@ -38,13 +39,11 @@ export function InviteCard({ community }: { community: CommunityResponse }) {
             {community.joinCode}
           </Text>
         </Stack>
-        <CopyButton value={community.inviteUrl}>
-          {({ copied, copy }) => (
-            <Button leftSection={copied ? <Check /> : <Copy />} onClick={copy}>
-              {t(copied ? 'invite.copied' : 'invite.copy')}
-            </Button>
-          )}
-        </CopyButton>
+        <ClipboardButton
+          value={community.inviteUrl}
+          label={t('invite.copy')}
+          copiedLabel={t('invite.copied')}
+        />
         <Button
           variant="default"
           leftSection={<RefreshCw />}

@@ -1,6 +1,4 @@
 import { useLanguage } from '@damla/common/useLanguage';
-import { Button } from '@mantine/core';
-import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import {
   type CheckinAttendee,
@@ -9,7 +7,7 @@ import {
 } from '../../api/generated';
 import { AnnouncementButton } from '../../components/announcements/AnnouncementButton';
 import { OpportunityHeader } from '../../components/opportunities/OpportunityHeader';
-import { useDownload } from '../../files/useDownload';
+import { DownloadButton } from '../../files/DownloadButton';
 import { NameBadgeButton } from './badges/NameBadgeButton';
 
 interface EventHeaderProps {
@@ -20,19 +18,7 @@ interface EventHeaderProps {
 export function EventHeader({ event, attendees }: EventHeaderProps) {
   const { t } = useTranslation('eventDay');
   const language = useLanguage();
-  const download = useDownload();
-
-  function downloadCsv(): void {
-    download.mutate({
-      fileName: 'attendees.csv',
-      sendRequest: options =>
-        exportAttendees({
-          ...options,
-          path: { event_id: event.id },
-          query: { language },
-        }),
-    });
-  }
+  const path = { event_id: event.id };
 
   return (
     <OpportunityHeader
@@ -41,14 +27,13 @@ export function EventHeader({ event, attendees }: EventHeaderProps) {
       actions={
         <>
           <NameBadgeButton eventId={event.id} attendees={attendees} />
-          <Button
-            variant="default"
-            leftSection={<Download />}
-            loading={download.isPending}
-            onClick={downloadCsv}
-          >
-            {t('export')}
-          </Button>
+          <DownloadButton
+            label={t('export')}
+            fileName="attendees.csv"
+            sendRequest={options =>
+              exportAttendees({ ...options, path, query: { language } })
+            }
+          />
           <AnnouncementButton opportunity={event} />
         </>
       }

@@ -1,10 +1,11 @@
-import { Button } from '@mantine/core';
+import { Button, Paper } from '@mantine/core';
 import { Store } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import type { ManagedBrandResponse } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
 import { QueryContent } from '../../components/QueryContent';
 import { useOrganisationPath } from '../../session/useOrganisation';
 import { useBrand } from './useBrand';
@@ -15,20 +16,28 @@ export function BrandContent({
 }: {
   children: (brand: ManagedBrandResponse) => ReactNode;
 }) {
-  const { t } = useTranslation('giving');
+  const { t } = useTranslation(['giving', 'shell']);
   const getPath = useOrganisationPath();
   const brandQuery = useBrand();
   const setupState = (
-    <EmptyState
-      icon={Store}
-      title={t('brand.setupTitle')}
-      message={t('brand.setupMessage')}
-      action={
-        <Button component={Link} to={getPath('brand')}>
-          {t('brand.setupAction')}
-        </Button>
-      }
-    />
+    <>
+      <PageHeader
+        title={t('shell:pages.brand')}
+        description={t('brand.description')}
+      />
+      <Paper withBorder>
+        <EmptyState
+          icon={Store}
+          title={t('brand.setupTitle')}
+          message={t('brand.setupMessage')}
+          action={
+            <Button component={Link} to={getPath('brand')}>
+              {t('brand.setupAction')}
+            </Button>
+          }
+        />
+      </Paper>
+    </>
   );
 
   return (

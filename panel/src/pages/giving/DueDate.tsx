@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useFullDate } from './useFullDate';
+import { useFullDate } from '../../i18n/useFullDate';
 
 export function DueDate({ dueAt }: { dueAt: string }) {
   const { t } = useTranslation('giving');

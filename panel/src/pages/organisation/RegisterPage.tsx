@@ -1,13 +1,12 @@
 import { Paper } from '@mantine/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { v4 as createUuid } from 'uuid';
 import { registerOrganisation } from '../../api/generated';
 import { PageHeader } from '../../components/PageHeader';
 import { SplitLayout } from '../../components/SplitLayout';
 import { Form } from '../../forms/Form';
 import { useApiForm } from '../../forms/useApiForm';
+import { useNewItemId } from '../../forms/useNewItemId';
 import { getOrganisationPath } from '../../session/useOrganisation';
 import { useSession } from '../../session/useSession';
 import { ProfileFields } from './ProfileFields';
@@ -18,8 +17,7 @@ export function RegisterPage() {
   const { t } = useTranslation('organisation');
   const { user } = useSession();
   const navigate = useNavigate();
-  // A retry after a timeout sends the same id, and so creates no duplicate.
-  const [id] = useState(() => createUuid());
+  const id = useNewItemId();
   const form = useApiForm({
     schema: profileSchema,
     defaultValues: {

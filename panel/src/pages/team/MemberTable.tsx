@@ -7,15 +7,15 @@ import { AccountCell } from '../../components/AccountCell';
 import type { Column } from '../../components/DataTable';
 import { NoResultsState } from '../../components/NoResultsState';
 import { PaginatedTable } from '../../components/PaginatedTable';
-import { useFormatters } from '../../i18n/useFormatters';
+import { useFullDate } from '../../i18n/useFullDate';
 import { useOrganisation } from '../../session/useOrganisation';
 import { MemberMenu } from './MemberMenu';
 import { RoleTag } from './RoleTag';
 
 export function MemberTable({ toolbar }: { toolbar: ReactNode }) {
   const { t } = useTranslation('team');
-  const { formatCalendarDate } = useFormatters();
-  const { id, timeZone } = useOrganisation();
+  const formatFullDate = useFullDate();
+  const { id } = useOrganisation();
   const membersQuery = usePaginatedQuery(
     listMembersInfiniteOptions({ path: { organisation_id: id } }),
   );
@@ -27,8 +27,7 @@ export function MemberTable({ toolbar }: { toolbar: ReactNode }) {
     { header: t('role'), renderCell: member => <RoleTag role={member.role} /> },
     {
       header: t('members.joined'),
-      renderCell: member =>
-        formatCalendarDate(member.createdAt, timeZone, 'full'),
+      renderCell: member => formatFullDate(member.createdAt),
     },
     { renderCell: member => <MemberMenu member={member} /> },
   ];

@@ -3,7 +3,7 @@ import {
   filterAttendees,
   searchAttendees,
 } from '@damla/common/checkin/attendeeFilters';
-import { Divider, Group, Paper, Skeleton } from '@mantine/core';
+import { Skeleton } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import { NoResultsState } from '../../../components/NoResultsState';
 import { QueryContent } from '../../../components/QueryContent';
 import { SearchField } from '../../../components/SearchField';
+import { TableCard } from '../../../components/TableCard';
 import { useUrlFilter } from '../../../components/useUrlFilter';
 import { AttendeeTable } from './AttendeeTable';
 
@@ -70,22 +71,22 @@ export function AttendeeCard({ event, query }: AttendeeCardProps) {
   }
 
   return (
-    <Paper withBorder style={cardStyle}>
-      <Group justify="space-between" gap="xs" px="md" py="sm" mih={68}>
-        <FilterChips options={options} value={group} onChange={setGroup} />
-        <SearchField
-          label={t('attendees.search')}
-          onSearch={setSearchText}
-          debounceMs={0}
-          width={190}
-        />
-      </Group>
-      <Divider />
+    <TableCard
+      toolbar={
+        <>
+          <FilterChips options={options} value={group} onChange={setGroup} />
+          <SearchField
+            label={t('attendees.search')}
+            onSearch={setSearchText}
+            debounceMs={0}
+            width={190}
+          />
+        </>
+      }
+    >
       <QueryContent query={query} skeleton={<Skeleton h={464} radius={0} />}>
         {renderContent}
       </QueryContent>
-    </Paper>
+    </TableCard>
   );
 }
-
-const cardStyle = { overflow: 'hidden' };

@@ -10,8 +10,8 @@ import { openConfirmDialog } from '../../../components/confirmDialog';
 import { InfoRow } from '../../../components/InfoRow';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { SectionCard } from '../../../components/SectionCard';
+import { useFullDate } from '../../../i18n/useFullDate';
 import { useOrganisation } from '../../../session/useOrganisation';
-import { useFullDate } from '../useFullDate';
 import { CopyableCode } from './CopyableCode';
 
 export function ApiKeyCard({ brand }: { brand: ManagedBrandResponse | null }) {

@@ -1,6 +1,6 @@
-import { Button, Code, CopyButton, Stack } from '@mantine/core';
-import { Check, Copy } from 'lucide-react';
+import { Code, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { ClipboardButton } from '../../../components/ClipboardButton';
 
 export function CopyableCode({ code }: { code: string }) {
   const { t } = useTranslation('giving');
@@ -10,17 +10,11 @@ export function CopyableCode({ code }: { code: string }) {
       <Code block dir="ltr" w="100%" p="sm" style={codeStyle}>
         {code}
       </Code>
-      <CopyButton value={code}>
-        {({ copied, copy }) => (
-          <Button
-            variant="light"
-            leftSection={copied ? <Check /> : <Copy />}
-            onClick={copy}
-          >
-            {t(copied ? 'copied' : 'copy')}
-          </Button>
-        )}
-      </CopyButton>
+      <ClipboardButton
+        value={code}
+        label={t('copy')}
+        copiedLabel={t('copied')}
+      />
     </Stack>
   );
 }

@@ -7,10 +7,10 @@ import type { ManagedDonationResponse } from '../../../api/generated';
 import type { Column } from '../../../components/DataTable';
 import { NameCell } from '../../../components/NameCell';
 import { StatusTag } from '../../../components/StatusTag';
+import { useFullDate } from '../../../i18n/useFullDate';
 import { useOrganisationPath } from '../../../session/useOrganisation';
 import { DueDate } from '../DueDate';
 import { MoneyText } from '../MoneyText';
-import { useFullDate } from '../useFullDate';
 
 export function useDonationColumns(
   isBrand: boolean,

@@ -1,6 +1,5 @@
 import { isolateText } from '@damla/common/bidi';
 import { Landmark } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type BalanceResponse, createPayout } from '../../../api/generated';
 import { zPayoutCreate } from '../../../api/generated/zod.gen';
@@ -9,6 +8,7 @@ import { showSuccessToast } from '../../../components/showToast';
 import { FormDialog } from '../../../forms/FormDialog';
 import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
+import { useNewItemId } from '../../../forms/useNewItemId';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useOrganisation } from '../../../session/useOrganisation';
 
@@ -24,7 +24,7 @@ export function PayoutDialog({
   const { t } = useTranslation('giving');
   const { formatMoney } = useFormatters();
   const path = { organisation_id: useOrganisation().id };
-  const [id] = useState(() => crypto.randomUUID());
+  const id = useNewItemId();
   const { ngoId, ngoName, amount, currency, lastEntryId } = balance;
   const form = useApiForm({
     schema: payoutSchema,

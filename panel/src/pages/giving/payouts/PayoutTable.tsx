@@ -9,12 +9,12 @@ import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { NameCell } from '../../../components/NameCell';
 import { PaginatedTable } from '../../../components/PaginatedTable';
+import { useFullDate } from '../../../i18n/useFullDate';
 import {
   useOrganisation,
   useOrganisationPath,
 } from '../../../session/useOrganisation';
 import { MoneyText } from '../MoneyText';
-import { useFullDate } from '../useFullDate';
 import { PayoutAction } from './PayoutAction';
 import { PayoutStatusTag } from './PayoutStatusTag';
 

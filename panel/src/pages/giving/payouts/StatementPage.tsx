@@ -1,21 +1,19 @@
 import { isolateText } from '@damla/common/bidi';
-import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
-import { exportStatement, type PayoutResponse } from '../../../api/generated';
+import { exportStatement } from '../../../api/generated';
 import { getPayoutOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { PageHeader } from '../../../components/PageHeader';
 import { QueryContent } from '../../../components/QueryContent';
 import { StatisticsCard } from '../../../components/StatisticsCard';
-import { useDownload } from '../../../files/useDownload';
+import { DownloadButton } from '../../../files/DownloadButton';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useFullDate } from '../../../i18n/useFullDate';
 import {
   useOrganisation,
   useOrganisationPath,
 } from '../../../session/useOrganisation';
-import { useFullDate } from '../useFullDate';
 import { PayoutAction } from './PayoutAction';
 import { PayoutStatusTag } from './PayoutStatusTag';
 import { StatementTable } from './StatementTable';
@@ -26,17 +24,9 @@ export function StatementPage() {
   const { formatMoney } = useFormatters();
   const formatFullDate = useFullDate();
   const getPath = useOrganisationPath();
-  const download = useDownload();
   const { id, type } = useOrganisation();
   const path = { organisation_id: id, payout_id: payoutId };
   const payoutQuery = useQuery(getPayoutOptions({ path }));
-
-  function downloadStatement({ bankReference }: PayoutResponse): void {
-    download.mutate({
-      fileName: `${t('statement.title')} ${bankReference}.csv`,
-      sendRequest: options => exportStatement({ ...options, path }),
-    });
-  }
 
   return (
     <QueryContent query={payoutQuery}>
@@ -56,14 +46,11 @@ export function StatementPage() {
             tag={<PayoutStatusTag payout={payout} />}
             actions={
               <>
-                <Button
-                  variant="default"
-                  leftSection={<Download />}
-                  loading={download.isPending}
-                  onClick={() => downloadStatement(payout)}
-                >
-                  {t('statement.download')}
-                </Button>
+                <DownloadButton
+                  label={t('statement.download')}
+                  fileName={`${t('statement.title')} ${payout.bankReference}.csv`}
+                  sendRequest={options => exportStatement({ ...options, path })}
+                />
                 {type === 'ngo' && <PayoutAction payout={payout} />}
               </>
             }

@@ -11,9 +11,9 @@ import type { Column } from '../../../components/DataTable';
 import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { StatusTag } from '../../../components/StatusTag';
+import { useFullDate } from '../../../i18n/useFullDate';
 import { useOrganisation } from '../../../session/useOrganisation';
 import { MoneyText } from '../MoneyText';
-import { useFullDate } from '../useFullDate';
 
 const SHORT_ID_LENGTH = 8;
 

@@ -15,7 +15,7 @@ export function useApplicantColumns({
   hasListingColumn: boolean;
 }): Column<Application>[] {
   const { t } = useTranslation(['applicants', 'opportunities', 'common']);
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
   const listingColumn: Column<Application> = {
     header: t('opportunities:listings.name'),
     renderCell: ({ listing }) => (
@@ -39,7 +39,7 @@ export function useApplicantColumns({
           </StatusTag>
           {status === 'pending' && (
             <Text size="xs" c="dimmed">
-              {formatRelativeTime(appliedAt)}
+              {formatElapsedTime(appliedAt)}
             </Text>
           )}
         </Stack>
