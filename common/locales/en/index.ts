@@ -13,6 +13,7 @@ export { default as listings } from './listings.json';
 export { default as moderation } from './moderation.json';
 export { default as notifications } from './notifications.json';
 export { default as organisations } from './organisations.json';
+export { default as resources } from './resources.json';
 export { default as taxonomy } from './taxonomy.json';
 export { default as wallet } from './wallet.json';
 export { default as weather } from './weather.json';

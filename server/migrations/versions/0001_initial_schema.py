@@ -56,6 +56,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_token_revocations")),
     )
     op.create_table(
+        "platform_totals",
+        sa.Column("dimension", sa.String(length=40), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("city_name", sa.Text(), nullable=True),
+        sa.Column("volunteer_count", sa.Integer(), nullable=False),
+        sa.Column("hours", sa.Numeric(), nullable=False),
+        sa.Column("computed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("dimension", "key", name=op.f("pk_platform_totals")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -362,6 +372,7 @@ def upgrade() -> None:
         "certificates",
         ["organisation_id", "issued_at", "id"],
         unique=False,
+        postgresql_include=["user_id", "start_at", "hours", "revoked"],
     )
     op.create_index(
         "ix_certificates_unrendered",
@@ -498,6 +509,57 @@ def upgrade() -> None:
         postgresql_where=sa.text("reminded_at IS NULL"),
     )
     op.create_table(
+        "grants",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("funder", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("themes", postgresql.ARRAY(sa.String(length=40)), nullable=False),
+        sa.Column("organisation_types", postgresql.ARRAY(sa.String(length=40)), nullable=False),
+        sa.Column("country_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("eligibility", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("min_amount", sa.Numeric(), nullable=True),
+        sa.Column("max_amount", sa.Numeric(), nullable=True),
+        sa.Column("min_co_funding_pct", sa.Integer(), nullable=True),
+        sa.Column("max_duration_months", sa.Integer(), nullable=True),
+        sa.Column("deadline", sa.Date(), nullable=True),
+        sa.Column(
+            "last_open_date",
+            sa.Date(),
+            sa.Computed("COALESCE(deadline, '9999-12-31'::date)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("is_withdrawn", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_grants_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_grants")),
+    )
+    op.create_index(
+        op.f("ix_grants_last_open_date_id"), "grants", ["last_open_date", "id"], unique=False
+    )
+    op.create_index(op.f("ix_grants_organisation_id"), "grants", ["organisation_id"], unique=False)
+    op.create_index(
+        op.f("ix_grants_search_vector"),
+        "grants",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "impact_totals",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("points", sa.Integer(), nullable=False),
@@ -543,6 +605,54 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
+        "library_items",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("licence", sa.Text(), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_size", sa.Integer(), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(url IS NULL) <> (file_name IS NULL)", name=op.f("ck_library_items_is_link_or_file")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_library_items_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_library_items")),
+    )
+    op.create_index(
+        op.f("ix_library_items_organisation_id_created_at_id"),
+        "library_items",
+        ["organisation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_library_items_search_vector"),
+        "library_items",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_library_items_shared",
+        "library_items",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_shared"),
     )
     op.create_table(
         "memberships",
@@ -857,6 +967,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_staff_event_id"), "event_staff", ["event_id"], unique=False)
     op.create_table(
+        "grant_reminders",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("grant_id", sa.Uuid(), nullable=False),
+        sa.Column("deadline", sa.Date(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["grant_id"],
+            ["grants.id"],
+            name=op.f("fk_grant_reminders_grant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id", "user_id"],
+            ["memberships.organisation_id", "memberships.user_id"],
+            name=op.f("fk_grant_reminders_organisation_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_grant_reminders")),
+        sa.UniqueConstraint(
+            "organisation_id",
+            "user_id",
+            "grant_id",
+            "deadline",
+            "lead_days",
+            name="uq_grant_reminders_occurrence",
+        ),
+    )
+    op.create_index(
+        op.f("ix_grant_reminders_grant_id"), "grant_reminders", ["grant_id"], unique=False
+    )
+    op.create_index(
+        "ix_grant_reminders_unsent",
+        "grant_reminders",
+        ["deadline"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
         "listings",
         sa.Column(
             "skills", postgresql.ARRAY(sa.String(length=40)), server_default="{}", nullable=False
@@ -998,6 +1149,38 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "proposals",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("grant_id", sa.Uuid(), nullable=True),
+        sa.Column("language", sa.String(length=40), nullable=False),
+        sa.Column("content_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["editor_id"], ["users.id"], name=op.f("fk_proposals_editor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["grant_id"], ["grants.id"], name=op.f("fk_proposals_grant_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_proposals_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proposals")),
+    )
+    op.create_index(op.f("ix_proposals_editor_id"), "proposals", ["editor_id"], unique=False)
+    op.create_index(op.f("ix_proposals_grant_id"), "proposals", ["grant_id"], unique=False)
+    op.create_index(
+        op.f("ix_proposals_organisation_id_updated_at_id"),
+        "proposals",
+        ["organisation_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -1066,6 +1249,25 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "event_id", "nonce", name=op.f("uq_static_checkin_tokens_event_id_nonce")
         ),
+    )
+    op.create_table(
+        "tracked_grants",
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("grant_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["grant_id"], ["grants.id"], name=op.f("fk_tracked_grants_grant_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_tracked_grants_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("organisation_id", "grant_id", name=op.f("pk_tracked_grants")),
+    )
+    op.create_index(
+        op.f("ix_tracked_grants_grant_id"), "tracked_grants", ["grant_id"], unique=False
     )
     op.create_table(
         "used_checkin_nonces",
@@ -1218,6 +1420,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "proposal_citations",
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("value_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["proposals.id"],
+            name=op.f("fk_proposal_citations_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("proposal_id", "number", name=op.f("pk_proposal_citations")),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("donation_id", sa.Uuid(), nullable=False),
@@ -1265,6 +1482,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("payout_id IS NULL"),
     )
     op.drop_table("ledger_entries")
+    op.drop_table("proposal_citations")
     op.drop_index(op.f("ix_donations_user_id_created_at_id"), table_name="donations")
     op.drop_index(op.f("ix_donations_payout_id"), table_name="donations")
     op.drop_index(op.f("ix_donations_ngo_id_reported_at_id"), table_name="donations")
@@ -1277,11 +1495,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_announcements_event_id_created_at_id"), table_name="announcements")
     op.drop_table("announcements")
     op.drop_table("used_checkin_nonces")
+    op.drop_index(op.f("ix_tracked_grants_grant_id"), table_name="tracked_grants")
+    op.drop_table("tracked_grants")
     op.drop_table("static_checkin_tokens")
     op.drop_index(
         op.f("ix_registrations_event_id_status_sequence_number"), table_name="registrations"
     )
     op.drop_table("registrations")
+    op.drop_index(op.f("ix_proposals_organisation_id_updated_at_id"), table_name="proposals")
+    op.drop_index(op.f("ix_proposals_grant_id"), table_name="proposals")
+    op.drop_index(op.f("ix_proposals_editor_id"), table_name="proposals")
+    op.drop_table("proposals")
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_donation_rate_pct_id"), table_name="products")
     op.drop_index(op.f("ix_products_brand_id_name_id"), table_name="products")
@@ -1297,6 +1521,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_listings_event_id"), table_name="listings")
     op.drop_table("listings")
+    op.drop_index(
+        "ix_grant_reminders_unsent",
+        table_name="grant_reminders",
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_grant_reminders_grant_id"), table_name="grant_reminders")
+    op.drop_table("grant_reminders")
     op.drop_index(op.f("ix_event_staff_event_id"), table_name="event_staff")
     op.drop_table("event_staff")
     op.drop_table("community_scores")
@@ -1339,6 +1570,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(
+        "ix_library_items_shared", table_name="library_items", postgresql_where=sa.text("is_shared")
+    )
+    op.drop_index(
+        op.f("ix_library_items_search_vector"), table_name="library_items", postgresql_using="gin"
+    )
+    op.drop_index(
+        op.f("ix_library_items_organisation_id_created_at_id"), table_name="library_items"
+    )
+    op.drop_table("library_items")
+    op.drop_index(
         "ix_invitations_unsent",
         table_name="invitations",
         postgresql_where=sa.text("sent_at IS NULL"),
@@ -1346,6 +1587,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_table("impact_totals")
+    op.drop_index(op.f("ix_grants_search_vector"), table_name="grants", postgresql_using="gin")
+    op.drop_index(op.f("ix_grants_organisation_id"), table_name="grants")
+    op.drop_index(op.f("ix_grants_last_open_date_id"), table_name="grants")
+    op.drop_table("grants")
     op.drop_index(
         "ix_events_unreminded", table_name="events", postgresql_where=sa.text("reminded_at IS NULL")
     )
@@ -1371,7 +1616,11 @@ def downgrade() -> None:
         table_name="certificates",
         postgresql_where=sa.text("rendered_at IS NULL"),
     )
-    op.drop_index(op.f("ix_certificates_organisation_id_issued_at_id"), table_name="certificates")
+    op.drop_index(
+        op.f("ix_certificates_organisation_id_issued_at_id"),
+        table_name="certificates",
+        postgresql_include=["user_id", "start_at", "hours", "revoked"],
+    )
     op.drop_table("certificates")
     op.drop_table("brands")
     op.drop_index(
@@ -1423,6 +1672,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_requests_created_at"), table_name="sign_in_requests")
     op.drop_table("sign_in_requests")
     op.drop_table("rate_limit_counters")
+    op.drop_table("platform_totals")
     op.drop_table("pending_token_revocations")
     op.drop_table("pending_file_deletions")
     op.drop_table("oauth_nonces")
