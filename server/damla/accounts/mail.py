@@ -28,8 +28,7 @@ def build_sign_in_mail(
         code=MailCode(t("accounts:signInMail.codeLabel"), code),
         footnote=t("accounts:signInMail.footnote"),
     )
-    mail = render_mail(request.locale, content)
-    return MailMessage(request.email, mail.subject, mail.text, mail.html)
+    return render_mail(request.email, request.locale, content)
 
 
 def build_deletion_mail(request: SignInRequest, code: str) -> MailMessage:
@@ -41,5 +40,4 @@ def build_deletion_mail(request: SignInRequest, code: str) -> MailMessage:
         code=MailCode(t("accounts:deletionMail.codeLabel", count=LIFETIME_MINUTES), code),
         footnote=t("accounts:deletionMail.footnote"),
     )
-    mail = render_mail(request.locale, content)
-    return MailMessage(request.email, mail.subject, mail.text, mail.html)
+    return render_mail(request.email, request.locale, content)

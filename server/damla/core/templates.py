@@ -9,6 +9,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 from damla.core.formatting import format_calendar_date, format_date_range, format_time_of_day
 from damla.core.languages import Language
 from damla.core.translations import translate
+from damla.gateways.mail import MailMessage
 
 _environment = Environment(
     loader=PackageLoader("damla"),
@@ -44,13 +45,6 @@ class MailContent:
     footnote_link: MailAction | None = None
 
 
-@dataclass(frozen=True)
-class RenderedMail:
-    subject: str
-    text: str
-    html: str
-
-
 def render_template(name: str, language: Language, /, **context: object) -> str:
     """Render the template `name`, with `t` and the date formatters bound to `language`."""
     return _environment.get_template(name).render(
@@ -64,8 +58,9 @@ def render_template(name: str, language: Language, /, **context: object) -> str:
     )
 
 
-def render_mail(language: Language, content: MailContent) -> RenderedMail:
-    return RenderedMail(
+def render_mail(recipient: str, language: Language, content: MailContent) -> MailMessage:
+    return MailMessage(
+        to=recipient,
         # A subject can quote user text, and a header value must be a single line.
         subject=" ".join(content.subject.split()),
         text=render_template("mail/message.txt", language, content=content),

@@ -98,7 +98,4 @@ def download_library_file(
     if item.file_name is None:
         raise NotFoundError(f"Library item {item.id} is a link and has no file")
     headers = build_download_headers(f"{item.id}{PurePath(item.file_name).suffix.lower()}")
-    return BinaryResponse(
-        gateways.storage.read(item.file_key),
-        headers=headers | {"X-Content-Type-Options": "nosniff"},
-    )
+    return BinaryResponse(gateways.storage.read(item.file_key), headers=headers)

@@ -9,7 +9,10 @@ from damla.core.errors import FieldReason, InvalidFieldError, NotFoundError
 from damla.core.file_deletion import schedule_file_deletion
 from damla.core.idempotency import find_previously_created
 from damla.core.pagination import KeysetQuery, Page, PageParams
-from damla.core.search import build_search_query, build_search_vector, match_search_query
+from damla.core.search import (
+    build_search_vector,
+    filter_by_search_text,
+)
 from damla.core.transactions import acquire_transaction_lock
 from damla.core.uploads import validate_upload_size
 from damla.data_library.errors import LibraryQuotaExceededError, SharingRequiresVerificationError
@@ -41,8 +44,7 @@ def fetch_items(
 ) -> Page[LibraryItemResponse]:
     is_own = LibraryItem.organisation_id == organisation_id
     statement = SELECT_ITEMS.where(is_own if scope is LibraryScope.OWN else IS_SHARED & ~is_own)
-    if search_query := build_search_query(search_text):
-        statement = statement.where(match_search_query(LibraryItem.search_vector, search_query))
+    statement = filter_by_search_text(statement, LibraryItem.search_vector, search_text)
     query = KeysetQuery(statement, LibraryItem.created_at, LibraryItem.id, descending=True)
     return query.fetch_page(session, page, lambda row: LibraryItemResponse.model_validate(row[0]))
 

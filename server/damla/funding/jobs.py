@@ -17,7 +17,6 @@ from damla.core.pagination import AnySelect
 from damla.core.templates import MailAction, MailContent, render_mail
 from damla.core.translations import translate
 from damla.funding.models import Grant, GrantReminder, GrantStatus, TrackedGrant
-from damla.gateways.mail import MailMessage
 from damla.notifications.service import notify_users
 from damla.notifications.types import NotificationType
 from damla.organisations.models import Membership, Organisation
@@ -60,8 +59,8 @@ def send_deadline_mail(context: JobContext, reminder_id: UUID) -> None:
         return
     user = context.session.get_one(User, reminder.user_id)
     if user.email:
-        mail = render_mail(user.locale, _build_mail_content(context, reminder, user.locale))
-        context.gateways.mail.send(MailMessage(user.email, mail.subject, mail.text, mail.html))
+        content = _build_mail_content(context, reminder, user.locale)
+        context.gateways.mail.send(render_mail(user.email, user.locale, content))
     reminder.sent_at = context.now
 
 

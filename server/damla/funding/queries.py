@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from damla.core.errors import NotFoundError
 from damla.core.pagination import AnyRow, AnySelect, KeysetQuery, Page, PageParams
-from damla.core.search import build_search_query, match_search_query
+from damla.core.search import filter_by_search_text
 from damla.core.taxonomy import Category
 from damla.funding.matching import ApplicantProfile, fetch_applicant_profile
 from damla.funding.models import Grant, GrantStatus, TrackedGrant
@@ -67,7 +67,7 @@ def fetch_grants(
     if filters.closing_within_days:
         last_date = profile.today + timedelta(days=filters.closing_within_days)
         statement = statement.where(Grant.last_open_date.between(profile.today, last_date))
-    statement = _apply_search(statement, filters.search_text)
+    statement = filter_by_search_text(statement, Grant.search_vector, filters.search_text)
     query = KeysetQuery(statement, Grant.last_open_date, Grant.id)
     return query.fetch_page(session, page, partial(_build_response, profile))
 
@@ -75,16 +75,10 @@ def fetch_grants(
 def fetch_curated_grants(
     session: Session, search_text: str, page: PageParams
 ) -> Page[GrantResponse]:
-    statement = _apply_search(select(Grant).filter_by(organisation_id=None), search_text)
+    statement = select(Grant).filter_by(organisation_id=None)
+    statement = filter_by_search_text(statement, Grant.search_vector, search_text)
     query = KeysetQuery(statement, Grant.last_open_date, Grant.id, descending=True)
     return query.fetch_page(session, page, lambda row: GrantResponse.model_validate(row.Grant))
-
-
-def _apply_search(statement: AnySelect, search_text: str) -> AnySelect:
-    search_query = build_search_query(search_text)
-    if search_query is None:
-        return statement
-    return statement.where(match_search_query(Grant.search_vector, search_query))
 
 
 def _select_grants(profile: ApplicantProfile) -> AnySelect:

@@ -8,7 +8,6 @@ from damla.core.formatting import format_calendar_date
 from damla.core.jobs import JobContext, define_job, enqueue_job
 from damla.core.templates import MailAction, MailContent, render_mail
 from damla.core.translations import translate
-from damla.gateways.mail import MailMessage
 from damla.organisations.models import Invitation
 
 # Until then, the team page lists the invitation as expired.
@@ -22,8 +21,7 @@ def send_invitation_mail(context: JobContext, invitation_id: UUID) -> None:
     if invitation is None or invitation.sent_at is not None:
         return
     content = _build_mail_content(invitation, context.settings.panel_url)
-    mail = render_mail(invitation.language, content)
-    context.gateways.mail.send(MailMessage(invitation.email, mail.subject, mail.text, mail.html))
+    context.gateways.mail.send(render_mail(invitation.email, invitation.language, content))
     invitation.sent_at = context.now
 
 

@@ -5,6 +5,7 @@ import pytest
 from damla.core.languages import Language
 from damla.core.templates import MailAction, MailCode, MailContent, render_mail
 
+RECIPIENT = "deniz@example.org"
 CONTENT = MailContent(
     subject="Subject",
     heading="Heading",
@@ -17,27 +18,32 @@ CONTENT = MailContent(
 
 @pytest.mark.parametrize("expected", ["Heading", CONTENT.action.url, "123456", "Footnote"])
 def test_both_bodies_contain_each_part(expected):
-    mail = render_mail(Language.EN, CONTENT)
+    mail = render_mail(RECIPIENT, Language.EN, CONTENT)
 
     assert expected in mail.text
     assert expected in mail.html
 
 
 def test_html_body_escapes_markup():
-    assert "Fish &amp; &lt;b&gt;chips&lt;/b&gt;" in render_mail(Language.EN, CONTENT).html
+    assert (
+        "Fish &amp; &lt;b&gt;chips&lt;/b&gt;" in render_mail(RECIPIENT, Language.EN, CONTENT).html
+    )
 
 
 def test_text_body_is_not_escaped():
-    assert "Fish & <b>chips</b>" in render_mail(Language.EN, CONTENT).text
+    assert "Fish & <b>chips</b>" in render_mail(RECIPIENT, Language.EN, CONTENT).text
 
 
 def test_mail_without_action_has_no_link():
-    assert "href" not in render_mail(Language.EN, replace(CONTENT, action=None)).html
+    assert "href" not in render_mail(RECIPIENT, Language.EN, replace(CONTENT, action=None)).html
 
 
 def test_arabic_mail_is_right_to_left():
-    assert '<html lang="ar" dir="rtl">' in render_mail(Language.AR, CONTENT).html
+    assert '<html lang="ar" dir="rtl">' in render_mail(RECIPIENT, Language.AR, CONTENT).html
 
 
 def test_subject_is_a_single_line():
-    assert render_mail(Language.EN, replace(CONTENT, subject="One\r\nTwo")).subject == "One Two"
+    assert (
+        render_mail(RECIPIENT, Language.EN, replace(CONTENT, subject="One\r\nTwo")).subject
+        == "One Two"
+    )

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from functools import partial
 from uuid import UUID
 
@@ -42,10 +43,9 @@ def build_alert_mail(
         footnote=t("alerts:mail.footnote"),
         footnote_link=MailAction(t("alerts:mail.unsubscribe"), unsubscribe_url),
     )
-    mail = render_mail(language, content)
     # RFC 8058: a mail client unsubscribes with one POST request.
     headers = {
         "List-Unsubscribe": f"<{unsubscribe_url}>",
         "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
     }
-    return MailMessage(email, mail.subject, mail.text, mail.html, headers)
+    return replace(render_mail(email, language, content), headers=headers)
