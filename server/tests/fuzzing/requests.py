@@ -73,7 +73,7 @@ def build_valid_requests(client, session):
     resources_by_type = create_resources_by_type(client, session)
     member = MemberResources(client, session, OrganisationType.NGO)
     values_by_name = build_values_by_name(member)
-    overrides_by_operation = build_overrides_by_operation(member)
+    overrides_by_operation = build_overrides_by_operation(member, resources_by_type)
 
     def build_request(operation):
         is_panel_route = operation.path_template.startswith(("/manage/", "/admin/"))

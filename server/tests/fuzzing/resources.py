@@ -2,13 +2,13 @@
 
 from functools import cached_property
 
-from tests.accounts.factories import create_user, get_auth_headers
+from tests.accounts.factories import get_auth_headers
 from tests.authorization.resources import OrganisationResources
 from tests.blood.factories import create_blood_request
 from tests.certificates.factories import create_certificate
 from tests.events.factories import create_event, create_registration
 from tests.giving.factories import Donor
-from tests.listings.factories import create_application, get_relative_time
+from tests.listings.factories import create_application, create_listing, get_relative_time
 
 
 class MemberResources(OrganisationResources):
@@ -24,16 +24,12 @@ class MemberResources(OrganisationResources):
         return caller
 
     @cached_property
-    def other_user(self):
-        return create_user(self.session)
-
-    @cached_property
     def application(self):
         return create_application(self.session, self.listing, self.user)
 
     @cached_property
     def item(self):
-        return self.listing
+        return create_listing(self.session, self.organisation)
 
     @cached_property
     def event(self):

@@ -24,9 +24,9 @@ def read_all_rows(engine):
 
 
 def test_backup_restores_a_writable_copy(
-    client, session, gateways, engine, database_url, empty_database_url, tmp_path
+    client, session, engine, database_url, empty_database_url, tmp_path
 ):
-    account = create_used_account(client, session, gateways)
+    account = create_used_account(client, session)
     dump_path = tmp_path / "damla.dump"
 
     run_postgres_tool("pg_dump", "--format=custom", "--file", dump_path, database_url=database_url)
