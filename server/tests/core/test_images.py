@@ -4,19 +4,23 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from damla.core.dependencies import GatewaysDep, SettingsDep
 from damla.core.images import build_image_url, delete_image_after_commit, store_image
 from damla.core.uploads import MAX_UPLOAD_BODY_BYTES, MAX_UPLOAD_BYTES, ImageUploadDep
+from tests.apps import create_shared_app
 
 ORIENTATION_ROTATED_CLOCKWISE = 6
 
 
-@pytest.fixture
-def app(isolated_app, settings, gateways):
-    @isolated_app.post("/test-upload", max_body_size=MAX_UPLOAD_BODY_BYTES)
-    async def receive_image(image: ImageUploadDep):
+@pytest.fixture(scope="module")
+def shared_app():
+    app = create_shared_app()
+
+    @app.post("/test-upload", max_body_size=MAX_UPLOAD_BODY_BYTES)
+    async def receive_image(image: ImageUploadDep, settings: SettingsDep, gateways: GatewaysDep):
         return build_image_url(settings, await store_image(gateways.storage, image))
 
-    return isolated_app
+    return app
 
 
 def encode_image(image_format, size=(40, 20), mode="RGB", **options):

@@ -4,12 +4,14 @@ from fastapi.testclient import TestClient
 from dev.app import create_dev_app
 from dev.routes import router as dev_router
 from tests.accounts.sign_in import get_signed_in_user, request_mail
+from tests.apps import create_shared_app
 
 
-@pytest.fixture
-def app(isolated_app):
-    isolated_app.include_router(dev_router)
-    return isolated_app
+@pytest.fixture(scope="module")
+def shared_app():
+    app = create_shared_app()
+    app.include_router(dev_router)
+    return app
 
 
 @pytest.fixture

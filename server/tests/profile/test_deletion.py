@@ -6,6 +6,7 @@ from sqlalchemy import select
 from damla.accounts.jobs import retry_token_revocations
 from damla.accounts.models import User
 from damla.blood.alerts.models import AlertDelivery, DeliveryStage
+from damla.certificates.jobs import enqueue_unrendered_certificates
 from damla.core.database import Base
 from damla.events.models import RegistrationStatus
 from damla.organisations.models import MemberRole, Membership
@@ -29,8 +30,8 @@ from tests.responses import get_error
 
 
 @pytest.fixture
-def account(client, session, gateways):
-    return create_used_account(client, session, gateways)
+def account(client, session):
+    return create_used_account(client, session)
 
 
 def delete_user(client, session, user):
@@ -64,6 +65,7 @@ def test_no_table_holds_personal_data_after_deletion(session, account):
 
 
 def test_no_stored_file_remains_after_deletion(gateways, account):
+    gateways.jobs.enqueue(enqueue_unrendered_certificates.name, [])
     assert len(gateways.storage.files) == 2
 
     account.submit_json("DELETE", "/me")

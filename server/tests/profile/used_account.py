@@ -3,7 +3,6 @@
 from sqlalchemy import Text, cast, select
 
 from damla.accounts.models import OAuthAccount, OAuthProvider
-from damla.certificates.jobs import enqueue_unrendered_certificates
 from damla.cities.models import City
 from damla.core.database import Base
 from damla.events.models import RegistrationStatus
@@ -158,7 +157,7 @@ USAGE_STEPS = [
 ]
 
 
-def create_used_account(client, session, gateways):
+def create_used_account(client, session):
     user = create_user(session, display_name=NAME, email=EMAIL)
     account = UsedAccount(client, get_auth_headers(session, user))
     account.user = user
@@ -166,7 +165,6 @@ def create_used_account(client, session, gateways):
     account.organiser = UsedAccount(client, account.ngo.headers)
     for use_feature in USAGE_STEPS:
         use_feature(session, account)
-    gateways.jobs.enqueue(enqueue_unrendered_certificates.name, [])
     return account
 
 

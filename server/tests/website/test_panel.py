@@ -1,19 +1,17 @@
 import pytest
 
+from tests.apps import create_shared_app
+
 INDEX_HTML = "<title>Panel</title>"
 
 
-@pytest.fixture
-def settings(settings, tmp_path):
-    (tmp_path / "assets").mkdir()
-    (tmp_path / "assets" / "index-1a2b.js").write_text("start();")
-    (tmp_path / "index.html").write_text(INDEX_HTML)
-    return settings.model_copy(update={"panel_directory": tmp_path})
-
-
-@pytest.fixture
-def app(isolated_app):
-    return isolated_app
+@pytest.fixture(scope="module")
+def shared_app(tmp_path_factory):
+    build_directory = tmp_path_factory.mktemp("panel")
+    (build_directory / "assets").mkdir()
+    (build_directory / "assets" / "index-1a2b.js").write_text("start();")
+    (build_directory / "index.html").write_text(INDEX_HTML)
+    return create_shared_app(panel_directory=build_directory)
 
 
 @pytest.mark.parametrize("path", ["/panel", "/panel/", "/panel/organisations/1/team"])
