@@ -1,5 +1,6 @@
 import type { Page } from '@damla/common/api/usePaginatedQuery';
-import { MAX_PAGE_SIZE } from './limits';
+
+const MAX_PAGE_SIZE = 100;
 
 type FetchPage<Item> = (pageQuery: {
   cursor?: string;

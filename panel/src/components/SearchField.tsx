@@ -10,14 +10,12 @@ interface SearchFieldProps {
   label: string;
   onSearch: (text: string) => void;
   debounceMs?: number;
-  width?: number;
 }
 
 export function SearchField({
   label,
   onSearch,
   debounceMs = DEFAULT_DEBOUNCE_MS,
-  width = 230,
 }: SearchFieldProps) {
   const scheduleSearch = useDebouncedCallback(onSearch, debounceMs);
 
@@ -28,7 +26,7 @@ export function SearchField({
       placeholder={label}
       maxLength={MAX_SEARCH_LENGTH}
       leftSection={<Search size={16} />}
-      w={{ base: '100%', xs: width }}
+      w={{ base: '100%', xs: `calc(${label.length}ch + 4rem)` }}
       onChange={event => scheduleSearch(event.currentTarget.value.trim())}
     />
   );

@@ -1,5 +1,6 @@
 import { Stack } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { CardRow } from './CardRow';
 import classes from './SplitLayout.module.css';
 
 /** A wide column and a narrow `aside`, which moves below it on a tablet. */
@@ -10,7 +11,7 @@ export function SplitLayout({
   return (
     <div className={classes.columns}>
       <Stack gap="lg">{children}</Stack>
-      <Stack gap="lg">{aside}</Stack>
+      <CardRow>{aside}</CardRow>
     </div>
   );
 }

@@ -5,9 +5,10 @@ import {
   Text,
   UnstyledButton,
 } from '@mantine/core';
-import { Upload } from 'lucide-react';
+import { FileUp, Upload } from 'lucide-react';
 import { type DragEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Illustration } from '../components/Illustration';
 import { InfoRow } from '../components/InfoRow';
 import classes from './FilePicker.module.css';
 import { type FileRefusal, type FileRules, getFileRefusal } from './fileRules';
@@ -21,6 +22,8 @@ interface FilePickerProps {
   /** From 0 to 1 while the file is being sent. */
   progress?: number;
   error?: string;
+  /** For a picker that is the main content of its page. */
+  isIllustrated?: boolean;
 }
 
 /** A button and drop target for one file. */
@@ -30,6 +33,7 @@ export function FilePicker({
   onPick,
   progress,
   error,
+  isIllustrated,
 }: FilePickerProps) {
   const { t } = useTranslation('components');
   const { hint, getRefusalMessage } = useFileMessages(rules);
@@ -70,9 +74,11 @@ export function FilePicker({
         {({ onClick }) => (
           <UnstyledButton
             className={classes.dropTarget}
+            mod={{ illustrated: isIllustrated }}
             disabled={isUploading}
             onClick={onClick}
           >
+            {isIllustrated && <Illustration icon={FileUp} />}
             <InfoRow
               icon={Upload}
               title={isUploading ? t('files.uploading') : label}

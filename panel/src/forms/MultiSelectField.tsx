@@ -8,11 +8,6 @@ export function MultiSelectField<Values extends FieldValues, Output>({
   ...inputProps
 }: FieldProps<Values, Output, MultiSelectProps>) {
   return (
-    <MultiSelect
-      searchable
-      checkIconPosition="right"
-      {...inputProps}
-      {...useFieldProps(control, name)}
-    />
+    <MultiSelect searchable {...inputProps} {...useFieldProps(control, name)} />
   );
 }

@@ -10,7 +10,6 @@ export function SelectField<Values extends FieldValues, Output>({
   return (
     <Select
       allowDeselect={false}
-      checkIconPosition="right"
       {...inputProps}
       {...useFieldProps(control, name)}
     />

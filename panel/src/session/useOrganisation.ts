@@ -19,3 +19,8 @@ export function useOrganisationPath(): (pagePath: string) => string {
   const { id } = useOrganisation();
   return pagePath => getOrganisationPath(id, pagePath);
 }
+
+/** Return the `path` option of a request below the current organisation. */
+export function useOrganisationParameter(): { organisation_id: string } {
+  return { organisation_id: useOrganisation().id };
+}

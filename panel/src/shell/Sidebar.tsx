@@ -1,4 +1,4 @@
-import { Box, Divider, Stack } from '@mantine/core';
+import { Box, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import type { ManagedOrganisationResponse } from '../api/generated';
 import { Logo } from '../components/Logo';
@@ -21,7 +21,14 @@ export function Sidebar({
   const { user } = useSession();
 
   return (
-    <Stack component="nav" aria-label={t('menu')} mih="100%" p={14} pt="lg">
+    <Stack
+      component="nav"
+      aria-label={t('menu')}
+      mih="100%"
+      px={14}
+      pt="lg"
+      gap="sm"
+    >
       <Box px={6}>
         <Logo />
       </Box>
@@ -35,16 +42,15 @@ export function Sidebar({
           />
         ))}
       {user.isAdmin && <SidebarLinks section={ADMIN_SECTION} />}
-      <Stack mt="auto" gap="xs">
+      <Box mt="auto">
         {organisation && (
           <SidebarLinks
             section={SETTINGS_SECTION}
             organisation={organisation}
           />
         )}
-        <Divider />
-        <AccountMenu />
-      </Stack>
+      </Box>
+      <AccountMenu />
     </Stack>
   );
 }

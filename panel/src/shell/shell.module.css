@@ -13,6 +13,8 @@
   top: 0;
   height: 100dvh;
   overflow-y: auto;
+  /* Keeps a focused link clear of the sticky account menu. */
+  scroll-padding-bottom: 4rem;
 }
 
 .topBar {
@@ -80,8 +82,13 @@
 }
 
 .account {
+  position: sticky;
+  bottom: 0;
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
+  padding-block: 0.5rem;
+  border-top: 1px solid var(--damla-border);
+  background: var(--damla-card);
 }
 
 .skipLink {

@@ -1,7 +1,18 @@
 .button {
   --button-height-sm: 2.75rem;
   --button-height-xs: 2.25rem;
+  display: inline-grid;
+  place-content: center;
+  height: auto;
+  min-height: var(--button-height);
+  padding-block: 0.25rem;
   font-weight: 600;
+}
+
+/* A long translation wraps instead of being clipped, except in a table's compact cell. */
+.buttonLabel {
+  line-height: 1.25;
+  white-space: inherit;
 }
 
 .input {

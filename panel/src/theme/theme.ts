@@ -64,7 +64,9 @@ export const theme = createTheme({
       defaultProps: { variant: 'subtle', color: 'neutral', size: 44 },
     },
     Anchor: { defaultProps: { size: 'sm', fw: 500 } },
-    Button: { classNames: { root: classes.button } },
+    Button: {
+      classNames: { root: classes.button, label: classes.buttonLabel },
+    },
     Checkbox: {
       defaultProps: { radius: 'sm' },
       classNames: { input: classes.checkbox },
@@ -88,9 +90,13 @@ export const theme = createTheme({
       defaultProps: { centered: true, radius: 'xl', padding: 24, size: 480 },
       classNames: { title: classes.modalTitle, overlay: classes.overlay },
     },
-    MultiSelect: { styles: { inputField: { minWidth: rem(32) } } },
+    MultiSelect: {
+      defaultProps: { checkIconPosition: 'right' },
+      styles: { inputField: { minWidth: rem(32) } },
+    },
     Paper: { defaultProps: { radius: 'lg' } },
     Popover: { defaultProps: { shadow: 'md' } },
+    Select: { defaultProps: { checkIconPosition: 'right' } },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {
       defaultProps: { events: { hover: true, focus: true, touch: true } },

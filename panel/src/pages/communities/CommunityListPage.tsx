@@ -38,7 +38,11 @@ export function CommunityListPage() {
     {
       header: t('name'),
       renderCell: community => (
-        <Anchor component={Link} to={getPath(`communities/${community.id}`)}>
+        <Anchor
+          component={Link}
+          to={getPath(`communities/${community.id}`)}
+          c="var(--damla-text)"
+        >
           <NameCell name={community.name} shape="rounded" />
         </Anchor>
       ),

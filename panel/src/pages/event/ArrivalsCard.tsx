@@ -7,7 +7,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../i18n/useFormatters';
 import classes from './ArrivalsCard.module.css';
 
-/** Drawn without `ColumnChart`, whose library would double the code that this page loads. */
+/** Drawn without `MonthlyChart`, whose library would double the code that this page loads. */
 export function ArrivalsCard({
   attendees,
   timeZone,

@@ -5,11 +5,11 @@ import {
   type ManagedBrandResponse,
 } from '../../api/generated';
 import { getManagedBrandQueryKey } from '../../api/generated/@tanstack/react-query.gen';
-import { useOrganisation } from '../../session/useOrganisation';
+import { useOrganisationParameter } from '../../session/useOrganisation';
 
 /** The organisation's brand settings, which are null until an owner first saves them. */
 export function useBrand(): UseQueryResult<ManagedBrandResponse | null> {
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   return useQuery({
     queryKey: getManagedBrandQueryKey({ path }),
     async queryFn({ signal }) {

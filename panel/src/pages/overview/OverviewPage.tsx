@@ -13,7 +13,7 @@ import {
   useOrganisation,
 } from '../../session/useOrganisation';
 import { AttentionCard } from './AttentionCard';
-import { MonthlyCharts } from './MonthlyCharts';
+import { HistoryCharts } from './HistoryCharts';
 import { UpcomingCard } from './UpcomingCard';
 
 const VOLUNTEERING_TOTALS = [
@@ -76,7 +76,7 @@ export function OverviewPage() {
               <AttentionCard attention={overview.attention} />
               <UpcomingCard />
             </SimpleGrid>
-            <MonthlyCharts history={overview.history} />
+            <HistoryCharts history={overview.history} />
           </>
         )}
       </QueryContent>

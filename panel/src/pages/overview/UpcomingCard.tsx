@@ -15,7 +15,7 @@ import { OpportunityCell } from '../../components/opportunities/OpportunityCell'
 import { PhaseTag } from '../../components/opportunities/PhaseTag';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
-import { useOrganisation } from '../../session/useOrganisation';
+import { useOrganisationParameter } from '../../session/useOrganisation';
 
 const ROW_COUNT = 4;
 const SKELETON = Array.from({ length: ROW_COUNT }, (_, index) => (
@@ -51,7 +51,7 @@ function UpcomingRows({ opportunities }: { opportunities: Opportunity[] }) {
 export function UpcomingCard() {
   const { t } = useTranslation('overview');
   const request = {
-    path: { organisation_id: useOrganisation().id },
+    path: useOrganisationParameter(),
     query: { ended: false },
   };
   const listingsQuery = useQuery(listManagedListingsOptions(request));

@@ -20,7 +20,6 @@ export function FilterSelect<Value extends string | number>({
       aria-label={label}
       w={170}
       allowDeselect={false}
-      checkIconPosition="right"
       data={options.map(option => ({
         label: option.label,
         value: String(option.value),

@@ -79,7 +79,6 @@ export function AttendeeCard({ event, query }: AttendeeCardProps) {
             label={t('attendees.search')}
             onSearch={setSearchText}
             debounceMs={0}
-            width={190}
           />
         </>
       }

@@ -38,9 +38,9 @@ export const AttendeeCells = memo(
         <Table.Td>
           {checkinRequestedAt ? (
             <Button
+              size="xs"
               variant="light"
               color="warning"
-              radius="xl"
               aria-label={t('request.confirmName', {
                 name: isolateText(displayName),
               })}

@@ -3,7 +3,11 @@
   /* Keeps a focused row clear of the sticky header. */
   scroll-padding-top: 2.5rem;
   overflow-anchor: none;
-  outline-offset: -2px;
+
+  &:focus-visible {
+    outline: 2px solid var(--mantine-color-brand-outline);
+    outline-offset: -2px;
+  }
 
   & th {
     background: var(--damla-page);

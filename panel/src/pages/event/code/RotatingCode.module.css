@@ -8,6 +8,11 @@
     height: 6px;
     border-radius: inherit;
     background: var(--artwork-violet);
+    transform-origin: left;
+
+    &:dir(rtl) {
+      transform-origin: right;
+    }
 
     @media (prefers-reduced-motion: no-preference) {
       animation: countDown linear forwards;

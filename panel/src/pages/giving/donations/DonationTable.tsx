@@ -9,7 +9,7 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { SearchField } from '../../../components/SearchField';
 import { useUrlFilter } from '../../../components/useUrlFilter';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { useDonationColumns } from './useDonationColumns';
 
 const FILTERS = ['all', 'confirmed', 'paid_out', 'rejected'] as const;
@@ -22,7 +22,7 @@ export function DonationTable({ pageKey }: { pageKey: 'donations' | 'sales' }) {
   const status = filter === 'all' ? undefined : filter;
   const isBrand = pageKey === 'sales';
   const columns = useDonationColumns(isBrand);
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   const donationsQuery = usePaginatedQuery(
     listManagedDonationsInfiniteOptions({ path, query: { status, orderId } }),
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getManagedDonationTotalsOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { StatisticsCard } from '../../../components/StatisticsCard';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 const TOTAL_NAMES = ['confirmed', 'paidOut', 'returned'] as const;
 
@@ -15,7 +15,7 @@ export function DonationTotalsCards({
 }) {
   const { t } = useTranslation('giving');
   const { formatMoney } = useFormatters();
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   const totalsQuery = useQuery(getManagedDonationTotalsOptions({ path }));
   const currencyTotals = totalsQuery.isPending
     ? [undefined]

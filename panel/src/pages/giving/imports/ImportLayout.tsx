@@ -58,6 +58,7 @@ export function ImportLayout<
         <FilePicker
           label={t(file ? 'chooseAnother' : 'choose')}
           rules={FILE_RULES}
+          isIllustrated={!file}
           progress={progress}
           error={previewError ? getUploadErrorMessage(previewError) : undefined}
           onPick={previewFile}

@@ -12,7 +12,7 @@ import { type Column, DataTable } from '../../../components/DataTable';
 import { StatisticsCard } from '../../../components/StatisticsCard';
 import { StatusTag } from '../../../components/StatusTag';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { BrandContent } from '../BrandContent';
 import { MoneyText } from '../MoneyText';
 import { ImportLayout } from './ImportLayout';
@@ -25,7 +25,7 @@ const OUTCOME_TONES: Record<ReportOutcome, Tone> = {
 };
 
 export function SalesImportPage() {
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
 
   return (
     <BrandContent>

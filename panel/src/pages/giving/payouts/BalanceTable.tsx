@@ -10,7 +10,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { NameCell } from '../../../components/NameCell';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { DueDate } from '../DueDate';
 import { MoneyText } from '../MoneyText';
 import { PayoutDialog } from './PayoutDialog';
@@ -18,7 +18,7 @@ import { PayoutDialog } from './PayoutDialog';
 export function BalanceTable() {
   const { t } = useTranslation('giving');
   const { formatNumber } = useFormatters();
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   const balancesQuery = usePaginatedQuery(
     listBalancesInfiniteOptions({ path }),
   );
@@ -52,7 +52,11 @@ export function BalanceTable() {
     {
       renderCell: balance =>
         Number(balance.amount) > 0 && (
-          <Button variant="light" onClick={() => setSelectedBalance(balance)}>
+          <Button
+            size="xs"
+            variant="light"
+            onClick={() => setSelectedBalance(balance)}
+          >
             {t('record.action')}
           </Button>
         ),

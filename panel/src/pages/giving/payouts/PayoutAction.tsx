@@ -12,7 +12,13 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useOrganisation } from '../../../session/useOrganisation';
 
 /** Until a payout is received, the NGO can confirm it and the brand can cancel it. */
-export function PayoutAction({ payout }: { payout: PayoutResponse }) {
+export function PayoutAction({
+  payout,
+  size,
+}: {
+  payout: PayoutResponse;
+  size?: 'xs';
+}) {
   const { t } = useTranslation('giving');
   const { formatMoney } = useFormatters();
   const { id, type } = useOrganisation();
@@ -43,7 +49,11 @@ export function PayoutAction({ payout }: { payout: PayoutResponse }) {
   }
 
   return (
-    <Button variant={isBrand ? 'default' : 'filled'} onClick={openDialog}>
+    <Button
+      size={size}
+      variant={isBrand ? 'default' : 'filled'}
+      onClick={openDialog}
+    >
       {t(`${actionKey}.action`)}
     </Button>
   );

@@ -10,7 +10,7 @@ import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
 import { useNewItemId } from '../../../forms/useNewItemId';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 const payoutSchema = zPayoutCreate.pick({ bankReference: true });
 
@@ -23,7 +23,7 @@ export function PayoutDialog({
 }) {
   const { t } = useTranslation('giving');
   const { formatMoney } = useFormatters();
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   const id = useNewItemId();
   const { ngoId, ngoName, amount, currency, lastEntryId } = balance;
   const form = useApiForm({

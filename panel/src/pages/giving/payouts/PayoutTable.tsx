@@ -1,5 +1,5 @@
 import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
-import { Anchor, Title } from '@mantine/core';
+import { Anchor, Stack, Title } from '@mantine/core';
 import { Landmark } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -41,14 +41,13 @@ export function PayoutTable() {
     {
       header: t('statement.title'),
       renderCell: payout => (
-        <Anchor component={Link} to={getPath(`payouts/${payout.id}`)}>
-          {formatFullDate(payout.createdAt)}
-        </Anchor>
+        <Stack gap={4} align="flex-start">
+          <Anchor component={Link} to={getPath(`payouts/${payout.id}`)}>
+            {formatFullDate(payout.createdAt)}
+          </Anchor>
+          <PayoutStatusTag payout={payout} />
+        </Stack>
       ),
-    },
-    {
-      header: t('columns.status'),
-      renderCell: payout => <PayoutStatusTag payout={payout} />,
     },
     {
       header: t('columns.amount'),
@@ -56,7 +55,7 @@ export function PayoutTable() {
       isCompact: true,
       renderCell: payout => <MoneyText {...payout} />,
     },
-    { renderCell: payout => <PayoutAction payout={payout} /> },
+    { renderCell: payout => <PayoutAction payout={payout} size="xs" /> },
   ];
 
   return (

@@ -12,7 +12,7 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { StatusTag } from '../../../components/StatusTag';
 import { useFullDate } from '../../../i18n/useFullDate';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { MoneyText } from '../MoneyText';
 
 const SHORT_ID_LENGTH = 8;
@@ -26,7 +26,7 @@ const ENTRY_TONES: Record<LedgerEntryType, Tone> = {
 export function StatementTable({ payout }: { payout: PayoutResponse }) {
   const { t } = useTranslation('giving');
   const formatFullDate = useFullDate();
-  const path = { organisation_id: useOrganisation().id, payout_id: payout.id };
+  const path = { ...useOrganisationParameter(), payout_id: payout.id };
   const entriesQuery = usePaginatedQuery(
     listStatementEntriesInfiniteOptions({ path }),
   );

@@ -1,17 +1,13 @@
-import { LANGUAGES } from '@damla/common/languages';
 import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Category } from '../../../api/generated';
 import type { OpportunityKind } from '../../../components/opportunities/opportunity';
 import { SectionCard } from '../../../components/SectionCard';
+import { LANGUAGE_OPTIONS } from '../../../forms/languageOptions';
 import { SelectField } from '../../../forms/SelectField';
 import { TextAreaField } from '../../../forms/TextAreaField';
 import { TextField } from '../../../forms/TextField';
 import type { OpportunityControl } from './opportunitySchema';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(
-  ([value, { nativeName }]) => ({ value, label: nativeName }),
-);
 
 export function AboutFields({
   control,

@@ -12,12 +12,12 @@ import {
 import { MultiSelectField } from '../../../forms/MultiSelectField';
 import { SelectField } from '../../../forms/SelectField';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisation } from '../../../session/useOrganisation';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import type { OpportunityControl } from './opportunitySchema';
 
 /** The organisation's upcoming events, and the linked one even if it is not among them. */
 function useLinkableEvents(linkedEventId: string | null) {
-  const path = { organisation_id: useOrganisation().id };
+  const path = useOrganisationParameter();
   const upcomingQuery = useQuery({
     queryKey: [...listManagedEventsQueryKey({ path }), 'linkable'],
     queryFn: ({ signal }) =>

@@ -1,7 +1,5 @@
 import { Box, SimpleGrid, Text, Title } from '@mantine/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import {
   Category,
   type GrantCreate,
@@ -17,6 +15,7 @@ import { TextAreaField } from '../../../forms/TextAreaField';
 import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
 import { useCurrencyOptions } from '../../../forms/useCurrencyOptions';
+import { useNewItemId } from '../../../forms/useNewItemId';
 import { getGrantFormValues, grantSchema } from './grantForm';
 import { useCountryOptions } from './useCountryOptions';
 
@@ -46,11 +45,12 @@ export function GrantDialog({
   onClose,
 }: GrantDialogProps) {
   const { t } = useTranslation(['grants', 'common']);
-  const [id] = useState(() => grant?.id ?? createUuid());
+  const newGrantId = useNewItemId();
   const form = useApiForm({
     schema: grantSchema,
     defaultValues: getGrantFormValues(grant),
-    sendRequest: fields => sendRequest({ ...fields, id }),
+    sendRequest: fields =>
+      sendRequest({ ...fields, id: grant?.id ?? newGrantId }),
     invalidates: ['grants'],
     onSuccess() {
       showSuccessToast(t('form.saved'));

@@ -11,8 +11,8 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { SearchField } from '../../../components/SearchField';
 import { useUrlFilter } from '../../../components/useUrlFilter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { FilterSelect } from '../FilterSelect';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 import { useDirectoryColumns } from './useDirectoryColumns';
 
 const SCOPES = ['matching', 'open', 'private'] as const;

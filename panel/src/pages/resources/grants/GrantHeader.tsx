@@ -12,9 +12,11 @@ import {
 import { ActionMenu } from '../../../components/ActionMenu';
 import { createConfirmedAction } from '../../../components/confirmDialog';
 import { PageHeader } from '../../../components/PageHeader';
-import { useOrganisationPath } from '../../../session/useOrganisation';
+import {
+  useOrganisationParameter,
+  useOrganisationPath,
+} from '../../../session/useOrganisation';
 import { NewProposalDialog } from '../proposals/NewProposalDialog';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 import { DeadlineTag } from './DeadlineTag';
 import { GrantDialog } from './GrantDialog';
 import { TrackingMenu } from './TrackingMenu';

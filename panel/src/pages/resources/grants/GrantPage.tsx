@@ -9,16 +9,18 @@ import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { SplitLayout } from '../../../components/SplitLayout';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisationPath } from '../../../session/useOrganisation';
+import {
+  useOrganisationParameter,
+  useOrganisationPath,
+} from '../../../session/useOrganisation';
 import { TitleCell } from '../TitleCell';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 import { GrantDetails } from './GrantDetails';
 import { GrantHeader } from './GrantHeader';
 import { MatchReasons } from './MatchReasons';
 
 function GrantProposals({ grantId }: { grantId: string }) {
   const { t } = useTranslation(['grants', 'proposals']);
-  const { formatRelativeTime } = useFormatters();
+  const { formatElapsedTime } = useFormatters();
   const getPath = useOrganisationPath();
   const { data } = useQuery(
     listProposalsOptions({
@@ -37,7 +39,7 @@ function GrantProposals({ grantId }: { grantId: string }) {
           <TitleCell
             key={id}
             title={title || t('proposals:untitled')}
-            caption={formatRelativeTime(updatedAt)}
+            caption={formatElapsedTime(updatedAt)}
             to={getPath(`proposals/${id}`)}
           />
         ))}

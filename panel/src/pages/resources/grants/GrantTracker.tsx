@@ -1,4 +1,3 @@
-import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import {
   Button,
   Group,
@@ -15,16 +14,14 @@ import {
   GrantStatus,
   type OrganisationGrantResponse,
 } from '../../../api/generated';
-import { listGrantsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import { MAX_PAGE_SIZE } from '../../../api/limits';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { useOrganisationPath } from '../../../session/useOrganisation';
 import { TitleCell } from '../TitleCell';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 import { DeadlineTag } from './DeadlineTag';
 import { TrackingMenu } from './TrackingMenu';
 import { useGrantTexts } from './useGrantTexts';
+import { useTrackedGrantsQuery } from './useTrackedGrantsQuery';
 
 function StatusColumn({
   status,
@@ -75,15 +72,10 @@ function StatusColumn({
 }
 
 export function GrantTracker({ onBrowse }: { onBrowse: () => void }) {
-  const { t } = useTranslation(['grants', 'components']);
-  const query = usePaginatedQuery(
-    listGrantsInfiniteOptions({
-      path: useOrganisationParameter(),
-      query: { scope: 'tracked', limit: MAX_PAGE_SIZE },
-    }),
-  );
+  const { t } = useTranslation('grants');
+  const query = useTrackedGrantsQuery();
 
-  if (query.isSuccess && query.items.length === 0) {
+  if (query.data?.length === 0) {
     return (
       <Paper withBorder>
         <EmptyState
@@ -97,26 +89,17 @@ export function GrantTracker({ onBrowse }: { onBrowse: () => void }) {
   }
   return (
     <QueryContent query={query} skeleton={<Skeleton h={320} radius="lg" />}>
-      {() => (
+      {grants => (
         <>
           <SimpleGrid minColWidth="11.5rem" autoFlow="auto-fit" spacing="sm">
             {Object.values(GrantStatus).map(status => (
               <StatusColumn
                 key={status}
                 status={status}
-                grants={query.items.filter(grant => grant.status === status)}
+                grants={grants.filter(grant => grant.status === status)}
               />
             ))}
           </SimpleGrid>
-          {query.hasNextPage && (
-            <Button
-              variant="subtle"
-              loading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              {t('components:showMore')}
-            </Button>
-          )}
           <Text size="xs" c="dimmed">
             {t('tracking.reminders')}
           </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createPrivateGrant } from '../../../api/generated';
 import { PageHeader } from '../../../components/PageHeader';
 import { useUrlFilter } from '../../../components/useUrlFilter';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { ViewTabs } from '../ViewTabs';
 import { GrantDialog } from './GrantDialog';
 import { GrantDirectory } from './GrantDirectory';

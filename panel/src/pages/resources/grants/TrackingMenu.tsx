@@ -11,7 +11,7 @@ import {
   untrackGrant,
 } from '../../../api/generated';
 import { showSuccessToast } from '../../../components/showToast';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 const STATUS_TONES: Record<GrantStatus, Tone> = {
   saved: 'brand',

@@ -1,4 +1,3 @@
-import { formatLocalNumber } from '@damla/common/numbers';
 import { useLanguage } from '@damla/common/useLanguage';
 import { Group, Paper, SimpleGrid, Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
@@ -7,25 +6,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exportFigures, type FiguresResponse } from '../../../api/generated';
 import { getFiguresOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import { ColumnChart } from '../../../components/ColumnChart';
 import { type Column, DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
+import { MonthlyChart } from '../../../components/MonthlyChart';
 import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatisticsCard } from '../../../components/StatisticsCard';
+import { TableCard } from '../../../components/TableCard';
 import { useUrlFilter } from '../../../components/useUrlFilter';
+import { DownloadButton } from '../../../files/DownloadButton';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisationParameter } from '../useOrganisationParameter';
-import { CsvButton } from './CsvButton';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { PeriodSelect } from './PeriodSelect';
 import { useSeriesTexts } from './useSeriesTexts';
 
 const FORMATS = ['charts', 'table'] as const;
 
 function FigureCharts({ figures }: { figures: FiguresResponse }) {
-  const language = useLanguage();
-  const { formatCalendarDate } = useFormatters();
   const { getLabel, getDefinition } = useSeriesTexts();
 
   return (
@@ -36,15 +34,10 @@ function FigureCharts({ figures }: { figures: FiguresResponse }) {
           title={getLabel(series)}
           description={getDefinition(series)}
         >
-          <ColumnChart
+          <MonthlyChart
             label={getLabel(series)}
-            points={figures.months.map((month, index) => ({
-              label: formatCalendarDate(month, 'UTC', 'shortMonth'),
-              value: Number(series.values[index]),
-            }))}
-            formatValue={value =>
-              formatLocalNumber(value, language, { notation: 'compact' })
-            }
+            months={figures.months}
+            values={series.values.map(Number)}
           />
         </SectionCard>
       ))}
@@ -70,14 +63,14 @@ function FigureTable({ figures }: { figures: FiguresResponse }) {
   ];
 
   return (
-    <Paper withBorder style={tableCardStyle}>
+    <TableCard>
       <DataTable
         label={t('views.figures')}
         columns={columns}
         items={[...figures.months.keys()].reverse()}
         getRowKey={index => index}
       />
-    </Paper>
+    </TableCard>
   );
 }
 
@@ -103,7 +96,8 @@ export function FiguresView() {
         />
         <Group gap="xs">
           <PeriodSelect year={year} onChange={setYear} />
-          <CsvButton
+          <DownloadButton
+            label={t('downloadCsv')}
             fileName={`${t('views.figures')} (${year ?? t('lastTwelveMonths')}).csv`}
             sendRequest={options =>
               exportFigures({ ...options, path, query: { year, locale } })
@@ -144,5 +138,3 @@ export function FiguresView() {
     </>
   );
 }
-
-const tableCardStyle = { overflow: 'hidden' };

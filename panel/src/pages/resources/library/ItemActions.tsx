@@ -10,7 +10,7 @@ import {
 import { ActionMenu } from '../../../components/ActionMenu';
 import { createConfirmedAction } from '../../../components/confirmDialog';
 import { useDownload } from '../../../files/useDownload';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 export function ItemActions({
   item,

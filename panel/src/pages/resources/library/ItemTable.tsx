@@ -13,8 +13,8 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { SearchField } from '../../../components/SearchField';
 import { StatusTag } from '../../../components/StatusTag';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import { TitleCell } from '../TitleCell';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 
 function renderItemCell(item: LibraryItemResponse) {
   return (

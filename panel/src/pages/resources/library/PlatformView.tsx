@@ -7,9 +7,9 @@ import {
   type PlatformTotalResponse,
 } from '../../../api/generated';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { DownloadButton } from '../../../files/DownloadButton';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisationParameter } from '../useOrganisationParameter';
-import { CsvButton } from './CsvButton';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 import {
   getMetricValue,
   type PlatformMetric,
@@ -59,7 +59,8 @@ export function PlatformView() {
         totals={totals}
         renderValue={renderBar}
         action={
-          <CsvButton
+          <DownloadButton
+            label={t('downloadCsv')}
             fileName={`${t('views.platform')} (${t(`dimensions.${dimension}.column`)}).csv`}
             sendRequest={options =>
               exportPlatformTotals({

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import {
   createLibraryLink,
@@ -11,8 +10,9 @@ import { zLibraryItemUpdate } from '../../../api/generated/zod.gen';
 import { createUploadOptions } from '../../../files/uploadOptions';
 import { optionalUrlSchema, requiredUrlSchema } from '../../../forms/urlSchema';
 import { useApiForm } from '../../../forms/useApiForm';
+import { useNewItemId } from '../../../forms/useNewItemId';
 import { createNumberTextSchema } from '../../../forms/validation';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 export interface ItemFormTarget {
   type: 'file' | 'link';
@@ -34,7 +34,7 @@ type ItemOutput = z.output<ReturnType<typeof createItemSchema>>;
 export function useItemForm(target: ItemFormTarget, onSuccess: () => void) {
   const { item } = target;
   const path = useOrganisationParameter();
-  const [id] = useState(() => createUuid());
+  const id = useNewItemId();
   const [uploadProgress, setUploadProgress] = useState(0);
 
   async function saveItem({ file, url, ...fields }: ItemOutput): Promise<void> {

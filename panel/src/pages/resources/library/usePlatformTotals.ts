@@ -7,7 +7,7 @@ import type {
   PlatformTotalResponse,
 } from '../../../api/generated';
 import { listPlatformTotalsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 export type PlatformTotals = ReturnType<typeof usePlatformTotals>;
 

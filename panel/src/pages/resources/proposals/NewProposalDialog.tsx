@@ -1,17 +1,18 @@
-import { LANGUAGES } from '@damla/common/languages';
 import { useLanguage } from '@damla/common/useLanguage';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { v4 as createUuid } from 'uuid';
 import { createProposal, type GrantResponse } from '../../../api/generated';
 import { zProposalCreate } from '../../../api/generated/zod.gen';
 import { FormDialog } from '../../../forms/FormDialog';
+import { LANGUAGE_OPTIONS } from '../../../forms/languageOptions';
 import { SelectField } from '../../../forms/SelectField';
 import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
-import { useOrganisationPath } from '../../../session/useOrganisation';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useNewItemId } from '../../../forms/useNewItemId';
+import {
+  useOrganisationParameter,
+  useOrganisationPath,
+} from '../../../session/useOrganisation';
 import { useGrantOptions } from './useGrantOptions';
 
 export function NewProposalDialog({
@@ -25,7 +26,7 @@ export function NewProposalDialog({
   const navigate = useNavigate();
   const getPath = useOrganisationPath();
   const path = useOrganisationParameter();
-  const [id] = useState(() => createUuid());
+  const id = useNewItemId();
   const form = useApiForm({
     schema: zProposalCreate,
     defaultValues: {
@@ -68,10 +69,7 @@ export function NewProposalDialog({
         name="language"
         label={t('create.language')}
         description={t('create.languageHint')}
-        data={Object.entries(LANGUAGES).map(([value, { nativeName }]) => ({
-          value,
-          label: nativeName,
-        }))}
+        data={LANGUAGE_OPTIONS}
       />
     </FormDialog>
   );

@@ -8,8 +8,10 @@ import { listProposalsInfiniteOptions } from '../../../api/generated/@tanstack/r
 import { EmptyState } from '../../../components/EmptyState';
 import { PageHeader } from '../../../components/PageHeader';
 import { PaginatedTable } from '../../../components/PaginatedTable';
-import { useOrganisationPath } from '../../../session/useOrganisation';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import {
+  useOrganisationParameter,
+  useOrganisationPath,
+} from '../../../session/useOrganisation';
 import { NewProposalDialog } from './NewProposalDialog';
 import { useProposalColumns } from './useProposalColumns';
 

@@ -8,15 +8,17 @@ import { createConfirmedAction } from '../../../components/confirmDialog';
 import type { Column } from '../../../components/DataTable';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createDraftStorage } from '../../../session/localDrafts';
-import { useOrganisationPath } from '../../../session/useOrganisation';
+import {
+  useOrganisationParameter,
+  useOrganisationPath,
+} from '../../../session/useOrganisation';
 import { useSession } from '../../../session/useSession';
 import { TitleCell } from '../TitleCell';
-import { useOrganisationParameter } from '../useOrganisationParameter';
 import { SECTIONS } from './sections';
 
 export function useProposalColumns(): Column<ProposalSummary>[] {
   const { t } = useTranslation('proposals');
-  const { formatShortMoney, formatRelativeTime } = useFormatters();
+  const { formatShortMoney, formatElapsedTime } = useFormatters();
   const { user } = useSession();
   const getPath = useOrganisationPath();
   const path = useOrganisationParameter();
@@ -80,7 +82,7 @@ export function useProposalColumns(): Column<ProposalSummary>[] {
       isSecondary: true,
       renderCell: ({ updatedAt, editorName }) => (
         <>
-          <Text>{formatRelativeTime(updatedAt)}</Text>
+          <Text>{formatElapsedTime(updatedAt)}</Text>
           <Text size="xs" c="dimmed">
             <bdi>{editorName}</bdi>
           </Text>

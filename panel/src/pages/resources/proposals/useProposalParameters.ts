@@ -1,5 +1,5 @@
 import { useParams } from 'react-router';
-import { useOrganisationParameter } from '../useOrganisationParameter';
+import { useOrganisationParameter } from '../../../session/useOrganisation';
 
 /** Return the `path` option of a request for the proposal in the URL. */
 export function useProposalParameters() {

@@ -64,7 +64,6 @@ export function BudgetFields() {
         maw={280}
         searchable
         allowDeselect={false}
-        checkIconPosition="right"
         comboboxProps={{ keepMounted: false }}
         data={useCurrencyOptions()}
         value={content.currency}

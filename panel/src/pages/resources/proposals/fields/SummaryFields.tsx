@@ -26,7 +26,6 @@ export function SummaryFields() {
           label={t('grant.label')}
           placeholder={t('grant.none')}
           nothingFoundMessage={t('grant.hint')}
-          checkIconPosition="right"
           data={useGrantOptions(proposal.grant)}
           value={content.grantId}
           onChange={grantId => updateContent({ grantId })}

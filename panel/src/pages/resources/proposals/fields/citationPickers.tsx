@@ -8,13 +8,13 @@ import type { CitationCreate } from '../../../../api/generated';
 import { getFiguresOptions } from '../../../../api/generated/@tanstack/react-query.gen';
 import { QueryContent } from '../../../../components/QueryContent';
 import { useFormatters } from '../../../../i18n/useFormatters';
+import { useOrganisationParameter } from '../../../../session/useOrganisation';
 import { ItemTable } from '../../library/ItemTable';
 import { PeriodSelect } from '../../library/PeriodSelect';
 import { getMetricValue, PlatformTable } from '../../library/PlatformTable';
 import { usePlatformTotals } from '../../library/usePlatformTotals';
 import { useSeriesTexts } from '../../library/useSeriesTexts';
 import { TitleCell } from '../../TitleCell';
-import { useOrganisationParameter } from '../../useOrganisationParameter';
 
 interface PickerProps {
   onPick: (reference: CitationCreate['reference']) => void;

@@ -1,4 +1,6 @@
 import '@mantine/charts/styles.layer.css';
+import { formatLocalNumber } from '@damla/common/numbers';
+import { useLanguage } from '@damla/common/useLanguage';
 import { BarChart } from '@mantine/charts';
 import { useDirection, VisuallyHidden } from '@mantine/core';
 import { useFormatters } from '../i18n/useFormatters';
@@ -6,30 +8,25 @@ import { useFormatters } from '../i18n/useFormatters';
 const LATEST_BAR_COLOR = 'var(--artwork-violet)';
 const EARLIER_BAR_COLOR = 'var(--damla-chartMuted)';
 
-interface ColumnChartProps {
+interface MonthlyChartProps {
   /** What the values measure. */
   label: string;
-  /** In chronological order. */
-  points: { label: string; value: number }[];
-  formatValue?: (value: number) => string;
-  height?: number;
-  hasValueLabels?: boolean;
+  /** `YYYY-MM-DD`, in chronological order. */
+  months: string[];
+  values: number[];
 }
 
 /** One series over time, with the latest bar emphasised. Screen readers get the values as a list. */
-export function ColumnChart({
-  label,
-  points,
-  formatValue,
-  height = 180,
-  hasValueLabels = true,
-}: ColumnChartProps) {
-  const { formatNumber } = useFormatters();
+export function MonthlyChart({ label, months, values }: MonthlyChartProps) {
+  const language = useLanguage();
+  const { formatCalendarDate } = useFormatters();
   const { dir } = useDirection();
-  const formatPoint = (value: number) => (formatValue ?? formatNumber)(value);
-  const data = points.map((point, index) => ({
-    ...point,
-    color: index === points.length - 1 ? LATEST_BAR_COLOR : EARLIER_BAR_COLOR,
+  const formatValue = (value: number) =>
+    formatLocalNumber(value, language, { notation: 'compact' });
+  const points = months.map((month, index) => ({
+    label: formatCalendarDate(month, 'UTC', 'shortMonth'),
+    value: values[index],
+    color: index === months.length - 1 ? LATEST_BAR_COLOR : EARLIER_BAR_COLOR,
   }));
 
   return (
@@ -38,12 +35,12 @@ export function ColumnChart({
         aria-hidden
         accessibilityLayer={false}
         dir="ltr"
-        h={height}
-        data={data}
+        h={180}
+        data={points}
         dataKey="label"
         series={[{ name: 'value', label, color: LATEST_BAR_COLOR }]}
-        valueFormatter={formatPoint}
-        withBarValueLabel={hasValueLabels}
+        valueFormatter={formatValue}
+        withBarValueLabel
         withYAxis={false}
         gridAxis="none"
         tickLine="none"
@@ -54,7 +51,7 @@ export function ColumnChart({
       />
       <VisuallyHidden component="ul" aria-label={label}>
         {points.map((point, index) => (
-          <li key={index}>{`${point.label}: ${formatPoint(point.value)}`}</li>
+          <li key={index}>{`${point.label}: ${formatValue(point.value)}`}</li>
         ))}
       </VisuallyHidden>
     </div>
