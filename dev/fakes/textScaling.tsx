@@ -15,11 +15,10 @@ export function createFakeTextScaling(): Fake<
   const useFontScale = () => useStore(store).fontScale;
 
   function ScaledText({ style, ...textProps }: TextProps) {
-    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
-      textProps;
+    const { allowFontScaling = true, maxFontSizeMultiplier } = textProps;
     const scale = Math.min(
       useFontScale(),
-      allowFontScaling ? maxFontSizeMultiplier : 1,
+      allowFontScaling ? (maxFontSizeMultiplier ?? Infinity) : 1,
     );
     if (scale === 1) {
       return <Text {...textProps} style={style} />;

@@ -81,7 +81,9 @@ export function findTextFaults(page: Page): Promise<string[]> {
       const element = node.parentElement!;
       // A covered tab stays rendered, and is only marked `aria-hidden`.
       const isDisplayed =
-        !element.closest('[aria-hidden=true]') &&
+        !element.closest(
+          '[aria-hidden=true], .mantine-VisuallyHidden-root, textarea',
+        ) &&
         element.checkVisibility({
           opacityProperty: true,
           visibilityProperty: true,
