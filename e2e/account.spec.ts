@@ -50,7 +50,7 @@ test('a shared certificate verifies as valid, and as revoked after account delet
     expect(text).toContain(event.title);
   }
 
-  await openSettings(phone, volunteer, t);
+  await openSettings(phone, t);
   await phone.getControl('Delete account').click();
   const exportPath = await downloadFile(phone.getControl('Download my data'));
   expect(JSON.parse(readFileSync(exportPath, 'utf8'))).toMatchObject({

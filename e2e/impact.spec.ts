@@ -19,7 +19,6 @@ test('an invited volunteer joins a community, adds points to it and leaves', asy
   await expect(phone.getText('Together so far')).toBeVisible();
 
   await awardPoints(owner, volunteer, 40);
-  await expect(phone.getText('You earned a badge!')).toBeVisible();
   await phone.getControl('Leaderboard').click();
   await expect(
     phone.getControl('Rank 1: Ece D., 40 points', 'img'),
@@ -29,6 +28,7 @@ test('an invited volunteer joins a community, adds points to it and leaves', asy
   await phone.getControl('Leave community').click();
   await phone.getControl('Yes, leave').click();
   await phone.getControl('Me', 'tab').click();
+  await expect(phone.getText('You earned a badge!')).toBeVisible();
   await expect(phone.getControl('Communities')).toContainText(
     'Do good together',
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -6,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { SheetProvider } from './components/SheetProvider';
 import { ToastHost } from './components/ToastHost';
 import { useMutationErrorToasts } from './components/useMutationErrorToasts';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -43,7 +43,7 @@ function InterfaceProviders({ children }: PropsWithChildren) {
             <ErrorBoundary>
               <ThemedNavigationContainer>
                 {/* Innermost, because a sheet's content renders here and needs every context. */}
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </ThemedNavigationContainer>
             </ErrorBoundary>
             <translation.Host />

@@ -20,9 +20,10 @@ textarea {
   outline: none;
 }
 
-/* On a device, TextInput follows the font scale by itself. */
+/* As on a device, TextInput follows the font scale and ellipsises its placeholder. */
 input,
 textarea {
+  text-overflow: ellipsis;
   font-size: calc(16px * var(--font-scale)) !important;
 }
 

@@ -7,7 +7,7 @@ test('health import', async ({ phone, t, saveScreenshot }) => {
   const readButton = phone.getControl(t('health:healthConnect.read'));
 
   async function openBloodTypeForm() {
-    await openSettings(phone, volunteer, t);
+    await openSettings(phone, t);
     await phone.getControl(t('settings:bloodType.title')).first().click();
   }
 

@@ -1,4 +1,8 @@
-import { defineConfig, type Project } from '@playwright/test';
+import {
+  defineConfig,
+  type PlaywrightTestOptions,
+  type Project,
+} from '@playwright/test';
 import baseConfig from '../playwright.config';
 import type { ProjectOptions } from '../support/fixtures';
 import { DESKTOP_VIEWPORT } from '../support/panel';
@@ -6,7 +10,7 @@ import { DESKTOP_VIEWPORT } from '../support/panel';
 const PANEL_FILES = '**/screenshots/panel/*.screenshots.ts';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-const phoneProjects: Project<ProjectOptions>[] = [
+const phoneProjects: Project<PlaywrightTestOptions & ProjectOptions>[] = [
   { name: 'light', use: { shouldRunAxe: true } },
   { name: 'dark', use: { colorScheme: 'dark', shouldRunAxe: true } },
   { name: 'large-text', use: { fontScale: 2 } },

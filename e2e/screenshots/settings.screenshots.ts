@@ -6,7 +6,7 @@ import { openSettings } from '../support/settings';
 test('settings', async ({ phone, t, saveScreenshot }) => {
   const account = await createSession('deniz@example.org');
   await phone.launchAs(account);
-  await openSettings(phone, account, t);
+  await openSettings(phone, t);
   await saveScreenshot('settings');
 
   await phone.getControl(t('settings:profile.summary')).click();
@@ -31,7 +31,7 @@ test('blood type and appearance', async ({ phone, t, saveScreenshot }) => {
     body: { bloodType: 'B-', source: 'health' },
   });
   await phone.launchAs(volunteer);
-  await openSettings(phone, volunteer, t);
+  await openSettings(phone, t);
   await phone.getControl(t('settings:health.allowed')).click();
   await saveScreenshot('settings-blood-type');
 
@@ -39,7 +39,7 @@ test('blood type and appearance', async ({ phone, t, saveScreenshot }) => {
   await phone.setFakeState('network', { isConnected: false });
   await saveScreenshot('settings-blood-type-offline');
 
-  await openSettings(phone, volunteer, t);
+  await openSettings(phone, t);
   await phone.getControl(t('settings:appearance.title')).click();
   await saveScreenshot('settings-appearance');
 });

@@ -37,7 +37,7 @@ test('ticket', async ({ phone, t, saveScreenshot }) => {
 test('volunteer card', async ({ phone, t, saveScreenshot }) => {
   const account = await createSession('deniz@example.org');
   await phone.launchAs(account);
-  await openMeTab(phone, account, t);
+  await openMeTab(phone, t);
   const cardRow = phone.getControl(t('wallet:card.title'));
   await cardRow.scrollIntoViewIfNeeded();
   await saveScreenshot('wallet-card-row');
@@ -49,7 +49,7 @@ test('volunteer card', async ({ phone, t, saveScreenshot }) => {
   await expect(phone.getText(t('wallet:added'))).toBeVisible();
 
   await phone.setFakeState('wallet', { provider: null });
-  await openMeTab(phone, account, t);
+  await openMeTab(phone, t);
   await cardRow.click();
   await phone.setFakeState('network', { isConnected: false });
   await saveScreenshot('wallet-card-file-offline');

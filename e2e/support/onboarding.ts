@@ -2,12 +2,14 @@ import { waitForMail } from './api';
 import type { Phone } from './phone';
 import type { Translate } from './translations';
 
+export const MAIL_CODE_PATTERN = /(?<!\S)\d{6}(?!\S)/;
+
 /** Read the code and the link from the newest mail to `email`. */
 export async function readSignInMail(
   email: string,
 ): Promise<{ code: string; link: string }> {
   const { text } = await waitForMail(email);
-  const [code] = text.match(/(?<!\S)\d{6}(?!\S)/) ?? [];
+  const [code] = text.match(MAIL_CODE_PATTERN) ?? [];
   const [link] = text.match(/http\S+#token=\S+/) ?? [];
   if (!code || !link) {
     throw new Error(

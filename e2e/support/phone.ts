@@ -4,6 +4,7 @@ import type { FakeStore } from '../../dev/preview/previewHandle';
 import type { ItemType } from '../../src/itemRoutes';
 import type { Account } from './api';
 import { API_URL, PREVIEW_URL } from './environment';
+import type { Translate } from './translations';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -44,6 +45,11 @@ export class Phone {
   /** Locate `text` on the visible screen; covered screens stay in the DOM. */
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** The name is matched exactly, because other labels contain it in some languages. */
+  async goBack(t: Translate): Promise<void> {
+    await this.getControl(new RegExp(`^${t('components:back')}$`)).click();
   }
 
   async openItem(type: ItemType, id: string): Promise<void> {

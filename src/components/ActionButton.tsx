@@ -1,15 +1,11 @@
 import type { Tone } from '@damla/common/palette';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
+import { BusyIndicator } from './BusyIndicator';
 import { getButtonColors, type ActionButtonVariant } from './buttonColors';
 import { PressableSurface } from './PressableSurface';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
@@ -57,6 +53,7 @@ export function ActionButton({
     tone,
     isDisabled: isUnavailable,
   });
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
   const iconSize = isSmall ? 18 : 20;
 
@@ -71,12 +68,9 @@ export function ActionButton({
         style={[styles.button, isSmall && styles.smallButton, surfaceColors]}
       >
         {isLoading && (
-          <ActivityIndicator
-            aria-hidden
-            color={theme.foregroundColors[foreground]}
-          />
+          <BusyIndicator color={theme.foregroundColors[foreground]} />
         )}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isLargeText && (
           <ThemedIcon icon={icon} size={iconSize} color={foreground} />
         )}
         <ThemedText

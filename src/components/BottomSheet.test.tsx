@@ -23,7 +23,8 @@ function FilterSheet() {
 
 async function openSheet() {
   await userEvent.press(screen.getByText('Open'));
-  return screen.findByText('Content');
+  // The library's mock renders a sheet inside its screen, which Android hides.
+  return screen.findByText('Content', { includeHiddenElements: true });
 }
 
 const waitUntilClosed = () =>
@@ -51,4 +52,14 @@ test('consumes the Android back press and closes', async () => {
 
   expect(handleBackPress).toHaveReturnedWith(true);
   await waitUntilClosed();
+});
+
+test('hides the screen beneath it from TalkBack', async () => {
+  await renderComponent(<FilterSheet />);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await openSheet();
+  platform.restore();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });

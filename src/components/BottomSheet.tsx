@@ -13,7 +13,9 @@ import {
   SheetContainer,
   SheetHandle,
 } from './sheetParts';
+import { useSheetRegistration } from './SheetProvider';
 import { useAndroidBackPress } from './useAndroidBackPress';
+import { useAnnouncement } from './useAnnouncement';
 
 const TALL_SNAP_POINTS = ['100%'];
 
@@ -22,7 +24,7 @@ interface BottomSheetProps extends SheetContentProps {
 }
 
 /**
- * The content renders at `BottomSheetModalProvider`, so it cannot read a
+ * The content renders at `SheetProvider`, so it cannot read a
  * context that its screen provides.
  */
 export function BottomSheet({ isOpen, ...contentProps }: BottomSheetProps) {
@@ -37,6 +39,8 @@ function PresentedSheet(contentProps: SheetContentProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
+  useAnnouncement(contentProps.title);
   useAndroidBackPress(onClose);
 
   // The sheet is drawn above the navigator, so it would cover a screen that a notification opens.

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacingScale.gutter,
   },
   scrollContent: {
+    flexGrow: 1,
     gap: spacingScale.sm,
     paddingHorizontal: spacingScale.gutter,
   },

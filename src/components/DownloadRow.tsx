@@ -1,7 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from '../theme/useTheme';
+import { BusyIndicator } from './BusyIndicator';
 import type { InfoRowProps } from './InfoRow';
 import { ListRow } from './ListRow';
 import { ThemedIcon } from './ThemedIcon';
@@ -17,7 +16,6 @@ export function DownloadRow({
   ...rowProps
 }: DownloadRowProps) {
   const { t } = useTranslation('components');
-  const { foregroundColors } = useTheme();
   const { downloadFile, isDownloading } = useFileDownload({
     fileName,
     requestFile,
@@ -30,7 +28,7 @@ export function DownloadRow({
       disabledReason={isDownloading ? t('download.preparing') : undefined}
       trailing={
         isDownloading ? (
-          <ActivityIndicator aria-hidden color={foregroundColors.brand} />
+          <BusyIndicator />
         ) : (
           <ThemedIcon icon={Download} color="caption" />
         )

@@ -73,6 +73,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.text,
     ...shadowStyles.floating,
   },
-  disabledButton: { backgroundColor: colors.border },
+  disabledButton: {
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.muted,
+  },
   texts: { flexShrink: 1 },
 }));

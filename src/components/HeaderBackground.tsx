@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { cornerRadii } from '../theme/cornerRadii';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
@@ -13,9 +13,11 @@ export function HeaderBackground({
   const styles = useStyles();
 
   return (
-    <View style={[styles.surface, styles[tone], style]}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerDisc} />
+    <View style={[styles.clipped, styles[tone], style]}>
+      <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+        <View style={styles.outerRing}>
+          <View style={styles.innerDisc} />
+        </View>
       </View>
       {children}
     </View>
@@ -23,7 +25,7 @@ export function HeaderBackground({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  surface: { overflow: 'hidden' },
+  clipped: { overflow: 'hidden' },
   brand: { backgroundColor: colors.header },
   danger: { backgroundColor: colors.headerDanger },
   outerRing: {

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { type IconComponent, ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
-/** One line of a card's details, such as its date or address. */
+/** One of a card's details, such as its date or address. */
 export function IconCaption({
   icon,
   text,
@@ -11,13 +12,15 @@ export function IconCaption({
   icon: IconComponent;
   text: string;
 }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
       <ThemedIcon icon={icon} size={14} color="caption" />
       <ThemedText
         variant="caption"
         color="caption"
-        numberOfLines={1}
+        numberOfLines={isLargeText ? undefined : 2}
         style={styles.text}
       >
         {text}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 import type { ForegroundColor } from '../theme/theme';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { IconDisc } from './IconDisc';
 import type { IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -13,12 +15,15 @@ export interface InfoRowProps {
   subtitle?: string;
   titleColor?: ForegroundColor;
   subtitleColor?: ForegroundColor;
+  /** Omitted with large text, which needs its width. */
   icon?: IconComponent;
   /** The tone of the `icon` disc. */
   tone?: Tone;
   /** An alternative to `icon`, such as a `Monogram`. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A control with a text label: beside the texts, or beneath them in a narrow layout. */
+  action?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,11 +36,15 @@ export function InfoRow({
   tone,
   leading,
   trailing,
+  action,
   style,
 }: InfoRowProps) {
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View style={[styles.row, style]}>
-      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      {icon ? !isLargeText && <IconDisc icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <ThemedText variant="label" color={titleColor}>
           {title}
@@ -45,7 +54,9 @@ export function InfoRow({
             {subtitle}
           </ThemedText>
         ) : null}
+        {isNarrow && action ? <View style={styles.row}>{action}</View> : null}
       </View>
+      {!isNarrow && action}
       {trailing}
     </View>
   );

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { InfoRow, type InfoRowProps } from './InfoRow';
 import { PressableSurface } from './PressableSurface';
 import { ThemedIcon } from './ThemedIcon';
@@ -28,10 +29,12 @@ export function ListRow({
   requiresNetwork,
   subtitle,
   trailing,
+  action,
   style,
   ...rowProps
 }: ListRowProps) {
   const reason = useDisabledReason({ disabledReason, requiresNetwork });
+  const isNarrow = useIsNarrowLayout();
   const hasChevron = Boolean(onPress) && !isDestructive && !reason;
   const row = (
     <InfoRow
@@ -40,16 +43,21 @@ export function ListRow({
       {...(Boolean(reason) && { tone: 'neutral', titleColor: 'caption' })}
       subtitle={reason ?? subtitle}
       style={[styles.row, style]}
+      action={
+        value ? (
+          <ThemedText
+            color="secondary"
+            style={isNarrow ? styles.stackedValue : styles.value}
+          >
+            {value}
+          </ThemedText>
+        ) : (
+          action
+        )
+      }
       trailing={
-        <>
-          {value ? (
-            <ThemedText color="secondary" style={styles.value}>
-              {value}
-            </ThemedText>
-          ) : null}
-          {trailing ??
-            (hasChevron && <ThemedIcon icon={ChevronRight} color="caption" />)}
-        </>
+        trailing ??
+        (hasChevron && <ThemedIcon icon={ChevronRight} color="caption" />)
       }
     />
   );
@@ -70,4 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   value: { maxWidth: '40%' },
+  stackedValue: { flex: 1 },
 });

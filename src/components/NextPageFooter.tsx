@@ -1,8 +1,8 @@
 import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
-import { useTheme } from '../theme/useTheme';
+import { BusyIndicator } from './BusyIndicator';
 import { NoticeBanner } from './NoticeBanner';
 
 export function NextPageFooter<Item>({
@@ -11,13 +11,12 @@ export function NextPageFooter<Item>({
   query: PaginatedQuery<Item>;
 }) {
   const { t } = useTranslation('components');
-  const { tones } = useTheme();
 
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator
-        aria-label={t('loading')}
-        color={tones.brand.accent}
+      <BusyIndicator
+        label={t('loading')}
+
         style={styles.footer}
       />
     );

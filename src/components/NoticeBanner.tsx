@@ -4,6 +4,7 @@ import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { spacingScale } from '../theme/spacingScale';
 import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { useTheme } from '../theme/useTheme';
 import { TextLink, type TextLinkProps } from './TextLink';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
@@ -27,7 +28,8 @@ export function NoticeBanner({
   action,
 }: NoticeBannerProps) {
   const { colors, tones } = useTheme();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const isInverse = tone === 'inverse';
   const color = isInverse ? 'onInverse' : tone;
   const backgroundColor = isInverse ? colors.inverse : tones[tone].tint;
@@ -35,20 +37,27 @@ export function NoticeBanner({
     tone === 'danger' || isInverse ? (title ?? message) : undefined,
   );
 
+  const link = action && (
+    <TextLink
+      variant="labelStrong"
+      color={color}
+      style={isNarrow ? styles.stackedAction : styles.rowAction}
+      {...action}
+    />
+  );
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[
-        styles.banner,
-        isStacked ? styles.column : styles.row,
-        { backgroundColor },
-      ]}
+      style={[styles.banner, !isLargeText && styles.row, { backgroundColor }]}
     >
-      <ThemedIcon
-        icon={icon ?? TONE_ICONS[isInverse ? 'neutral' : tone]}
-        color={color}
-      />
-      <View style={[styles.texts, !isStacked && styles.rowTexts]}>
+      <View style={isLargeText && styles.stackedIcon}>
+        <ThemedIcon
+          icon={icon ?? TONE_ICONS[isInverse ? 'neutral' : tone]}
+          color={color}
+        />
+      </View>
+      <View style={[styles.texts, !isLargeText && styles.rowTexts]}>
         {title ? (
           <ThemedText variant="labelStrong" color={color}>
             {title}
@@ -62,15 +71,9 @@ export function NoticeBanner({
             {message}
           </ThemedText>
         ) : null}
+        {isNarrow && link}
       </View>
-      {action && (
-        <TextLink
-          variant="labelStrong"
-          color={color}
-          style={!isStacked && styles.rowAction}
-          {...action}
-        />
-      )}
+      {!isNarrow && link}
     </View>
   );
 }
@@ -82,8 +85,15 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadii.lg,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
-  column: { alignItems: 'flex-start', paddingTop: spacingScale.lg },
+  stackedIcon: { alignSelf: 'flex-start', paddingTop: spacingScale.lg },
   texts: { paddingVertical: spacingScale.md, gap: spacingScale.xxs },
   rowTexts: { flex: 1 },
-  rowAction: { maxWidth: '35%' },
+  rowAction: { maxWidth: '40%' },
+  // The touch target extends into the padding.
+  stackedAction: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -spacingScale.sm,
+    marginBottom: -spacingScale.xs,
+  },
 });

@@ -27,7 +27,7 @@ export function OrganisationName({
         {name}
       </ThemedText>
       {isVerified && (
-        <View role="img" aria-label={t('verified')}>
+        <View accessible role="img" aria-label={t('verified')}>
           <ThemedIcon icon={BadgeCheck} size={15} color="brand" />
         </View>
       )}

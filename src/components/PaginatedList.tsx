@@ -1,7 +1,6 @@
 import { getAvailableData } from '@damla/common/api/queryState';
 import { useIsOnline } from '@damla/common/api/useIsOnline';
 import type { PaginatedQuery } from '@damla/common/api/usePaginatedQuery';
-import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListRef,
@@ -23,6 +22,7 @@ import { ScreenBodyContext } from './screenBodyContext';
 import { SkeletonRow } from './SkeletonRow';
 import { StaleDataBanner } from './StaleDataBanner';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToTopOnTabPress } from './useScrollToTopOnTabPress';
 
 const SKELETON_ROW_COUNT = 4;
 
@@ -58,7 +58,7 @@ export function PaginatedList<Item extends object>({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch, { hasTabHeader });
   const listRef = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(listRef);
+  useScrollToTopOnTabPress(listRef);
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) => renderItem(item, index),
     [renderItem],
@@ -84,6 +84,7 @@ export function PaginatedList<Item extends object>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={hasData ? query.items : []}
       renderItem={renderRow}
       renderScrollComponent={scrollComponent}

@@ -56,6 +56,7 @@ export function ScreenBody({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       bottomOffset={footerHeight + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

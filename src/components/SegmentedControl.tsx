@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { MAX_HEADER_FONT_SCALE } from '../theme/textStyles';
 import { PressableSurface } from './PressableSurface';
+import { tabListProps } from './tabListProps';
 import { ThemedText } from './ThemedText';
 
 interface SegmentedControlProps<Value> {
@@ -13,6 +15,7 @@ interface SegmentedControlProps<Value> {
   'aria-label'?: string;
 }
 
+/** Scrolls when its labels do not fit on one line. */
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
@@ -22,44 +25,50 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
 
   return (
-    <View role="tablist" aria-label={accessibleName} style={styles.track}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <PressableSurface
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            <ThemedText
-              variant="label"
-              color={isSelected ? 'onFill' : 'secondary'}
-              isCentered
+    <View {...tabListProps} aria-label={accessibleName} style={styles.track}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.segments}
+      >
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <PressableSurface
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
             >
-              {option.label}
-            </ThemedText>
-          </PressableSurface>
-        );
-      })}
+              <ThemedText
+                variant="label"
+                color={isSelected ? 'onFill' : 'secondary'}
+                isCentered
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
+                {option.label}
+              </ThemedText>
+            </PressableSurface>
+          );
+        })}
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: 3,
+    overflow: 'hidden',
     borderRadius: cornerRadii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  segments: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
-    maxWidth: '100%',
     minHeight: controlSizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacingScale.sm,

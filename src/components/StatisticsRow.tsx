@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { Separator } from './Separator';
 import { ThemedText } from './ThemedText';
 
@@ -11,6 +12,7 @@ interface StatisticsRowProps {
 
 export function StatisticsRow({ statistics }: StatisticsRowProps) {
   const isStacked = useIsLargeText();
+  const cellStyle = useIsNarrowLayout() ? styles.contentWidthCell : styles.cell;
 
   return (
     <View style={isStacked ? styles.column : styles.row}>
@@ -19,11 +21,16 @@ export function StatisticsRow({ statistics }: StatisticsRowProps) {
           {index > 0 && (
             <Separator orientation={isStacked ? 'horizontal' : 'vertical'} />
           )}
-          <View accessible style={!isStacked && styles.cell}>
+          <View accessible style={isStacked ? styles.stackedCell : cellStyle}>
             <ThemedText variant="title" color="brand" isCentered>
               {value}
             </ThemedText>
-            <ThemedText variant="caption" color="caption" isCentered>
+            <ThemedText
+              variant="caption"
+              color="caption"
+              isCentered={!isStacked}
+              style={styles.label}
+            >
               {label}
             </ThemedText>
           </View>
@@ -37,4 +44,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.xs },
   column: { gap: spacingScale.sm },
   cell: { flex: 1 },
+  contentWidthCell: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
+  stackedCell: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacingScale.md,
+  },
+  label: { flexShrink: 1 },
 });

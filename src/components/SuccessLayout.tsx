@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { BottomActionBar } from './BottomActionBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenBody } from './ScreenBody';
@@ -10,11 +12,14 @@ import { SuccessEmblem, type SuccessEmblemProps } from './SuccessEmblem';
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 
+const COMPACT_EMBLEM_SIZE = 96;
+
 interface SuccessLayoutProps
   extends Omit<SuccessEmblemProps, 'size'>, PropsWithChildren {
   title: string;
   message?: string;
-  emblemSize?: number;
+  /** Shrinks the emblem and the title, and omits the emblem in a short window. */
+  hasTallContent?: boolean;
   footer: ReactNode;
 }
 
@@ -24,37 +29,60 @@ export function SuccessLayout({
   message,
   icon,
   tone,
-  emblemSize,
+  hasTallContent = false,
   footer,
   children,
 }: SuccessLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const isCompact = hasTallContent || isShortWindow || isLargeText;
   useAnnouncement(title);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar />
-      <ScreenBody isScrollable topInset={spacingScale.xxl}>
-        <SuccessEmblem icon={icon} tone={tone} size={emblemSize} />
-        <View>
-          <ThemedText role="heading" variant="headline" isCentered>
+      <ScreenBody
+        isScrollable
+        topInset={isCompact ? spacingScale.lg : spacingScale.xxl}
+      >
+        {!(hasTallContent && isShortWindow) && (
+          <SuccessEmblem
+            icon={icon}
+            tone={tone}
+            size={isCompact ? COMPACT_EMBLEM_SIZE : undefined}
+          />
+        )}
+        <View style={styles.texts}>
+          <ThemedText
+            role="heading"
+            variant={isCompact ? 'title' : 'headline'}
+            isCentered
+          >
             {title}
           </ThemedText>
           {message ? (
-            <ThemedText variant="bodyLarge" color="secondary" isCentered>
+            <ThemedText
+              variant={isCompact ? 'body' : 'bodyLarge'}
+              color="secondary"
+              isCentered
+            >
               {message}
             </ThemedText>
           ) : null}
         </View>
         {children}
       </ScreenBody>
-      <BottomActionBar style={styles.footer}>{footer}</BottomActionBar>
+      <BottomActionBar style={!isCompact && styles.footer}>
+        {footer}
+      </BottomActionBar>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
+  texts: { gap: spacingScale.xs },
   footer: { gap: spacingScale.md, borderTopWidth: 0 },
 }));

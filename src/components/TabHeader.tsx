@@ -47,13 +47,19 @@ export function TabHeader({
         {leading}
         <View style={styles.texts}>
           {typeof eyebrow === 'string' && (
-            <ThemedText color="onFill">{eyebrow}</ThemedText>
+            <ThemedText
+              color="onFill"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {eyebrow}
+            </ThemedText>
           )}
           {typeof eyebrow === 'object' && (
             <TextLink
               variant="body"
               color="onFill"
               trailingIcon={ChevronDown}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.eyebrowLink}
               {...eyebrow}
             />
@@ -66,7 +72,14 @@ export function TabHeader({
           >
             {title}
           </ThemedText>
-          {subtitle ? <ThemedText color="onFill">{subtitle}</ThemedText> : null}
+          {subtitle ? (
+            <ThemedText
+              color="onFill"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {subtitle}
+            </ThemedText>
+          ) : null}
         </View>
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </HeaderBackground>

@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { spacingScale } from '../theme/spacingScale';
 import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
+import { BusyIndicator } from './BusyIndicator';
 import {
   PressableSurface,
   type PressableSurfaceProps,
@@ -17,6 +18,7 @@ export interface TextLinkProps extends PressableSurfaceProps {
   trailingIcon?: IconComponent;
   color?: ForegroundColor;
   variant?: TextVariant;
+  maxFontSizeMultiplier?: number;
   isLoading?: boolean;
 }
 
@@ -26,6 +28,7 @@ export function TextLink({
   trailingIcon,
   color = 'brand',
   variant = 'label',
+  maxFontSizeMultiplier,
   isLoading = false,
   style,
   ...pressableProps
@@ -40,13 +43,16 @@ export function TextLink({
       disabled={pressableProps.disabled || isLoading}
       style={[styles.link, style]}
     >
-      {isLoading && (
-        <ActivityIndicator aria-hidden color={foregroundColors[foreground]} />
-      )}
+      {isLoading && <BusyIndicator color={foregroundColors[foreground]} />}
       {icon && !isLoading && (
         <ThemedIcon icon={icon} size={16} color={foreground} />
       )}
-      <ThemedText variant={variant} color={foreground} style={styles.label}>
+      <ThemedText
+        variant={variant}
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
       {trailingIcon && (

@@ -1,7 +1,7 @@
 import { isolateLeftToRight } from '@damla/common/bidi';
 import { StyleSheet, type TextProps } from 'react-native';
 import { useServices } from '../services';
-import type { TextVariant } from '../theme/textStyles';
+import { MAX_SCALED_FONT_SIZE, type TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { isolateOppositeParagraphs } from '@damla/common/textDirection';
@@ -35,6 +35,9 @@ export function ThemedText({
 
   return (
     <Text
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize
+      }
       {...textProps}
       style={[
         textStyles[variant],
@@ -51,5 +54,5 @@ export function ThemedText({
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
 });

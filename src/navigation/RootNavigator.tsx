@@ -1,9 +1,7 @@
-import type { ComponentProps } from 'react';
 import { useAuth } from '../auth/useAuth';
 import { useTheme } from '../theme/useTheme';
 import { bloodStack } from './bloodStack';
 import { checkinStack } from './checkinStack';
-import { CelebrationLayout } from './CelebrationLayout';
 import { discoverStack } from './discoverStack';
 import { eventsStack } from './eventsStack';
 import { inboxStack } from './inboxStack';
@@ -17,10 +15,6 @@ import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 import { useIncomingLinks } from './useIncomingLinks';
 
-function renderLayout(props: ComponentProps<typeof CelebrationLayout>) {
-  return <CelebrationLayout {...props} />;
-}
-
 export function RootNavigator() {
   const { status } = useAuth();
   const { isReducedMotion } = useTheme();
@@ -28,7 +22,6 @@ export function RootNavigator() {
 
   return (
     <RootStack.Navigator
-      layout={renderLayout}
       screenOptions={{
         headerShown: false,
         animation: isReducedMotion ? 'none' : 'default',

@@ -8,11 +8,14 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableSurface } from '../components/PressableSurface';
+import { tabListProps } from '../components/tabListProps';
 import { type IconComponent, ThemedIcon } from '../components/ThemedIcon';
 import { ThemedText } from '../components/ThemedText';
 import type { TabRouteParams } from '../routes';
+import { controlSizes } from '../theme/controlSizes';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 
 type TabName = keyof TabRouteParams;
 
@@ -41,7 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...tabListProps}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
@@ -63,6 +69,7 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'brand' : 'caption';
 
@@ -73,7 +80,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, isNarrow ? styles.labelWidth : styles.equalWidth]}
     >
       <ThemedIcon icon={TAB_ICONS[name]} size={24} color={color} />
       <ThemedText
@@ -98,11 +105,16 @@ const useStyles = createThemedStyles(({ colors, textStyles }) => ({
     borderTopColor: colors.border,
   },
   tab: {
-    flex: 1,
     alignItems: 'center',
     gap: spacingScale.xxs,
     paddingTop: spacingScale.sm,
     paddingBottom: spacingScale.xs,
+  },
+  equalWidth: { flex: 1 },
+  labelWidth: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: controlSizes.touchTarget,
   },
   label: { fontSize: 11 },
   selectedLabel: { fontFamily: textStyles.labelStrong.fontFamily },

@@ -3,6 +3,9 @@ import { LANGUAGES, type Language } from '@damla/common/languages';
 /** Limits text scaling in bars and headers, which would otherwise fill the screen. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
+/** Titles stop scaling at this size, above which a long word is wider than a phone. */
+export const MAX_SCALED_FONT_SIZE = 40;
+
 type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
 
 interface FontStyle {

@@ -121,7 +121,12 @@ function PinMarker({
         {!isCluster && <Circle cx={18} cy={18} r={5} fill={artwork.white} />}
       </Svg>
       {isCluster && (
-        <ThemedText variant="labelStrong" color="onFill" style={styles.count}>
+        <ThemedText
+          variant="labelStrong"
+          color="onFill"
+          allowFontScaling={false}
+          style={styles.count}
+        >
           {pins.length}
         </ThemedText>
       )}

@@ -6,6 +6,7 @@ import type { EventResponse, RegistrationSummary } from '../../api/generated';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { cornerRadii } from '../../theme/cornerRadii';
 import { spacingScale } from '../../theme/spacingScale';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { QrCode } from '../QrCode';
 import { ThemedText } from '../ThemedText';
@@ -29,19 +30,20 @@ export function TicketCard({
   const { t } = useTranslation('events');
   const { colors, tones } = useTheme();
   const { displayName } = useCurrentUser();
+  const isStacked = useIsLargeText();
   const timing = useTicketTiming(event, registration);
   const { fill } = registration.checkedInAt ? tones.success : tones.brand;
 
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isStacked && styles.headerRow]}>
         <TicketField
           label={t(
             registration.isVolunteer ? 'ticket.volunteerTitle' : 'ticket.title',
           )}
           value={displayName}
         />
-        <TicketField {...timing} isTrailing />
+        <TicketField {...timing} isTrailing={!isStacked} />
       </View>
       <Svg aria-hidden width="100%" height={2 * NOTCH_RADIUS}>
         <Line
@@ -102,13 +104,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.lg,
     borderRadius: cornerRadii.xl,
   },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacingScale.sm,
-    paddingHorizontal: spacingScale.gutter,
-  },
+  header: { gap: spacingScale.sm, paddingHorizontal: spacingScale.gutter },
+  headerRow: { flexDirection: 'row', flexWrap: 'wrap' },
   field: { maxWidth: '100%', gap: spacingScale.xxs },
   trailingField: { flexGrow: 1, alignItems: 'flex-end' },
   stub: {

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { ProgressBar } from '../ProgressBar';
 import { ThemedText } from '../ThemedText';
 
@@ -17,19 +18,23 @@ export function AvailabilityBar({
   capacity,
   children,
 }: AvailabilityBarProps) {
+  const isStacked = useIsNarrowLayout();
+
   return (
-    <View style={styles.bar}>
-      <View style={styles.availability}>
+    <View style={isStacked ? styles.column : styles.row}>
+      <View style={[styles.availability, !isStacked && styles.rowAvailability]}>
         <ThemedText variant="labelStrong">{label}</ThemedText>
         <ProgressBar value={takenCount} max={capacity} label={label} />
       </View>
-      <View style={styles.action}>{children}</View>
+      <View style={!isStacked && styles.rowAction}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacingScale.gutter },
-  availability: { flex: 6, gap: spacingScale.xs, paddingTop: spacingScale.md },
-  action: { flex: 11 },
+  row: { flexDirection: 'row', gap: spacingScale.gutter },
+  column: { gap: spacingScale.md },
+  availability: { gap: spacingScale.xs },
+  rowAvailability: { flex: 6, paddingTop: spacingScale.md },
+  rowAction: { flex: 11 },
 });

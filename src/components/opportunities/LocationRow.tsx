@@ -14,7 +14,7 @@ export function LocationRow({ opportunity }: { opportunity: Opportunity }) {
       icon={MapPin}
       title={opportunity.address}
       subtitle={opportunity.cityName}
-      trailing={
+      action={
         <TextLink
           label={t('directions')}
           onPress={() => openDirections(getDirectionsDestination(opportunity))}

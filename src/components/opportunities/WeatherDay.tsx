@@ -12,6 +12,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { cornerRadii } from '../../theme/cornerRadii';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacingScale } from '../../theme/spacingScale';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/textStyles';
 import { type IconComponent, ThemedIcon } from '../ThemedIcon';
 import { ThemedText } from '../ThemedText';
 
@@ -53,6 +54,7 @@ export function WeatherDay({ day, isStartDay }: WeatherDayProps) {
         variant="caption"
         color={isStartDay ? 'brand' : 'caption'}
         isCentered
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {date}
       </ThemedText>
@@ -72,6 +74,7 @@ export function WeatherDay({ day, isStartDay }: WeatherDayProps) {
 const useStyles = createThemedStyles(({ tones }) => ({
   day: {
     flex: 1,
+    justifyContent: 'space-between',
     alignItems: 'center',
     gap: spacingScale.xxs,
     padding: spacingScale.xs,

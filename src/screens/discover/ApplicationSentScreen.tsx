@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
+import { BadgeCelebration } from '../../components/badges/BadgeCelebration';
 import { SuccessLayout } from '../../components/SuccessLayout';
 import type { ScreenProps } from '../../routes';
 import { ListingSummaryCard } from './components/ListingSummaryCard';
@@ -28,6 +29,7 @@ export function ApplicationSentScreen({
       }
     >
       {listing && <ListingSummaryCard listing={listing} />}
+      <BadgeCelebration />
     </SuccessLayout>
   );
 }

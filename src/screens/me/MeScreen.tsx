@@ -1,6 +1,7 @@
 import { invalidateTags } from '@damla/common/api/invalidation';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getImpactOverviewOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BadgeCelebration } from '../../components/badges/BadgeCelebration';
 import { QueryContent } from '../../components/QueryContent';
 import { Skeleton } from '../../components/Skeleton';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
@@ -24,6 +25,7 @@ export function MeScreen() {
       onRefresh={() => invalidateTags(queryClient, SCREEN_TAGS)}
     >
       <ProfileHeader />
+      <BadgeCelebration />
       <QueryContent query={overviewQuery} skeleton={<OverviewSkeleton />}>
         {overview => (
           <>

@@ -36,7 +36,7 @@ async function openReceiver(runtime: AppRuntime, storage: UserStorage) {
     if (!isOpen || wasDisplayed(history, notification)) {
       return;
     }
-    // The open app celebrates a badge with its own dialog.
+    // The open app celebrates a badge with its own card.
     if (notification.type !== 'badge_earned' || !focusManager.isFocused()) {
       await displayNotification(runtime, notification, history);
     }

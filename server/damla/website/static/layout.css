@@ -30,7 +30,7 @@ strong {
 }
 
 h1 {
-  font-size: 1.625rem;
+  font-size: min(1.625rem, 10vw);
   line-height: 1.35;
   text-wrap: balance;
 }

@@ -45,7 +45,7 @@ export function ContactCard({ request }: { request: BloodRequest }) {
             icon={Copy}
             label={t('detail.copyAddress')}
             color="caption"
-            style={styles.action}
+            style={styles.copyButton}
             onPress={copyAddress}
           />
         }
@@ -53,11 +53,10 @@ export function ContactCard({ request }: { request: BloodRequest }) {
       {isOpen && contactPhone ? (
         <PhoneRow
           phone={contactPhone}
-          trailing={
+          action={
             !request.isOwn && (
               <TextLink
                 label={t('actions.call')}
-                style={styles.action}
                 onPress={() => callPhone(contactPhone)}
               />
             )
@@ -78,5 +77,5 @@ export function ContactCard({ request }: { request: BloodRequest }) {
 
 const styles = StyleSheet.create({
   // The touch target extends into the row's padding.
-  action: { marginHorizontal: -spacingScale.sm },
+  copyButton: { marginHorizontal: -spacingScale.sm },
 });

@@ -8,10 +8,10 @@ import { formatPhone } from '../phoneNumbers';
 interface PhoneRowProps {
   /** In E.164. */
   phone: string;
-  trailing?: ReactNode;
+  action?: ReactNode;
 }
 
-export function PhoneRow({ phone, trailing }: PhoneRowProps) {
+export function PhoneRow({ phone, action }: PhoneRowProps) {
   const { t } = useTranslation('blood');
   const { formatLeftToRight } = useFormatters();
 
@@ -21,7 +21,7 @@ export function PhoneRow({ phone, trailing }: PhoneRowProps) {
       tone="danger"
       title={formatLeftToRight(formatPhone(phone))}
       subtitle={t('detail.phonePrivacy')}
-      trailing={trailing}
+      action={action}
     />
   );
 }

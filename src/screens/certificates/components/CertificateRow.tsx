@@ -31,9 +31,7 @@ export function CertificateRow({
     >
       <CertificateEmblem isRevoked={certificate.revoked} size={44} />
       <View style={styles.texts}>
-        <ThemedText variant="subheading" numberOfLines={3}>
-          {certificate.title}
-        </ThemedText>
+        <ThemedText variant="subheading">{certificate.title}</ThemedText>
         <ThemedText color="secondary">{certificate.issuerName}</ThemedText>
         <ThemedText variant="caption" color="caption">
           {formatCertificateDates(certificate, formatters)}

@@ -1,15 +1,15 @@
 import { useLanguage } from '@damla/common/useLanguage';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   type CertificateResponse,
   downloadCertificate,
 } from '../../../api/generated';
+import { BusyIndicator } from '../../../components/BusyIndicator';
 import { IconButton } from '../../../components/IconButton';
 import { useFileDownload } from '../../../components/useFileDownload';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useTheme } from '../../../theme/useTheme';
 
 export function DownloadCertificateButton({
   certificate,
@@ -17,7 +17,6 @@ export function DownloadCertificateButton({
   certificate: CertificateResponse;
 }) {
   const { t } = useTranslation(['certificates', 'components']);
-  const { foregroundColors } = useTheme();
   const language = useLanguage();
   const { downloadFile, isDownloading } = useFileDownload({
     fileName: `damla-certificate-${certificate.verifyCode}.pdf`,
@@ -30,9 +29,9 @@ export function DownloadCertificateButton({
   });
 
   return isDownloading ? (
-    <ActivityIndicator
-      aria-label={t('components:download.preparing')}
-      color={foregroundColors.brand}
+    <BusyIndicator
+      label={t('components:download.preparing')}
+
       style={styles.spinner}
     />
   ) : (

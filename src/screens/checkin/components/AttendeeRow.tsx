@@ -12,6 +12,7 @@ import { Monogram } from '../../../components/Monogram';
 import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { useCheckinLabel } from '../hooks/useCheckinLabel';
 
 interface AttendeeRowProps {
@@ -25,12 +26,15 @@ export const AttendeeRow = memo(
   ({ attendee, timeZone, onCheckIn, onUndo }: AttendeeRowProps) => {
     const { t } = useTranslation(['staff', 'common']);
     const { displayName: name, status } = attendee;
+    const isNarrow = useIsNarrowLayout();
     const checkinLabel = useCheckinLabel(attendee, timeZone);
     const isExpected = status === 'registered' && !checkinLabel;
 
     return (
       <ContentCard style={styles.row}>
-        <Monogram name={name} size={40} shape="circle" tone="brand" />
+        {!isNarrow && (
+          <Monogram name={name} size={40} shape="circle" tone="brand" />
+        )}
         <View style={styles.texts}>
           <ThemedText variant="label">{name}</ThemedText>
           {checkinLabel && (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { BadgeCelebration } from '../../../components/badges/BadgeCelebration';
 import { SharePhotoButton } from '../../../components/events/SharePhotoButton';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
@@ -53,6 +54,7 @@ export function CheckedInResult({ result, event, closeAction }: ResultProps) {
           />
         </GroupedCard>
       )}
+      <BadgeCelebration />
     </SuccessLayout>
   );
 }

@@ -35,7 +35,7 @@ export function CheckinRequestRow({
       subtitle={
         checkinRequestedAt ? formatElapsedTime(checkinRequestedAt) : undefined
       }
-      trailing={
+      action={
         <>
           {isOnline && (
             <IconButton

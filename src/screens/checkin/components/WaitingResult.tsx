@@ -7,9 +7,6 @@ import { SuccessLayout } from '../../../components/SuccessLayout';
 import { useWakeLock } from '../hooks/useWakeLock';
 import type { ResultProps } from './resultProps';
 
-/** Smaller than usual, to leave room for the ticket. */
-const EMBLEM_SIZE = 96;
-
 interface WaitingResultProps extends ResultProps {
   reason: 'pending' | 'requested';
 }
@@ -26,7 +23,7 @@ export function WaitingResult({
     <SuccessLayout
       icon={reason === 'pending' ? CloudUpload : Hourglass}
       tone={reason === 'pending' ? 'warning' : 'brand'}
-      emblemSize={EMBLEM_SIZE}
+      hasTallContent
       title={t(`waiting.${reason}.title`)}
       message={t(`waiting.${reason}.message`)}
       footer={<ActionButton {...closeAction} />}

@@ -8,6 +8,10 @@ import { WithdrawButton } from './WithdrawButton';
 
 export function ListingActionBar({ listing }: { listing: ListingResponse }) {
   const { t } = useTranslation('discover');
+  if (listing.status !== 'open') {
+    return <ListingAction listing={listing} />;
+  }
+
   const freeSlotCount = listing.slots - listing.filled;
   const slotsLabel =
     freeSlotCount > 0

@@ -5,6 +5,7 @@ import { ListingCategoryIcon } from '../../../components/ListingCategoryIcon';
 import { OrganisationName } from '../../../components/OrganisationName';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 interface ListingSummaryRowProps {
   listing: ListingSummary;
@@ -15,11 +16,12 @@ export function ListingSummaryRow({
   listing,
   trailing,
 }: ListingSummaryRowProps) {
+  const isLargeText = useIsLargeText();
   const { name, verified } = listing.organisation;
 
   return (
     <View style={styles.row}>
-      <ListingCategoryIcon category={listing.category} />
+      {!isLargeText && <ListingCategoryIcon category={listing.category} />}
       <View style={styles.texts}>
         <ThemedText variant="subheading">{listing.title}</ThemedText>
         <OrganisationName

@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import type { OrganisationResponse } from '../../../api/generated';
 import { ActionButton } from '../../../components/ActionButton';
 import { ContentCard } from '../../../components/ContentCard';
 import { Monogram } from '../../../components/Monogram';
-import { OrganisationName } from '../../../components/OrganisationName';
+import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { spacingScale } from '../../../theme/spacingScale';
@@ -15,7 +16,7 @@ export function OrganisationProfile({
 }: {
   organisation: OrganisationResponse;
 }) {
-  const { t } = useTranslation(['discover', 'common']);
+  const { t } = useTranslation(['discover', 'common', 'opportunities']);
   const { openUrl } = useOpenLink();
   const { name, type, cityName, description, websiteUrl } = organisation;
 
@@ -24,13 +25,17 @@ export function OrganisationProfile({
       <View style={styles.identity}>
         <Monogram name={name} imageUrl={organisation.logoUrl} size={60} />
         <View style={styles.texts}>
-          <OrganisationName
-            variant="heading"
-            color="text"
-            name={name}
-            isVerified={organisation.verified}
-          />
+          <ThemedText role="heading" variant="heading">
+            {name}
+          </ThemedText>
           <ThemedText color="caption">{`${t(`common:organisationTypes.${type}`)} · ${cityName}`}</ThemedText>
+          {organisation.verified && (
+            <StatusTag
+              tone="brand"
+              icon={BadgeCheck}
+              label={t('opportunities:verified')}
+            />
+          )}
         </View>
       </View>
       {description ? (
@@ -58,5 +63,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacingScale.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacingScale.xs },
 });

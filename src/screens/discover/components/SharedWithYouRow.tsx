@@ -6,11 +6,14 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
 import { useOpenItem } from '../../../itemRoutes';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useSharedPreviews } from '../hooks/useSharedPreviews';
 
 export function SharedWithYouRow() {
   const { t } = useTranslation('discover');
   const openItem = useOpenItem();
+  const isLargeText = useIsLargeText();
+  const lineLimit = isLargeText ? undefined : 1;
   const previews = useSharedPreviews();
   if (previews.length === 0) {
     return null;
@@ -26,12 +29,16 @@ export function SharedWithYouRow() {
             style={styles.card}
             onPress={() => openItem(type, id)}
           >
-            {icon}
+            {!isLargeText && icon}
             <View style={styles.texts}>
-              <ThemedText variant="label" numberOfLines={1}>
+              <ThemedText variant="label" numberOfLines={lineLimit}>
                 {title}
               </ThemedText>
-              <ThemedText variant="caption" color="caption" numberOfLines={1}>
+              <ThemedText
+                variant="caption"
+                color="caption"
+                numberOfLines={lineLimit}
+              >
                 {subtitle}
               </ThemedText>
             </View>

@@ -35,8 +35,7 @@ export function EventAction({
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    minWidth: 64,
-    maxWidth: '100%',
+
     alignItems: 'center',
     gap: spacingScale.xs,
   },

@@ -2,18 +2,17 @@ import Camera from 'lucide-react-native/icons/camera';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
+import { ChipRow } from '../../../components/ChipRow';
 import { SharePhotoSheet } from '../../../components/events/SharePhotoSheet';
 import { getDirectionsDestination } from '../../../components/opportunities/opportunity';
 import { useServices } from '../../../services';
-import { spacingScale } from '../../../theme/spacingScale';
 import { CalendarAction } from './CalendarAction';
 import { CountdownAction } from './CountdownAction';
 import { EventAction } from './EventAction';
 import { WalletAction } from './WalletAction';
 
-/** Spreads any number of `EventAction` children over the width, and wraps those that do not fit. */
+/** Spreads any number of `EventAction` children over the width, and scrolls when they do not fit. */
 export function EventActionRow({
   event,
   hasEnded,
@@ -26,7 +25,7 @@ export function EventActionRow({
   const [isSharingPhoto, setIsSharingPhoto] = useState(false);
 
   return (
-    <View style={styles.row}>
+    <ChipRow isScrollable>
       <EventAction
         icon={Navigation}
         label={t('opportunities:directions')}
@@ -48,15 +47,6 @@ export function EventActionRow({
         isOpen={isSharingPhoto}
         onClose={() => setIsSharingPhoto(false)}
       />
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacingScale.md,
-    columnGap: spacingScale.xs,
-  },
-});

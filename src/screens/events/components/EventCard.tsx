@@ -50,7 +50,7 @@ export function EventCard({
         <ThemedText variant="subheading" numberOfLines={3}>
           {event.title}
         </ThemedText>
-        <ThemedText variant="caption" color="caption" numberOfLines={2}>
+        <ThemedText variant="caption" color="caption">
           {[startTime, isolateText(event.address), ...distance].join(' · ')}
         </ThemedText>
         <ChipRow>

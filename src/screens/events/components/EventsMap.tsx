@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { ContentCard } from '../../../components/ContentCard';
 import { InfoRow } from '../../../components/InfoRow';
 import { TextLink } from '../../../components/TextLink';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { type MapPin, type MapViewProps, useServices } from '../../../services';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useTheme } from '../../../theme/useTheme';
@@ -36,6 +37,7 @@ export function EventsMap({ pins = NO_PINS, ...mapProps }: EventsMapProps) {
     () => centre && getMapBounds(centre, pins),
     [centre, pins],
   );
+  useAnnouncement(hasFailed ? t('map.failed') : undefined);
 
   function reloadMap() {
     setHasFailed(false);
@@ -66,7 +68,7 @@ export function EventsMap({ pins = NO_PINS, ...mapProps }: EventsMapProps) {
             icon={MapPinOff}
             title={t('map.failed')}
             subtitle={t('map.failedHint')}
-            trailing={
+            action={
               <TextLink label={t('components:retry')} onPress={reloadMap} />
             }
           />

@@ -4,45 +4,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getGivingSummaryOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
-import { IconDisc } from '../../../components/IconDisc';
 import { InfoRow } from '../../../components/InfoRow';
 import { Monogram } from '../../../components/Monogram';
 import { TextLink } from '../../../components/TextLink';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { NgoPickerSheet } from './NgoPickerSheet';
 
 export function ChosenNgoRow() {
   const { t } = useTranslation('give');
-  const isStacked = useIsLargeText();
   const hasNgo = Boolean(useCurrentUser().chosenNgoId);
   const ngo = useQuery(getGivingSummaryOptions()).data?.ngo;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const link = (
-    <TextLink
-      label={t(hasNgo ? 'ngo.change' : 'ngo.choose')}
-      aria-label={t(hasNgo ? 'ngo.changeLabel' : 'ngo.pickerTitle')}
-      onPress={() => setIsPickerOpen(true)}
-    />
-  );
 
   return (
     <>
       <InfoRow
-        leading={
-          ngo?.logoUrl ? (
-            <Monogram name={ngo.name} imageUrl={ngo.logoUrl} />
-          ) : (
-            <IconDisc
-              icon={HeartHandshake}
-              tone={hasNgo ? 'success' : 'brand'}
-            />
-          )
-        }
+        icon={ngo?.logoUrl ? undefined : HeartHandshake}
+        tone={hasNgo ? 'success' : 'brand'}
+        leading={ngo && <Monogram name={ngo.name} imageUrl={ngo.logoUrl} />}
         title={ngo?.name ?? t(hasNgo ? 'ngo.unnamed' : 'ngo.noneTitle')}
         subtitle={t(hasNgo ? 'ngo.receives' : 'ngo.noneMessage')}
-        trailing={!isStacked && link}
+        action={
+          <TextLink
+            label={t(hasNgo ? 'ngo.change' : 'ngo.choose')}
+            aria-label={t(hasNgo ? 'ngo.changeLabel' : 'ngo.pickerTitle')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
       />
-      {isStacked && link}
       {isPickerOpen && (
         <NgoPickerSheet
           message={t('ngo.pickerMessage')}

@@ -14,6 +14,7 @@ import {
   isPanelNotification,
 } from '../../../sync/notifications/notificationTarget';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { NotificationIcon } from './NotificationIcon';
 
 interface NotificationRowProps {
@@ -25,6 +26,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const { t } = useTranslation('inbox');
   const { t: translateCommon } = useTranslation('common');
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
   const openItem = useOpenItem();
   const target = getNotificationTarget(notification);
   const { title, body } = describeNotification(
@@ -35,10 +37,11 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
 
   return (
     <ContentCard
+      accessible
       onPress={target ? () => openItem(target.type, target.id) : undefined}
       style={styles.card}
     >
-      <NotificationIcon type={notification.type} />
+      {!isLargeText && <NotificationIcon type={notification.type} />}
       <View style={styles.texts}>
         <ThemedText variant={isNew ? 'labelStrong' : 'label'}>
           {title}

@@ -2,10 +2,10 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import type { BadgeResponse } from '../../../api/generated';
 import { ActionButton } from '../../../components/ActionButton';
+import { BADGE_APPEARANCES } from '../../../components/badges/badgeAppearance';
+import { useBadgeTexts } from '../../../components/badges/useBadgeTexts';
 import { useOpenTab } from '../../../components/useOpenTab';
 import { useShareAchievement } from '../hooks/useShareAchievement';
-import { BADGE_APPEARANCES } from './badgeAppearance';
-import { useBadgeTexts } from './useBadgeTexts';
 
 /** Shares an earned badge, and opens the tab in which a locked one is earned. */
 export function BadgeAction({ badge }: { badge: BadgeResponse }) {

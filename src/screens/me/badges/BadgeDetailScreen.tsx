@@ -1,3 +1,4 @@
+import { useBadges } from '../../../components/badges/useBadges';
 import { LoadingState } from '../../../components/LoadingState';
 import { NotFoundState } from '../../../components/NotFoundState';
 import { QueryContent } from '../../../components/QueryContent';
@@ -7,7 +8,6 @@ import type { ScreenProps } from '../../../routes';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { BadgeAction } from './BadgeAction';
 import { BadgeDetails } from './BadgeDetails';
-import { useBadges } from './useBadges';
 
 export function BadgeDetailScreen({ route }: ScreenProps<'BadgeDetail'>) {
   const { codeOrId } = route.params;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { BadgeResponse } from '../../../api/generated';
+import { BadgeArtwork } from '../../../components/badges/BadgeArtwork';
+import { useBadgeTexts } from '../../../components/badges/useBadgeTexts';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { BadgeArtwork } from './BadgeArtwork';
-import { useBadgeTexts } from './useBadgeTexts';
 
 interface BadgeGridProps {
   badges: BadgeResponse[];

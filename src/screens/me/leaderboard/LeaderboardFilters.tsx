@@ -101,9 +101,11 @@ function ScopeName({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacingScale.md,
+    columnGap: spacingScale.md,
+    rowGap: spacingScale.xl,
   },
   joinLink: { flexShrink: 1, marginVertical: -spacingScale.md },
   name: { flexShrink: 1 },

@@ -32,7 +32,8 @@ export function LeaderboardScreen({
       isScrollable
       onRefresh={leaderboardQuery.refetch}
       footer={
-        leaderboard?.ownEntry && (
+        leaderboard?.ownEntry &&
+        leaderboard.entries.length > 0 && (
           <OwnRank
             entry={leaderboard.ownEntry}
             pointsToNextRank={leaderboard.pointsToNextRank}

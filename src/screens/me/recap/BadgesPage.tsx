@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BadgeCode } from '../../../api/generated';
+import { BadgeArtwork } from '../../../components/badges/BadgeArtwork';
+import { BadgeWithConfetti } from '../../../components/badges/BadgeWithConfetti';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
-import { BadgeArtwork } from '../badges/BadgeArtwork';
-import { BadgeWithConfetti } from '../badges/BadgeWithConfetti';
 import { RecapPage } from './RecapPage';
 
 const MAX_LARGE_BADGE_COUNT = 4;
@@ -42,5 +42,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     rowGap: spacingScale.lg,
   },
-  badge: { minWidth: '33%', alignItems: 'center', gap: spacingScale.xs },
+  badge: {
+    minWidth: '33%',
+    maxWidth: '100%',
+    paddingHorizontal: spacingScale.xs,
+    alignItems: 'center',
+    gap: spacingScale.xs,
+  },
 });

@@ -12,7 +12,7 @@ import { spacingScale } from '../../../theme/spacingScale';
 import { useTheme } from '../../../theme/useTheme';
 import { PagerControls } from './PagerControls';
 
-const PAGE_GAP = spacingScale.md;
+const PAGE_GAP = spacingScale.gutter;
 const DRAG_THRESHOLD = 12;
 /** A released page selects the index that its velocity would reach in this time. */
 const MOMENTUM_SECONDS = 0.25;

@@ -7,6 +7,7 @@ import {
   getRecapOptions,
   listRecapsOptions,
 } from '../../../api/generated/@tanstack/react-query.gen';
+import { isKnownBadge } from '../../../components/badges/badgeAppearance';
 import { IconButton } from '../../../components/IconButton';
 import { QueryContent } from '../../../components/QueryContent';
 import { QueryFallback } from '../../../components/QueryFallback';
@@ -14,7 +15,6 @@ import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Skeleton } from '../../../components/Skeleton';
 import type { ScreenProps } from '../../../routes';
 import { cornerRadii } from '../../../theme/cornerRadii';
-import { isKnownBadge } from '../badges/badgeAppearance';
 import { NoImpactState } from '../components/NoImpactState';
 import { useShareAchievement } from '../hooks/useShareAchievement';
 import { ActivitiesPage } from './ActivitiesPage';

@@ -10,12 +10,10 @@ import { Monogram } from '../../../components/Monogram';
 import { showToast } from '../../../components/showToast';
 import { TextLink } from '../../../components/TextLink';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 export function BlockedUserRow({ user }: { user: BlockedUserResponse }) {
   const { t } = useTranslation('moderation');
   const { formatCalendarDate } = useFormatters();
-  const isStacked = useIsLargeText();
   const name = user.firstName || t('blocked.unnamed');
   const unblock = useMutation({
     ...unblockUserMutation(),
@@ -25,14 +23,6 @@ export function BlockedUserRow({ user }: { user: BlockedUserResponse }) {
         message: t('blocked.unblocked', { name: isolateText(name) }),
       }),
   });
-  const unblockLink = (
-    <TextLink
-      label={t('blocked.unblock')}
-      aria-label={t('blocked.unblockNamed', { name })}
-      isLoading={unblock.isPending}
-      onPress={() => unblock.mutate({ path: { user_id: user.userId } })}
-    />
-  );
 
   return (
     <ContentCard>
@@ -42,9 +32,15 @@ export function BlockedUserRow({ user }: { user: BlockedUserResponse }) {
         subtitle={t('blocked.since', {
           date: formatCalendarDate(user.createdAt, undefined, 'full'),
         })}
-        trailing={!isStacked && unblockLink}
+        action={
+          <TextLink
+            label={t('blocked.unblock')}
+            aria-label={t('blocked.unblockNamed', { name })}
+            isLoading={unblock.isPending}
+            onPress={() => unblock.mutate({ path: { user_id: user.userId } })}
+          />
+        }
       />
-      {isStacked && unblockLink}
     </ContentCard>
   );
 }

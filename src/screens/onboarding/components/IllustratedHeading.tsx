@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 
 const ILLUSTRATION_WIDTHS = {
   regular: { shortWindow: 110, tallWindow: 190 },

@@ -4,7 +4,7 @@ import { Logo } from '../../../components/illustrations/Logo';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
 import { createTextStyles } from '../../../theme/textStyles';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 
 const APP_NAME = 'Damla';
 

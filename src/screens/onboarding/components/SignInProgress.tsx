@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { BusyIndicator } from '../../../components/BusyIndicator';
 import { Logo } from '../../../components/illustrations/Logo';
 import { ThemedText } from '../../../components/ThemedText';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useTheme } from '../../../theme/useTheme';
 
 export function SignInProgress() {
   const { t } = useTranslation('onboarding');
-  const { tones } = useTheme();
   const message = t('link.progress');
   useAnnouncement(message);
 
@@ -18,7 +17,7 @@ export function SignInProgress() {
       <ThemedText role="heading" variant="heading" isCentered>
         {message}
       </ThemedText>
-      <ActivityIndicator aria-hidden color={tones.brand.accent} />
+      <BusyIndicator />
     </View>
   );
 }

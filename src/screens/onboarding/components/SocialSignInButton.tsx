@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { BusyIndicator } from '../../../components/BusyIndicator';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { ThemedText } from '../../../components/ThemedText';
 import type { SocialProvider } from '../../../services';
@@ -33,7 +34,7 @@ export function SocialSignInButton({
       style={styles.button}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={color} />
+        <BusyIndicator color={color} />
       ) : (
         <ProviderLogo provider={provider} />
       )}

@@ -9,6 +9,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { TextLink } from '../../../components/TextLink';
 import { spacingScale } from '../../../theme/spacingScale';
+import { MAX_HEADER_FONT_SCALE } from '../../../theme/textStyles';
 
 const STEPS = ['profile', 'bloodType', 'location', 'notifications'] as const;
 
@@ -38,7 +39,13 @@ export function StepLayout({
       background="card"
       title={progressLabel}
       navigationButton={stepNumber === 1 ? 'none' : 'back'}
-      actions={<TextLink {...headerAction} style={styles.headerAction} />}
+      actions={
+        <TextLink
+          {...headerAction}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.headerAction}
+        />
+      }
       footer={<ActionButton label={t('steps.continue')} {...continueAction} />}
     >
       <ProgressBar
