@@ -52,6 +52,7 @@ export function describeNotification(
     title: t(`notifications.titles.${type}`, {
       bloodType: bloodAlert && formatters.formatBloodType(code as BloodType),
       city: bloodAlert?.cityName,
+      defaultValue: 'Damla',
     }),
     body: lines.filter(Boolean).join('\n'),
   };

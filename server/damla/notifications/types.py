@@ -38,7 +38,6 @@ class NotificationType(StrEnum):
     CHECKIN_DECLINED = auto()
     CHECKIN_UNDONE = auto()
 
-    CERTIFICATE_ISSUED = auto()
     CERTIFICATE_REVOKED = auto()
 
     BLOOD_REQUEST_CREATED = auto()
@@ -61,7 +60,6 @@ class NotificationType(StrEnum):
 
     ORGANISATION_VERIFIED = auto()
     ORGANISATION_UNVERIFIED = auto()
-    ORGANISATION_INVITATION = auto()
     ORGANISATION_OWNERSHIP_TRANSFERRED = auto()
 
     GRANT_DEADLINE_REMINDER = auto()

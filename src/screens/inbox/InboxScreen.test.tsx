@@ -63,14 +63,14 @@ test('a row opens its item', async () => {
   const certificate = createCertificate();
   const { server } = await renderInbox([
     createNotification({
-      type: 'certificate_issued',
+      type: 'certificate_revoked',
       itemType: 'certificate',
       itemId: certificate.id,
     }),
   ]);
   addCertificateRoutes(server, [certificate]);
 
-  await pressButton(/Your certificate is ready/);
+  await pressButton(/revoked/);
 
   expect(await screen.findByText('8H3KQ 7MX2D')).toBeOnTheScreen();
 });
@@ -94,4 +94,10 @@ test('the empty state leads to the preferences', async () => {
   expect(
     await screen.findByRole('radio', { name: /All cities/ }),
   ).toBeChecked();
+});
+
+test('a type from a newer server is shown under the app’s name', async () => {
+  await renderInbox([createNotification({ type: 'not_yet_released' })]);
+
+  expect(await screen.findByText('Damla')).toBeOnTheScreen();
 });

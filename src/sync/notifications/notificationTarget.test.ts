@@ -5,7 +5,7 @@ test.each([
   ['application_accepted', 'listing', 'listing'],
   ['badge_earned', 'badge', 'badge'],
   ['blood_request_created', 'blood_request', 'blood-request'],
-  ['certificate_issued', 'certificate', 'certificate'],
+  ['certificate_revoked', 'certificate', 'certificate'],
   ['checkin_requested', 'event', 'staff-checkin'],
   ['donation_confirmed', 'donation', 'donation'],
   ['organisation_verified', 'organisation', 'organisation'],

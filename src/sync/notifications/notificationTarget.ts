@@ -9,7 +9,6 @@ const PANEL_TYPES: NotificationType[] = [
   'application_received',
   'application_withdrawn',
   'grant_deadline_reminder',
-  'organisation_invitation',
   'organisation_ownership_transferred',
   'organisation_unverified',
   'payout_received',
