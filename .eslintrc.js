@@ -82,7 +82,10 @@ module.exports = {
               ...layerZones,
               ...getAreaZones('src/screens'),
               ...getAreaZones('panel/src/pages'),
-              { target: 'panel/src/!(pages)/**', from: 'panel/src/pages' },
+              {
+                target: 'panel/src/!(pages|routes)/**',
+                from: 'panel/src/pages',
+              },
               { target: '.', from: ['dev', 'e2e'] },
               { target: ['common', 'panel'], from: 'src' },
               { target: ['common', 'src'], from: 'panel' },

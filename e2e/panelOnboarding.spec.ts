@@ -79,3 +79,17 @@ test('an owner joins a second organisation and switches back', async ({
 
   await expect(panel.getRow(email)).toContainText('Owner');
 });
+
+test('Enter picks the city that matches best', async ({ panel, page }) => {
+  await panel.signIn((await createVerifiedOrganisation()).email);
+  await panel.openPage('settings');
+  const cityField = panel.getField('components:city.label');
+
+  await cityField.fill('ankar');
+  await expect(page.getByRole('option', { selected: true })).toContainText(
+    'Ankara',
+  );
+  await cityField.press('Enter');
+
+  await expect(cityField).toHaveValue('Ankara');
+});

@@ -25,6 +25,7 @@ export function CalendarInput(inputProps: DatePickerInputProps) {
       placeholder={t('calendar.placeholder')}
       weekendDays={[]}
       highlightToday
+      hideOutsideDates
       valueFormatter={({ date }) =>
         typeof date === 'string' ? createLabelFormatter('full')(date) : ''
       }

@@ -28,8 +28,17 @@
   }
 }
 
-.checkbox:not(:checked, [data-indeterminate], :disabled) {
+.choice:not(:checked, [data-checked], [data-indeterminate], :disabled) {
   border-color: var(--damla-fieldBorder);
+}
+
+.calendarDay {
+  width: 2.75rem;
+  height: 2.75rem;
+}
+
+.calendarWeekday {
+  font-size: var(--mantine-font-size-xs);
 }
 
 .inputLabel {

@@ -69,8 +69,15 @@ export const theme = createTheme({
     },
     Checkbox: {
       defaultProps: { radius: 'sm' },
-      classNames: { input: classes.checkbox },
+      classNames: { input: classes.choice },
     },
+    DatePickerInput: {
+      classNames: {
+        day: classes.calendarDay,
+        weekday: classes.calendarWeekday,
+      },
+    },
+    Drawer: { classNames: { overlay: classes.overlay } },
     Input: { classNames: { wrapper: classes.input } },
     InputWrapper: {
       defaultProps: {
@@ -96,6 +103,8 @@ export const theme = createTheme({
     },
     Paper: { defaultProps: { radius: 'lg' } },
     Popover: { defaultProps: { shadow: 'md' } },
+    Radio: { classNames: { radio: classes.choice } },
+    RadioIndicator: { classNames: { indicator: classes.choice } },
     Select: { defaultProps: { checkIconPosition: 'right' } },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {

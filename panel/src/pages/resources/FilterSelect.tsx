@@ -15,10 +15,14 @@ export function FilterSelect<Value extends string | number>({
   value,
   onChange,
 }: FilterSelectProps<Value>) {
+  const maxLabelLength = Math.max(
+    ...options.map(option => option.label.length),
+  );
+
   return (
     <Select
       aria-label={label}
-      w={170}
+      w={`calc(${maxLabelLength}ch + 3rem)`}
       allowDeselect={false}
       data={options.map(option => ({
         label: option.label,

@@ -18,11 +18,11 @@ export function TitleCell({
   return (
     <Box miw={0} py={4}>
       {to ? (
-        <Anchor component={Link} to={to} c="var(--damla-text)" fw={600}>
+        <Anchor component={Link} to={to} c="var(--damla-text)">
           <bdi>{title}</bdi>
         </Anchor>
       ) : (
-        <Text fw={600}>
+        <Text fw={500}>
           <bdi>{title}</bdi>
         </Text>
       )}

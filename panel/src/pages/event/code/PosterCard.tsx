@@ -89,15 +89,16 @@ export function PosterCard({ event }: { event: ManagedEventResponse }) {
           );
         }}
       </PaginatedRows>
-      <Button
-        variant="light"
-        leftSection={<Plus />}
-        disabled={isOver(event)}
-        loading={tokenCreation.isPending || download.isPending}
-        onClick={() => tokenCreation.mutate()}
-      >
-        {t('posters.create')}
-      </Button>
+      {!isOver(event) && (
+        <Button
+          variant="light"
+          leftSection={<Plus />}
+          loading={tokenCreation.isPending || download.isPending}
+          onClick={() => tokenCreation.mutate()}
+        >
+          {t('posters.create')}
+        </Button>
+      )}
     </SectionCard>
   );
 }

@@ -8,6 +8,7 @@ import { showSuccessToast } from '../../../components/showToast';
 import { Form } from '../../../forms/Form';
 import { SelectField } from '../../../forms/SelectField';
 import { TextField } from '../../../forms/TextField';
+import { requiredUrlSchema } from '../../../forms/urlSchema';
 import { useApiForm } from '../../../forms/useApiForm';
 import { useCurrencyOptions } from '../../../forms/useCurrencyOptions';
 import {
@@ -20,6 +21,7 @@ import { useOrganisation } from '../../../session/useOrganisation';
 const { shape } = zBrandSettings;
 
 const brandSchema = zBrandSettings.extend({
+  trackingBaseUrl: requiredUrlSchema,
   commissionRatePct: createNumberTextSchema(shape.commissionRatePct.options[0]),
   sharePct: createNumberTextSchema(shape.sharePct.options[0]),
   payoutTermDays: createNumberTextSchema(shape.payoutTermDays),
@@ -75,9 +77,7 @@ export function BrandForm({ brand }: { brand: ManagedBrandResponse | null }) {
       <TextField
         {...fieldProps}
         name="trackingBaseUrl"
-        type="url"
-        dir="ltr"
-        placeholder="https://"
+        inputMode="url"
         label={t('brand.link')}
         description={t('brand.linkHint')}
       />

@@ -1,49 +1,13 @@
 import { isolateText } from '@damla/common/bidi';
 import { useErrorMessage } from '@damla/common/api/useErrorMessage';
-import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { fetchAllPages } from '../../../api/fetchAllPages';
-import { listManagedEvents, Skill } from '../../../api/generated';
-import {
-  getManagedEventOptions,
-  listManagedEventsQueryKey,
-} from '../../../api/generated/@tanstack/react-query.gen';
+import { Skill } from '../../../api/generated';
 import { MultiSelectField } from '../../../forms/MultiSelectField';
 import { SelectField } from '../../../forms/SelectField';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useOrganisationParameter } from '../../../session/useOrganisation';
 import type { OpportunityControl } from './opportunitySchema';
-
-/** The organisation's upcoming events, and the linked one even if it is not among them. */
-function useLinkableEvents(linkedEventId: string | null) {
-  const path = useOrganisationParameter();
-  const upcomingQuery = useQuery({
-    queryKey: [...listManagedEventsQueryKey({ path }), 'linkable'],
-    queryFn: ({ signal }) =>
-      fetchAllPages(pageQuery =>
-        listManagedEvents({
-          path,
-          query: { ...pageQuery, ended: false },
-          signal,
-        }),
-      ),
-  });
-  const events =
-    upcomingQuery.data?.filter(event => event.status !== 'cancelled') ?? [];
-  const isLinkedEventMissing =
-    linkedEventId !== null && !events.some(event => event.id === linkedEventId);
-  const { data: linkedEvent } = useQuery({
-    ...getManagedEventOptions({ path: { event_id: linkedEventId ?? '' } }),
-    enabled: isLinkedEventMissing,
-  });
-
-  return {
-    events:
-      isLinkedEventMissing && linkedEvent ? [linkedEvent, ...events] : events,
-    error: upcomingQuery.error,
-  };
-}
+import { useLinkableEvents } from './useLinkableEvents';
 
 export function ListingFields({
   control,

@@ -1,8 +1,8 @@
 import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import dayjs from 'dayjs';
 import { Landmark, Plus } from 'lucide-react';
+import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createCuratedGrant, type GrantResponse } from '../../../api/generated';
@@ -24,7 +24,7 @@ function PublicationTag({ grant }: { grant: GrantResponse }) {
   if (grant.isWithdrawn) {
     return <StatusTag tone="warning">{t('withdrawn')}</StatusTag>;
   }
-  return grant.deadline && dayjs().isAfter(grant.deadline, 'day') ? (
+  return grant.deadline && moment().isAfter(grant.deadline, 'day') ? (
     <StatusTag>{t('deadline.closed')}</StatusTag>
   ) : (
     <StatusTag tone="success">{t('curation.listed')}</StatusTag>

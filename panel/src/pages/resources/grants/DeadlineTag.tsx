@@ -1,6 +1,6 @@
 import { toIsoDate } from '@damla/common/timeZones';
-import dayjs from 'dayjs';
 import { Clock } from 'lucide-react';
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import type { OrganisationGrantResponse } from '../../../api/generated';
 import { StatusTag } from '../../../components/StatusTag';
@@ -23,7 +23,7 @@ export function DeadlineTag({ grant }: { grant: OrganisationGrantResponse }) {
   if (!grant.deadline) {
     return null;
   }
-  const count = dayjs(grant.deadline).diff(today, 'day');
+  const count = moment(grant.deadline).diff(today, 'day');
   return (
     <StatusTag
       icon={Clock}

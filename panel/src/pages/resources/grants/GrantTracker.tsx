@@ -62,7 +62,7 @@ function StatusColumn({
                 {formatAmountRange(grant)}
               </Text>
               {isUnsubmitted && <DeadlineTag grant={grant} />}
-              <TrackingMenu grant={grant} />
+              <TrackingMenu grant={grant} size="xs" />
             </Stack>
           </Paper>
         ))}

@@ -22,7 +22,13 @@ const STATUS_TONES: Record<GrantStatus, Tone> = {
 };
 
 /** A Save button, which becomes the status menu once the grant is tracked. */
-export function TrackingMenu({ grant }: { grant: OrganisationGrantResponse }) {
+export function TrackingMenu({
+  grant,
+  size,
+}: {
+  grant: OrganisationGrantResponse;
+  size?: 'xs';
+}) {
   const { t } = useTranslation('grants');
   const path = { ...useOrganisationParameter(), grant_id: grant.id };
   const { mutate: setStatus, isPending } = useMutation({
@@ -40,6 +46,7 @@ export function TrackingMenu({ grant }: { grant: OrganisationGrantResponse }) {
   if (!grant.status) {
     return (
       <Button
+        size={size}
         variant="default"
         leftSection={<Bookmark />}
         loading={isPending}
@@ -54,6 +61,7 @@ export function TrackingMenu({ grant }: { grant: OrganisationGrantResponse }) {
     <Menu>
       <Menu.Target>
         <Button
+          size={size}
           variant="light"
           color={STATUS_TONES[grant.status]}
           rightSection={<ChevronDown />}

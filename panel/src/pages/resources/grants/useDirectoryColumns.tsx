@@ -42,6 +42,9 @@ export function useDirectoryColumns(): Column<OrganisationGrantResponse>[] {
         </Stack>
       ),
     },
-    { align: 'end', renderCell: grant => <TrackingMenu grant={grant} /> },
+    {
+      align: 'end',
+      renderCell: grant => <TrackingMenu grant={grant} size="xs" />,
+    },
   ];
 }
