@@ -17,6 +17,12 @@ SELECT_PUBLISHED_EVENT = (
     .join(Organisation)
     .where(Event.id == bindparam("event_id"), Event.removed_at.is_(None), Organisation.verified)
 )
+LOCK_EVENT = (
+    select(Event)
+    .filter_by(id=bindparam("event_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def get_published_event(session: Session, event_id: UUID) -> Event:
@@ -33,7 +39,7 @@ def lock_event(session: Session, event: Event) -> None:
     the same person.
     """
     session.flush()
-    session.refresh(event, with_for_update={"key_share": True})
+    session.scalars(LOCK_EVENT, {"event_id": event.id}).one()
 
 
 def list_attendee_ids(
