@@ -7,6 +7,7 @@ test('communities', async ({ page, panel, saveScreenshot }) => {
 
   await page.getByRole('link', { name: 'Kadıköy Shore Keepers' }).click();
   await panel.getButton('communities:edit.action').waitFor();
+  await panel.waitForContent();
   await saveScreenshot('community');
 
   await panel.getButton('communities:edit.action').click();

@@ -30,6 +30,7 @@ test('page and dialogs', async ({ panel, page, saveScreenshot }) => {
     ['staff', 'eventDay:staff.add'],
   ]) {
     await panel.getButton(buttonKey).click();
+    await page.getByRole('dialog').waitFor();
     await saveScreenshot(`event-day-${name}`);
     await panel.confirmDialog('components:cancel');
   }

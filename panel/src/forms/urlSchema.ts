@@ -8,7 +8,7 @@ function normalizeUrl(text: string): string | null {
   return text.includes('://') ? text : `https://${text}`;
 }
 
-const urlTextSchema = z.string().trim().transform(normalizeUrl);
+export const urlTextSchema = z.string().trim().transform(normalizeUrl);
 
 export const requiredUrlSchema = urlTextSchema.pipe(z.httpUrl());
 export const optionalUrlSchema = urlTextSchema.pipe(z.httpUrl().nullable());

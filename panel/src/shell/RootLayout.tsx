@@ -5,16 +5,18 @@ import { Notifications } from '@mantine/notifications';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
 import { showErrorToast } from '../components/showToast';
+import { useIsImportingDialog } from '../forms/useLazyDialog';
 import classes from './shell.module.css';
 
 export function RootLayout() {
   const { t } = useTranslation('components');
   const isLoadingPage = useNavigation().state === 'loading';
+  const isImportingDialog = useIsImportingDialog();
   useUnhandledMutationErrors(showErrorToast);
 
   return (
     <ModalsProvider>
-      {isLoadingPage && (
+      {(isLoadingPage || isImportingDialog) && (
         <Progress
           className={classes.pageProgress}
           value={100}

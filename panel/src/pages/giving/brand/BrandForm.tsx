@@ -8,7 +8,7 @@ import { showSuccessToast } from '../../../components/showToast';
 import { Form } from '../../../forms/Form';
 import { SelectField } from '../../../forms/SelectField';
 import { TextField } from '../../../forms/TextField';
-import { requiredUrlSchema } from '../../../forms/urlSchema';
+import { urlTextSchema } from '../../../forms/urlSchema';
 import { useApiForm } from '../../../forms/useApiForm';
 import { useCurrencyOptions } from '../../../forms/useCurrencyOptions';
 import {
@@ -21,7 +21,7 @@ import { useOrganisation } from '../../../session/useOrganisation';
 const { shape } = zBrandSettings;
 
 const brandSchema = zBrandSettings.extend({
-  trackingBaseUrl: requiredUrlSchema,
+  trackingBaseUrl: urlTextSchema.pipe(shape.trackingBaseUrl),
   commissionRatePct: createNumberTextSchema(shape.commissionRatePct.options[0]),
   sharePct: createNumberTextSchema(shape.sharePct.options[0]),
   payoutTermDays: createNumberTextSchema(shape.payoutTermDays),
