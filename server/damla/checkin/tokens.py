@@ -3,9 +3,11 @@
 import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from damla.checkin.errors import CheckinTokenExpiredError, CheckinTokenInvalidError
 from damla.core.errors import FieldReason, InvalidFieldError
@@ -45,14 +47,19 @@ def create_token(event: Event, now: datetime, expires_at: datetime | None = None
 
 def encode_token(token: CheckinToken, settings: Settings) -> str:
     claims = {"eventId": str(token.event_id), "nonce": token.nonce, "exp": token.expires_at}
-    return jwt.encode(claims, _derive_signing_key(settings), ALGORITHM, headers={"typ": None})
+    return jwt.encode(
+        claims, _derive_signing_key(settings.secret_key), ALGORITHM, headers={"typ": None}
+    )
 
 
 def decode_token(payload: str, settings: Settings, now: datetime) -> CheckinToken:
     """Check the signature, then `exp`."""
     try:
         claims = jwt.decode(
-            payload, _derive_signing_key(settings), [ALGORITHM], options={"verify_exp": False}
+            payload,
+            _derive_signing_key(settings.secret_key),
+            [ALGORITHM],
+            options={"verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise CheckinTokenInvalidError("payload is not a token signed by this server") from error
@@ -62,5 +69,6 @@ def decode_token(payload: str, settings: Settings, now: datetime) -> CheckinToke
     return CheckinToken(UUID(claims["eventId"]), claims["nonce"], expires_at)
 
 
-def _derive_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(hash_with_key("checkin-token", settings.secret_key), ALGORITHM)
+@cache
+def _derive_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(hash_with_key("checkin-token", secret_key), ALGORITHM)

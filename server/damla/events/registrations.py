@@ -13,6 +13,7 @@ from damla.events.rules import validate_not_cancelled, validate_takes_registrati
 from damla.events.service import (
     list_attendee_ids,
     lock_event,
+    lock_published_event,
     publish_event_change,
 )
 from damla.notifications.types import NotificationType
@@ -26,10 +27,10 @@ SELECT_REGISTRATION = (
 
 
 def register_for_event(
-    session: Session, event: Event, user_id: UUID, now: datetime
+    session: Session, event_id: UUID, user_id: UUID, now: datetime
 ) -> Registration:
     """Take a seat, or join the waitlist if none is free. A retry changes nothing."""
-    lock_event(session, event)
+    event = lock_published_event(session, event_id)
     registration = _get_or_build_registration(session, event, user_id)
     if registration.status is not RegistrationStatus.CANCELLED:
         return registration

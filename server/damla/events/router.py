@@ -17,7 +17,6 @@ from damla.events.schemas import (
     NearbyEventPage,
     RegistrationResponse,
 )
-from damla.events.service import get_published_event
 
 EventSearchBody = Annotated[EventSearch, Body(default_factory=EventSearch)]
 
@@ -77,8 +76,7 @@ def get_event(
 def register_for_event(
     event_id: UUID, user: CurrentUserDep, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> Response:
-    event = get_published_event(session, event_id)
-    registration = registrations.register_for_event(session, event, user.id, now)
+    registration = registrations.register_for_event(session, event_id, user.id, now)
     return build_json_response(queries.fetch_registration(session, settings, registration), 201)
 
 

@@ -17,6 +17,9 @@ SELECT_PUBLISHED_EVENT = (
     .join(Organisation)
     .where(Event.id == bindparam("event_id"), Event.removed_at.is_(None), Organisation.verified)
 )
+LOCK_PUBLISHED_EVENT = SELECT_PUBLISHED_EVENT.with_for_update(
+    key_share=True, of=Event
+).execution_options(populate_existing=True)
 LOCK_EVENT = (
     select(Event)
     .filter_by(id=bindparam("event_id"))
@@ -25,8 +28,9 @@ LOCK_EVENT = (
 )
 
 
-def get_published_event(session: Session, event_id: UUID) -> Event:
-    event = session.scalar(SELECT_PUBLISHED_EVENT, {"event_id": event_id})
+def lock_published_event(session: Session, event_id: UUID) -> Event:
+    """Find the event and take the lock of `lock_event`, in one statement."""
+    event = session.scalar(LOCK_PUBLISHED_EVENT, {"event_id": event_id})
     if event is None:
         raise NotFoundError(f"No published event has id {event_id}")
     return event
