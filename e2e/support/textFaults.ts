@@ -24,20 +24,21 @@ export function findTextFaults(page: Page): Promise<string[]> {
     function isTruncated(element: Element): boolean {
       const { overflow, fontSize } = getComputedStyle(element);
       return (
-        overflow !== 'visible' &&
+        /^(hidden|clip)$/.test(overflow) &&
         (element.scrollWidth > element.clientWidth ||
           element.scrollHeight > element.clientHeight + parseFloat(fontSize))
       );
     }
 
-    /** Compare `box` with each ancestor's bounds, up to a scroller or a positioned element. */
+    /** Compare `box` with each ancestor's bounds, up to a scroller or a positioned or transformed element. */
     function isOverflowing(box: DOMRect, element: Element | null): boolean {
       if (!element || element === document.body) {
         return false;
       }
-      const { overflow, position, display } = getComputedStyle(element);
+      const { overflow, position, display, transform } =
+        getComputedStyle(element);
       const bounds = element.getBoundingClientRect();
-      if (/auto|scroll/.test(overflow)) {
+      if (/auto|scroll/.test(overflow) || transform !== 'none') {
         return false;
       }
       // A glyph box is taller than its line in some fonts.
