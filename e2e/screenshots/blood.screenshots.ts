@@ -26,7 +26,7 @@ test('blood feed and history', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('blood:history.title')).click();
   await phone.getText('Moda Family Hospital').waitFor();
   await saveScreenshot('blood-history');
-  await phone.getControl(t('components:back')).click();
+  await phone.goBack(t);
 
   await phone.setFakeState('network', { isConnected: false });
   await saveScreenshot('blood-feed-offline');

@@ -117,7 +117,7 @@ test('staff mode', async ({ phone, t, saveScreenshot }) => {
       .first()
       .waitFor({ state: 'hidden' });
     await saveScreenshot(`staff-${tool}`);
-    await phone.getControl(matchWhole(t('components:back'))).click();
+    await phone.goBack(t);
   }
 
   await phone.getControl(t('staff:code.subtitle')).click();

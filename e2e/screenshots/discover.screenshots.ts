@@ -23,7 +23,7 @@ test('feed', async ({ phone, t, saveScreenshot }) => {
   await phone.launchAs(account);
   for (const { id } of feed.items.slice(2, 4)) {
     await phone.openLink(`damla://share/listing/${id}`);
-    await phone.getControl(t('components:back')).click();
+    await phone.goBack(t);
   }
   await saveScreenshot('discover-feed');
 
@@ -70,6 +70,7 @@ test('listing', async ({ phone, saveScreenshot }) => {
   await saveScreenshot('listing');
 
   await phone.getControl(listing.organisation.name, 'link').click();
+  await phone.getControl(listing.organisation.name, 'heading').waitFor();
   await saveScreenshot('organisation');
 });
 
@@ -131,6 +132,10 @@ test('applications', async ({ phone, t, saveScreenshot }) => {
   const account = await createSession(SAMPLE_VOLUNTEER);
   await phone.launchAs(account);
   await phone.getControl(t('discover:applications.title')).click();
+  await phone
+    .getControl(t('common:applicationStatuses.accepted'))
+    .first()
+    .waitFor();
   await saveScreenshot('applications');
 
   for (const status of ['accepted', 'completed', 'rejected'] as const) {

@@ -5,7 +5,6 @@ import { test } from '../support/fixtures';
 const SAMPLE_VOLUNTEER = 'deniz@example.org';
 
 test('brands and products', async ({ phone, t, saveScreenshot }) => {
-  const backButton = phone.getControl(new RegExp(`^${t('components:back')}$`));
   await phone.launchAs(await createSession(SAMPLE_VOLUNTEER));
   await phone.getControl(t('shell:tabs.Give'), 'tab').click();
   await phone.getControl('Patika').waitFor();
@@ -28,9 +27,9 @@ test('brands and products', async ({ phone, t, saveScreenshot }) => {
   await phone.setFakeState('network', { isConnected: false });
   await saveScreenshot('give-brand-offline');
 
-  await backButton.click();
-  await backButton.click();
-  await backButton.click();
+  await phone.goBack(t);
+  await phone.goBack(t);
+  await phone.goBack(t);
   await phone.getControl(t('give:guide.title')).click();
   await saveScreenshot('give-guide');
 });

@@ -16,30 +16,30 @@ test.describe('sample volunteer', () => {
     t,
     saveScreenshot,
   }) => {
-    const goBack = () => phone.getControl(t('components:back')).first().click();
     await saveScreenshot('me');
 
     await phone.getControl(t('me:badges.viewAll')).click();
     await saveScreenshot('me-badges');
     await phone.getControl(t('common:badges.first_step.name')).click();
     await saveScreenshot('me-badge-earned');
-    await goBack();
+    await phone.goBack(t);
     await phone.getControl(t('common:badges.unstoppable.name')).click();
     await saveScreenshot('me-badge-locked');
-    await goBack();
-    await goBack();
+    await phone.goBack(t);
+    await phone.goBack(t);
 
     await phone.getControl(t('me:map.title')).click();
     await phone.getText(t('me:map.credit')).waitFor();
     await saveScreenshot('me-map');
     await phone.getControl('Bursa', 'radio').click();
     await saveScreenshot('me-map-city');
-    await goBack();
+    await phone.goBack(t);
 
     await phone.getControl(t('me:points.title')).click();
     await saveScreenshot('me-points');
-    await goBack();
+    await phone.goBack(t);
     await phone.setFakeState('network', { isConnected: false });
+    await phone.getControl(t('me:openSettings')).scrollIntoViewIfNeeded();
     await saveScreenshot('me-offline');
   });
 
@@ -96,7 +96,7 @@ test.describe('sample volunteer', () => {
   });
 });
 
-test('empty states and first badge', async ({ phone, t, saveScreenshot }) => {
+test('empty states', async ({ phone, t, saveScreenshot }) => {
   await phone.launchAs(await createVolunteer({ city: 'sinop-tr' }));
   await phone.getControl(t('shell:tabs.Me'), 'tab').click();
   await phone.getText(t('me:streak.start')).waitFor();
@@ -105,7 +105,7 @@ test('empty states and first badge', async ({ phone, t, saveScreenshot }) => {
     await phone.getControl(t(`me:${topic}.title`)).click();
     await phone.getText(t(`me:${topic}.emptyTitle`)).waitFor();
     await saveScreenshot(`me-empty-${topic}`);
-    await phone.getControl(t('components:back')).click();
+    await phone.goBack(t);
   }
   await phone.getControl(t('communities:title')).click();
   await saveScreenshot('community-list-empty');

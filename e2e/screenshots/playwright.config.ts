@@ -10,7 +10,9 @@ import { DESKTOP_VIEWPORT } from '../support/panel';
 const PANEL_FILES = '**/screenshots/panel/*.screenshots.ts';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-const phoneProjects: Project<PlaywrightTestOptions & ProjectOptions>[] = [
+type ScreenshotProject = Project<PlaywrightTestOptions & ProjectOptions>;
+
+const phoneProjects: ScreenshotProject[] = [
   { name: 'light', use: { shouldRunAxe: true } },
   { name: 'dark', use: { colorScheme: 'dark', shouldRunAxe: true } },
   { name: 'large-text', use: { fontScale: 2 } },
@@ -19,7 +21,7 @@ const phoneProjects: Project<PlaywrightTestOptions & ProjectOptions>[] = [
   { name: 'russian', use: { locale: 'ru', viewport: SMALL_VIEWPORT } },
 ];
 
-const panelProjects: Project<ProjectOptions>[] = [
+const panelProjects: ScreenshotProject[] = [
   {
     name: 'panel-light',
     use: { viewport: DESKTOP_VIEWPORT, shouldRunAxe: true },

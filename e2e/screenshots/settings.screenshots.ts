@@ -11,7 +11,7 @@ test('settings', async ({ phone, t, saveScreenshot }) => {
 
   await phone.getControl(t('settings:profile.summary')).click();
   await saveScreenshot('settings-profile');
-  await phone.getControl(t('components:back')).first().click();
+  await phone.goBack(t);
 
   const deletionRow = phone.getControl(t('settings:deletion.title'));
   await deletionRow.scrollIntoViewIfNeeded();

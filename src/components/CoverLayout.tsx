@@ -9,6 +9,7 @@ import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { useTheme } from '../theme/useTheme';
 import { BottomActionBar } from './BottomActionBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
@@ -17,7 +18,7 @@ import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 /** Measured from the bottom of the status bar. */
 const COVER_HEIGHT = 162;
-const COLLAPSE_OFFSET = COVER_HEIGHT - cornerRadii.xl - controlSizes.height;
+const SHORT_WINDOW_COVER_HEIGHT = 124;
 
 interface CoverLayoutProps extends PropsWithChildren {
   /** Artwork that fills its parent. A tinted area is displayed without it. */
@@ -49,6 +50,10 @@ export function CoverLayout({
   const barOpacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCollapsed ? 1 : 0, { duration: animationDuration }),
   }));
+  const coverHeight = useIsShortWindow()
+    ? SHORT_WINDOW_COVER_HEIGHT
+    : COVER_HEIGHT;
+  const collapseOffset = coverHeight - cornerRadii.xl - controlSizes.height;
   const backgroundColor = colors[background];
   const paddingBottom = spacingScale.xl + (footer ? 0 : insets.bottom);
 
@@ -67,10 +72,10 @@ export function CoverLayout({
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={event =>
-          setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+          setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)
         }
       >
-        <View style={[styles.cover, { height: insets.top + COVER_HEIGHT }]}>
+        <View style={[styles.cover, { height: insets.top + coverHeight }]}>
           {cover}
         </View>
         <View style={[styles.sheet, { backgroundColor, paddingBottom }]}>

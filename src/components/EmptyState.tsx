@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -17,6 +18,8 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps) {
+  useAnnouncement(title);
+
   return (
     <View style={styles.container}>
       {illustration}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { ErrorIllustration } from './illustrations/ErrorIllustration';
 import { NotFoundState } from './NotFoundState';
-import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   error: unknown;
@@ -16,7 +15,6 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation('components');
   const getErrorMessage = useErrorMessage();
   const isNotFound = isNotFoundError(error);
-  useAnnouncement(t(isNotFound ? 'notFound.title' : 'error.title'));
 
   return isNotFound ? (
     <NotFoundState />

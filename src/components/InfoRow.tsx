@@ -22,7 +22,7 @@ export interface InfoRowProps {
   /** An alternative to `icon`, such as a `Monogram`. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** A control with a text label: beside the texts, or beneath them in a narrow layout. */
+  /** A link, a button or a value: beside the texts, or beneath them in a narrow layout. */
   action?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }

@@ -42,7 +42,7 @@ export function ListRow({
       {...(isDestructive && { tone: 'danger', titleColor: 'danger' })}
       {...(Boolean(reason) && { tone: 'neutral', titleColor: 'caption' })}
       subtitle={reason ?? subtitle}
-      style={[styles.row, style]}
+      style={[styles.row, isNarrow && styles.narrowRow, style]}
       action={
         value ? (
           <ThemedText
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.lg,
     paddingVertical: 10,
   },
+  narrowRow: { gap: spacingScale.sm, paddingHorizontal: spacingScale.md },
   value: { maxWidth: '40%' },
   stackedValue: { flex: 1 },
 });

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useRetryConnection } from '../api/useRetryConnection';
 import { EmptyState } from './EmptyState';
 import { OfflineIllustration } from './illustrations/OfflineIllustration';
-import { useAnnouncement } from './useAnnouncement';
 
 /** For a query that has no cached data while the app is offline. */
 export function OfflineState() {
   const { t } = useTranslation('components');
   const retryConnection = useRetryConnection();
   const [isRetrying, startRetry] = useTransition();
-  useAnnouncement(t('offline.title'));
 
   return (
     <EmptyState

@@ -24,7 +24,9 @@ export function Mailbox({ fakes }: PreviewHandle) {
             <summary>
               {to}: {subject}
             </summary>
-            <pre dir="auto">{text}</pre>
+            <pre dir="auto" tabIndex={0}>
+              {text}
+            </pre>
             {link && (
               <button onClick={() => fakes.links.receiveUrl(link)}>
                 Open the link in the app

@@ -1,17 +1,21 @@
 import { artworkPaths } from '@damla/common/artworkPaths';
 import type { PropsWithChildren } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { useTheme } from '../../theme/useTheme';
 
 const SCENE_WIDTH = 220;
 const SCENE_HEIGHT = 150;
+const SHORT_WINDOW_WIDTH = 150;
 
 /** A 220 × 150 canvas with a backdrop, a ground line at y = 130 and round strokes. */
 export function Scene({
-  width = SCENE_WIDTH,
+  width: customWidth,
   children,
 }: PropsWithChildren<{ width?: number }>) {
   const { artwork } = useTheme();
+  const defaultWidth = useIsShortWindow() ? SHORT_WINDOW_WIDTH : SCENE_WIDTH;
+  const width = customWidth ?? defaultWidth;
 
   return (
     <Svg

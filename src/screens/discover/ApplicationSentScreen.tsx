@@ -28,8 +28,8 @@ export function ApplicationSentScreen({
         </>
       }
     >
-      {listing && <ListingSummaryCard listing={listing} />}
       <BadgeCelebration />
+      {listing && <ListingSummaryCard listing={listing} />}
     </SuccessLayout>
   );
 }

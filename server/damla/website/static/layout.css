@@ -30,7 +30,8 @@ strong {
 }
 
 h1 {
-  font-size: min(1.625rem, 10vw);
+  /* On a small phone, a long word must fit on one line. */
+  font-size: min(1.625rem, 0.7rem + 7vw - 13px);
   line-height: 1.35;
   text-wrap: balance;
 }

@@ -2,12 +2,14 @@ import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CheckinAttendee } from '../../../api/generated';
 import { declineCheckinRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { spacingScale } from '../../../theme/spacingScale';
 import { useManualCheckin } from '../hooks/useManualCheckin';
 
 interface CheckinRequestRowProps {
@@ -36,29 +38,34 @@ export function CheckinRequestRow({
         checkinRequestedAt ? formatElapsedTime(checkinRequestedAt) : undefined
       }
       action={
-        <>
-          {isOnline && (
-            <IconButton
-              icon={X}
-              label={t('requests.declineName', { name })}
-              color="caption"
-              disabled={decline.isPending}
-              onPress={() =>
-                decline.mutate({
-                  path: { event_id: eventId, registration_id: id },
-                })
-              }
-            />
-          )}
-          <ActionButton
-            label={t('requests.confirm')}
-            aria-label={t('requests.confirmName', { name })}
-            variant="tinted"
-            size="small"
-            onPress={() => checkInAttendee(attendee)}
+        <ActionButton
+          label={t('requests.confirm')}
+          aria-label={t('requests.confirmName', { name })}
+          variant="tinted"
+          size="small"
+          onPress={() => checkInAttendee(attendee)}
+          style={styles.button}
+        />
+      }
+      trailing={
+        isOnline && (
+          <IconButton
+            icon={X}
+            label={t('requests.declineName', { name })}
+            color="caption"
+            disabled={decline.isPending}
+            onPress={() =>
+              decline.mutate({
+                path: { event_id: eventId, registration_id: id },
+              })
+            }
           />
-        </>
+        )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginVertical: spacingScale.xs },
+});

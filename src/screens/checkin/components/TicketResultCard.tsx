@@ -9,6 +9,7 @@ import { TONE_ICONS } from '../../../components/toneIcons';
 import type { TicketResult } from '../../../sync/checkin/ticketScans';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useTheme } from '../../../theme/useTheme';
 import { useCheckinLabel } from '../hooks/useCheckinLabel';
 import { getResultTone } from '../resultTone';
@@ -26,6 +27,7 @@ export function TicketResultCard({
 }: TicketResultCardProps) {
   const { t } = useTranslation(['staff', 'common']);
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const { status, attendee } = result;
   const tone = getResultTone(result);
   const checkinLabel = useCheckinLabel(attendee, timeZone);
@@ -39,8 +41,10 @@ export function TicketResultCard({
 
   return (
     <View style={[styles.card, { backgroundColor: tones[tone].fill }]}>
-      <ThemedIcon icon={TONE_ICONS[tone]} size={40} color="onFill" />
-      <View style={styles.texts}>
+      {!isLargeText && (
+        <ThemedIcon icon={TONE_ICONS[tone]} size={40} color="onFill" />
+      )}
+      <View accessible style={styles.texts}>
         <ThemedText variant="heading" color="onFill">
           {t(`results.${status}.title`)}
         </ThemedText>

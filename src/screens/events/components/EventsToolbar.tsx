@@ -6,21 +6,14 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useFontScale } from '../../../theme/useFontScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import type { RadiusKm } from '../searchRadius';
 import { RadiusSheet } from './RadiusSheet';
 import { ToolbarButton } from './ToolbarButton';
-
-const MIN_WIDTH_FOR_TWO_LABELS = 370;
 
 interface EventsToolbarProps extends Pick<ViewProps, 'onLayout'> {
   radiusKm: RadiusKm;
@@ -37,8 +30,7 @@ export function EventsToolbar({
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
   const { cityDetails } = useCurrentUser();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
   const centreName = isAroundCityCentre
@@ -59,7 +51,7 @@ export function EventsToolbar({
       <ToolbarButton
         icon={Ticket}
         label={t('tickets.title')}
-        isLabelHidden={width / fontScale < MIN_WIDTH_FOR_TWO_LABELS}
+        isLabelHidden={isNarrow}
         onPress={() => navigation.navigate('TicketList')}
       />
       <RadiusSheet

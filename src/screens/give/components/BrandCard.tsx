@@ -9,6 +9,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
 interface BrandCardProps {
   brand: BrandResponse;
@@ -20,6 +21,16 @@ export function BrandCard({ brand, layout }: BrandCardProps) {
   const { formatPercent } = useFormatters();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
+  const rateTag = (
+    <StatusTag
+      tone="success"
+      label={t('brands.givesUpTo', {
+        rate: formatPercent(brand.maxDonationRatePct),
+      })}
+      style={isNarrow && styles.stackedTag}
+    />
+  );
 
   return (
     <ContentCard
@@ -34,15 +45,9 @@ export function BrandCard({ brand, layout }: BrandCardProps) {
         <ThemedText variant="caption" color="caption">
           {t(`common:brandCategories.${brand.category}`)}
         </ThemedText>
+        {isNarrow && rateTag}
       </View>
-      <View>
-        <StatusTag
-          tone="success"
-          label={t('brands.givesUpTo', {
-            rate: formatPercent(brand.maxDonationRatePct),
-          })}
-        />
-      </View>
+      {!isNarrow && <View>{rateTag}</View>}
     </ContentCard>
   );
 }
@@ -50,5 +55,6 @@ export function BrandCard({ brand, layout }: BrandCardProps) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacingScale.sm, padding: spacingScale.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  stackedTag: { marginTop: spacingScale.xs },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

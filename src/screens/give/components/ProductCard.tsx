@@ -15,6 +15,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import type { ShopFlow } from '../hooks/useShop';
 
 interface ProductCardProps {
@@ -36,6 +37,7 @@ export function ProductCard({
   const { formatPercent, formatShortMoney } = useFormatters();
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const { id: productId, brandId, brand, currency } = product;
   const rate = Number(product.donationRatePct);
 
@@ -47,7 +49,7 @@ export function ProductCard({
         onPress={onExpand}
       >
         <View style={isStacked ? styles.column : styles.row}>
-          <Monogram name={brand.name} imageUrl={brand.logoUrl} />
+          {!isNarrow && <Monogram name={brand.name} imageUrl={brand.logoUrl} />}
           <View style={!isStacked && styles.names}>
             <ThemedText
               variant="subheading"
@@ -119,5 +121,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingBottom: spacingScale.lg,
   },
   tag: { alignSelf: 'center' },
-  button: { marginStart: 'auto' },
+  button: { maxWidth: '100%', marginStart: 'auto' },
 }));

@@ -7,17 +7,20 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useBadgeColumnCount } from './useBadgeColumnCount';
+
+/** The longest one-word name then fills a column. */
+const MAX_NAME_FONT_SCALE = 1.8;
 
 interface BadgeGridProps {
   badges: BadgeResponse[];
-  /** Four smaller tiles per row, of which a locked one displays only its progress. */
+  /** Smaller tiles, of which a locked one displays only its progress. */
   isCompact?: boolean;
 }
 
 export function BadgeGrid({ badges, isCompact = false }: BadgeGridProps) {
-  const regularWidth = isCompact ? '25%' : '33.3%';
-  const width = useIsLargeText() ? '50%' : regularWidth;
+  const columnCount = useBadgeColumnCount({ isCompact });
+  const width = `${Math.floor(100 / columnCount)}%` as const;
 
   return (
     <View style={styles.grid}>
@@ -59,6 +62,7 @@ function BadgeTile({
         <ThemedText
           variant={isCompact ? 'caption' : 'captionStrong'}
           color={isCompact ? 'secondary' : 'text'}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           isCentered
         >
           {name}
@@ -80,6 +84,11 @@ function BadgeTile({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacingScale.lg },
-  tile: { alignItems: 'center', gap: spacingScale.xs },
+  // A long name can extend into the neighbouring columns.
+  tile: {
+    marginHorizontal: -spacingScale.xs,
+    alignItems: 'center',
+    gap: spacingScale.xs,
+  },
   progress: { width: 64 },
 });

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/Skeleton';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { spacingScale } from '../../../theme/spacingScale';
-import { FEATURED_BADGE_COUNT } from './badgeOrder';
+import { useBadgeColumnCount } from './useBadgeColumnCount';
 
 export function BadgeRowSkeleton() {
+  const columnCount = useBadgeColumnCount({ isCompact: true });
+
   return (
     <View style={styles.row}>
-      {Array.from({ length: FEATURED_BADGE_COUNT }, (_, index) => (
+      {Array.from({ length: columnCount }, (_, index) => (
         <View key={index} style={styles.tile}>
           <Skeleton width={64} height={64} radius={cornerRadii.full} />
           <Skeleton width={52} />

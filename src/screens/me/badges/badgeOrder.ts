@@ -22,11 +22,11 @@ export function groupBadges(badges: BadgeResponse[]) {
 }
 
 /** Return the newest earned badges, followed by at least one locked badge if any remains. */
-export function selectFeaturedBadges(badges: BadgeResponse[]): BadgeResponse[] {
+export function selectFeaturedBadges(
+  badges: BadgeResponse[],
+  badgeCount = FEATURED_BADGE_COUNT,
+): BadgeResponse[] {
   const { earned, locked } = groupBadges(badges);
-  const earnedCount = FEATURED_BADGE_COUNT - Math.min(locked.length, 1);
-  return [...earned.slice(0, earnedCount), ...locked].slice(
-    0,
-    FEATURED_BADGE_COUNT,
-  );
+  const earnedCount = badgeCount - Math.min(locked.length, 1);
+  return [...earned.slice(0, earnedCount), ...locked].slice(0, badgeCount);
 }

@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 import { useTheme } from '../../../theme/useTheme';
 import { PagerControls } from './PagerControls';
 
@@ -20,6 +22,8 @@ const MOMENTUM_SECONDS = 0.25;
 /** Swipeable pages. A paging ScrollView reports different right-to-left offsets on each platform. */
 export function Pager({ children }: PropsWithChildren) {
   const { animationDuration, direction } = useTheme();
+  const isShortWindow = useIsShortWindow();
+  const isPageTall = useIsLargeText() || isShortWindow;
   const pages = Children.toArray(children);
   const lastIndex = pages.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -50,8 +54,18 @@ export function Pager({ children }: PropsWithChildren) {
       scheduleOnRN(setSelectedIndex, newIndex);
     });
 
+  const controls = (
+    <PagerControls
+      index={index}
+      pageCount={pages.length}
+      onChange={setSelectedIndex}
+    />
+  );
+
+  // Beneath a tall page, the controls would be off screen.
   return (
     <>
+      {isPageTall && controls}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View style={styles.viewport}>
           <Animated.View
@@ -66,11 +80,7 @@ export function Pager({ children }: PropsWithChildren) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <PagerControls
-        index={index}
-        pageCount={pages.length}
-        onChange={setSelectedIndex}
-      />
+      {!isPageTall && controls}
     </>
   );
 }

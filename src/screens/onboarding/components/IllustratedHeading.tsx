@@ -2,11 +2,12 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 
 const ILLUSTRATION_WIDTHS = {
-  regular: { shortWindow: 110, tallWindow: 190 },
-  large: { shortWindow: 200, tallWindow: 320 },
+  regular: { compact: 110, full: 190 },
+  large: { compact: 200, full: 320 },
 };
 
 export interface IllustratedHeadingProps {
@@ -24,24 +25,23 @@ export function IllustratedHeading({
   description,
 }: IllustratedHeadingProps) {
   const isShortWindow = useIsShortWindow();
+  const isCompact = useIsLargeText() || isShortWindow;
   const widths = ILLUSTRATION_WIDTHS[illustrationSize];
 
   return (
     <View style={styles.heading}>
       {Illustration && (
-        <Illustration
-          width={isShortWindow ? widths.shortWindow : widths.tallWindow}
-        />
+        <Illustration width={isCompact ? widths.compact : widths.full} />
       )}
       <ThemedText
         role="heading"
-        variant={isShortWindow ? 'title' : 'display'}
+        variant={isCompact ? 'title' : 'display'}
         isCentered
       >
         {title}
       </ThemedText>
       <ThemedText
-        variant={isShortWindow ? 'body' : 'bodyLarge'}
+        variant={isCompact ? 'body' : 'bodyLarge'}
         color="secondary"
         isCentered
       >
