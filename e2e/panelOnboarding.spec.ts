@@ -86,7 +86,7 @@ test('Enter picks the city that matches best', async ({ panel, page }) => {
   const cityField = panel.getField('components:city.label');
 
   await cityField.fill('ankar');
-  await expect(page.getByRole('option', { selected: true })).toContainText(
+  await expect(page.locator('[data-combobox-selected]')).toContainText(
     'Ankara',
   );
   await cityField.press('Enter');

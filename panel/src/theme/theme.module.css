@@ -32,6 +32,10 @@
   border-color: var(--damla-fieldBorder);
 }
 
+.calendarHeader {
+  max-width: none;
+}
+
 .calendarDay {
   width: 2.75rem;
   height: 2.75rem;

@@ -73,6 +73,7 @@ export const theme = createTheme({
     },
     DatePickerInput: {
       classNames: {
+        calendarHeader: classes.calendarHeader,
         day: classes.calendarDay,
         weekday: classes.calendarWeekday,
       },

@@ -37,7 +37,7 @@ export function FullScreenCode({
             <Modal.CloseButton size="xl" aria-label={t('components:close')} />
           </Group>
           <Group justify="center" gap="2rem 4vw" my="auto" pb="xl">
-            <Stack flex="0 1 max(30rem, 66vmin)" miw={0}>
+            <Stack flex="0 1 30rem" miw={0}>
               <Text fz="clamp(1.125rem, 3vmin, 2rem)" fw={500} c="brand">
                 <bdi>{title}</bdi>
               </Text>
