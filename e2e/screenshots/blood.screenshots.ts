@@ -15,7 +15,7 @@ const NOTE =
 test('blood feed and history', async ({ phone, t, saveScreenshot }) => {
   await phone.launchAs(await createSession('deniz@example.org'));
   await phone.getControl(t('shell:tabs.Blood'), 'tab').click();
-  await phone.getText(t('blood:feed.sections.matches')).waitFor();
+  await phone.getControl(t('blood:feed.sections.matches'), 'heading').waitFor();
   await saveScreenshot('blood-feed');
 
   await phone.getControl(t('blood:share.action')).first().click();

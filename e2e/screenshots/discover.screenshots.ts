@@ -144,6 +144,7 @@ test('applications', async ({ phone, t, saveScreenshot }) => {
       query: { status: [status] },
     });
     await phone.openItem('application', data.items[0].id);
+    await phone.getText(data.items[0].listing.title).waitFor();
     await saveScreenshot(`application-${status}`);
   }
 });

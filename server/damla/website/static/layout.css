@@ -29,6 +29,14 @@ strong {
   font-weight: 600;
 }
 
+/* Safari lacks the limit, and would also hyphenate short words. */
+@supports (hyphenate-limit-chars: 13) {
+  main {
+    hyphens: auto;
+    hyphenate-limit-chars: 13;
+  }
+}
+
 h1 {
   /* On a small phone, a long word must fit on one line. */
   font-size: min(1.625rem, 0.7rem + 7vw - 13px);
