@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Query, Request, Response
-from fastapi.responses import RedirectResponse
+from fastapi.responses import FileResponse, RedirectResponse
 from fastapi.templating import Jinja2Templates
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -42,6 +42,11 @@ def show_shop(
         "new_order_id": generate_code(ORDER_ID_LENGTH),
     }
     return templates.TemplateResponse(request, "shop.html", context)
+
+
+@router.get("/shop.css")
+def get_stylesheet() -> Response:
+    return FileResponse(Path(__file__).with_name("shop.css"))
 
 
 @router.post("")

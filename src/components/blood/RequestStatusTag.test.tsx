@@ -3,17 +3,18 @@ import { renderComponent } from '../../../dev/testing/renderComponent';
 import { createBloodRequest } from '../../../dev/testing/routes/blood';
 import { RequestStatusTag } from './RequestStatusTag';
 
-const NEEDED_BY = '2027-03-10T15:00:00Z';
+// In the past, because the cache persister's throttle spins if the restored clock moves backwards.
+const NEEDED_BY = '2021-03-10T15:00:00Z';
 
 afterEach(() => jest.mocked(Date.now).mockRestore());
 
 test.each([
-  ['2027-03-08T12:00:00Z', 'Wed 10 Mar, 18:00'],
-  ['2027-03-09T20:30:00Z', 'Tomorrow 18:00'],
-  ['2027-03-09T21:30:00Z', 'By 18:00 today'],
-  ['2027-03-10T12:00:00Z', 'Within 3 hours'],
-  ['2027-03-10T14:59:30Z', 'Within 1 minute'],
-  ['2027-03-10T15:00:00Z', 'Expired'],
+  ['2021-03-08T12:00:00Z', 'Wed 10 Mar, 18:00'],
+  ['2021-03-09T20:30:00Z', 'Tomorrow 18:00'],
+  ['2021-03-09T21:30:00Z', 'By 18:00 today'],
+  ['2021-03-10T12:00:00Z', 'Within 3 hours'],
+  ['2021-03-10T14:59:30Z', 'Within 1 minute'],
+  ['2021-03-10T15:00:00Z', 'Expired'],
 ])('at %s, a deadline of 15:00Z in Istanbul reads "%s"', async (now, label) => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
   const request = createBloodRequest({ neededBy: NEEDED_BY });

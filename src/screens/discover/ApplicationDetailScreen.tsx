@@ -41,7 +41,7 @@ export function ApplicationDetailScreen({
     }
     return (
       application &&
-      canWithdraw(application) && (
+      canWithdraw(application.status, application.listing.status) && (
         <WithdrawButton applicationId={applicationId} />
       )
     );

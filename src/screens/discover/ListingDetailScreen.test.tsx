@@ -36,6 +36,15 @@ test('Apply is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 
+test('a cancelled listing does not offer Withdraw', async () => {
+  await renderListing({
+    status: 'cancelled',
+    application: { id: '1', status: 'accepted' },
+  });
+
+  expect(screen.queryByText('Withdraw')).not.toBeOnTheScreen();
+});
+
 test('a user who withdrew can apply again', async () => {
   await renderListing({ application: { id: '1', status: 'withdrawn' } });
 

@@ -1,13 +1,16 @@
-import type { ApplicationStatus, ListingResponse } from '../../api/generated';
+import type {
+  ApplicationStatus,
+  ListingResponse,
+  ListingStatus,
+} from '../../api/generated';
 
 export const ACTIVE_STATUSES: ApplicationStatus[] = ['pending', 'accepted'];
 
-export function canWithdraw({
-  status,
-}: {
-  status: ApplicationStatus;
-}): boolean {
-  return ACTIVE_STATUSES.includes(status);
+export function canWithdraw(
+  status: ApplicationStatus,
+  listingStatus: ListingStatus,
+): boolean {
+  return ACTIVE_STATUSES.includes(status) && listingStatus !== 'cancelled';
 }
 
 /** Return the user's application, unless it was withdrawn and they may apply again. */

@@ -50,7 +50,7 @@ function ListingAction({ listing }: { listing: ListingResponse }) {
       />
     );
   }
-  if (canWithdraw(application)) {
+  if (canWithdraw(application.status, listing.status)) {
     return <WithdrawButton applicationId={application.id} />;
   }
   return (
