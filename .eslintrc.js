@@ -57,7 +57,14 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['/build', '/server', '/screenshots', 'dist', 'generated'],
+  ignorePatterns: [
+    '/build',
+    '/server',
+    '/screenshots',
+    '/test-results',
+    'dist',
+    'generated',
+  ],
   settings: {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },

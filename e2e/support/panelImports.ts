@@ -6,12 +6,10 @@ export async function chooseImportFile(
   fileName: string,
   lines: string[],
 ): Promise<void> {
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: fileName,
-      mimeType: 'text/csv',
-      buffer: Buffer.from(lines.join('\r\n')),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: fileName,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
   await page.getByRole('heading', { name: fileName }).waitFor();
 }
