@@ -52,6 +52,8 @@ class FakeJobGateway(FakeService):
         self._engine = create_database_engine(settings)
         self._inline_queue = ThreadLocalQueue()
         self._executor: ThreadPoolExecutor | None = None
+        # A thread of their own keeps a backlog of PDFs from delaying sign-in mail and alerts.
+        self._low_priority_executor = ThreadPoolExecutor(1, thread_name_prefix="low-priority-job")
         self._pending_futures: set[Future[None]] = set()
 
     def enqueue(
@@ -59,7 +61,9 @@ class FakeJobGateway(FakeService):
     ) -> None:
         self.check_availability()
         job = EnqueuedJob(job_name, arguments)
-        if self._executor:
+        if self._executor and is_low_priority:
+            self._low_priority_executor.submit(self._run_job, job)
+        elif self._executor:
             future = self._executor.submit(self._run_job, job)
             self._pending_futures.add(future)
             future.add_done_callback(self._pending_futures.discard)
@@ -80,6 +84,7 @@ class FakeJobGateway(FakeService):
                 stop_event.set()
                 scheduler.join()
                 self._executor = None
+        self._low_priority_executor.shutdown(cancel_futures=True)
 
     def wait_for_pending_jobs(self) -> None:
         wait(self._pending_futures.copy(), WAIT_TIMEOUT_SECONDS)

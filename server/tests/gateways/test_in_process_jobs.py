@@ -1,10 +1,18 @@
+from threading import Event
 from uuid import uuid4
 
-from damla.core.jobs import enqueue_job
+from damla.core.jobs import define_job, enqueue_job
 from dev.stack.processes import wait_until
 from tests.accounts.factories import create_user
 from tests.concurrency import run_concurrently
 from tests.gateways.sample_jobs import enqueue_rename, rename_user
+
+release_event = Event()
+
+
+@define_job(is_low_priority=True)
+def wait_for_release(context):
+    release_event.wait(timeout=60)
 
 
 def test_job_is_enqueued_only_after_commit(session, gateways):
@@ -48,3 +56,18 @@ def test_concurrent_nested_jobs_do_not_exhaust_pool(session, gateways):
 def test_background_mode_runs_periodic_jobs(gateways):
     with gateways.jobs.run_in_background():
         assert wait_until(lambda: gateways.cache.get("periodic-run")) == "recorded"
+
+
+def test_low_priority_backlog_does_not_delay_other_jobs(session, gateways):
+    user = create_user(session)
+    for _ in range(5):
+        enqueue_job(session, wait_for_release)
+    enqueue_job(session, rename_user, user.id, "Leyla")
+
+    with gateways.jobs.run_in_background():
+        session.commit()
+        gateways.jobs.wait_for_pending_jobs()
+        session.refresh(user)
+        release_event.set()
+
+    assert user.display_name == "Leyla"
