@@ -48,6 +48,7 @@ const panelProjects: ScreenshotProject[] = [
 export default defineConfig<ProjectOptions>({
   ...baseConfig,
   testMatch: '*.screenshots.ts',
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   globalTeardown: '../support/faultReport.ts',
   projects: [
     ...phoneProjects.map(project => ({ ...project, testIgnore: PANEL_FILES })),

@@ -4,11 +4,11 @@ import { findAccessibilityFaults } from './accessibility';
 import { SCREENSHOT_DIRECTORY } from './environment';
 import { saveFaults } from './faultReport';
 import { setFontScale } from './fontScale';
+import { PageActivity } from './pageActivity';
 import { Phone, PHONE_VIEWPORT } from './phone';
+import { forEachScrolledView } from './scrolling';
 import { findTextFaults } from './textFaults';
 import { loadTranslations, type Translate } from './translations';
-
-const TRANSITION_DURATION_MS = 500;
 
 export interface ProjectOptions {
   fontScale: number;
@@ -22,7 +22,10 @@ interface Fixtures {
   secondPhone: Phone;
   /** The app's texts in the project's language. */
   t: Translate;
-  /** Save the page as `screenshots/<project>/<name>.png`, and its faults for the report. */
+  /**
+   * Save the page as `screenshots/<project>/<name>.png`, what scrolling reveals
+   * as `<name>.2.png` and so on, and its faults for the report.
+   */
   saveScreenshot: (
     name: string,
     options?: { fullPage?: boolean },
@@ -76,19 +79,19 @@ export const test = baseTest.extend<ProjectOptions & Fixtures>({
   },
 
   async saveScreenshot({ page, shouldRunAxe }, provide, { project }) {
+    const activity = new PageActivity(page);
     await provide(async (name, options) => {
-      await page.evaluate(() => document.fonts.ready);
-      await page.waitForTimeout(TRANSITION_DURATION_MS);
-      const screenshotPath = path.join(
-        SCREENSHOT_DIRECTORY,
-        project.name,
-        `${name}.png`,
-      );
-      await page.screenshot({ ...options, path: screenshotPath });
-      saveFaults(screenshotPath, [
+      const basePath = path.join(SCREENSHOT_DIRECTORY, project.name, name);
+      await activity.waitUntilIdle();
+      await page.screenshot({ ...options, path: `${basePath}.png` });
+      saveFaults(`${basePath}.png`, [
         ...(await findTextFaults(page)),
         ...(shouldRunAxe ? await findAccessibilityFaults(page) : []),
       ]);
+      await forEachScrolledView(page, async viewNumber => {
+        await activity.waitUntilIdle();
+        await page.screenshot({ path: `${basePath}.${viewNumber}.png` });
+      });
     });
   },
 });
