@@ -11,9 +11,11 @@ from damla.core.body_limit import BodyLimitMiddleware
 from damla.core.database import create_database_engine, create_session_factory
 from damla.core.error_handlers import register_error_handlers
 from damla.core.openapi import describe_error_responses, get_operation_id
+from damla.core.request_limiter import RequestLimiter
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.routers import ROUTERS
+from damla.system.request_limits import RequestLimitMiddleware
 from damla.system.security_headers import SecurityHeadersMiddleware
 from damla.website.panel import install_panel
 from damla.website.setup import install_website
@@ -35,6 +37,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_database_engine(settings, REQUEST_STATEMENT_TIMEOUT)
     attach_resources(app, settings, gateways, engine)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware, settings)
     register_error_handlers(app)
     register_deleted_user_handler(app)
@@ -54,9 +57,14 @@ def attach_resources(app: FastAPI, settings: Settings, gateways: Gateways, engin
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine, gateways)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.request_limiter = RequestLimiter(
+        gateways.counters, settings.secret_key, lambda: app.state.get_now()
+    )
 
 
 @asynccontextmanager
 async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    exchange_task = asyncio.create_task(app.state.request_limiter.exchange_counts_periodically())
     yield
+    exchange_task.cancel()
     app.state.engine.dispose()

@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from damla.accounts.cookies import read_session_cookie
 from damla.accounts.models import User, UserSession
 from damla.accounts.sessions import authenticate_session
-from damla.core.dependencies import NowDep, SessionDep
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.errors import ForbiddenError, UnauthenticatedError
 
 BearerCredentialsDep = Annotated[
@@ -22,6 +22,8 @@ def provide_user_session(
         raise UnauthenticatedError("The request has no bearer token and no session cookie")
     user_session = authenticate_session(session, token, now)
     request.state.user_id = user_session.user_id
+    limit = request.app.state.settings.client_requests_per_minute
+    request.app.state.request_limiter.count_request({f"account:{user_session.user_id}": limit})
     return user_session
 
 
@@ -39,3 +41,11 @@ async def require_admin(user: CurrentUserDep) -> User:
     if not user.is_admin:
         raise ForbiddenError(f"User {user.id} is not an administrator")
     return user
+
+
+async def enforce_rendering_limit(
+    request: Request, user: CurrentUserDep, settings: SettingsDep
+) -> None:
+    """All routes that render a document or an export share this limit of the account."""
+    limit = settings.renderings_per_minute
+    request.app.state.request_limiter.count_request({f"renderings:{user.id}": limit})

@@ -15,6 +15,7 @@ from damla.core.errors import (
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
+    RateLimitedError,
     ServiceUnavailableError,
     UnauthenticatedError,
     ValidationFailedError,
@@ -71,6 +72,8 @@ def build_error_response(error: ApiError) -> JSONResponse:
     response = JSONResponse(body, error.status_code)
     if isinstance(error, UnauthenticatedError):
         response.headers["WWW-Authenticate"] = "Bearer"
+    if isinstance(error, RateLimitedError) and error.retry_after_seconds:
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
     return response
 
 

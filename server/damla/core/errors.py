@@ -1,6 +1,8 @@
 """Typed errors. A domain subclasses one of these in its errors.py and sets its own `code`."""
 
+import math
 from collections.abc import Mapping
+from datetime import timedelta
 from enum import StrEnum
 from typing import ClassVar, TypeVar
 
@@ -80,6 +82,10 @@ class InvalidFieldError(ValidationFailedError):
 class RateLimitedError(ApiError):
     status_code = 429
     code = "rate_limited"
+
+    def __init__(self, message: str, retry_after: timedelta | None = None) -> None:
+        super().__init__(message)
+        self.retry_after_seconds = math.ceil(retry_after.total_seconds()) if retry_after else None
 
 
 class ServiceUnavailableError(ApiError):

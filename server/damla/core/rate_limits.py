@@ -1,4 +1,4 @@
-"""Fixed-window rate limits, counted in PostgreSQL so that all API processes share them."""
+"""Exact fixed-window limits on an action, counted in the action's own transaction."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -30,7 +30,7 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: da
     """Count one request by `subject`. A request whose transaction rolls back is not counted."""
     is_expired = RateLimitCounter.expires_at <= now
     window_end = now + limit.window
-    request_count = session.execute(
+    request_count, expires_at = session.execute(
         insert(RateLimitCounter)
         .values(key=f"{limit.name}:{subject}", request_count=1, expires_at=window_end)
         .on_conflict_do_update(
@@ -40,7 +40,8 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: da
                 "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )
-        .returning(RateLimitCounter.request_count)
-    ).scalar_one()
+        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
+    ).one()
     if request_count > limit.max_count:
-        raise RateLimitedError(f"{limit.name} allows {limit.max_count} requests in {limit.window}")
+        message = f"{limit.name} allows {limit.max_count} requests in {limit.window}"
+        raise RateLimitedError(message, retry_after=expires_at - now)

@@ -66,6 +66,7 @@ class Settings(DatabaseSettings, GatewaySettings, WalletSettings):
     client_requests_per_minute: PositiveInt = 1200
     # 30 for each of 400 people on one Wi-Fi network.
     ip_requests_per_minute: PositiveInt = 12_000
+    renderings_per_minute: PositiveInt = 30
     support_email: EmailStr | None = None
     app_store_url: HttpUrl | None = None
     google_play_url: HttpUrl | None = None

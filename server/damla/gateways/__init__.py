@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from damla.gateways.cache import CacheGateway
+from damla.gateways.counters import CounterGateway
 from damla.gateways.jobs import JobGateway
 from damla.gateways.mail import MailGateway
 from damla.gateways.oauth import AppleGateway, OAuthGateway
@@ -19,6 +20,7 @@ class Gateways:
     push: PushGateway
     jobs: JobGateway
     cache: CacheGateway
+    counters: CounterGateway
     storage: StorageGateway
     weather: WeatherGateway | None
     apple: AppleGateway | None

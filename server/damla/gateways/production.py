@@ -5,6 +5,7 @@ from damla.gateways.disk_storage import DiskStorageGateway
 from damla.gateways.google_oauth import GoogleOAuthGateway
 from damla.gateways.open_meteo import OpenMeteoGateway
 from damla.gateways.redis_cache import RedisCacheGateway
+from damla.gateways.redis_counters import RedisCounterGateway
 from damla.gateways.redis_push import RedisPushGateway
 from damla.gateways.settings import GatewaySettings
 from damla.gateways.smtp_mail import SmtpMailGateway
@@ -17,6 +18,7 @@ def create_production_gateways(settings: GatewaySettings) -> Gateways:
         push=RedisPushGateway(settings.redis_url),
         jobs=CeleryJobGateway(settings.redis_url),
         cache=RedisCacheGateway(settings.redis_url),
+        counters=RedisCounterGateway(settings.redis_url),
         storage=DiskStorageGateway(settings.storage_directory),
         weather=create_weather_gateway(settings),
         apple=create_apple_gateway(settings),

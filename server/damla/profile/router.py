@@ -1,7 +1,7 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 
 from damla.accounts.cookies import delete_session_cookie
-from damla.accounts.dependencies import CurrentUserDep, UserSessionDep
+from damla.accounts.dependencies import CurrentUserDep, UserSessionDep, enforce_rendering_limit
 from damla.accounts.sessions import move_push_token
 from damla.blood.alerts.preferences import prevent_alert_replay
 from damla.core.dependencies import NowDep, SessionDep
@@ -40,7 +40,7 @@ def delete_me(user: CurrentUserDep, response: Response, session: SessionDep, now
     delete_session_cookie(response)
 
 
-@router.get("/export")
+@router.get("/export", dependencies=[Depends(enforce_rendering_limit)])
 def export_me(
     user: CurrentUserDep, response: Response, session: SessionDep, now: NowDep
 ) -> PersonalDataExport:

@@ -8,6 +8,7 @@ from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.gateways.storage import StorageGateway
 from dev.fakes.cache import FakeCacheGateway
+from dev.fakes.counters import FakeCounterGateway
 from dev.fakes.jobs import FakeJobGateway
 from dev.fakes.mail import FakeMailGateway
 from dev.fakes.oauth import FakeAppleGateway, FakeOAuthGateway
@@ -22,6 +23,7 @@ class FakeGateways(Gateways):
     push: FakePushGateway
     jobs: FakeJobGateway
     cache: FakeCacheGateway
+    counters: FakeCounterGateway
     weather: FakeWeatherGateway
     apple: FakeAppleGateway
     google: FakeOAuthGateway
@@ -40,6 +42,7 @@ def create_fake_gateways(
         push=FakePushGateway(),
         jobs=FakeJobGateway(settings, get_gateways=lambda: gateways, get_now=get_now),
         cache=FakeCacheGateway(get_now),
+        counters=FakeCounterGateway(get_now),
         storage=storage or FakeStorageGateway(),
         weather=FakeWeatherGateway(get_now),
         apple=FakeAppleGateway(),
