@@ -22,10 +22,12 @@ function describeValues(
     return t('notifications.unitsBy', { count, deadline });
   }
   if (itemType === 'blood_request' && code) {
-    return formatters.formatBloodType(code as BloodType);
+    return t('notifications.bloodType', {
+      bloodType: formatters.formatBloodType(code as BloodType),
+    });
   }
   if (itemType === 'badge' && code) {
-    return t(`badges.${code as BadgeCode}.name`);
+    return t(`badges.${code as BadgeCode}.name`, { defaultValue: '' });
   }
   if (itemType === 'grant' && count) {
     return t('notifications.daysLeft', { count });
@@ -33,7 +35,10 @@ function describeValues(
   return null;
 }
 
-/** Return the sentence for the notification's type, and a body that names its item. */
+/**
+ * Return the sentence for the notification's type, and a body that names its
+ * item. A newer server can send a type or badge that this release does not know.
+ */
 export function describeNotification(
   notification: NotificationResponse,
   t: Translate,
@@ -52,7 +57,7 @@ export function describeNotification(
     title: t(`notifications.titles.${type}`, {
       bloodType: bloodAlert && formatters.formatBloodType(code as BloodType),
       city: bloodAlert?.cityName,
-      defaultValue: 'Damla',
+      defaultValue: t('notifications.unknownTitle'),
     }),
     body: lines.filter(Boolean).join('\n'),
   };

@@ -7,7 +7,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { SheetProvider } from './components/SheetProvider';
 import { ToastHost } from './components/ToastHost';
-import { useMutationErrorToasts } from './components/useMutationErrorToasts';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import { PreferredThemeProvider } from './preferences/PreferredThemeProvider';
 import type { AppRuntime } from './runtime';
@@ -33,7 +32,6 @@ export function AppProviders({
 
 function InterfaceProviders({ children }: PropsWithChildren) {
   const { translation } = useServices();
-  useMutationErrorToasts();
 
   return (
     <GestureHandlerRootView>

@@ -20,6 +20,7 @@ import { createFakePhotos } from './photos';
 import { createFakeScanner } from './scanner';
 import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
+import { createFakeSystemAppearance } from './systemAppearance';
 import { createFakeSystemSearch } from './systemSearch';
 import { createFakeStorage } from './storage';
 import { createFakeTextScaling } from './textScaling';
@@ -53,6 +54,7 @@ function createDefaultFakes() {
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),
+    systemAppearance: createFakeSystemAppearance(),
     systemSearch: createFakeSystemSearch(),
     textScaling: createFakeTextScaling(),
     translation: createFakeTranslation(),

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '../../src/App';
 import { createAppRuntime } from '../../src/runtime';
@@ -10,6 +10,12 @@ import type { PreviewHandle } from './previewHandle';
 // @gorhom/bottom-sheet calls this method, which react-native-web has under its older name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
+
+// react-native-web has this method only without options.
+Object.assign(AccessibilityInfo, {
+  announceForAccessibilityWithOptions:
+    AccessibilityInfo.announceForAccessibility,
 });
 
 function PhoneApp({ fakes, runtime }: PreviewHandle) {

@@ -124,7 +124,7 @@ test('applying', async ({ phone, t, saveScreenshot }) => {
     path: { listing_id: listing.id },
     body: { status: 'cancelled' },
   });
-  await phone.getText(t('discover:listing.cancelled')).waitFor();
+  await phone.getText(t('common:errors.listing_cancelled')).waitFor();
   await saveScreenshot('listing-cancelled');
 });
 

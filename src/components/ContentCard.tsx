@@ -11,12 +11,14 @@ export interface ContentCardProps extends ViewProps {
   isPadded?: boolean;
   /** Makes the card one button, which must not contain other controls. */
   onPress?: () => void;
+  disabled?: boolean;
 }
 
 export function ContentCard({
   variant = 'outlined',
   isPadded = true,
   onPress,
+  disabled,
   style,
   ...viewProps
 }: ContentCardProps) {
@@ -29,7 +31,12 @@ export function ContentCard({
   ];
 
   return onPress ? (
-    <PressableSurface {...viewProps} onPress={onPress} style={cardStyle} />
+    <PressableSurface
+      {...viewProps}
+      disabled={disabled}
+      onPress={onPress}
+      style={cardStyle}
+    />
   ) : (
     <View {...viewProps} style={cardStyle} />
   );

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
+import { getAnnouncements } from '../../dev/testing/announcements';
 import { renderComponent } from '../../dev/testing/renderComponent';
 import { ActionButton } from './ActionButton';
 import { FormTextField } from './FormTextField';
@@ -52,7 +52,5 @@ test('displays and announces the field error', async () => {
   await userEvent.press(screen.getByText('Reject'));
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter your name');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Enter your name',
-  );
+  expect(getAnnouncements()).toContain('Enter your name');
 });

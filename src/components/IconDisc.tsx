@@ -11,6 +11,8 @@ interface IconDiscProps {
   tone?: Tone;
   size?: number;
   shape?: DiscShape;
+  /** Takes the card's colour, since a tinted disc would vanish on its own tint. */
+  isOnTint?: boolean;
 }
 
 export function IconDisc({
@@ -18,11 +20,13 @@ export function IconDisc({
   tone = 'brand',
   size = 44,
   shape = 'rounded',
+  isOnTint = false,
 }: IconDiscProps) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  const backgroundColor = isOnTint ? colors.card : tones[tone].tint;
 
   return (
-    <View style={getDiscStyle(size, shape, tones[tone].tint)}>
+    <View style={getDiscStyle(size, shape, backgroundColor)}>
       <ThemedIcon
         icon={icon}
         size={Math.round(size * ICON_SIZE_RATIO)}

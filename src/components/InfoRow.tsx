@@ -19,6 +19,7 @@ export interface InfoRowProps {
   icon?: IconComponent;
   /** The tone of the `icon` disc. */
   tone?: Tone;
+  isOnTint?: boolean;
   /** An alternative to `icon`, such as a `Monogram`. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -34,6 +35,7 @@ export function InfoRow({
   subtitleColor = 'caption',
   icon,
   tone,
+  isOnTint,
   leading,
   trailing,
   action,
@@ -44,7 +46,11 @@ export function InfoRow({
 
   return (
     <View style={[styles.row, style]}>
-      {icon ? !isLargeText && <IconDisc icon={icon} tone={tone} /> : leading}
+      {icon
+        ? !isLargeText && (
+            <IconDisc icon={icon} tone={tone} isOnTint={isOnTint} />
+          )
+        : leading}
       <View style={styles.texts}>
         <ThemedText variant="label" color={titleColor}>
           {title}

@@ -18,6 +18,8 @@ interface ListRowProps extends InfoRowProps, DisabledReasonProps {
   /** Makes the row one button, so `trailing` must not be a control. */
   onPress?: () => void;
   isDestructive?: boolean;
+  /** False for a row that acts at once, instead of opening something. */
+  hasChevron?: boolean;
 }
 
 /** A padded `InfoRow` for `GroupedCard`. `trailing` replaces the chevron. */
@@ -25,6 +27,7 @@ export function ListRow({
   value,
   onPress,
   isDestructive = false,
+  hasChevron = Boolean(onPress) && !isDestructive,
   disabledReason,
   requiresNetwork,
   subtitle,
@@ -35,7 +38,6 @@ export function ListRow({
 }: ListRowProps) {
   const reason = useDisabledReason({ disabledReason, requiresNetwork });
   const isNarrow = useIsNarrowLayout();
-  const hasChevron = Boolean(onPress) && !isDestructive && !reason;
   const row = (
     <InfoRow
       {...rowProps}
@@ -57,7 +59,9 @@ export function ListRow({
       }
       trailing={
         trailing ??
-        (hasChevron && <ThemedIcon icon={ChevronRight} color="caption" />)
+        (hasChevron && !reason && (
+          <ThemedIcon icon={ChevronRight} color="caption" />
+        ))
       }
     />
   );

@@ -10,6 +10,8 @@ import { ThemedIcon } from './ThemedIcon';
 
 interface OptionCardProps extends Omit<InfoRowProps, 'trailing'> {
   isSelected: boolean;
+  /** For a reason that is already visible, such as the offline banner. */
+  isDisabled?: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   'aria-label'?: string;
@@ -17,6 +19,7 @@ interface OptionCardProps extends Omit<InfoRowProps, 'trailing'> {
 
 export function OptionCard({
   isSelected,
+  isDisabled = false,
   onPress,
   role = 'radio',
   'aria-label': accessibleName,
@@ -30,12 +33,19 @@ export function OptionCard({
       role={role}
       aria-label={accessibleName}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard, style]}
+      style={[
+        styles.card,
+        isSelected && styles.selectedCard,
+        isDisabled && styles.disabledCard,
+        style,
+      ]}
     >
       <InfoRow
         {...rowProps}
         subtitleColor="secondary"
+        isOnTint={isSelected}
         trailing={
           <View
             style={[
@@ -69,6 +79,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: tones.brand.accent,
     backgroundColor: tones.brand.tint,
   },
+  disabledCard: { opacity: 0.5 },
   indicator: {
     width: 22,
     height: 22,

@@ -13,6 +13,7 @@ interface OrganisationNameProps extends Pick<
   isVerified: boolean;
 }
 
+/** Belongs inside a control or an `accessible` view, whose name then includes the badge's label. */
 export function OrganisationName({
   name,
   isVerified,
@@ -27,7 +28,7 @@ export function OrganisationName({
         {name}
       </ThemedText>
       {isVerified && (
-        <View accessible role="img" aria-label={t('verified')}>
+        <View role="img" aria-label={t('verified')}>
           <ThemedIcon icon={BadgeCheck} size={15} color="brand" />
         </View>
       )}

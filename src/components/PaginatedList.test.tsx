@@ -12,7 +12,7 @@ import { renderComponent } from '../../dev/testing/renderComponent';
 import { PaginatedList } from './PaginatedList';
 import { SearchField } from './SearchField';
 
-const Stack = createNativeStackNavigator();
+const TestStack = createNativeStackNavigator();
 const TIMEOUT_ERROR = new ApiError('timeout', 'Request timed out.');
 const createPage = (id, nextCursor = null) => ({ items: [{ id }], nextCursor });
 const renderRow = jest.fn(item => <Text>{item.id}</Text>);
@@ -36,11 +36,11 @@ function renderList(...responses) {
     return response instanceof Error ? Promise.reject(response) : response;
   }
   return renderComponent(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="List">
+    <TestStack.Navigator screenOptions={{ headerShown: false }}>
+      <TestStack.Screen name="List">
         {() => <List queryFn={fetchPage} />}
-      </Stack.Screen>
-    </Stack.Navigator>,
+      </TestStack.Screen>
+    </TestStack.Navigator>,
   );
 }
 

@@ -54,7 +54,8 @@ export function PaginatedList<Item extends object>({
   getItemKey = getDefaultItemKey,
   scrollComponent,
 }: PaginatedListProps<Item>) {
-  const { contentPadding, hasTabHeader } = useContext(ScreenBodyContext);
+  const { contentPadding, hasTabHeader, onScroll } =
+    useContext(ScreenBodyContext);
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch, { hasTabHeader });
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -116,6 +117,7 @@ export function PaginatedList<Item extends object>({
       // An item inserted at the top must appear, not shift the scroll offset.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}

@@ -12,8 +12,8 @@ import { useTheme } from '../theme/useTheme';
 interface ProgressBarProps {
   value: number;
   max: number;
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Omit it when a text beside the bar says the same. */
+  label?: string;
   tone?: Tone;
 }
 
@@ -37,6 +37,7 @@ export function ProgressBar({
       accessible
       role="progressbar"
       aria-label={label}
+      aria-hidden={!label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}

@@ -1,5 +1,5 @@
 import { useMemo, type PropsWithChildren, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -18,7 +18,8 @@ export interface ScrollOptions {
   onRefresh?: RefreshHandler;
 }
 
-interface ScreenBodyProps extends ScrollOptions, PropsWithChildren {
+interface ScreenBodyProps
+  extends ScrollOptions, Pick<ScrollViewProps, 'onScroll'>, PropsWithChildren {
   topInset?: number;
   bottomInset?: number;
   footerHeight?: number;
@@ -33,6 +34,7 @@ export function ScreenBody({
   bottomInset = 0,
   footerHeight = 0,
   hasTabHeader = false,
+  onScroll,
   children,
 }: ScreenBodyProps) {
   const refreshControl = useRefreshControl(onRefresh, { hasTabHeader });
@@ -40,13 +42,14 @@ export function ScreenBody({
   const body = useMemo(
     () => ({
       hasTabHeader,
+      onScroll,
       contentPadding: {
         paddingTop: topInset,
         paddingBottom: bottomInset + spacingScale.xl,
         paddingHorizontal: spacingScale.gutter,
       },
     }),
-    [hasTabHeader, topInset, bottomInset],
+    [hasTabHeader, onScroll, topInset, bottomInset],
   );
 
   if (!isScrollable) {
@@ -60,6 +63,7 @@ export function ScreenBody({
       bottomOffset={footerHeight + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={onScroll}
       contentContainerStyle={[styles.content, body.contentPadding]}
     >
       <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>

@@ -7,6 +7,7 @@ import { BottomActionBar } from './BottomActionBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { NavigationBar, type NavigationBarProps } from './NavigationBar';
 import { ScreenBody, type ScrollOptions } from './ScreenBody';
+import { Separator } from './Separator';
 
 interface ScreenLayoutProps
   extends NavigationBarProps, ScrollOptions, PropsWithChildren {
@@ -25,17 +26,20 @@ export function ScreenLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors[background] }]}>
       <FocusedStatusBar />
       <NavigationBar {...barProps} />
+      <Separator style={!isScrolled && styles.hiddenSeparator} />
       <ScreenBody
         isScrollable={isScrollable}
         onRefresh={onRefresh}
         topInset={spacingScale.sm}
         bottomInset={footer ? 0 : insets.bottom}
         footerHeight={footer ? footerHeight : 0}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       >
         {children}
       </ScreenBody>
@@ -52,4 +56,5 @@ export function ScreenLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  hiddenSeparator: { opacity: 0 },
 });

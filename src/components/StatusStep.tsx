@@ -24,10 +24,9 @@ export function StatusStep({
   const styles = useStyles();
 
   return (
-    <View role="listitem" style={styles.step}>
+    <View accessible role="listitem" style={styles.step}>
       <View style={styles.track}>
         <View
-          accessible
           role="img"
           aria-label={t(`step.${status}`)}
           style={[styles.marker, styles[status]]}
@@ -49,7 +48,7 @@ export function StatusStep({
           />
         )}
       </View>
-      <View accessible style={[styles.texts, !isLast && styles.spacedTexts]}>
+      <View style={[styles.texts, !isLast && styles.spacedTexts]}>
         <ThemedText
           variant={status === 'current' ? 'labelStrong' : 'label'}
           color={status === 'upcoming' ? 'caption' : 'text'}

@@ -5,6 +5,7 @@ import {
 import type { ComponentType, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_SCALED_FONT_SIZE } from '../theme/textStyles';
 import { useTheme } from '../theme/useTheme';
 
 export interface ThemedTextInputProps extends TextInputProps {
@@ -23,7 +24,7 @@ export function ThemedTextInput({
   style,
   ...inputProps
 }: ThemedTextInputProps) {
-  const { colors, tones, colorScheme } = useTheme();
+  const { colors, tones, colorScheme, textStyles } = useTheme();
   const styles = useStyles();
   // A sheet moves above the keyboard only for its own input component.
   const isInsideSheet = useBottomSheetInternal(true) !== null;
@@ -34,6 +35,9 @@ export function ThemedTextInput({
       placeholderTextColor={colors.textCaption}
       cursorColor={tones.brand.accent}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / textStyles.bodyLarge.fontSize
+      }
       {...inputProps}
       style={[styles.input, isLeftToRight && styles.leftToRight, style]}
     />

@@ -1,8 +1,8 @@
 import { createContext, type RefObject } from 'react';
-import type { ScrollView, ViewStyle } from 'react-native';
+import type { ScrollView, ScrollViewProps, ViewStyle } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 
-interface ScreenBodyLayout {
+interface ScreenBodyLayout extends Pick<ScrollViewProps, 'onScroll'> {
   contentPadding: ViewStyle;
   hasTabHeader: boolean;
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { getAnnouncements } from '../../dev/testing/announcements';
 import { renderComponent } from '../../dev/testing/renderComponent';
 import { showToast } from './showToast';
 
@@ -9,7 +10,5 @@ test('displays the message and announces it', async () => {
   act(() => showToast({ message: 'Link copied' }));
 
   expect(screen.getByText('Link copied')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Link copied',
-  );
+  expect(getAnnouncements()).toContain('Link copied');
 });

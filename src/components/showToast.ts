@@ -1,6 +1,6 @@
 import type { Tone } from '@damla/common/palette';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceMessage } from './announceMessage';
 
 const VISIBILITY_MS = 3500;
 const ERROR_VISIBILITY_MS = 6000;
@@ -22,9 +22,7 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: tone === 'danger' ? ERROR_VISIBILITY_MS : VISIBILITY_MS,
   });
-  AccessibilityInfo.announceForAccessibility(
-    title ? `${title}. ${message}` : message,
-  );
+  announceMessage(title ? `${title}. ${message}` : message);
 }
 
 /** A failure concerns the screen that it occurred on, whereas a confirmation can follow a navigation. */

@@ -1,11 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { getAnnouncements } from '../../dev/testing/announcements';
 import { createServer } from '../../dev/testing/createServer';
 import { renderApp } from '../../dev/testing/renderApp';
 import { addImpactRoutes } from '../../dev/testing/routes/impact';
 import { addListingRoutes } from '../../dev/testing/routes/listings';
-
-const announce = AccessibilityInfo.announceForAccessibility;
 
 async function renderEmptyFeed() {
   const server = createServer();
@@ -19,18 +17,18 @@ async function renderEmptyFeed() {
 test('an empty list is announced', async () => {
   await renderEmptyFeed();
 
-  expect(announce).toHaveBeenCalledWith('Nothing here yet');
+  expect(getAnnouncements()).toContain('Nothing here yet');
 });
 
 test('going offline is announced by the focused tab only', async () => {
   const { services } = await renderEmptyFeed();
   await userEvent.press(screen.getByRole('tab', { name: 'Me' }));
   await screen.findByText('Badges');
-  announce.mockClear();
+  const earlierCount = getAnnouncements().length;
 
   await act(async () =>
     services.network.store.setState({ isConnected: false }),
   );
 
-  expect(announce.mock.calls).toEqual([['You’re offline']]);
+  expect(getAnnouncements().slice(earlierCount)).toEqual(['You’re offline']);
 });

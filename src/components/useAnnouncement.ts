@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from './announceMessage';
 
 /** Announces `message` to screen readers on mount and whenever it changes, unless its screen is covered. */
 export function useAnnouncement(message: string | undefined): void {
@@ -10,7 +10,7 @@ export function useAnnouncement(message: string | undefined): void {
 
   useEffect(() => {
     if (message && !isCovered()) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

@@ -5,7 +5,7 @@ import { ActionButton } from './ActionButton';
 import { ScreenLayout } from './ScreenLayout';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-const Stack = createNativeStackNavigator();
+const TestStack = createNativeStackNavigator();
 
 function StartScreen({ navigation }) {
   return (
@@ -36,10 +36,14 @@ const pressButton = name =>
 
 async function openForm(params) {
   await renderComponent(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Start" component={StartScreen} />
-      <Stack.Screen name="Form" component={FormScreen} initialParams={params} />
-    </Stack.Navigator>,
+    <TestStack.Navigator screenOptions={{ headerShown: false }}>
+      <TestStack.Screen name="Start" component={StartScreen} />
+      <TestStack.Screen
+        name="Form"
+        component={FormScreen}
+        initialParams={params}
+      />
+    </TestStack.Navigator>,
   );
   await pressButton('Edit');
 }

@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => (
-        <TabButton
+        <TabBarItem
           key={route.key}
           name={route.name as TabName}
           isSelected={index === state.index}
@@ -60,13 +60,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-interface TabButtonProps {
+interface TabBarItemProps {
   name: TabName;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+function TabBarItem({ name, isSelected, onPress }: TabBarItemProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();

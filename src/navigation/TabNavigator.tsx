@@ -11,7 +11,7 @@ import { MeScreen } from '../screens/me/MeScreen';
 import { TabBar } from './TabBar';
 import { useQueuedScanResults } from './useQueuedScanResults';
 
-const Tab = createBottomTabNavigator<TabRouteParams>();
+const BottomTabs = createBottomTabNavigator<TabRouteParams>();
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
@@ -21,12 +21,15 @@ export function TabNavigator() {
   useQueuedScanResults();
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Discover" component={DiscoverScreen} />
-      <Tab.Screen name="Events" component={EventsScreen} />
-      <Tab.Screen name="Blood" component={BloodFeedScreen} />
-      <Tab.Screen name="Give" component={GiveScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
-    </Tab.Navigator>
+    <BottomTabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <BottomTabs.Screen name="Discover" component={DiscoverScreen} />
+      <BottomTabs.Screen name="Events" component={EventsScreen} />
+      <BottomTabs.Screen name="Blood" component={BloodFeedScreen} />
+      <BottomTabs.Screen name="Give" component={GiveScreen} />
+      <BottomTabs.Screen name="Me" component={MeScreen} />
+    </BottomTabs.Navigator>
   );
 }

@@ -27,7 +27,12 @@ export const meStack = (
     <RootStack.Screen name="VolunteerCard" component={VolunteerCardScreen} />
     <RootStack.Screen name="BadgeList" component={BadgeListScreen} />
     <RootStack.Screen name="BadgeDetail" component={BadgeDetailScreen} />
-    <RootStack.Screen name="Recap" component={RecapScreen} />
+    <RootStack.Screen
+      name="Recap"
+      component={RecapScreen}
+      // On iOS 26, a swipe to the previous page would otherwise close the screen.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <RootStack.Screen name="ImpactMap" component={ImpactMapScreen} />
     <RootStack.Screen name="Leaderboard" component={LeaderboardScreen} />
     <RootStack.Screen name="CommunityList" component={CommunityListScreen} />

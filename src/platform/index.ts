@@ -21,6 +21,7 @@ import { scanner } from './scanner';
 import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
+import { systemAppearance } from './systemAppearance';
 import { systemSearch } from './systemSearch';
 import { textScaling } from './textScaling';
 import { createTranslation } from './translation/createTranslation';
@@ -57,6 +58,7 @@ export function createNativeServices(config: AppConfig): Services {
     secureStorage: createSecureStorage(platformStorage),
     sharing,
     socialSignIn: createSocialSignIn(config),
+    systemAppearance,
     systemSearch,
     textScaling,
     translation: createTranslation(),

@@ -69,3 +69,20 @@ test('the reduced-motion preference reaches the theme', async () => {
 
   expect(screen.getByText('light, reduced motion')).toBeOnTheScreen();
 });
+
+test('the appearance preference reaches the system’s own views', async () => {
+  const { runtime, services } = await startRuntime();
+
+  await runtime.preferences.setAppearance('dark');
+
+  expect(services.systemAppearance.store.getState().appearance).toBe('dark');
+});
+
+test('a restart applies the stored appearance to the system’s own views', async () => {
+  const context = await startRuntime();
+  await context.runtime.preferences.setAppearance('dark');
+
+  const { services } = await startRuntime(getRestartOptions(context));
+
+  expect(services.systemAppearance.store.getState().appearance).toBe('dark');
+});

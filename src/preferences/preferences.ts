@@ -9,7 +9,7 @@ import type { i18n as I18n } from 'i18next';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { namespaceLoaders } from '../i18n/namespaces';
-import type { Services } from '../services';
+import type { Appearance, Services } from '../services';
 import { readStoredJson } from '../utils/storedJson';
 
 const PREFERENCES_KEY = 'preferences';
@@ -23,8 +23,6 @@ const preferencesSchema = z.object({
 
 type PreferenceValues = z.infer<typeof preferencesSchema>;
 
-export type Appearance = PreferenceValues['appearance'];
-
 /** Settings of the device rather than of a user: they survive sign-out. */
 export interface Preferences {
   store: StoreApi<PreferenceValues>;
@@ -36,7 +34,7 @@ export interface Preferences {
 
 /** Read the stored preferences, and apply their language to `i18n` and to the layout. */
 export async function loadPreferences(
-  { keyValueStorage, localization }: Services,
+  { keyValueStorage, localization, systemAppearance }: Services,
   i18n: I18n,
 ): Promise<Preferences> {
   const storedValues = await readStoredJson(
@@ -62,6 +60,7 @@ export async function loadPreferences(
     await localization.applyLayoutDirection(LANGUAGES[language].direction);
   }
 
+  systemAppearance.applyAppearance(store.getState().appearance);
   await applyLanguage();
 
   return {
@@ -70,7 +69,10 @@ export async function loadPreferences(
       await saveChanges({ language });
       await applyLanguage();
     },
-    setAppearance: appearance => saveChanges({ appearance }),
+    setAppearance(appearance) {
+      systemAppearance.applyAppearance(appearance);
+      return saveChanges({ appearance });
+    },
     setMotionReduced: isMotionReduced => saveChanges({ isMotionReduced }),
   };
 }

@@ -27,6 +27,7 @@ import type { ScannerService } from './scanner';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { SocialSignInService } from './socialSignIn';
+import type { SystemAppearanceService } from './systemAppearance';
 import type { SystemSearchService } from './systemSearch';
 import type { TextScalingService } from './textScaling';
 import type { TranslationService } from './translation';
@@ -59,6 +60,7 @@ export interface Services {
   secureStorage: SecureStorage;
   sharing: SharingService;
   socialSignIn: SocialSignInService;
+  systemAppearance: SystemAppearanceService;
   systemSearch: SystemSearchService;
   textScaling: TextScalingService;
   translation: TranslationService;

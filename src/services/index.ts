@@ -22,6 +22,7 @@ export type * from './scanner';
 export type * from './secureStorage';
 export type * from './sharing';
 export type * from './socialSignIn';
+export type * from './systemAppearance';
 export type * from './systemSearch';
 export type * from './textScaling';
 export type * from './translation';

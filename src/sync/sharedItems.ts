@@ -79,11 +79,11 @@ export function createSharedItems(): SharedItems {
   };
 }
 
-export function useSharedItems() {
+export function useSharedItems(): ItemReference[] {
   const { store } = useRuntime().sharedItems;
   const { items, highlights } = useStore(store);
   const itemsById = new Map(
     [...highlights, ...items].map(item => [item.id, item]),
   );
-  return { items: [...itemsById.values()] };
+  return [...itemsById.values()];
 }

@@ -6,7 +6,7 @@ export const MAX_HEADER_FONT_SCALE = 1.4;
 /** Titles stop scaling at this size, above which a long word is wider than a phone. */
 export const MAX_SCALED_FONT_SIZE = 40;
 
-type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
+type WeightName = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
 
 interface FontStyle {
   fontFamily: string;
@@ -21,7 +21,7 @@ export type TextVariant = keyof TextStyles;
 export function createTextStyles(language: Language) {
   const family = LANGUAGES[language].fontFamily;
   const createStyle = (
-    weight: FontWeight,
+    weight: WeightName,
     fontSize: number,
     lineHeight: number,
   ): FontStyle => ({

@@ -24,7 +24,7 @@ export function AvailabilityBar({
     <View style={isStacked ? styles.column : styles.row}>
       <View style={[styles.availability, !isStacked && styles.rowAvailability]}>
         <ThemedText variant="labelStrong">{label}</ThemedText>
-        <ProgressBar value={takenCount} max={capacity} label={label} />
+        <ProgressBar value={takenCount} max={capacity} />
       </View>
       <View style={!isStacked && styles.rowAction}>{children}</View>
     </View>

@@ -55,3 +55,12 @@ test('an overlapping accepted listing is named in a warning', async () => {
 
   expect(screen.getByText(/accepted for.*Story hour/)).toBeOnTheScreen();
 });
+
+test('resending an application that the server already has shows the success page', async () => {
+  const server = await renderForm();
+  server.respondWithError('POST', APPLY_URL, 409, 'already_applied');
+
+  fireEvent.press(screen.getByText('Send application'));
+
+  expect(await screen.findByText('Application sent')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function ApplicationFormScreen({
   const { discardDialog, allowLeaving } = useDiscardConfirmation(
     formState.isDirty,
   );
-  const application = useMutation({
+  const applyMutation = useMutation({
     ...applyToListingMutation(),
     meta: { invalidates: ['applications', 'listings', 'me'] },
   });
@@ -38,10 +39,17 @@ export function ApplicationFormScreen({
     navigation.replace('ApplicationSent', { listingId });
   }
 
+  function confirmEarlierAttempt(error: unknown) {
+    // A request that timed out may have succeeded on the server.
+    if (toApiError(error).code === 'already_applied') {
+      showConfirmation();
+    }
+  }
+
   const submitForm = handleSubmit(body =>
-    application.mutate(
+    applyMutation.mutate(
       { path: { listing_id: listingId }, body },
-      { onSuccess: showConfirmation },
+      { onSuccess: showConfirmation, onError: confirmEarlierAttempt },
     ),
   );
 
@@ -53,7 +61,7 @@ export function ApplicationFormScreen({
         <ActionButton
           label={t('form.submit')}
           requiresNetwork
-          isLoading={application.isPending}
+          isLoading={applyMutation.isPending}
           onPress={submitForm}
         />
       }

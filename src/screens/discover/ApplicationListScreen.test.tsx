@@ -4,6 +4,7 @@ import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   addApplicationRoutes,
   createApplication,
+  createListing,
 } from '../../../dev/testing/routes/listings';
 
 const WITHDRAW_URL = '/applications/{application_id}/withdraw';
@@ -48,4 +49,15 @@ test('a completed application leads to its certificate', async () => {
   fireEvent.press(screen.getByText('Plant 500 oaks'));
 
   expect(await screen.findByText('View certificate')).toBeOnTheScreen();
+});
+
+test('the date of a past listing has its year', async () => {
+  const listing = createListing({
+    startAt: '2020-01-16T06:30:00Z',
+    endAt: '2020-01-16T10:30:00Z',
+  });
+
+  await renderApplications(createApplication({ listing }));
+
+  expect(screen.getByText('16 January 2020')).toBeOnTheScreen();
 });

@@ -96,13 +96,30 @@ test('a failed save restores the bookmark', async () => {
   expect(await screen.findByLabelText('Save Plant 500 oaks')).toBeOnTheScreen();
 });
 
-test('an opened link appears under Shared with You', async () => {
-  const { services } = await renderFeed();
+describe('Shared with You', () => {
+  async function openSharedListing(overrides = {}) {
+    const listing = createListing(overrides);
+    const { services } = await renderFeed([listing]);
+    await act(async () =>
+      services.links.receiveUrl(`damla://share/listing/${listing.id}`),
+    );
+    await screen.findByRole('button', { name: 'Share', disabled: false });
+    fireEvent.press(screen.getByLabelText('Back'));
+    await screen.findByText('For you');
+  }
 
-  await act(async () =>
-    services.links.receiveUrl(`damla://share/listing/${createListing().id}`),
-  );
-  fireEvent.press(await screen.findByLabelText('Back'));
+  test('lists an opened link', async () => {
+    await openSharedListing();
 
-  expect(await screen.findByText('Shared with You')).toBeOnTheScreen();
+    expect(screen.getByText('Shared with You')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['has ended', { endAt: '2020-01-16T10:30:00Z' }],
+    ['was cancelled', { status: 'cancelled' }],
+  ])('omits a listing that %s', async (_description, overrides) => {
+    await openSharedListing(overrides);
+
+    expect(screen.queryByText('Shared with You')).not.toBeOnTheScreen();
+  });
 });

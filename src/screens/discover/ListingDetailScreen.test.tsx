@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getAnnouncements } from '../../../dev/testing/announcements';
 import { createServer } from '../../../dev/testing/createServer';
+import { disconnectNetwork } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   addListingRoutes,
@@ -29,9 +31,7 @@ test('a full listing disables Apply with a reason', async () => {
 test('Apply is disabled offline', async () => {
   const { services } = await renderListing();
 
-  await act(async () =>
-    services.network.store.setState({ isConnected: false }),
-  );
+  await disconnectNetwork(services);
 
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
@@ -98,7 +98,7 @@ test('the weather strip marks the day of the listing', async () => {
   server.on('GET', '/weather', () => ({
     days: [
       {
-        date: '2027-01-16',
+        date: '2100-01-16',
         condition: 'rain',
         minTemperatureC: 4,
         maxTemperatureC: 9,
@@ -118,4 +118,30 @@ test('a removed listing shows the not-found state', async () => {
   await renderScreen('ListingDetail', { listingId: createListing().id });
 
   expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+});
+
+test('the result of Translate is announced', async () => {
+  await renderListing({ language: 'tr' });
+
+  fireEvent.press(screen.getByText('Translate'));
+  await screen.findByText('Show original');
+
+  expect(getAnnouncements()).toContain(
+    'Translated on this phone by Sample Translate',
+  );
+});
+
+test('an ended listing shows no free spots', async () => {
+  await renderListing({ applyRefusal: 'listing_ended' });
+
+  expect(screen.queryByText('3 spots left')).not.toBeOnTheScreen();
+});
+
+test('after the listing ends, an accepted volunteer is told what happens next', async () => {
+  await renderListing({
+    endAt: '2020-01-16T10:30:00Z',
+    application: { id: '1', status: 'accepted' },
+  });
+
+  expect(screen.getByText(/Once they confirm/)).toBeOnTheScreen();
 });

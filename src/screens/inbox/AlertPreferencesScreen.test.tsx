@@ -1,6 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton, selectOption } from '../../../dev/testing/interactions';
+import {
+  disconnectNetwork,
+  pressButton,
+  selectOption,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   createNewUser,
@@ -118,4 +122,13 @@ test('onboarding offers the e-mail option too', async () => {
   expect(server.getRequests('PATCH', '/me/alerts')).toMatchObject([
     { body: { isMailEnabled: true } },
   ]);
+});
+
+test('the scope cannot be changed offline', async () => {
+  const { services } = await renderPreferences();
+  await screen.findByText('My city only');
+
+  await disconnectNetwork(services);
+
+  expect(screen.getByRole('radio', { name: /My city only/ })).toBeDisabled();
 });

@@ -96,8 +96,22 @@ test('the empty state leads to the preferences', async () => {
   ).toBeChecked();
 });
 
-test('a type from a newer server is shown under the app’s name', async () => {
+test('a type from a newer server gets a general title', async () => {
   await renderInbox([createNotification({ type: 'not_yet_released' })]);
 
-  expect(await screen.findByText('Damla')).toBeOnTheScreen();
+  expect(await screen.findByText('You have an update')).toBeOnTheScreen();
+});
+
+test('a badge from a newer server shows no translation key', async () => {
+  await renderInbox([
+    createNotification({
+      type: 'badge_earned',
+      itemType: 'badge',
+      code: 'not_yet_released',
+    }),
+  ]);
+
+  await screen.findByText('You earned a badge');
+
+  expect(screen.queryByText(/not_yet_released/)).toBeNull();
 });

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import {
+  disconnectNetwork,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { getPage } from '../../../dev/testing/responses';
 
-test('unblocking removes the person from the list', async () => {
+async function renderBlockedUsers() {
   const server = createServer();
   let users = [
     { userId: 'user-id', firstName: 'Sarp', createdAt: '2027-01-02T10:00:00Z' },
@@ -13,11 +16,25 @@ test('unblocking removes the person from the list', async () => {
   server.on('DELETE', '/me/blocks/{user_id}', ({ path }) => {
     users = users.filter(user => user.userId !== path.user_id);
   });
-  await renderScreen('BlockedUsers', undefined, { server });
+  const context = await renderScreen('BlockedUsers', undefined, { server });
+  await screen.findByText('Sarp');
+  return context;
+}
+
+test('unblocking removes the person from the list', async () => {
+  await renderBlockedUsers();
 
   await pressButton('Unblock Sarp');
 
   expect(
     await screen.findByText('You haven’t blocked anyone'),
   ).toBeOnTheScreen();
+});
+
+test('Unblock is disabled offline', async () => {
+  const { services } = await renderBlockedUsers();
+
+  await disconnectNetwork(services);
+
+  expect(screen.getByRole('button', { name: 'Unblock Sarp' })).toBeDisabled();
 });

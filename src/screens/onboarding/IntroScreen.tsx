@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAuth } from '../../auth/useAuth';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacingScale } from '../../theme/spacingScale';
 import { IntroHeading } from './components/IntroHeading';
@@ -16,6 +17,10 @@ export function IntroScreen() {
   const { t } = useTranslation('common');
   const { isSessionExpired } = useAuth();
   const styles = useStyles();
+  const expiryMessage = isSessionExpired
+    ? t('errors.unauthenticated')
+    : undefined;
+  useAnnouncement(expiryMessage);
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -30,11 +35,8 @@ export function IntroScreen() {
         </View>
         <View style={styles.footer}>
           <View style={styles.signInOptions}>
-            {isSessionExpired && (
-              <NoticeBanner
-                tone="warning"
-                message={t('errors.unauthenticated')}
-              />
+            {expiryMessage && (
+              <NoticeBanner tone="warning" message={expiryMessage} />
             )}
             <SignInOptions />
           </View>

@@ -1,4 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
@@ -71,4 +75,18 @@ test('allows entering an earlier code once the mail limit is reached', async () 
   await pressButton('I already have a code');
 
   expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
+test('the keyboard’s Send key requests no second mail while the first is pending', async () => {
+  const { server } = await renderSignIn();
+  server.on('POST', '/auth/email', () => new Promise(() => {}));
+  await submitEmail('deniz@example.org');
+  await screen.findByRole('button', { name: 'Send code', busy: true });
+
+  await fireEventAsync(
+    screen.getByLabelText('E-mail address'),
+    'submitEditing',
+  );
+
+  expect(server.getRequests('POST', '/auth/email')).toHaveLength(1);
 });

@@ -87,7 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         autoCorrect={false}
         inputMode="email"
         enterKeyHint="send"
-        onSubmitEditing={() => sendMail()}
+        onSubmitEditing={mailMutation.isPending ? undefined : () => sendMail()}
       />
       {isMailLimitReached && (
         <TextLink

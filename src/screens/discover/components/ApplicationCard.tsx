@@ -7,6 +7,7 @@ import { ContentCard } from '../../../components/ContentCard';
 import { IconCaption } from '../../../components/IconCaption';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
+import { hasListingEnded } from '../applicationStatus';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
 import { ListingSummaryRow } from './ListingSummaryRow';
 
@@ -15,9 +16,12 @@ export function ApplicationCard({
 }: {
   application: ApplicationResponse;
 }) {
-  const { formatDateTime } = useFormatters();
+  const { formatCalendarDate, formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const { id: applicationId, status, listing } = application;
+  const date = hasListingEnded(listing)
+    ? formatCalendarDate(listing.startAt, listing.timeZone, 'full')
+    : formatDateTime(listing.startAt, listing.timeZone);
 
   return (
     <ContentCard
@@ -28,10 +32,7 @@ export function ApplicationCard({
     >
       <ListingSummaryRow listing={listing} />
       <ChipRow style={styles.footer}>
-        <IconCaption
-          icon={Calendar}
-          text={formatDateTime(listing.startAt, listing.timeZone)}
-        />
+        <IconCaption icon={Calendar} text={date} />
         <ApplicationStatusTag status={status} listingStatus={listing.status} />
       </ChipRow>
     </ContentCard>

@@ -1,4 +1,5 @@
 import { APPLICATION_STATUS_TONES } from '@damla/common/applicationTones';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import type { ApplicationStatus, ListingStatus } from '../../../api/generated';
 import { StatusTag } from '../../../components/StatusTag';
@@ -20,6 +21,7 @@ export function ApplicationStatusTag({
   ) : (
     <StatusTag
       tone={APPLICATION_STATUS_TONES[status]}
+      icon={status === 'accepted' ? Check : undefined}
       label={t(`applicationStatuses.${status}`)}
     />
   );

@@ -3,6 +3,7 @@ import type { ApplicationResponse } from '../../../api/generated';
 import type { StatusStepProps } from '../../../components/StatusStep';
 import { StatusTimeline } from '../../../components/StatusTimeline';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { getExplanationKey } from '../applicationStatus';
 import { getTimelineSteps } from '../timelineSteps';
 
 export function ApplicationTimeline({
@@ -20,7 +21,7 @@ export function ApplicationTimeline({
         title: t(`application.steps.${name}`),
         subtitle:
           status === 'current'
-            ? t(`application.explanations.${application.status}`)
+            ? t(getExplanationKey(application.status, application.listing))
             : date,
       };
     },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { spacingScale } from '../../../theme/spacingScale';
 import type { ListingTranslation } from '../hooks/useListingTranslation';
 
@@ -15,6 +16,14 @@ export function ListingAbout({
 }: ListingTranslation) {
   const { t } = useTranslation('discover');
   const canTranslate = status !== 'unnecessary' && status !== 'unsupported';
+  const failureMessage =
+    status === 'unsupported' || status === 'failed'
+      ? t(`translation.${status}`)
+      : undefined;
+  const attributionText =
+    attribution && t('translation.attribution', { name: attribution });
+  useAnnouncement(failureMessage ?? attributionText);
+
   const translateAction = {
     icon: Languages,
     label: t(
@@ -32,19 +41,19 @@ export function ListingAbout({
         title={t('listing.about')}
         action={canTranslate ? translateAction : undefined}
       />
-      {(status === 'unsupported' || status === 'failed') && (
+      {failureMessage && (
         <NoticeBanner
           tone="warning"
           icon={Languages}
-          message={t(`translation.${status}`)}
+          message={failureMessage}
         />
       )}
       <ThemedText selectable color="secondary" style={styles.description}>
         {description}
       </ThemedText>
-      {attribution && (
+      {attributionText && (
         <ThemedText variant="caption" color="caption">
-          {t('translation.attribution', { name: attribution })}
+          {attributionText}
         </ThemedText>
       )}
     </View>

@@ -8,7 +8,7 @@ import { WithdrawButton } from './WithdrawButton';
 
 export function ListingActionBar({ listing }: { listing: ListingResponse }) {
   const { t } = useTranslation('discover');
-  if (listing.status !== 'open') {
+  if (listing.status !== 'open' || listing.applyRefusal === 'listing_ended') {
     return <ListingAction listing={listing} />;
   }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ListingResponse } from '../../../api/generated';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { getCurrentApplication } from '../applicationStatus';
+import { getCurrentApplication, getExplanationKey } from '../applicationStatus';
 
 /** Explains a cancellation, or where the user's application stands. */
 export function ListingNotice({ listing }: { listing: ListingResponse }) {
@@ -12,7 +12,12 @@ export function ListingNotice({ listing }: { listing: ListingResponse }) {
   const application = getCurrentApplication(listing);
 
   if (listing.status === 'cancelled') {
-    return <NoticeBanner tone="danger" message={t('listing.cancelled')} />;
+    return (
+      <NoticeBanner
+        tone="danger"
+        message={t('common:errors.listing_cancelled')}
+      />
+    );
   }
   if (!application) {
     return null;
@@ -25,7 +30,7 @@ export function ListingNotice({ listing }: { listing: ListingResponse }) {
           : APPLICATION_STATUS_TONES[application.status]
       }
       title={t(`common:applicationStatuses.${application.status}`)}
-      message={t(`application.explanations.${application.status}`)}
+      message={t(getExplanationKey(application.status, listing))}
       action={{
         label: t('listing.viewApplication'),
         onPress: () =>

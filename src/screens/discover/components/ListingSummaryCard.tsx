@@ -18,7 +18,7 @@ export function ListingSummaryCard({
   onPress,
 }: ListingSummaryCardProps) {
   return (
-    <ContentCard style={styles.card} onPress={onPress}>
+    <ContentCard accessible style={styles.card} onPress={onPress}>
       <ListingSummaryRow
         listing={listing}
         trailing={onPress && <ThemedIcon icon={ChevronRight} color="caption" />}

@@ -13,7 +13,7 @@ export function SharedWithYouRow() {
   const { t } = useTranslation('discover');
   const openItem = useOpenItem();
   const isLargeText = useIsLargeText();
-  const lineLimit = isLargeText ? undefined : 1;
+  const lineLimit = isLargeText ? undefined : 2;
   const previews = useSharedPreviews();
   if (previews.length === 0) {
     return null;

@@ -29,10 +29,20 @@ function getLoadedItems<Item>(queries: QueryState<Item>[]): Item[] {
   return queries.flatMap(query => getAvailableData(query) ?? []);
 }
 
-/** Describe the shared items that still exist, newest first. */
+function isUpcoming({
+  status,
+  endAt,
+}: {
+  status: string;
+  endAt: string;
+}): boolean {
+  return status !== 'cancelled' && Date.parse(endAt) > Date.now();
+}
+
+/** Describe the shared items that the user can still act on, newest first. */
 export function useSharedPreviews(): SharedPreview[] {
   const { t } = useTranslation('blood');
-  const { items } = useSharedItems();
+  const items = useSharedItems();
   const { formatBloodType, formatCalendarDate } = useFormatters();
   const getIds = (type: ItemType) =>
     items.filter(item => item.type === type).map(item => item.id);
@@ -72,8 +82,10 @@ export function useSharedPreviews(): SharedPreview[] {
   }
 
   const descriptions = [
-    ...getLoadedItems(listingQueries).map(describeOpportunity),
-    ...getLoadedItems(eventQueries).map(describeOpportunity),
+    ...getLoadedItems(listingQueries)
+      .filter(isUpcoming)
+      .map(describeOpportunity),
+    ...getLoadedItems(eventQueries).filter(isUpcoming).map(describeOpportunity),
     ...getLoadedItems(bloodRequestQueries)
       .filter(request => request.status === 'open')
       .map(describeBloodRequest),

@@ -53,6 +53,7 @@ export function AlertPauseCard({
           title={t('pause.start')}
           subtitle={t('pause.startHint')}
           requiresNetwork
+          hasChevron={false}
           onPress={startPause}
         />
       </GroupedCard>
@@ -76,6 +77,7 @@ export function AlertPauseCard({
           icon={BellRing}
           title={t('pause.resume')}
           requiresNetwork
+          hasChevron={false}
           onPress={() => resume.mutate({})}
         />
       </GroupedCard>

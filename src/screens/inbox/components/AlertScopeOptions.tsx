@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,6 +15,7 @@ export function AlertScopeOptions() {
   const { t } = useTranslation('inbox');
   const city = useCurrentUser().cityDetails?.name;
   const { preferences, updatePreferences } = useAlertPreferences();
+  const isOnline = useIsOnline();
 
   return (
     <RadioGroup label={t('preferences.bloodCalls')}>
@@ -24,6 +26,7 @@ export function AlertScopeOptions() {
           title={t(`scopes.${scope}.title`)}
           subtitle={t(`scopes.${scope}.description`, { city })}
           isSelected={scope === preferences.scope}
+          isDisabled={!isOnline}
           onPress={() => updatePreferences({ scope })}
         />
       ))}

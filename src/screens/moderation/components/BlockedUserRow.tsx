@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { isolateText } from '@damla/common/bidi';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 export function BlockedUserRow({ user }: { user: BlockedUserResponse }) {
   const { t } = useTranslation('moderation');
   const { formatCalendarDate } = useFormatters();
+  const isOnline = useIsOnline();
   const name = user.firstName || t('blocked.unnamed');
   const unblock = useMutation({
     ...unblockUserMutation(),
@@ -36,6 +38,7 @@ export function BlockedUserRow({ user }: { user: BlockedUserResponse }) {
           <TextLink
             label={t('blocked.unblock')}
             aria-label={t('blocked.unblockNamed', { name })}
+            disabled={!isOnline}
             isLoading={unblock.isPending}
             onPress={() => unblock.mutate({ path: { user_id: user.userId } })}
           />

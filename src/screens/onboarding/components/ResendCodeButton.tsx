@@ -1,4 +1,5 @@
 import { useErrorMessage } from '@damla/common/api/useErrorMessage';
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -17,6 +18,7 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps) {
   const { t } = useTranslation('onboarding');
   const getErrorMessage = useErrorMessage();
   const mailMutation = useSignInMail();
+  const isOnline = useIsOnline();
   const { remainingSeconds, restartCountdown } =
     useCountdown(RESEND_DELAY_SECONDS);
   const isCountingDown = remainingSeconds > 0;
@@ -39,7 +41,7 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps) {
       variant="ghost"
       size="small"
       label={isCountingDown ? t('code.resendIn', { time }) : t('code.resend')}
-      isDisabled={isCountingDown}
+      isDisabled={isCountingDown || !isOnline}
       isLoading={mailMutation.isPending}
       onPress={resendCode}
     />

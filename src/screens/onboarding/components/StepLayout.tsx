@@ -48,11 +48,7 @@ export function StepLayout({
       }
       footer={<ActionButton label={t('steps.continue')} {...continueAction} />}
     >
-      <ProgressBar
-        value={stepNumber}
-        max={STEPS.length}
-        label={progressLabel}
-      />
+      <ProgressBar value={stepNumber} max={STEPS.length} />
       {children}
     </ScreenLayout>
   );

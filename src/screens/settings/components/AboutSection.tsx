@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { ThemedIcon } from '../../../components/ThemedIcon';
 import { useOpenLink } from '../../../components/useOpenLink';
 
 const WEBSITE_PAGES = [
@@ -26,6 +28,7 @@ export function AboutSection() {
             key={page}
             icon={icon}
             title={t(`about.${page}`)}
+            trailing={<ThemedIcon icon={ExternalLink} color="caption" />}
             onPress={() => openWebsitePage(page)}
           />
         ))}
