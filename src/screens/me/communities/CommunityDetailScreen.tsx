@@ -1,3 +1,4 @@
+import { invalidateTags } from '@damla/common/api/invalidation';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Medal from 'lucide-react-native/icons/medal';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -11,6 +12,8 @@ import { CommunityLayout } from './CommunityLayout';
 import { CommunityTotalsCard } from './CommunityTotalsCard';
 import { InviteButton } from './InviteButton';
 import { LeaveCommunityRow } from './LeaveCommunityRow';
+
+const SCREEN_TAGS = ['communities', 'impact', 'blood'];
 
 export function CommunityDetailScreen({
   route,
@@ -26,7 +29,7 @@ export function CommunityDetailScreen({
   return (
     <CommunityLayout
       query={communityQuery}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={() => invalidateTags(queryClient, SCREEN_TAGS)}
       renderFooter={community => <InviteButton community={community} />}
     >
       {community => (

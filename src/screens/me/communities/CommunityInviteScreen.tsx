@@ -16,17 +16,18 @@ import { InfoRow } from '../../../components/InfoRow';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { showToast } from '../../../components/showToast';
+import { useReplaceScreen } from '../../../components/useReplaceScreen';
 import type { ScreenProps } from '../../../routes';
 import { CommunityLayout } from './CommunityLayout';
 import { MEMBERSHIP_TAGS } from './membership';
 
 export function CommunityInviteScreen({
   route,
-  navigation,
 }: ScreenProps<'CommunityInvite'>) {
   const { code } = route.params;
   const { t } = useTranslation(['communities', 'common']);
   const { communityIds } = useCurrentUser();
+  const replaceScreen = useReplaceScreen();
   const inviteQuery = useQuery({
     ...getCommunityInviteOptions({ path: { code } }),
     // Each request with a wrong code counts towards the user's rate limit.
@@ -42,7 +43,7 @@ export function CommunityInviteScreen({
   });
 
   function openCommunity(communityId: string) {
-    navigation.replace('CommunityDetail', { communityId });
+    replaceScreen('CommunityDetail', { communityId });
   }
 
   if (isNotFoundError(inviteQuery.error)) {
@@ -54,7 +55,7 @@ export function CommunityInviteScreen({
           message={t('common:errors.join_code_invalid')}
           action={{
             label: t('join.title'),
-            onPress: () => navigation.replace('CommunityJoinForm'),
+            onPress: () => replaceScreen('CommunityJoinForm', undefined),
           }}
         />
       </ScreenLayout>

@@ -10,15 +10,14 @@ import { getCommunityInviteOptions } from '../../../api/generated/@tanstack/reac
 import { ActionButton } from '../../../components/ActionButton';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import type { ScreenProps } from '../../../routes';
+import { useReplaceScreen } from '../../../components/useReplaceScreen';
 import { MembersIllustration } from '../illustrations/MembersIllustration';
 import { JOIN_CODE_LENGTH, parseJoinCode } from './membership';
 
-export function CommunityJoinFormScreen({
-  navigation,
-}: ScreenProps<'CommunityJoinForm'>) {
+export function CommunityJoinFormScreen() {
   const { t } = useTranslation('communities');
   const queryClient = useQueryClient();
+  const replaceScreen = useReplaceScreen();
   const getErrorMessage = useErrorMessage();
   const codeSchema = z
     .string()
@@ -35,7 +34,7 @@ export function CommunityJoinFormScreen({
         ...getCommunityInviteOptions({ path: { code } }),
         networkMode: 'always',
       });
-      navigation.replace('CommunityInvite', { code });
+      replaceScreen('CommunityInvite', { code });
     } catch (error) {
       setError('code', { message: getErrorMessage(error) });
     }
@@ -68,7 +67,9 @@ export function CommunityJoinFormScreen({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="go"
+        keyboardType="ascii-capable"
+        enterKeyHint="go"
+        isLeftToRight
         onSubmitEditing={() => findCommunity()}
       />
     </ScreenLayout>

@@ -48,6 +48,26 @@ test.each([
   },
 );
 
+test('an invitation that arrives after going back replaces no screen', async () => {
+  const { server } = await renderRoute('CommunityJoinForm');
+  let sendResponse;
+  server.on(
+    'GET',
+    '/community-invites/{code}',
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await userEvent.paste(
+    await screen.findByLabelText('Invitation code'),
+    community.joinCode,
+  );
+  await pressButton('Find community');
+
+  await pressButton('Back');
+  await act(async () => sendResponse(community));
+
+  expect(screen.getByRole('tab', { name: 'Me' })).toBeOnTheScreen();
+});
+
 test('an invitation link joins after confirmation and opens the shared total', async () => {
   const { services } = await renderRoute('CommunityList');
 
