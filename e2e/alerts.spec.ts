@@ -53,7 +53,7 @@ test('an O− donor is notified of an A+ request, and the notification opens it'
   await requesterPhone.getControl('Blood', 'tab').click();
   await requesterPhone.getControl('Create request').click();
   await fillRequestForm(requesterPhone, t, hospitalName);
-  await requesterPhone.getControl('Review request').click();
+  await requesterPhone.getControl('Review call').click();
   await requesterPhone.getControl('Publish and alert donors').click();
 
   const banner = getNotificationBanner(donorPhone);

@@ -49,7 +49,7 @@ test('a deadline 8 days ahead is rejected by the form and by the server', async 
   await phone.getControl('Needed by').click();
   await phone.getControl(localDate, 'radio').click();
   await phone.getControl('Set time').click();
-  await phone.getControl('Review request').click();
+  await phone.getControl('Review call').click();
 
   await expect(
     phone.getText('Choose a time within the next 7 days.'),
@@ -69,7 +69,7 @@ test('a requester publishes a call, watches a donor answer, and closes it', asyn
   const hospitalName = createUniqueName('Lakeside Hospital');
   await openRequestForm(phone, t, await createVolunteer({ city: 'van-tr' }));
   await fillRequestForm(phone, t, hospitalName);
-  await phone.getControl('Review request').click();
+  await phone.getControl('Review call').click();
   await phone.getControl('Publish and alert donors').click();
   await phone.getControl('See who answers').click();
   await expect(phone.getText('No donors yet')).toBeVisible();

@@ -98,6 +98,10 @@ export function addBloodRoutes(
     'POST',
     '/blood-requests',
     ({ body }) => {
+      const storedRequest = requests.find(({ id }) => id === body.id);
+      if (storedRequest) {
+        return storedRequest;
+      }
       const request = createBloodRequest({
         ...body,
         id: body.id ?? createUuid(),

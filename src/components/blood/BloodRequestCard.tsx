@@ -10,9 +10,11 @@ import { PressableSurface } from '../PressableSurface';
 import { OfferHelpButton } from './OfferHelpButton';
 import { RequestOverview, type RequestProps } from './RequestOverview';
 import { ShareRequestButton } from './ShareRequestButton';
+import { useCurrentStatus } from './useCurrentStatus';
 
 export function BloodRequestCard({ request }: RequestProps) {
   const openItem = useOpenItem();
+  const status = useCurrentStatus(request);
 
   return (
     <ContentCard
@@ -24,14 +26,19 @@ export function BloodRequestCard({ request }: RequestProps) {
         style={styles.overview}
         onPress={() => openItem('blood-request', request.id)}
       >
-        <RequestOverview request={request} />
+        <RequestOverview request={{ ...request, status }} />
       </PressableSurface>
-      {request.status === 'open' && (
+      {status === 'open' && (
         <View style={styles.actions}>
           <View style={styles.mainAction}>
             <MainAction request={request} />
           </View>
-          <ShareRequestButton request={request} variant="outline" />
+          {/* The key closes an open sheet when a list recycles this card for another request. */}
+          <ShareRequestButton
+            key={request.id}
+            request={request}
+            variant="outline"
+          />
         </View>
       )}
     </ContentCard>

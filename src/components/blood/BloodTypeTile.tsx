@@ -12,6 +12,8 @@ interface BloodTypeTileProps {
   variant?: 'solid' | 'tinted' | 'muted';
   size?: number;
   shape?: DiscShape;
+  /** False inside an accessible parent, whose label TalkBack would otherwise read without the type. */
+  accessible?: boolean;
 }
 
 export function BloodTypeTile({
@@ -19,6 +21,7 @@ export function BloodTypeTile({
   variant = 'solid',
   size = 44,
   shape = 'rounded',
+  accessible = true,
 }: BloodTypeTileProps) {
   const { formatBloodType, formatSpokenBloodType } = useFormatters();
   const { tones } = useTheme();
@@ -31,7 +34,7 @@ export function BloodTypeTile({
 
   return (
     <View
-      accessible
+      accessible={accessible}
       role="img"
       aria-label={formatSpokenBloodType(bloodType)}
       style={getDiscStyle(size, shape, backgroundColor)}

@@ -28,6 +28,7 @@ export function RequestOverview({ request }: RequestProps) {
           bloodType={request.bloodType}
           variant={isOpen ? 'solid' : 'muted'}
           size={56}
+          accessible={false}
         />
         <View style={styles.titles}>
           <ThemedText variant="subheading" numberOfLines={3}>
@@ -37,18 +38,20 @@ export function RequestOverview({ request }: RequestProps) {
         </View>
       </View>
       {isOpen && (
-        <ProgressBar
-          tone="danger"
-          value={request.responderCount}
-          max={request.units}
-          label={t('responders.title')}
-        />
+        <View aria-hidden>
+          <ProgressBar
+            tone="danger"
+            value={request.responderCount}
+            max={request.units}
+            label={t('responders.title')}
+          />
+        </View>
       )}
       <View style={styles.facts}>
         <ThemedText variant="caption" color="secondary">
           {`${t('units', { count: request.units })} · ${donorCountLabel}`}
         </ThemedText>
-        <RequestStatusTag request={request} hasCountdown />
+        <RequestStatusTag request={request} isCompact />
       </View>
     </View>
   );

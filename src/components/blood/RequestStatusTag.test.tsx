@@ -19,7 +19,20 @@ test.each([
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
   const request = createBloodRequest({ neededBy: NEEDED_BY });
 
-  await renderComponent(<RequestStatusTag request={request} hasCountdown />);
+  await renderComponent(<RequestStatusTag request={request} isCompact />);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2021-03-08T12:00:00Z', 'By Wed 10 Mar, 18:00'],
+  ['2021-03-09T20:30:00Z', 'By 18:00 tomorrow'],
+  ['2021-03-10T12:00:00Z', 'By 18:00 today'],
+])('at %s, the full tag reads "%s"', async (now, label) => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
+  const request = createBloodRequest({ neededBy: NEEDED_BY });
+
+  await renderComponent(<RequestStatusTag request={request} />);
 
   expect(screen.getByText(label)).toBeOnTheScreen();
 });

@@ -15,14 +15,14 @@ import {
 
 interface RequestStatusTagProps {
   request: BloodRequestSummary;
-  /** Displays an urgent deadline as the remaining time, instead of a time of day. */
-  hasCountdown?: boolean;
+  /** For a card: the remaining time of an urgent deadline, and the shortest text of a later one. */
+  isCompact?: boolean;
 }
 
 /** The deadline of an open request, or how a closed one ended. */
 export function RequestStatusTag({
   request,
-  hasCountdown = false,
+  isCompact = false,
 }: RequestStatusTagProps) {
   const { t } = useTranslation(['blood', 'common']);
   const { formatTimeOfDay, formatDateTime } = useFormatters();
@@ -33,16 +33,24 @@ export function RequestStatusTag({
 
   function formatDeadline(): string {
     const remaining = moment.duration(moment(neededBy).diff(now));
-    if (hasCountdown && remaining.asHours() < 1) {
+    if (isCompact && remaining.asHours() < 1) {
       return t('deadline.minutes', { count: Math.ceil(remaining.asMinutes()) });
     }
-    if (hasCountdown && remaining.asHours() <= URGENT_DEADLINE_HOURS) {
+    if (isCompact && remaining.asHours() <= URGENT_DEADLINE_HOURS) {
       return t('deadline.hours', { count: Math.round(remaining.asHours()) });
     }
-    const day = getDeadlineDay(neededBy, timeZone, now);
-    return day
-      ? t(`deadline.${day}`, { time: formatTimeOfDay(neededBy, timeZone) })
-      : formatDateTime(neededBy, timeZone);
+    const time = formatTimeOfDay(neededBy, timeZone);
+    const date = formatDateTime(neededBy, timeZone);
+    switch (getDeadlineDay(neededBy, timeZone, now)) {
+      case 'today':
+        return t('deadline.today', { time });
+      case 'tomorrow':
+        return t(isCompact ? 'deadline.tomorrow' : 'deadline.byTomorrow', {
+          time,
+        });
+      default:
+        return isCompact ? date : t('deadline.byDate', { date });
+    }
   }
 
   if (status === 'open') {

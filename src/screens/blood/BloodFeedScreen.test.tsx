@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -34,11 +34,11 @@ test('own requests come first and once, then matches, then the other calls', asy
   await screen.findByText('Other calls');
 
   const texts = screen.getAllByText(
-    /^(Hospital \d|Your open requests|You are a match|Other calls)$/,
+    /^(Hospital \d|Your open calls|You are a match|Other calls)$/,
   );
 
   expect(texts.map(text => text.props.children)).toEqual([
-    'Your open requests',
+    'Your open calls',
     'Hospital 1',
     'You are a match',
     'Hospital 2',
@@ -104,7 +104,38 @@ test('responding and creating are disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Create request' })).toBeDisabled();
 });
 
-test('My requests separates posted requests from answered ones', async () => {
+test('a cached call past its deadline offers no action', async () => {
+  await renderFeed([createBloodRequest({ neededBy: '2020-01-01T00:00:00Z' })]);
+
+  await screen.findByText('Expired');
+
+  expect(screen.queryByText('I can help')).toBeNull();
+});
+
+test('a responder who is offline is told why the phone is missing', async () => {
+  const { services } = await renderFeed([
+    createBloodRequest({ hasResponded: true }),
+  ]);
+  await screen.findByText('You offered help');
+  await act(async () =>
+    services.network.store.setState({ isConnected: false }),
+  );
+
+  await pressButton('You offered help');
+
+  await screen.findByText('Contact phone');
+  expect(screen.queryByText(/only to people who offer help/)).toBeNull();
+});
+
+test('a card is one screen reader stop, whose label starts with the blood type', async () => {
+  await renderFeed([createBloodRequest({ bloodType: 'AB+' })]);
+
+  const card = await screen.findByRole('button', { name: /^AB positive/ });
+
+  expect(within(card).queryByRole(/img|progressbar/)).toBeNull();
+});
+
+test('My calls separates posted requests from answered ones', async () => {
   await renderFeed([
     createBloodRequest({
       hospitalName: 'Posted',
@@ -117,7 +148,7 @@ test('My requests separates posted requests from answered ones', async () => {
       status: 'fulfilled',
     }),
   ]);
-  await pressButton('My requests');
+  await pressButton('My calls');
   await screen.findByText('Posted');
 
   fireEvent.press(screen.getByText('I answered'));

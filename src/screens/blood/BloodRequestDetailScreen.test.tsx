@@ -104,7 +104,7 @@ test('an incompatible donor is warned', async () => {
 
 test('the share text has the local deadline, and neither the phone nor the note', async () => {
   const { services, request } = await renderDetail({
-    ...OWN,
+    ...ANSWERED,
     neededBy: '2099-03-10T15:00:00Z',
   });
 
@@ -165,7 +165,7 @@ test('the creator sees a responder arrive', async () => {
 
 test.each([
   ['Mark as fulfilled', 'Yes, we have enough', 'Donors were found'],
-  ['Cancel request', 'Yes, cancel it', 'This call was cancelled'],
+  ['Cancel this call', 'Yes, cancel it', 'This call was cancelled'],
 ])(
   '"%s" closes the request after confirmation',
   async (action, confirmation, result) => {
@@ -181,7 +181,7 @@ test.each([
 test('a removed request cannot be posted again', async () => {
   await renderDetail({ ...OWN, status: 'cancelled', isRemoved: true });
 
-  expect(screen.getByText('This request was removed')).toBeOnTheScreen();
+  expect(screen.getByText('This call was removed')).toBeOnTheScreen();
   expect(screen.queryByText('Post again')).toBeNull();
 });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import { ScrollView } from 'react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, selectOption } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   addBloodRoutes,
@@ -15,7 +15,8 @@ const CREATE_URL = '/blood-requests';
 
 async function renderFilledForm(language = 'en') {
   const server = createServer();
-  addBloodRoutes(server, []);
+  const requests = [];
+  addBloodRoutes(server, requests);
   const { runtime } = await renderScreen('BloodRequestForm', undefined, {
     server,
     language,
@@ -37,7 +38,7 @@ async function renderFilledForm(language = 'en') {
   }
   const getBodies = () =>
     server.getRequests('POST', CREATE_URL).map(({ body }) => body);
-  return { server, typeText, publishForm, getBodies };
+  return { server, requests, typeText, publishForm, getBodies };
 }
 
 async function renderOwnRequest(overrides = {}) {
@@ -84,7 +85,7 @@ test('a form submitted in Arabic sends the deadline as ASCII ISO 8601', async ()
 test('an empty form names every missing field once', async () => {
   await renderScreen('BloodRequestForm', undefined);
 
-  await pressButton('Review request');
+  await pressButton('Review call');
 
   const alerts = await screen.findAllByText(/^(Choose|Enter) .*\.$/);
   expect(alerts.map(alert => alert.props.children)).toEqual([
@@ -102,7 +103,7 @@ test('an empty form scrolls to the blood type', async () => {
     nativeEvent: { layout: { y: 108 } },
   });
 
-  await pressButton('Review request');
+  await pressButton('Review call');
 
   await waitFor(() =>
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
@@ -122,7 +123,7 @@ test('a deadline 8 days ahead does not reach the review', async () => {
   );
   fireEvent.press(screen.getByText('Set time'));
 
-  await pressButton('Review request');
+  await pressButton('Review call');
 
   await screen.findByText('Choose a time within the next 7 days.');
   expect(screen.queryByText('Check and publish')).toBeNull();
@@ -140,30 +141,66 @@ test('a phone that the server refuses returns to the form with its text', async 
   expect(phoneField).toHaveDisplayValue('0501 234 56 78');
 });
 
-test('a retry after a timeout repeats the id', async () => {
-  const { server, publishForm, getBodies } = await renderFilledForm();
-  server.respondWithTimeout('POST', CREATE_URL);
-  await publishForm();
-  await screen.findByText(/taking too long/);
+describe('after a timeout of an attempt that the server stored', () => {
+  async function renderTimedOutForm() {
+    const context = await renderFilledForm();
+    const { server, requests, publishForm, getBodies } = context;
+    server.respondWithTimeout('POST', CREATE_URL);
+    await publishForm();
+    await screen.findByText(/it won’t be posted twice/);
+    requests.push(createBloodRequest({ ...getBodies()[0], isOwn: true }));
+    addBloodRoutes(server, requests);
+    return context;
+  }
 
-  await pressButton('Publish and alert donors');
+  test('a retry publishes nothing more', async () => {
+    const { requests } = await renderTimedOutForm();
 
-  await waitFor(() => expect(getBodies()).toHaveLength(2));
-  expect(getBodies()[1].id).toBe(getBodies()[0].id);
-});
+    await pressButton('Publish and alert donors');
 
-test('a draft corrected after a timeout gets a new id', async () => {
-  const { server, typeText, publishForm, getBodies } = await renderFilledForm();
-  server.respondWithTimeout('POST', CREATE_URL);
-  await publishForm();
-  await screen.findByText(/taking too long/);
+    await screen.findByText('Your call is out');
+    expect(requests).toHaveLength(1);
+  });
 
-  await pressButton('Change something');
-  typeText('address', 'Rıhtım Cd. 41');
-  await publishForm();
+  test('a corrected address edits the stored request', async () => {
+    const { requests, typeText, publishForm } = await renderTimedOutForm();
 
-  await waitFor(() => expect(getBodies()).toHaveLength(2));
-  expect(getBodies()[1].id).not.toBe(getBodies()[0].id);
+    await pressButton('Change something');
+    typeText('address', 'Rıhtım Cd. 41');
+    await publishForm();
+
+    await screen.findByText('Your call is out');
+    expect(requests).toMatchObject([{ address: 'Rıhtım Cd. 41' }]);
+  });
+
+  test('a corrected blood type replaces the stored request', async () => {
+    const { requests, publishForm } = await renderTimedOutForm();
+
+    await pressButton('Change something');
+    await selectOption('A positive');
+    await publishForm();
+
+    await screen.findByText('Your call is out');
+    expect(requests).toMatchObject([
+      { bloodType: 'B-', status: 'cancelled' },
+      { bloodType: 'A+', status: 'open' },
+    ]);
+  });
+
+  test('a correction is published anew if the stored request has closed', async () => {
+    const { requests, typeText, publishForm } = await renderTimedOutForm();
+    requests[0].status = 'expired';
+
+    await pressButton('Change something');
+    typeText('address', 'Rıhtım Cd. 41');
+    await publishForm();
+
+    await screen.findByText('Your call is out');
+    expect(requests).toMatchObject([
+      { status: 'expired' },
+      { status: 'open', address: 'Rıhtım Cd. 41' },
+    ]);
+  });
 });
 
 test('a user with 3 open requests is warned before typing', async () => {
@@ -176,7 +213,7 @@ test('a user with 3 open requests is warned before typing', async () => {
   await renderScreen('BloodRequestForm', undefined, { server });
 
   expect(
-    await screen.findByText(/already have 3 open requests/),
+    await screen.findByText(/already have 3 open blood calls/),
   ).toBeOnTheScreen();
 });
 
@@ -193,7 +230,7 @@ test('a repost keeps the details and asks for a new deadline', async () => {
 
 test('an edit returns to the request, which shows the change', async () => {
   await renderOwnRequest();
-  await pressButton('Edit request');
+  await pressButton('Edit call');
 
   await pressButton('One unit more');
   await pressButton('Save changes');

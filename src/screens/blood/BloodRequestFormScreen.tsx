@@ -5,25 +5,18 @@ import { RequestLoader } from './components/RequestLoader';
 
 export function BloodRequestFormScreen({
   route,
-  navigation,
 }: ScreenProps<'BloodRequestForm'>) {
   const { t } = useTranslation('blood');
 
-  function showConfirmation(requestId: string) {
-    navigation.replace('BloodRequestPublished', { requestId });
-  }
-
   if (!route.params) {
-    return <NewRequestFlow onPublished={showConfirmation} />;
+    return <NewRequestFlow />;
   }
   return (
     <RequestLoader
       title={t('form.title')}
       requestId={route.params.repostedRequestId}
     >
-      {source => (
-        <NewRequestFlow source={source} onPublished={showConfirmation} />
-      )}
+      {source => <NewRequestFlow source={source} />}
     </RequestLoader>
   );
 }

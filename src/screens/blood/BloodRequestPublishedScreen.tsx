@@ -1,16 +1,12 @@
 import PhoneCall from 'lucide-react-native/icons/phone-call';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import {
-  RequestOverview,
-  type RequestProps,
-} from '../../components/blood/RequestOverview';
-import { useRequestSharing } from '../../components/blood/useRequestSharing';
+import { RequestOverview } from '../../components/blood/RequestOverview';
 import { ContentCard } from '../../components/ContentCard';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { SuccessLayout } from '../../components/SuccessLayout';
 import type { ScreenProps } from '../../routes';
+import { ShareRequestAction } from './components/ShareRequestAction';
 import { useBloodRequest } from './hooks/useBloodRequest';
 
 export function BloodRequestPublishedScreen({
@@ -33,12 +29,12 @@ export function BloodRequestPublishedScreen({
               navigation.replace('BloodRequestDetail', route.params)
             }
           />
-          {request && <ShareAction request={request} />}
+          {request && <ShareRequestAction request={request} />}
         </>
       }
     >
       {request && (
-        <ContentCard>
+        <ContentCard accessible>
           <RequestOverview request={request} />
         </ContentCard>
       )}
@@ -48,23 +44,5 @@ export function BloodRequestPublishedScreen({
         message={t('published.keepPhone')}
       />
     </SuccessLayout>
-  );
-}
-
-function ShareAction({ request }: RequestProps) {
-  const { t } = useTranslation('blood');
-  const { startSharing, shareSheet } = useRequestSharing(request);
-
-  return (
-    <>
-      <ActionButton
-        label={t('share.action')}
-        icon={Share2}
-        variant="outline"
-        tone="neutral"
-        onPress={startSharing}
-      />
-      {shareSheet}
-    </>
   );
 }

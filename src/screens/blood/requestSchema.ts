@@ -49,6 +49,7 @@ export function createRequestSchema(t: TFunction<'blood'>) {
 type RequestSchema = ReturnType<typeof createRequestSchema>;
 export type RequestFormInput = z.input<RequestSchema>;
 export type RequestDraft = z.output<RequestSchema>;
+export type RequestBody = ReturnType<typeof toRequestBody>;
 
 export function toRequestBody({ city, ...draft }: RequestDraft) {
   return {

@@ -69,6 +69,8 @@ export function ContactCard({ request }: { request: BloodRequest }) {
           tone="neutral"
           title={t('form.contactPhone')}
           subtitle={t('detail.phonePrivacy')}
+          // The offline cache lacks the phone, also for those who may see it.
+          requiresNetwork={request.isOwn || request.hasResponded}
         />
       )}
     </GroupedCard>

@@ -32,7 +32,12 @@ function KnownTypeRow({ bloodType }: { bloodType: BloodType }) {
   return (
     <ListRow
       leading={
-        <BloodTypeTile bloodType={bloodType} variant="tinted" shape="circle" />
+        <BloodTypeTile
+          bloodType={bloodType}
+          variant="tinted"
+          shape="circle"
+          accessible={false}
+        />
       }
       title={useRecipientsLabel(bloodType)}
       subtitle={useAlertStatusLabel()}

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { v4 as createRandomUuid, v5 as createNameBasedUuid } from 'uuid';
 import type { BloodRequestDetail } from '../../../api/generated';
-import { createBloodRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
+import { useReplaceScreen } from '../../../components/useReplaceScreen';
 import { useRequestForm } from '../hooks/useRequestForm';
+import { createRequestPublisher } from '../requestPublisher';
 import { type RequestDraft, toRequestBody } from '../requestSchema';
 import { RequestEntryStep } from './RequestEntryStep';
 import { RequestReviewStep } from './RequestReviewStep';
@@ -11,16 +11,16 @@ import { RequestReviewStep } from './RequestReviewStep';
 interface NewRequestFlowProps {
   /** The closed request that is being reposted. */
   source?: BloodRequestDetail;
-  onPublished: (requestId: string) => void;
 }
 
 /** The form, then its review. */
-export function NewRequestFlow({ source, onPublished }: NewRequestFlowProps) {
+export function NewRequestFlow({ source }: NewRequestFlowProps) {
+  const replaceScreen = useReplaceScreen();
   const form = useRequestForm(source);
-  const [formId] = useState(() => createRandomUuid());
+  const [publishRequest] = useState(createRequestPublisher);
   const [reviewedDraft, setReviewedDraft] = useState<RequestDraft>();
   const creation = useMutation({
-    ...createBloodRequestMutation(),
+    mutationFn: publishRequest,
     meta: { invalidates: ['blood'], isErrorHandled: true },
   });
 
@@ -34,24 +34,17 @@ export function NewRequestFlow({ source, onPublished }: NewRequestFlowProps) {
   }
 
   function publishDraft(draft: RequestDraft) {
-    const body = toRequestBody(draft);
-    // A retry repeats the id, and publishes once. A corrected draft gets a new
-    // id, or the server would answer with the uncorrected request.
-    const id = createNameBasedUuid(JSON.stringify(body), formId);
-    creation.mutate(
-      { body: { ...body, id } },
-      {
-        onSuccess(request) {
-          form.allowLeaving();
-          onPublished(request.id);
-        },
-        onError(error) {
-          if (form.showFieldErrors(error)) {
-            returnToForm();
-          }
-        },
+    creation.mutate(toRequestBody(draft), {
+      onSuccess(request) {
+        form.allowLeaving();
+        replaceScreen('BloodRequestPublished', { requestId: request.id });
       },
-    );
+      onError(error) {
+        if (form.showFieldErrors(error)) {
+          returnToForm();
+        }
+      },
+    });
   }
 
   return (

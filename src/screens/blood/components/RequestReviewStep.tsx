@@ -1,3 +1,4 @@
+import { toApiError } from '@damla/common/api/ApiError';
 import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import Clock from 'lucide-react-native/icons/clock';
 import Hospital from 'lucide-react-native/icons/hospital';
@@ -35,7 +36,6 @@ export function RequestReviewStep({
 }: RequestReviewStepProps) {
   const { t } = useTranslation('blood');
   const { formatDateTime, formatSpokenBloodType } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   useAndroidBackPress(onEdit);
   useAnnouncement(t('review.title'));
 
@@ -47,9 +47,7 @@ export function RequestReviewStep({
       onBack={onEdit}
       footer={
         <>
-          {error ? (
-            <NoticeBanner tone="danger" message={getErrorMessage(error)} />
-          ) : null}
+          {error ? <PublishingError error={error} /> : null}
           <ActionButton
             label={t('review.publish')}
             icon={Megaphone}
@@ -89,5 +87,20 @@ export function RequestReviewStep({
       </GroupedCard>
       <NoteSection note={draft.note} />
     </ScreenLayout>
+  );
+}
+
+/** Without an answer, the request may have been published all the same. */
+function PublishingError({ error }: { error: unknown }) {
+  const { t } = useTranslation('blood');
+  const getErrorMessage = useErrorMessage();
+  const { code } = toApiError(error);
+  const isUnanswered = code === 'timeout' || code === 'offline';
+
+  return (
+    <NoticeBanner
+      tone="danger"
+      message={isUnanswered ? t('review.unconfirmed') : getErrorMessage(error)}
+    />
   );
 }

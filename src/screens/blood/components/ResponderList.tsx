@@ -13,6 +13,7 @@ import { ShowMoreLink } from '../../../components/ShowMoreLink';
 import { SkeletonRow } from '../../../components/SkeletonRow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { ShareRequestAction } from './ShareRequestAction';
 
 /** The creator's view of who is coming. Push messages keep it current. */
 export function ResponderList({ request }: RequestProps) {
@@ -37,7 +38,10 @@ export function ResponderList({ request }: RequestProps) {
     return <QueryFallback query={responsesQuery} skeleton={<SkeletonRow />} />;
   }
   return request.status === 'open' ? (
-    <NoticeBanner icon={Radio} message={t('responders.waiting')} />
+    <>
+      <NoticeBanner icon={Radio} message={t('responders.waiting')} />
+      <ShareRequestAction request={request} />
+    </>
   ) : null;
 }
 
