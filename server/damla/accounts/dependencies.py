@@ -1,13 +1,19 @@
-from typing import Annotated
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.orm import Session
 
 from damla.accounts.cookies import read_session_cookie
 from damla.accounts.models import User, UserSession
 from damla.accounts.sessions import authenticate_session
-from damla.core.dependencies import NowDep, SessionDep, SettingsDep
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep, run_in_transaction
 from damla.core.errors import ForbiddenError, UnauthenticatedError
+
+T = TypeVar("T")
 
 BearerCredentialsDep = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -35,6 +41,37 @@ async def provide_current_user(user_session: UserSessionDep) -> User:
 
 
 CurrentUserDep = Annotated[User, Depends(provide_current_user)]
+
+
+@dataclass(frozen=True)
+class UserTransaction:
+    """Replaces `CurrentUserDep` and `SessionDep` in a hot route, which is then `async`.
+
+    FastAPI switches threads for authentication, the route, the response's validation and the
+    commit. `run` switches once, so it also holds no row lock while it waits for the event loop.
+    """
+
+    request: Request
+    credentials: HTTPAuthorizationCredentials | None
+    now: datetime
+
+    async def run(self, function: Callable[[Session, User], T]) -> T:
+        """Authenticate the request, call `function` with its user, and commit."""
+
+        def call_as_user(session: Session) -> T:
+            user_session = provide_user_session(self.request, self.credentials, session, self.now)
+            return function(session, user_session.user)
+
+        return await run_in_transaction(self.request, call_as_user)
+
+
+async def provide_user_transaction(
+    request: Request, credentials: BearerCredentialsDep, now: NowDep
+) -> UserTransaction:
+    return UserTransaction(request, credentials, now)
+
+
+UserTransactionDep = Annotated[UserTransaction, Depends(provide_user_transaction)]
 
 
 async def require_admin(user: CurrentUserDep) -> User:

@@ -1,9 +1,8 @@
 """Dependencies of every router. Those that do no I/O are async, which saves a thread switch."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from anyio import CancelScope
 from fastapi import Depends
@@ -13,6 +12,8 @@ from sqlalchemy.orm import Session
 
 from damla.core.settings import Settings
 from damla.gateways import Gateways
+
+T = TypeVar("T")
 
 
 async def provide_current_time(connection: HTTPConnection) -> datetime:
@@ -49,8 +50,21 @@ async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
             session.close()
 
 
-# For a WebSocket, which must release its session instead of holding it while connected.
-open_session = asynccontextmanager(provide_session)
+async def run_in_transaction(connection: HTTPConnection, function: Callable[[Session], T]) -> T:
+    """Call `function` with a new session and commit, in one thread switch.
+
+    Unlike `SessionDep`, it leaves the caller with no session to hold while it awaits other work.
+    """
+
+    def call_and_commit() -> T:
+        with connection.app.state.session_factory() as session:
+            result = function(session)
+            session.commit()
+            return result
+
+    async with connection.app.state.session_semaphore:
+        return await run_in_threadpool(call_and_commit)
+
 
 # The "function" scope commits before the response is sent, so a failed commit answers 500.
 SessionDep = Annotated[Session, Depends(provide_session, scope="function")]

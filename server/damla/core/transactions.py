@@ -2,11 +2,15 @@
 
 import logging
 from collections.abc import Callable
+from functools import partial
+from typing import TypeVar
 
 from sqlalchemy import bindparam, event, func, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 logger = logging.getLogger(__name__)
+
+T = TypeVar("T")
 
 ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
@@ -26,6 +30,17 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
     session.info.setdefault("pending_callbacks", []).append(callback)
 
 
+def run_batch_after_commit(
+    session: Session, callback: Callable[[Session, list[T]], object], item: T
+) -> None:
+    """Like `run_after_commit`, but `callback` is called once, with each `item` passed with it."""
+    batches = session.info.setdefault("pending_batches", {})
+    if callback not in batches:
+        batches[callback] = []
+        run_after_commit(session, partial(callback, session, batches[callback]))
+    batches[callback].append(item)
+
+
 @event.listens_for(Session, "after_commit")
 def _mark_callbacks_committed(session: Session) -> None:
     if not session.in_nested_transaction():
@@ -38,6 +53,7 @@ def _run_committed_callbacks(session: Session, transaction: SessionTransaction) 
     if transaction.parent is not None:
         return
     session.info.pop("pending_callbacks", None)
+    session.info.pop("pending_batches", None)
     for callback in session.info.pop("committed_callbacks", []):
         try:
             callback()

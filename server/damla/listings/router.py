@@ -1,12 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, UserTransactionDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
-from damla.core.responses import build_json_response
 from damla.events.editing import register_cancellation_handler
 from damla.listings import application_queries, applications, manage_router, queries, service
 from damla.listings.dependencies import OwnApplicationDep
@@ -26,16 +25,17 @@ router = APIRouter()
 router.include_router(manage_router.router)
 
 
-@router.get("/listings", tags=["listings"], response_model=Page[ListingResponse])
-def list_listings(
+@router.get("/listings", tags=["listings"])
+async def list_listings(
     filters: FeedFiltersDep,
     page: PageParamsDep,
-    user: CurrentUserDep,
-    session: SessionDep,
+    transaction: UserTransactionDep,
     settings: SettingsDep,
     now: NowDep,
-) -> Response:
-    return build_json_response(fetch_feed(session, settings, user, filters, page, now))
+) -> Page[ListingResponse]:
+    return await transaction.run(
+        lambda session, user: fetch_feed(session, settings, user, filters, page, now)
+    )
 
 
 @router.get("/listings/{listing_id}", tags=["listings"])

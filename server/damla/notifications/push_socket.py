@@ -7,14 +7,13 @@ from datetime import datetime
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from damla.accounts.cookies import read_session_cookie
 from damla.accounts.errors import OriginNotAllowedError
 from damla.accounts.sessions import authenticate_session
-from damla.core.dependencies import open_session
+from damla.core.dependencies import run_in_transaction
 from damla.core.errors import UnauthenticatedError
 from damla.gateways.push import PushGateway
 from damla.gateways.subscriptions import PushSignal, Subscription
@@ -64,11 +63,11 @@ class PushSocket:
         return AuthenticationMessage.model_validate_json(text).session_token
 
     async def _authenticate(self, token: str) -> UUID:
-        async with self.authentication_semaphore, open_session(self.websocket) as session:
-            user_session = await run_in_threadpool(
-                authenticate_session, session, token, self.connected_at
+        async with self.authentication_semaphore:
+            return await run_in_transaction(
+                self.websocket,
+                lambda session: authenticate_session(session, token, self.connected_at).user_id,
             )
-            return user_session.user_id
 
     async def _subscribe(self, token: str) -> None:
         """Forward messages until WebSocketDisconnect or UnauthenticatedError is raised."""

@@ -1,17 +1,34 @@
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.jobs import enqueue_job, get_session_gateways
-from damla.core.transactions import run_after_commit
+from damla.core.transactions import run_batch_after_commit
 from damla.notifications.jobs import send_notification
 from damla.notifications.models import Notification
 from damla.notifications.schemas import ChangeMessage
 from damla.notifications.types import NotificationType
+
+_CONTENT_COLUMNS = [
+    column for column in Notification.__table__.columns if column.name not in ("user_id", "sent_at")
+]
+_INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(
+        [Notification.user_id, *_CONTENT_COLUMNS],
+        select(User.id, *(bindparam(column.name, type_=column.type) for column in _CONTENT_COLUMNS))
+        .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+        # The lock skips an account that is being deleted, instead of violating the foreign key.
+        .with_for_update(read=True, key_share=True),
+    )
+    # Otherwise the ORM reads the parameters as one row of a bulk insert.
+    .execution_options(dml_strategy="raw")
+)
 
 
 def notify_users(
@@ -35,24 +52,19 @@ def notify_users(
     if not user_ids:
         return
     notification_id = uuid4()
-    values = {
-        Notification.id: notification_id,
-        Notification.type: notification_type,
-        Notification.item_id: item_id,
-        Notification.title: title,
-        Notification.organisation_name: organisation_name,
-        Notification.body: body,
-        Notification.code: code,
-        Notification.count: count,
-        Notification.created_at: now,
+    parameters = {
+        "user_ids": list(user_ids),
+        "id": notification_id,
+        "type": notification_type,
+        "item_id": item_id,
+        "title": title,
+        "organisation_name": organisation_name,
+        "body": body,
+        "code": code,
+        "count": count,
+        "created_at": now,
     }
-    rows = (
-        select(User.id, *(literal(value, column.type) for column, value in values.items()))
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
-        # The lock skips an account that is being deleted, instead of violating the foreign key.
-        .with_for_update(read=True, key_share=True)
-    )
-    session.execute(insert(Notification).from_select([Notification.user_id, *values], rows))
+    session.execute(_INSERT_NOTIFICATIONS, parameters)
     enqueue_job(session, send_notification, notification_id)
 
 
@@ -63,9 +75,21 @@ def publish_change(
 
     Nothing is stored or retried: a client refetches by itself whenever it may have missed a change.
     """
-    if not user_ids:
-        return
-    push = get_session_gateways(session).push
-    unique_user_ids = list(dict.fromkeys(user_ids))
-    message = ChangeMessage(tags=list(tags), item_id=item_id)
-    run_after_commit(session, lambda: push.send_batch(unique_user_ids, message))
+    if user_ids:
+        message = ChangeMessage(tags=list(tags), item_id=item_id)
+        run_batch_after_commit(session, _send_changes, (frozenset(user_ids), message))
+
+
+def _send_changes(session: Session, changes: list[tuple[frozenset[UUID], ChangeMessage]]) -> None:
+    """Merge the changes that have the same recipients, who then refetch only once."""
+    messages_by_user_ids = defaultdict(list)
+    for user_ids, message in changes:
+        messages_by_user_ids[user_ids].append(message)
+    for user_ids, messages in messages_by_user_ids.items():
+        get_session_gateways(session).push.send_batch(list(user_ids), _merge_changes(messages))
+
+
+def _merge_changes(messages: list[ChangeMessage]) -> ChangeMessage:
+    tags = dict.fromkeys(tag for message in messages for tag in message.tags)
+    item_ids = {message.item_id for message in messages}
+    return ChangeMessage(tags=list(tags), item_id=item_ids.pop() if len(item_ids) == 1 else None)

@@ -1,8 +1,8 @@
 from anyio import CapacityLimiter, to_thread
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
-from damla.accounts.dependencies import BearerCredentialsDep, provide_user_session
-from damla.core.dependencies import GatewaysDep, NowDep, open_session
+from damla.accounts.dependencies import UserTransactionDep
+from damla.core.dependencies import GatewaysDep, NowDep
 from damla.core.schemas import Latitude, Longitude
 from damla.weather.locations import validate_forecast_location
 from damla.weather.schemas import WeatherResponse
@@ -21,15 +21,12 @@ _fetch_limiter = CapacityLimiter(MAX_CONCURRENT_FETCHES)
 async def get_weather(
     lat: Latitude,
     lon: Longitude,
-    request: Request,
-    credentials: BearerCredentialsDep,
+    transaction: UserTransactionDep,
     gateways: GatewaysDep,
     now: NowDep,
 ) -> WeatherResponse:
     """The forecast at the exact coordinates of an opportunity, such as a listing."""
-    async with open_session(request) as session:
-        await to_thread.run_sync(provide_user_session, request, credentials, session, now)
-        await to_thread.run_sync(validate_forecast_location, session, lat, lon)
+    await transaction.run(lambda session, _user: validate_forecast_location(session, lat, lon))
     if response := await to_thread.run_sync(get_cached_weather, gateways, lat, lon, now):
         return response
     return await to_thread.run_sync(fetch_weather, gateways, lat, lon, now, limiter=_fetch_limiter)

@@ -88,5 +88,30 @@ def test_change_is_pushed_once_for_each_user(session, gateways):
     assert gateways.push.sends == [PushSend(user_id, expected_message)]
 
 
+def test_changes_for_same_recipients_are_merged(session, gateways):
+    user_id, staff_id, item_id = uuid4(), uuid4(), uuid4()
+
+    publish_change(session, [user_id], ["me", "impact"], uuid4())
+    publish_change(session, [staff_id], ["attendees"], item_id)
+    publish_change(session, [user_id], ["impact", "events"], uuid4())
+    session.commit()
+
+    assert gateways.push.sends == [
+        PushSend(user_id, ChangeMessage(tags=["me", "impact", "events"], item_id=None)),
+        PushSend(staff_id, ChangeMessage(tags=["attendees"], item_id=item_id)),
+    ]
+
+
+def test_rolled_back_change_is_not_merged_into_next_transaction(session, gateways):
+    user_id = uuid4()
+    publish_change(session, [user_id], ["me"])
+    session.rollback()
+
+    publish_change(session, [user_id], ["events"])
+    session.commit()
+
+    assert gateways.push.sends == [PushSend(user_id, ChangeMessage(tags=["events"], item_id=None))]
+
+
 def test_every_notification_type_has_item_type():
     assert set(map(get_item_type, NotificationType)) == set(NotificationItemType)
