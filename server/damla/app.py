@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from sqlalchemy import Engine
 
 from damla.accounts.deleted_users import register_deleted_user_handler
+from damla.cities.names import RequestLanguageMiddleware
 from damla.core.body_limit import BodyLimitMiddleware
 from damla.core.database import create_database_engine, create_session_factory
 from damla.core.error_handlers import register_error_handlers
@@ -36,6 +37,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     )
     engine = create_database_engine(settings, REQUEST_STATEMENT_TIMEOUT)
     attach_resources(app, settings, gateways, engine)
+    app.add_middleware(RequestLanguageMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware, settings)

@@ -12,6 +12,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
+from damla.accounts.suspensions import delete_retained_suspension
 from damla.accounts.users import get_or_create_user, normalize_email
 from damla.cities.loading import load_cities
 from damla.core.database import open_database_engine
@@ -53,6 +54,27 @@ def exit_on_setup_error() -> Iterator[None]:
         sys.exit(f"Cannot use PostgreSQL. Start it, or correct DATABASE_URL: {reason}")
 
 
+@contextmanager
+def open_transaction() -> Iterator[Session]:
+    with (
+        exit_on_setup_error(),
+        open_database_engine(DatabaseSettings()) as engine,
+        Session(engine) as session,
+        session.begin(),
+    ):
+        yield session
+
+
+def parse_email(text: str) -> str:
+    try:
+        return normalize_email(text)
+    except ValueError as error:
+        raise typer.BadParameter(str(error)) from error
+
+
+EmailArgument = Annotated[str, typer.Argument(callback=parse_email)]
+
+
 def migrate_database(settings: DatabaseSettings) -> None:
     with open_database_engine(settings) as engine:
         apply_migrations(engine)
@@ -69,20 +91,20 @@ def migrate() -> None:
 
 
 @app.command()
-def create_admin(email: str) -> None:
+def create_admin(email: EmailArgument) -> None:
     """Make EMAIL an administrator, creating the account if needed."""
-    try:
-        email = normalize_email(email)
-    except ValueError as error:
-        raise typer.BadParameter(str(error), param_hint="EMAIL") from error
-    with (
-        exit_on_setup_error(),
-        open_database_engine(DatabaseSettings()) as engine,
-        Session(engine) as session,
-    ):
+    with open_transaction() as session:
         get_or_create_user(session, email, datetime.now(UTC)).is_admin = True
-        session.commit()
     typer.echo(f"{email} is an administrator, and signs in by e-mail.")
+
+
+@app.command()
+def reinstate(email: EmailArgument) -> None:
+    """Let EMAIL register again, after its account was suspended and then deleted."""
+    with open_transaction() as session:
+        if not delete_retained_suspension(session, email, load_settings().secret_key):
+            sys.exit(f"No suspension is retained for {email}.")
+    typer.echo(f"{email} can register again.")
 
 
 @app.command()

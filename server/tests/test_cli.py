@@ -3,7 +3,8 @@ from sqlalchemy.orm import Session
 from typer.testing import CliRunner
 
 from damla import cli
-from damla.accounts.models import User
+from damla.accounts.models import RetainedSuspension, User
+from damla.accounts.suspensions import retain_suspension
 from damla.cities.models import City
 from damla.core.database import open_database_engine
 from damla.core.settings import DatabaseSettings
@@ -43,6 +44,23 @@ def test_create_admin_refuses_invalid_address(database_url, session):
 
     assert result.exit_code == 2
     assert session.scalars(select(User)).all() == []
+
+
+def test_reinstate_deletes_a_retained_suspension_once(database_url, session, settings, clock):
+    user = create_user(session)
+    retain_suspension(session, user, settings.secret_key, clock.get_now())
+    session.commit()
+    environment = {
+        "DATABASE_URL": database_url,
+        "PUBLIC_URL": settings.public_url,
+        "PANEL_URL": settings.panel_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+    }
+
+    results = [run_cli("reinstate", user.email.upper(), **environment) for _ in range(2)]
+
+    assert [result.exit_code for result in results] == [0, 1]
+    assert session.scalars(select(RetainedSuspension)).all() == []
 
 
 def test_unreachable_database_is_reported_in_one_line(tmp_path):

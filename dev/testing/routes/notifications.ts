@@ -39,6 +39,7 @@ export function createBloodAlert(
     bloodAlert: {
       city: ISTANBUL.id,
       cityName: ISTANBUL.name,
+      localizedCityNames: { ar: 'إسطنبول', fa: 'استانبول', ru: 'Стамбул' },
       timeZone: ISTANBUL.timeZone,
       neededBy: '2027-03-10T15:00:00Z',
       ...details,

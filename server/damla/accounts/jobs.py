@@ -7,6 +7,7 @@ from damla.accounts.mail import build_deletion_mail, build_sign_in_mail
 from damla.accounts.models import (
     OAuthNonce,
     PendingTokenRevocation,
+    RetainedSuspension,
     SignInRequest,
     UsedIdToken,
     UserSession,
@@ -72,6 +73,7 @@ def delete_expired_sign_in_data(context: JobContext) -> None:
         delete(UserSession).where(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT),
         delete(OAuthNonce).where(OAuthNonce.expires_at <= now),
         delete(UsedIdToken).where(UsedIdToken.used_at <= now - USED_ID_TOKEN_RETENTION),
+        delete(RetainedSuspension).where(RetainedSuspension.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
     ):
         context.session.execute(statement)

@@ -9,6 +9,7 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    Text,
     false,
     text,
     true,
@@ -194,3 +195,15 @@ class UsedIdToken(Base):
 
     token_digest: Mapped[str] = mapped_column(primary_key=True)
     used_at: Mapped[datetime]
+
+
+class RetainedSuspension(Base):
+    """All that remains of an account that was deleted while suspended."""
+
+    __tablename__ = "retained_suspensions"
+    __table_args__ = (Index(None, "identity_hashes", postgresql_using="gin"),)
+
+    id: Mapped[UuidPrimaryKey]
+    # Keyed hashes of the account's address and of its Apple and Google subjects.
+    identity_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    expires_at: Mapped[datetime]

@@ -53,7 +53,7 @@ def verify_sign_in(
 ) -> SessionResponse:
     """Exchange a link's token, or an address and its code, for a session."""
     if body.token:
-        user = sign_in_requests.redeem_link_token(session, body.token, now)
+        user = sign_in_requests.redeem_link_token(session, body.token, settings.secret_key, now)
     else:
         email, code = require_field(body.email, "email"), require_field(body.code, "code")
         user = sign_in_requests.redeem_code(session, email, code, settings.secret_key, now)
@@ -76,7 +76,7 @@ def sign_in_with_oauth(
     gateways: GatewaysDep,
     now: NowDep,
 ) -> SessionResponse:
-    user = oauth.authenticate_with_provider(session, gateways, body, now)
+    user = oauth.authenticate_with_provider(session, gateways, body, settings.secret_key, now)
     session_token = sessions.start_session(session, user, now)
     return _deliver_session_token(session_token, body.client, response, settings)
 

@@ -16,6 +16,7 @@ from damla.accounts.errors import (
     SignInMailLimitReachedError,
 )
 from damla.accounts.models import SignInClient, SignInRequest, User
+from damla.accounts.suspensions import validate_no_retained_suspension
 from damla.accounts.users import get_or_create_user
 from damla.core.languages import DEFAULT_LANGUAGE, Language
 from damla.core.tokens import hash_token, hash_with_key
@@ -63,7 +64,7 @@ def create_sign_in_request(
     return request
 
 
-def redeem_link_token(session: Session, token: str, now: datetime) -> User:
+def redeem_link_token(session: Session, token: str, secret_key: SecretStr, now: datetime) -> User:
     request = session.scalar(
         select(SignInRequest)
         .where(SignInRequest.token_hash == hash_token(token), build_is_usable_condition(now))
@@ -71,13 +72,14 @@ def redeem_link_token(session: Session, token: str, now: datetime) -> User:
     )
     if request is None:
         raise SignInLinkInvalidError("token is unknown, expired or already used")
-    return _complete_request(session, request, now)
+    return _complete_request(session, request, secret_key, now)
 
 
 def redeem_code(
     session: Session, email: str, code: str, secret_key: SecretStr, now: datetime
 ) -> User:
-    return _complete_request(session, verify_code(session, email, code, secret_key, now), now)
+    request = verify_code(session, email, code, secret_key, now)
+    return _complete_request(session, request, secret_key, now)
 
 
 def verify_code(
@@ -122,6 +124,9 @@ def _count_wrong_codes(session: Session, email: str, now: datetime) -> int:
     return session.scalar(statement) or 0
 
 
-def _complete_request(session: Session, request: SignInRequest, now: datetime) -> User:
+def _complete_request(
+    session: Session, request: SignInRequest, secret_key: SecretStr, now: datetime
+) -> User:
+    validate_no_retained_suspension(session, [request.email], secret_key, now)
     request.used_at = now
     return get_or_create_user(session, request.email, now, request.locale)

@@ -7,8 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
-from damla.accounts.sessions import revoke_all_sessions
-from damla.core.errors import ForbiddenError, NotFoundError
+from damla.core.errors import NotFoundError
 from damla.core.languages import DEFAULT_LANGUAGE, Language
 
 # What a caller learns from a user's id alone, which any blood request reveals as `creatorId`.
@@ -39,10 +38,3 @@ def get_or_create_user(
         .returning(User)
     )
     return created_user or session.scalars(select(User).where(User.email == verified_email)).one()
-
-
-def suspend_user(session: Session, user: User, now: datetime) -> None:
-    if user.is_admin:
-        raise ForbiddenError(f"User {user.id} is an administrator and cannot be suspended")
-    revoke_all_sessions(session, user.id)
-    user.suspended_at = user.suspended_at or now

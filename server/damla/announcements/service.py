@@ -12,7 +12,7 @@ from damla.announcements.models import Announcement, RecipientGroup
 from damla.announcements.recipients import list_recipient_ids
 from damla.announcements.schemas import AnnouncementCreate, AnnouncementResponse
 from damla.core.errors import RateLimitedError
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.events.models import Event
@@ -27,8 +27,10 @@ ANNOUNCEMENTS_PER_OPPORTUNITY = RateLimit("announcements", max_count=10, window=
 def send_announcement(
     session: Session, opportunity: Listing | Event, request: AnnouncementCreate, now: datetime
 ) -> Announcement:
+    groups = [group for group in RecipientGroup if group in request.groups]
     is_own_row = _build_scope_condition(opportunity)
     if existing := find_previously_created(session, Announcement, request.id, is_own_row):
+        validate_same_values(existing, {"body": request.body, "groups": groups})
         return existing
     _validate_published(opportunity)
     recipient_ids = list_recipient_ids(session, opportunity, request.groups)
@@ -42,7 +44,7 @@ def send_announcement(
         listing_id=opportunity.id if is_listing else None,
         event_id=None if is_listing else opportunity.id,
         body=request.body,
-        groups=[group for group in RecipientGroup if group in request.groups],
+        groups=groups,
         recipient_count=len(recipient_ids),
         created_at=now,
     )

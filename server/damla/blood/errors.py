@@ -13,6 +13,10 @@ class DailyResponseLimitReachedError(ConflictError):
     code = "daily_response_limit_reached"
 
 
+class CityChangeLimitReachedError(ConflictError):
+    code = "city_change_limit_reached"
+
+
 class OwnRequestError(ConflictError):
     code = "own_request"
 

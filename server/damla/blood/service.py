@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
-from damla.blood.alerts.service import publish_blood_alert
+from damla.blood.alerts.service import publish_blood_alert, publish_relocation_alert
 from damla.blood.errors import DailyRequestLimitReachedError, OpenRequestLimitReachedError
 from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.blood.notifications import notify_participants, publish_request_change
@@ -71,6 +71,7 @@ def update_blood_request(
         return
     validate_is_open(request, now)
 
+    previous_city_id = request.city_id
     changes = _parse_changes(session, request, body, now)
     for name, value in changes.items():
         setattr(request, name, value)
@@ -78,6 +79,8 @@ def update_blood_request(
         close_blood_request(session, request, body.status, now)
     elif changes:
         notify_participants(session, request, NotificationType.BLOOD_REQUEST_CHANGED, now)
+        if "city" in changes:
+            publish_relocation_alert(session, request, previous_city_id, now)
 
 
 def close_blood_request(

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from damla.cities.models import City
+from damla.cities.names import get_localized_names
 from damla.core.search import normalize_search_text
 
 CITIES_CSV_PATH = Path(__file__).parent / "data" / "cities.csv"
@@ -27,6 +28,7 @@ def load_cities(session: Session) -> None:
 def _parse_row(row: dict[str, str]) -> dict[str, object]:
     normalized_name = normalize_search_text(row["name"])
     alternate_names = row["alternate_names"].split(ALTERNATE_NAME_SEPARATOR)
+    alternate_names += get_localized_names(row["name"]).values()
     normalized_alternate_names = [normalize_search_text(name) for name in alternate_names if name]
     return {
         "id": row["id"],

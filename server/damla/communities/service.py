@@ -8,7 +8,7 @@ from damla.communities.join_codes import generate_join_code
 from damla.communities.members import remove_all_members
 from damla.communities.models import Community, CommunityMember
 from damla.communities.schemas import CommunityCreate, CommunityUpdate
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.core.transactions import acquire_transaction_lock
 from damla.notifications.service import publish_change
 from damla.organisations.models import Organisation
@@ -21,6 +21,7 @@ def create_community(
 ) -> Community:
     is_own_community = Community.organisation_id == organisation.id
     if existing := find_previously_created(session, Community, body.id, is_own_community):
+        validate_same_values(existing, body.model_dump())
         return existing
     if not organisation.verified:
         raise CommunityRequiresVerificationError(f"Organisation {organisation.id} is not verified")

@@ -1,5 +1,6 @@
 """A create request may carry a client-generated id, which makes a retry after a timeout safe."""
 
+from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
@@ -11,6 +12,10 @@ from damla.core.errors import ConflictError
 from damla.core.transactions import acquire_transaction_lock
 
 ModelT = TypeVar("ModelT", bound=Base)
+
+
+class AlreadyCreatedError(ConflictError):
+    code = "already_created"
 
 
 def find_previously_created(
@@ -31,3 +36,12 @@ def find_previously_created(
     if not is_own:
         raise ConflictError(f"{model.__name__} id {row_id} is already in use")
     return instance
+
+
+def validate_same_values(row: Base, retried_values: Mapping[str, object]) -> None:
+    """Refuse a retry that corrects an attribute of `row`: answering with `row` would drop it."""
+    names = [name for name, value in retried_values.items() if getattr(row, name) != value]
+    if names:
+        raise AlreadyCreatedError(
+            f"An earlier attempt created this {type(row).__name__} with another {', '.join(names)}"
+        )

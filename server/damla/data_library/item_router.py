@@ -48,7 +48,7 @@ def list_library_items(
 def create_library_link(
     organisation: ManagedOrganisationDep, body: LibraryLinkCreate, session: SessionDep
 ) -> LibraryItemResponse:
-    item = items.find_retried_item(session, organisation.id, body.id)
+    item = items.find_retried_item(session, organisation.id, body)
     return LibraryItemResponse.model_validate(
         item or items.create_item(session, organisation, body)
     )
@@ -61,7 +61,7 @@ async def upload_library_file(
     session: SessionDep,
     gateways: GatewaysDep,
 ) -> LibraryItemResponse:
-    item = await run_in_threadpool(items.find_retried_item, session, organisation.id, body.id)
+    item = await run_in_threadpool(items.find_retried_item, session, organisation.id, body)
     if item is None:
         item = await run_in_threadpool(items.create_item, session, organisation, body)
         await gateways.storage.save_upload(item.file_key, await body.file.read())

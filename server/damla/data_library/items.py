@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session, contains_eager
 
 from damla.core.errors import FieldReason, InvalidFieldError, NotFoundError
 from damla.core.file_deletion import schedule_file_deletion
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.search import (
     build_search_vector,
@@ -82,10 +82,17 @@ def create_item(
 
 
 def find_retried_item(
-    session: Session, organisation_id: UUID, item_id: UUID | None
+    session: Session, organisation_id: UUID, body: LibraryLinkCreate | LibraryFileCreate
 ) -> LibraryItem | None:
     is_own_item = LibraryItem.organisation_id == organisation_id
-    return find_previously_created(session, LibraryItem, item_id, is_own_item)
+    item = find_previously_created(session, LibraryItem, body.id, is_own_item)
+    if item:
+        validate_same_values(item, body.model_dump(exclude={"file"}))
+    if item and isinstance(body, LibraryFileCreate):
+        validate_same_values(
+            item, {"file_name": _parse_file_name(body.file), "file_size": body.file.size}
+        )
+    return item
 
 
 def update_item(session: Session, item: LibraryItem, body: LibraryItemUpdate) -> None:

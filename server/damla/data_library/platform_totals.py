@@ -7,6 +7,7 @@ from sqlalchemy import DateTime, Insert, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from damla.cities.models import City
+from damla.cities.names import localize_city_name
 from damla.core.errors import NotFoundError
 from damla.core.languages import Language
 from damla.core.pagination import KeysetQuery, Page, PageParams
@@ -68,4 +69,6 @@ def get_platform_total(session: Session, dimension: PlatformDimension, key: str)
 
 
 def get_group_name(total: PlatformTotal, language: Language) -> str:
-    return total.city_name or translate(language, f"library:categories.{total.key}")
+    if total.city_name:
+        return localize_city_name(total.city_name, language)
+    return translate(language, f"library:categories.{total.key}")

@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field
 
+from damla.cities.schemas import CityName
 from damla.core.schemas import MAX_YEAR, MIN_YEAR, ApiModel, SingleLineText
 from damla.data_library.models import PlatformDimension
 from damla.organisations.schemas import WebsiteUrl
@@ -44,7 +45,7 @@ class FiguresResponse(ApiModel):
 class PlatformTotalResponse(ApiModel):
     dimension: PlatformDimension
     key: str = Field(description="A city id or a category.")
-    city_name: str | None
+    city_name: CityName | None
     volunteer_count: int
     hours: Decimal
     computed_at: datetime

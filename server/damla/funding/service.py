@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from damla.core.errors import FieldReason, InvalidFieldError, NotFoundError, require_field
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.core.search import build_search_vector
 from damla.funding.models import Grant, GrantStatus, TrackedGrant
 from damla.funding.queries import build_is_visible_condition
@@ -41,6 +41,7 @@ def get_visible_grant(session: Session, organisation_id: UUID, grant_id: UUID) -
 def create_grant(session: Session, owner_id: UUID | None, body: GrantCreate) -> Grant:
     is_own_grant = Grant.organisation_id == owner_id
     if existing := find_previously_created(session, Grant, body.id, is_own_grant):
+        validate_same_values(existing, body.model_dump())
         return existing
     grant = Grant(id=body.id or uuid4(), organisation_id=owner_id)
     _assign_fields(grant, body)

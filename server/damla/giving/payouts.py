@@ -7,7 +7,7 @@ from sqlalchemy import and_, func, select, update
 from sqlalchemy.orm import Session
 
 from damla.core.errors import ForbiddenError, NotFoundError
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.giving.brands import lock_brand
 from damla.giving.errors import PayoutAlreadyReceivedError, PayoutAmountMismatchError
 from damla.giving.manage_queries import build_is_party_condition
@@ -44,6 +44,7 @@ def get_payout(session: Session, organisation: Organisation, payout_id: UUID) ->
 def create_payout(session: Session, brand: Brand, body: PayoutCreate, now: datetime) -> Payout:
     """Assign the unpaid ledger entries up to `body.last_entry_id` to a new payout."""
     if payout := find_previously_created(session, Payout, body.id, Payout.brand_id == brand.id):
+        validate_same_values(payout, body.model_dump(exclude={"last_entry_id"}))
         return payout
     lock_brand(session, brand)
     is_included = and_(

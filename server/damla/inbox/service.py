@@ -19,7 +19,8 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.blood.alerts.message import build_alert_notification
-from damla.blood.alerts.recipients import IS_OWN_CITY, build_is_alerted_condition
+from damla.blood.alerts.models import Relocation
+from damla.blood.alerts.recipients import ALERT_ID, ALERTED_AT, IS_OWN_CITY, select_alerts
 from damla.blood.models import BloodRequest
 from damla.cities.models import City
 from damla.core.pagination import AnyRow, KeysetQuery, Page, PageParams
@@ -37,19 +38,20 @@ _ENTRIES = union_all(
     select(Notification.id, Notification.created_at, true().label("has_priority")).where(
         Notification.user_id == _USER_ID
     ),
-    select(BloodRequest.id, BloodRequest.created_at, func.coalesce(IS_OWN_CITY, false()))
-    .join_from(BloodRequest, User, build_is_alerted_condition(_NOW))
-    .where(User.id == _USER_ID),
+    select_alerts(_NOW, ALERT_ID, ALERTED_AT, func.coalesce(IS_OWN_CITY, false())).where(
+        User.id == _USER_ID
+    ),
 ).subquery()
 _IS_UNREAD = _ENTRIES.c.created_at > bindparam("read_at")
 
 _SELECT_ITEMS = (
-    select(Notification, BloodRequest, City, _IS_UNREAD.label("is_unread"))
+    select(Notification, BloodRequest, City, Relocation, _IS_UNREAD.label("is_unread"))
     .select_from(_ENTRIES)
     .outerjoin(
         Notification, and_(Notification.id == _ENTRIES.c.id, Notification.user_id == _USER_ID)
     )
-    .outerjoin(BloodRequest, BloodRequest.id == _ENTRIES.c.id)
+    .outerjoin(Relocation, Relocation.id == _ENTRIES.c.id)
+    .outerjoin(BloodRequest, BloodRequest.id == func.coalesce(Relocation.request_id, _ENTRIES.c.id))
     .outerjoin(City, City.id == BloodRequest.city_id)
 )
 _INBOX_QUERY = KeysetQuery(_SELECT_ITEMS, _ENTRIES.c.created_at, _ENTRIES.c.id, descending=True)
@@ -96,6 +98,6 @@ def _convert_row(row: AnyRow) -> InboxItem:
     notification = (
         NotificationResponse.model_validate(row.Notification)
         if row.Notification
-        else build_alert_notification(row.BloodRequest, row.City)
+        else build_alert_notification(row.BloodRequest, row.City, row.Relocation)
     )
     return InboxItem(**dict(notification), is_read=not row.is_unread)

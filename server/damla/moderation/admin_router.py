@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from damla.accounts import users
+from damla.accounts import suspensions, users
 from damla.accounts.dependencies import require_admin
 from damla.blood.responses import withdraw_open_responses
 from damla.blood.service import remove_open_requests
@@ -53,7 +53,7 @@ def list_users(
 @router.put("/users/{user_id}/suspension", status_code=204, tags=["users"])
 def suspend_user(user_id: UUID, session: SessionDep, now: NowDep) -> None:
     """Sign the user out, refuse their sign-ins, and remove their open blood requests."""
-    users.suspend_user(session, users.get_user(session, user_id), now)
+    suspensions.suspend_user(session, users.get_user(session, user_id), now)
     remove_open_requests(session, user_id, now)
     withdraw_open_responses(session, user_id, now)
     update_score_visibility(session, user_id)

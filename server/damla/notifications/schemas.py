@@ -11,6 +11,7 @@ from damla.notifications.types import NotificationItemType, NotificationType, ge
 class BloodAlertDetails(ApiModel):
     city: str
     city_name: str
+    localized_city_names: dict[str, str] = Field(description="By language, where not `cityName`")
     time_zone: str
     needed_by: datetime
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, HttpUrl, PlainSerializer
 
 from damla.accounts.schemas import EmailAddress
-from damla.cities.schemas import CityId
+from damla.cities.schemas import CityId, CityName
 from damla.core.schemas import ApiModel, MultilineText, Omittable, SingleLineText
 from damla.organisations.models import MemberRole, OrganisationType
 
@@ -46,7 +46,7 @@ class OrganisationResponse(OrganisationSummary):
     description: str
     website_url: str | None
     city: str
-    city_name: str
+    city_name: CityName
     created_at: datetime
 
 

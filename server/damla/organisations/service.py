@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.cities.service import get_city
 from damla.core.errors import NotFoundError
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
 from damla.organisations.errors import OrganisationNameLockedError, OrganisationTypeLockedError
@@ -37,13 +37,13 @@ def register_organisation(
     session: Session, user: User, body: OrganisationCreate, now: datetime
 ) -> Membership:
     """Create an unverified organisation, and return the membership that makes `user` its owner."""
+    values = body.model_dump() | {"city": get_city(session, body.city)}
     is_member = build_is_member_condition(user.id, Organisation.id)
     if existing := find_previously_created(session, Organisation, body.id, is_member):
+        validate_same_values(existing, values)
         return session.get_one(Membership, (existing.id, user.id))
 
-    organisation = Organisation(
-        **body.model_dump(exclude={"city"}), city=get_city(session, body.city), created_at=now
-    )
+    organisation = Organisation(**values, created_at=now)
     membership = Membership(
         organisation=organisation, user=user, role=MemberRole.OWNER, created_at=now
     )

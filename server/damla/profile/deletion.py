@@ -2,12 +2,14 @@ from datetime import datetime
 from uuid import UUID
 
 from psycopg.errors import DeadlockDetected, LockNotAvailable
+from pydantic import SecretStr
 from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from damla.accounts import personal_data as accounts
 from damla.accounts.models import User
+from damla.accounts.suspensions import retain_suspension
 from damla.blood import personal_data as blood
 from damla.blood.alerts import personal_data as alerts
 from damla.certificates import personal_data as certificates
@@ -33,7 +35,7 @@ ERASURE_STEPS = [
 ]
 
 
-def delete_account(session: Session, user_id: UUID, now: datetime) -> None:
+def delete_account(session: Session, user_id: UUID, secret_key: SecretStr, now: datetime) -> None:
     """Erase the user in one transaction. A restart rolls back the caller's uncommitted changes.
 
     Other requests lock a listing, event or blood request first and its users second. The deletion
@@ -41,7 +43,7 @@ def delete_account(session: Session, user_id: UUID, now: datetime) -> None:
     """
     for attempt in range(1, MAX_ATTEMPTS + 1):
         try:
-            _erase_user(session, user_id, now)
+            _erase_user(session, user_id, secret_key, now)
             return
         except OperationalError as error:
             is_lock_conflict = isinstance(error.orig, LockNotAvailable | DeadlockDetected)
@@ -50,10 +52,13 @@ def delete_account(session: Session, user_id: UUID, now: datetime) -> None:
             session.rollback()
 
 
-def _erase_user(session: Session, user_id: UUID, now: datetime) -> None:
+def _erase_user(session: Session, user_id: UUID, secret_key: SecretStr, now: datetime) -> None:
     # FOR UPDATE blocks every insert that refers to the user, so no step can miss a new row.
-    if session.scalar(select(User.id).filter_by(id=user_id).with_for_update()) is None:
+    user = session.get(User, user_id, with_for_update=True, populate_existing=True)
+    if user is None:
         return
+    if user.suspended_at:
+        retain_suspension(session, user, secret_key, now)
     session.execute(select(func.set_config("lock_timeout", LOCK_TIMEOUT, True)))
     for erase_personal_data in ERASURE_STEPS:
         erase_personal_data(session, user_id, now)

@@ -4,7 +4,7 @@ from damla.accounts.cookies import delete_session_cookie
 from damla.accounts.dependencies import CurrentUserDep, UserSessionDep, enforce_rendering_limit
 from damla.accounts.sessions import move_push_token
 from damla.blood.alerts.preferences import prevent_alert_replay
-from damla.core.dependencies import NowDep, SessionDep
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.downloads import build_download_headers
 from damla.profile.deletion import delete_account
 from damla.profile.export import PersonalDataExport, export_account
@@ -34,9 +34,15 @@ def update_me(
 
 
 @router.delete("", status_code=204)
-def delete_me(user: CurrentUserDep, response: Response, session: SessionDep, now: NowDep) -> None:
+def delete_me(
+    user: CurrentUserDep,
+    response: Response,
+    session: SessionDep,
+    settings: SettingsDep,
+    now: NowDep,
+) -> None:
     """Erase the account. Its certificates verify as revoked, and its donations stay anonymous."""
-    delete_account(session, user.id, now)
+    delete_account(session, user.id, settings.secret_key, now)
     delete_session_cookie(response)
 
 

@@ -38,6 +38,10 @@ class Proposal(Base):
         order_by="Citation.number", cascade="all, delete-orphan", passive_deletes=True
     )
 
+    @property
+    def title(self) -> str:
+        return self.get_content().title
+
     def get_content(self) -> ProposalContent:
         return ProposalContent.model_validate(self.content_json | {"grant_id": self.grant_id})
 

@@ -5,7 +5,7 @@ from babel.numbers import get_territory_currencies
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
-from damla.core.idempotency import find_previously_created
+from damla.core.idempotency import find_previously_created, validate_same_values
 from damla.funding.service import find_visible_grant, get_visible_grant, start_drafting
 from damla.organisations.members import publish_change_to_members
 from damla.organisations.models import Organisation
@@ -22,6 +22,7 @@ def create_proposal(
 ) -> Proposal:
     is_own_proposal = Proposal.organisation_id == organisation.id
     if existing := find_previously_created(session, Proposal, body.id, is_own_proposal):
+        validate_same_values(existing, body.model_dump())
         return existing
     currency = _get_local_currency(organisation)
     if body.grant_id:

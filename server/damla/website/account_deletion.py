@@ -79,7 +79,7 @@ def confirm_deletion(
     code_request.used_at = now
     user_id = session.scalar(select(User.id).filter_by(email=email))
     if user_id:
-        delete_account(session, user_id, now)
+        delete_account(session, user_id, settings.secret_key, now)
     return render_page(request, "deletion_result", is_deleted=user_id is not None)
 
 

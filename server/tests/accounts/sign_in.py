@@ -1,8 +1,11 @@
-"""The steps of signing in by e-mail, as a client performs them."""
+"""The steps of signing in, as a client performs them."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from uuid import uuid4
 
+from damla.core.tokens import hash_token
+from dev.fakes.oauth import SAMPLE_IDENTITY
 from tests.accounts.factories import build_bearer_headers
 
 EMAIL = "deniz@example.org"
@@ -45,3 +48,23 @@ def verify_code(http_client, code, email=EMAIL):
 def get_signed_in_user(http_client, sign_in_response):
     headers = build_bearer_headers(sign_in_response.json()["sessionToken"])
     return http_client.get("/me", headers=headers).json()
+
+
+def issue_id_token(provider, **claims):
+    id_token = uuid4().hex
+    identity = replace(SAMPLE_IDENTITY, token_digest=hash_token(id_token), **claims)
+    provider.identities[id_token] = identity
+    return id_token
+
+
+def sign_in_with_google(client, id_token):
+    return client.post("/auth/oauth", json={"provider": "google", "idToken": id_token})
+
+
+def build_apple_body(client, gateways):
+    return {
+        "provider": "apple",
+        "idToken": issue_id_token(gateways.apple, name=None),
+        "nonce": client.post("/auth/nonce").json()["nonce"],
+        "authorizationCode": "code",
+    }

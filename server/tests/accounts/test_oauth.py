@@ -1,36 +1,19 @@
 from dataclasses import replace
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from damla.accounts.models import OAuthAccount, User
-from damla.core.tokens import hash_token
 from dev.fakes.oauth import SAMPLE_IDENTITY
 from tests.accounts.factories import create_user
-from tests.accounts.sign_in import get_signed_in_user
+from tests.accounts.sign_in import (
+    build_apple_body,
+    get_signed_in_user,
+    issue_id_token,
+    sign_in_with_google,
+)
 from tests.concurrency import run_concurrently
 from tests.responses import count_status_codes, get_error, get_field_errors
-
-
-def issue_id_token(provider, **claims):
-    id_token = uuid4().hex
-    identity = replace(SAMPLE_IDENTITY, token_digest=hash_token(id_token), **claims)
-    provider.identities[id_token] = identity
-    return id_token
-
-
-def sign_in_with_google(client, id_token):
-    return client.post("/auth/oauth", json={"provider": "google", "idToken": id_token})
-
-
-def build_apple_body(client, gateways):
-    return {
-        "provider": "apple",
-        "idToken": issue_id_token(gateways.apple, name=None),
-        "nonce": client.post("/auth/nonce").json()["nonce"],
-        "authorizationCode": "code",
-    }
 
 
 def test_first_sign_in_creates_account_with_provider_name(client, gateways):

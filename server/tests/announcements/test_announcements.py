@@ -108,6 +108,14 @@ def test_retry_notifies_once(session, registration, post_announcement):
     assert notified_ids == [registration.user_id]
 
 
+def test_corrected_retry_is_not_reported_as_sent(registration, post_announcement):
+    announcement_id = post_announcement().json()["id"]
+
+    response = post_announcement(id=announcement_id, body="We meet at 10:00 instead.")
+
+    assert get_error(response) == (409, "already_created")
+
+
 def test_announcement_over_daily_limit_is_refused(post_announcement):
     exhaust_daily_limit(post_announcement)
 

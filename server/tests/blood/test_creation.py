@@ -133,6 +133,18 @@ def test_retry_of_the_third_request_succeeds_despite_the_limit(publish_request):
     assert publish_request(id=request_id).json()["id"] == request_id
 
 
+@pytest.mark.parametrize("status", [BloodRequestStatus.OPEN, BloodRequestStatus.CANCELLED])
+def test_corrected_retry_returns_the_stored_request_unchanged(
+    session, publish_request, creator, status
+):
+    stored = create_blood_request(session, creator, status=status)
+
+    body = publish_request(id=str(stored.id), bloodType="B-", units=7).json()
+
+    assert (body["bloodType"], body["units"], body["status"]) == ("A+", 3, status)
+    assert count_requests(session) == 1
+
+
 def test_id_of_another_users_request_is_refused(session, publish_request):
     other_request = create_blood_request(session)
 

@@ -35,6 +35,7 @@ def test_every_form_of_the_letter_i_gives_the_same_results(client, query):
         ("برلین", "berlin-de"),
         ("تهران", "tehran-ir"),
         ("Москва", "moscow-ru"),
+        ("Инегёль", "inegol-tr"),
         ("München", "munich-de"),
         ("Bakı", "baku-az"),
         ("Kocaeli", "izmit-tr"),

@@ -51,6 +51,14 @@ def test_retried_creation_adds_one_community(manager, collection_path):
     assert manager.get(collection_path).json()["items"] * 2 == responses
 
 
+def test_corrected_retry_is_not_reported_as_saved(manager, collection_path):
+    community_id = manager.post(collection_path, json={"name": "Drivers"}).json()["id"]
+
+    response = manager.post(collection_path, json={"id": community_id, "name": "Divers"})
+
+    assert get_error(response) == (409, "already_created")
+
+
 def test_blank_name_is_refused(manager, collection_path):
     response = manager.post(collection_path, json={"name": "  "})
 

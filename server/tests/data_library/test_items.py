@@ -101,6 +101,22 @@ def test_retried_upload_stores_one_file(gateways, ngo):
     assert len(gateways.storage.files) == 1
 
 
+def test_retry_with_another_file_is_not_reported_as_saved(ngo):
+    item_id = upload_file(ngo, "draft.csv").json()["id"]
+
+    assert get_error(upload_file(ngo, "final.csv", id=item_id)) == (409, "already_created")
+
+
+@pytest.mark.parametrize(
+    ("url", "expected"),
+    [("https://example.org", (201, None)), ("https://example.org/new", (409, "already_created"))],
+)
+def test_retried_link_succeeds_only_with_the_same_url(ngo, url, expected):
+    item_id = send_link(ngo, url="https://example.org").json()["id"]
+
+    assert get_error(send_link(ngo, id=item_id, url=url)) == expected
+
+
 def test_deleting_an_item_deletes_its_file(gateways, ngo):
     item = upload_file(ngo).json()
 

@@ -8,7 +8,7 @@ from tests.events.factories import create_event
 from tests.funding.factories import GRANT_BODY, create_grant, track_grant
 from tests.giving.factories import Actor, create_ngo
 from tests.listings.factories import create_listing
-from tests.responses import get_field_errors
+from tests.responses import get_error, get_field_errors
 from tests.statements import capture_statements
 
 
@@ -88,6 +88,15 @@ def test_retried_creation_adds_one_grant(ngo):
         ngo.send_request("POST", "/grants", json=body).raise_for_status()
 
     assert ngo.list_values("/grants", "status") == ["saved"]
+
+
+def test_corrected_retry_is_not_reported_as_saved(ngo):
+    body = GRANT_BODY | {"id": str(uuid4())}
+    ngo.send_request("POST", "/grants", json=body)
+
+    response = ngo.send_request("POST", "/grants", json=body | {"deadline": "2040-01-01"})
+
+    assert get_error(response) == (409, "already_created")
 
 
 def test_each_organisation_has_its_own_status(client, session, ngo):

@@ -103,6 +103,14 @@ def test_retry_with_same_id_returns_same_payout(brand, balance):
     assert [response.json()["id"] for response in responses] == [payout_id] * 2
 
 
+def test_corrected_retry_is_not_reported_as_saved(brand, balance):
+    payout_id = brand.send_payout(balance).json()["id"]
+
+    response = brand.send_payout(balance, id=payout_id, bankReference="EFT-2")
+
+    assert get_error(response) == (409, "already_created")
+
+
 def test_concurrent_payouts_pay_balance_once(live_server, brand, balance):
     brand.client = live_server
 

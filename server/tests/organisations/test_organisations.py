@@ -38,6 +38,14 @@ def test_retried_registration_creates_one_organisation(session, register_organis
     assert session.query(Organisation).count() == 1
 
 
+def test_corrected_retry_is_not_reported_as_saved(register_organisation):
+    organisation_id = register_organisation().json()["id"]
+
+    response = register_organisation(id=organisation_id, city="van-tr")
+
+    assert get_error(response) == (409, "already_created")
+
+
 def test_registering_with_id_of_another_organisation_is_refused(
     register_organisation, organisation
 ):

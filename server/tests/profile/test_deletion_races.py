@@ -66,11 +66,11 @@ def test_deletion_yields_to_a_completion_that_locked_the_listing(
     ("method", "path"), [("POST", "/listings/{}/applications"), ("PATCH", "/me")]
 )
 def test_own_request_during_deletion_is_unauthenticated(
-    session, clock, start_blocked_request, method, path
+    session, settings, clock, start_blocked_request, method, path
 ):
     user, listing = create_user(session), create_listing(session)
     headers = get_auth_headers(session, user)
-    delete_account(session, user.id, clock.get_now())
+    delete_account(session, user.id, settings.secret_key, clock.get_now())
     request = start_blocked_request(method, path.format(listing.id), headers=headers, json={})
 
     session.commit()

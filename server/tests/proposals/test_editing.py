@@ -33,6 +33,15 @@ def test_save_over_a_newer_version_is_refused(editor):
     assert editor.fetch_json("")["content"]["summary"] == "First"
 
 
+@pytest.mark.parametrize(
+    ("title", "expected"), [("Shore guardians", (201, None)), ("Shores", (409, "already_created"))]
+)
+def test_retried_creation_succeeds_only_with_the_same_title(ngo, editor, title, expected):
+    body = {"id": editor.proposal["id"], "title": title, "language": "en"}
+
+    assert get_error(ngo.send_request("POST", "/proposals", json=body)) == expected
+
+
 def test_repeated_save_succeeds_without_a_new_version(editor):
     versions = [editor.send_changes(summary="First").json()["version"] for _ in range(2)]
 

@@ -7,7 +7,6 @@ from damla.blood.alerts.mail import build_alert_mail
 from damla.blood.alerts.message import build_alert_notification
 from damla.blood.alerts.models import AlertDelivery
 from damla.blood.alerts.recipients import select_recipient_ids
-from damla.blood.models import BloodRequest
 from damla.core.jobs import JobContext
 from damla.gateways.errors import GatewayUnavailableError
 
@@ -16,10 +15,11 @@ MAIL_BATCH_SIZE = 50
 
 
 def push_alert(
-    context: JobContext, request: BloodRequest, city_condition: ColumnElement[bool]
+    context: JobContext, delivery: AlertDelivery, city_condition: ColumnElement[bool]
 ) -> None:
     """Stream the recipients' ids, so that the first batch is sent before the last is selected."""
-    notification = build_alert_notification(request, request.city)
+    request = delivery.request
+    notification = build_alert_notification(request, request.city, delivery.relocation)
     statement = select_recipient_ids(request, context.now).where(city_condition)
     user_ids = context.session.connection().scalars(
         statement.execution_options(yield_per=PUSH_BATCH_SIZE)

@@ -24,7 +24,7 @@ def build_alert_mail(
     heading = t(
         "alerts:mail.heading",
         bloodType=format_blood_type(request.blood_type, language),
-        city=city.name,
+        city=city.get_name(language),
     )
     content = MailContent(
         subject=heading,

@@ -32,7 +32,11 @@ def unsubscribe_url(client, session, gateways, subscriber):
 
 @pytest.mark.parametrize(
     ("locale", "expected_subject"),
-    [(Language.EN, "O− blood needed in "), (Language.TR, "0− kan aranıyor")],
+    [
+        (Language.EN, "O− blood needed in "),
+        (Language.TR, "0− kan aranıyor"),
+        (Language.RU, "Стамбул"),
+    ],
 )
 def test_mail_is_in_the_donors_language(client, session, gateways, locale, expected_subject):
     create_subscriber(session, locale=locale)
