@@ -3,15 +3,15 @@ from functools import partial
 from damla.certificates.codes import build_verify_url, format_verify_code
 from damla.certificates.models import Certificate
 from damla.certificates.ornaments import draw_frame, draw_seal
+from damla.core import colors
 from damla.core.formatting import format_calendar_date, format_date_range
 from damla.core.languages import Language
-from damla.core.pdf import colors
-from damla.core.pdf.document import A4_LANDSCAPE, Box, PdfDocument, TextStyle
-from damla.core.pdf.graphics import draw_logo, draw_qr_code
+from damla.core.pdf.document import A4_LANDSCAPE, PdfDocument, TextStyle
+from damla.core.pdf.elements import Box
+from damla.core.pdf.graphics import draw_logo, draw_qr_code, draw_wordmark
 from damla.core.settings import Settings
 from damla.core.translations import translate
 
-WORDMARK_STYLE = TextStyle(18, is_bold=True)
 HEADING_STYLE = TextStyle(23, colors.BRAND_TEXT, align="center")
 HOLDER_STYLE = TextStyle(46, colors.BRAND_DARK, is_bold=True, align="center")
 BODY_STYLE = TextStyle(14, colors.SECONDARY_TEXT, align="center")
@@ -28,17 +28,17 @@ def render_certificate(certificate: Certificate, language: Language, settings: S
     document.add_page()
     draw_frame(document)
     draw_logo(document, Box(130.5, 25, 12, 12))
-    document.draw_text("Damla", Box(143.5, 26, 30, 11), WORDMARK_STYLE)
+    draw_wordmark(document, Box(143.5, 26, 30, 11), 18, colors.TEXT)
     document.draw_text(heading, _center_box(45, 170, 14), HEADING_STYLE)
     _draw_statement(document, certificate)
     _draw_issuer(document, certificate)
-    draw_seal(document, (document.w / 2, 165))
+    draw_seal(document, (A4_LANDSCAPE.width / 2, 165))
     _draw_verification(document, certificate, settings)
     return document.to_bytes()
 
 
 def _center_box(y: float, width: float, height: float) -> Box:
-    return Box((A4_LANDSCAPE[0] - width) / 2, y, width, height)
+    return Box((A4_LANDSCAPE.width - width) / 2, y, width, height)
 
 
 def _draw_statement(document: PdfDocument, certificate: Certificate) -> None:

@@ -1,17 +1,20 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, enforce_rendering_limit
 from damla.certificates.dependencies import HeldCertificateDep, IssuedCertificateDep
 from damla.certificates.files import load_certificate_pdf
 from damla.certificates.models import Certificate
 from damla.certificates.queries import list_valid_certificates
+from damla.certificates.record_pdf import render_volunteer_record
 from damla.core.dependencies import GatewaysDep, NowDep, SessionDep, SettingsDep
 from damla.core.downloads import PdfResponse, build_pdf_response
 from damla.core.languages import Language
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 
-router = APIRouter(default_response_class=PdfResponse)
+router = APIRouter(
+    default_response_class=PdfResponse, dependencies=[Depends(enforce_rendering_limit)]
+)
 
 
 @router.get("/certificates/{certificate_id}/pdf")
@@ -46,9 +49,6 @@ def download_volunteer_record(
     language: Language | None = None,
 ) -> PdfResponse:
     """The caller's valid certificates and total hours. `language` defaults to the caller's."""
-    # Imported on first use, because fpdf adds 25 MB to an API worker.
-    from damla.certificates.record_pdf import render_volunteer_record
-
     certificates = list_valid_certificates(session, user.id)
     content = render_volunteer_record(user, certificates, language or user.locale, settings, now)
     return build_pdf_response(content, "damla-volunteer-record.pdf")

@@ -1,6 +1,7 @@
 from contextlib import suppress
 from uuid import UUID
 
+from damla.certificates.certificate_pdf import render_certificate
 from damla.certificates.errors import CertificateRevokedError
 from damla.certificates.models import Certificate
 from damla.core.languages import Language
@@ -21,7 +22,4 @@ def load_certificate_pdf(
     if certificate.rendered_at and language is certificate.language:
         with suppress(FileNotFoundError):
             return storage.read(build_pdf_key(certificate.id))
-    # Imported on first use, because fpdf adds 25 MB to an API worker.
-    from damla.certificates.certificate_pdf import render_certificate
-
     return render_certificate(certificate, language, settings)

@@ -1,82 +1,102 @@
 """The frame and the seal of a certificate."""
 
+from functools import cache
 from math import cos, pi, sin, tau
 
-from damla.core.pdf import colors
-from damla.core.pdf.document import Box, PdfDocument
+from damla.core import colors
+from damla.core.pdf.document import A4_LANDSCAPE, PdfDocument
+from damla.core.pdf.elements import Box, Point, Polygon, Polyline
 from damla.core.pdf.graphics import draw_logo
 
+PAGE = A4_LANDSCAPE
 FRAME_WIDTH = 9
+# The centre lines of the frame's sides.
+FRAME_COLUMNS = (FRAME_WIDTH / 2, PAGE.width - FRAME_WIDTH / 2)
+FRAME_ROWS = (FRAME_WIDTH / 2, PAGE.height - FRAME_WIDTH / 2)
+RULE_INSET = 12
 WAVE_LENGTH = 18
 WAVE_AMPLITUDE = 2.6
-STRAND_COUNT = 4
+STRAND_PHASES = (0, pi / 2, pi, 3 * pi / 2)
 POINTS_PER_WAVE = 16
-SEAL_RADIUS = 15
+# On a wavy arc, in millimetres.
+MAX_POINT_SPACING = 0.8
+FULL_CIRCLE = (0, tau)
 
-Point = tuple[float, float]
+AngleRange = tuple[float, float]
 
 
 def draw_frame(document: PdfDocument) -> None:
     """Draw a guilloché border around a white sheet with a gold rule."""
-    document.fill_box(_inset_page(document, 0), colors.BRAND_DARK)
-    _draw_border_waves(document)
-    document.fill_box(_inset_page(document, FRAME_WIDTH), colors.WHITE)
-
-    rule = _inset_page(document, FRAME_WIDTH + 3)
-    with document.rect_clip(rule.x, rule.y, rule.width, rule.height):
-        for center in ((rule.x, rule.y), (rule.x + rule.width, rule.y)):
-            for radius in (16, 30, 44):
-                _draw_rosette(document, center, radius, 5.5, colors.BRAND_TINT)
-    with document.local_context(draw_color=colors.GOLD, line_width=0.45):
-        document.rect(rule.x, rule.y, rule.width, rule.height)
+    document.fill_box(PAGE, colors.BRAND_DARK)
+    rule_corners = _list_inset_corners(RULE_INSET)
+    document.add_elements(
+        *_build_border_waves(),
+        Polygon(_list_inset_corners(FRAME_WIDTH), colors.WHITE),
+        *_build_corner_rosettes(),
+        Polyline([*rule_corners, rule_corners[0]], colors.GOLD, width=0.45),
+    )
+    for x in FRAME_COLUMNS:
+        for y in FRAME_ROWS:
+            document.fill_box(_build_square((x, y), FRAME_WIDTH), colors.BRAND_DARK)
+            draw_logo(document, _build_square((x, y), 5), colors.GOLD, colors.BRAND_DARK)
 
 
 def draw_seal(document: PdfDocument, center: Point) -> None:
     x, y = center
-    document.set_fill_color(colors.BRAND)
     ribbon = ((1, 8), (10, 4), (17, 20), (11.2, 19), (8, 24))
-    for side in (-1, 1):
-        document.polygon([(x + side * dx, y + dy) for dx, dy in ribbon], style="F")
-
-    document.set_fill_color(colors.GOLD)
-    document.polygon(_compute_wavy_circle(center, SEAL_RADIUS, 0.55, wave_count=28), style="F")
-    _draw_rosette(document, center, 11.7, 1.3, colors.GOLD_DARK)
-    document.set_fill_color(colors.WHITE)
-    document.circle(x, y, 9.4, "F")
-    draw_logo(document, Box(x - 6.5, y - 7, 13, 13))
-
-
-def _inset_page(document: PdfDocument, inset: float) -> Box:
-    return Box(inset, inset, document.w - 2 * inset, document.h - 2 * inset)
+    document.add_elements(
+        *(
+            Polygon([(x + side * dx, y + dy) for dx, dy in ribbon], colors.BRAND)
+            for side in (-1, 1)
+        ),
+        Polygon(_compute_wavy_arc(center, radius=15, amplitude=0.55, wave_count=28), colors.GOLD),
+        *_build_rosette(center, radius=11.7, amplitude=1.3, color=colors.GOLD_DARK),
+        Polygon(_compute_wavy_arc(center, radius=9.4, amplitude=0, wave_count=0), colors.WHITE),
+    )
+    draw_logo(document, _build_square((x, y - 0.5), 13))
 
 
-def _draw_border_waves(document: PdfDocument) -> None:
-    middle = FRAME_WIDTH / 2
-    columns, rows = (middle, document.w - middle), (middle, document.h - middle)
-    with document.local_context(draw_color=colors.BRAND, line_width=0.25):
-        for phase in _list_strand_phases():
-            for y in rows:
-                document.polyline([(x, y + dy) for x, dy in _compute_wave(document.w, phase)])
-            for x in columns:
-                document.polyline([(x + dx, y) for y, dx in _compute_wave(document.h, phase)])
-    for x in columns:
-        for y in rows:
-            corner = Box(x - middle, y - middle, FRAME_WIDTH, FRAME_WIDTH)
-            document.fill_box(corner, colors.BRAND_DARK)
-            draw_logo(document, Box(x - 2.5, y - 2.5, 5, 5), colors.GOLD, colors.BRAND_DARK)
+def _list_inset_corners(inset: float) -> list[Point]:
+    right, bottom = PAGE.width - inset, PAGE.height - inset
+    return [(inset, inset), (right, inset), (right, bottom), (inset, bottom)]
 
 
-def _draw_rosette(
-    document: PdfDocument, center: Point, radius: float, amplitude: float, color: str
-) -> None:
+def _build_square(center: Point, side_length: float) -> Box:
+    return Box(center[0] - side_length / 2, center[1] - side_length / 2, side_length, side_length)
+
+
+@cache
+def _build_border_waves() -> list[Polyline]:
+    strands = []
+    for phase in STRAND_PHASES:
+        for y in FRAME_ROWS:
+            strands.append([(x, y + dy) for x, dy in _compute_wave(PAGE.width, phase)])
+        for x in FRAME_COLUMNS:
+            strands.append([(x + dx, y) for y, dx in _compute_wave(PAGE.height, phase)])
+    return [Polyline(points, colors.BRAND, width=0.25) for points in strands]
+
+
+@cache
+def _build_corner_rosettes() -> list[Polyline]:
+    top_left, top_right, *_ = _list_inset_corners(RULE_INSET)
+    angles_by_corner = {top_left: (0, pi / 2), top_right: (pi / 2, pi)}
+    return [
+        strand
+        for corner, angles in angles_by_corner.items()
+        for radius in (16, 30, 44)
+        for strand in _build_rosette(corner, radius, 5.5, colors.BRAND_TINT, angles)
+    ]
+
+
+def _build_rosette(
+    center: Point, radius: float, amplitude: float, color: str, angles: AngleRange = FULL_CIRCLE
+) -> list[Polyline]:
     wave_count = round(radius / amplitude * pi / 2)
-    with document.local_context(draw_color=color, line_width=amplitude / 14):
-        for phase in _list_strand_phases():
-            document.polygon(_compute_wavy_circle(center, radius, amplitude, wave_count, phase))
-
-
-def _list_strand_phases() -> list[float]:
-    return [tau * index / STRAND_COUNT for index in range(STRAND_COUNT)]
+    strands = (
+        _compute_wavy_arc(center, radius, amplitude, wave_count, phase, angles)
+        for phase in STRAND_PHASES
+    )
+    return [Polyline(points, color, width=amplitude / 14) for points in strands]
 
 
 def _compute_wave(length: float, phase: float) -> list[Point]:
@@ -88,13 +108,21 @@ def _compute_wave(length: float, phase: float) -> list[Point]:
     ]
 
 
-def _compute_wavy_circle(
-    center: Point, radius: float, amplitude: float, wave_count: int, phase: float = 0
+def _compute_wavy_arc(
+    center: Point,
+    radius: float,
+    amplitude: float,
+    wave_count: int,
+    phase: float = 0,
+    angles: AngleRange = FULL_CIRCLE,
 ) -> list[Point]:
-    step_count = wave_count * POINTS_PER_WAVE * 2
+    """`wave_count` is that of the full circle."""
+    start_angle, end_angle = angles
+    steps_per_circle = max(wave_count * POINTS_PER_WAVE, tau * radius / MAX_POINT_SPACING)
+    step_count = round(steps_per_circle * (end_angle - start_angle) / tau)
     points = []
-    for step in range(step_count):
-        angle = tau * step / step_count
+    for step in range(step_count + 1):
+        angle = start_angle + (end_angle - start_angle) * step / step_count
         distance = radius + amplitude * sin(wave_count * angle + phase)
         points.append((center[0] + distance * cos(angle), center[1] + distance * sin(angle)))
     return points

@@ -7,23 +7,24 @@ from functools import partial
 from damla.accounts.models import User
 from damla.certificates.codes import build_verify_url, format_verify_code
 from damla.certificates.models import Certificate
+from damla.core import colors
 from damla.core.formatting import format_calendar_date, format_date_range, format_number
 from damla.core.languages import Language
-from damla.core.pdf import colors
-from damla.core.pdf.document import A4_PORTRAIT, Box, PdfDocument, TextStyle
-from damla.core.pdf.graphics import draw_logo
+from damla.core.pdf.document import A4_PORTRAIT, PdfDocument, TextStyle
+from damla.core.pdf.elements import Box
+from damla.core.pdf.graphics import draw_logo, draw_wordmark
 from damla.core.settings import Settings
 from damla.core.translations import translate
 
 MARGIN = 16
-CONTENT_WIDTH = A4_PORTRAIT[0] - 2 * MARGIN
+CONTENT_WIDTH = A4_PORTRAIT.width - 2 * MARGIN
 FIRST_TABLE_TOP = 94
 TABLE_HEADER_HEIGHT = 9
 ROW_HEIGHT = 17
 FIRST_PAGE_ROW_COUNT = 10
 ROWS_PER_PAGE = 14
 # The start and the width of each column.
-COLUMNS = {"date": (20, 31), "work": (56, 88), "hours": (147, 14), "code": (163, 28)}
+COLUMNS = {"date": (20, 36), "work": (59, 84), "hours": (146, 16), "code": (164, 28)}
 
 HEADER_TEXT_STYLE = TextStyle(12, colors.WHITE)
 CAPTION_STYLE = TextStyle(8.5, colors.CAPTION)
@@ -58,9 +59,9 @@ def render_volunteer_record(
 
 def _draw_header(document: PdfDocument, heading: str, user: User, now: datetime) -> None:
     date = format_calendar_date(now, user.time_zone, document.language)
-    document.fill_box(Box(0, 0, document.w, 70), colors.BRAND)
+    document.fill_box(Box(0, 0, A4_PORTRAIT.width, 70), colors.BRAND)
     draw_logo(document, Box(MARGIN - 1.5, 11, 10, 10), colors.WHITE, colors.BRAND)
-    document.draw_text("Damla", Box(25.5, 12, 40, 9), TextStyle(15, colors.WHITE, is_bold=True))
+    draw_wordmark(document, Box(25.5, 12, 40, 9), 15, colors.WHITE)
     document.draw_text(date, Box(114, 12, 80, 9), TextStyle(10, colors.WHITE, align="end"))
     document.draw_text(heading, Box(MARGIN, 29, CONTENT_WIDTH, 7), HEADER_TEXT_STYLE)
     name_style = TextStyle(27, colors.WHITE, is_bold=True)
@@ -110,8 +111,8 @@ def _draw_row(
     hours = format_number(certificate.hours, document.language)
     code = certificate.verify_code
     document.draw_text(dates, _get_cell("date", top), CELL_STYLE)
-    document.draw_text(certificate.title, _get_cell("work", top + 2, 8), STRONG_CELL_STYLE)
-    document.draw_text(certificate.issuer_name, _get_cell("work", top + 9.5, 5.5), CAPTION_STYLE)
+    document.draw_text(certificate.title, _get_cell("work", top + 1.4, 9.2), STRONG_CELL_STYLE)
+    document.draw_text(certificate.issuer_name, _get_cell("work", top + 10.2, 5), CAPTION_STYLE)
     document.draw_text(hours, _get_cell("hours", top), STRONG_CELL_STYLE)
     document.draw_text(format_verify_code(code), _get_cell("code", top), BRAND_CELL_STYLE)
     document.link_box(_get_cell("code", top), build_verify_url(settings, code))
@@ -121,7 +122,7 @@ def _draw_row(
 def _draw_footer(document: PdfDocument, page_count: int, settings: Settings) -> None:
     t = partial(translate, document.language)
     note = t("certificates:record.verifyNote", url=f"{settings.public_url}/verify")
-    page_label = t("certificates:record.page", page=document.page_no(), total=page_count)
+    page_label = t("certificates:record.page", page=len(document.pages), total=page_count)
     document.draw_text(note, Box(MARGIN, 279, 140, 8), CAPTION_STYLE)
     document.draw_text(
         page_label, Box(159, 279, 35, 8), TextStyle(8.5, colors.CAPTION, align="end")

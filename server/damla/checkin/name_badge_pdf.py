@@ -1,28 +1,23 @@
 """A4 sheets of ten name badges, 90 by 54 mm each."""
 
 from collections.abc import Sequence
-from dataclasses import replace
-from typing import cast
+from dataclasses import dataclass, replace
 
-from fpdf.enums import MethodReturnValue
-from qrcode import QRCode
-
-from damla.checkin.printing import NameBadge
+from damla.core import colors
 from damla.core.languages import Language
-from damla.core.pdf import colors
-from damla.core.pdf.document import A4_PORTRAIT, LINE_HEIGHT_RATIO, Box, PdfDocument, TextStyle
-from damla.core.pdf.fonts import make_printable
-from damla.core.pdf.graphics import draw_logo
+from damla.core.pdf.document import A4_PORTRAIT, PdfDocument, TextStyle
+from damla.core.pdf.elements import Box, Polyline
+from damla.core.pdf.graphics import draw_logo, draw_qr_code
 from damla.core.translations import translate
-from damla.events.models import Event
 
+PAGE = A4_PORTRAIT
 BADGE_WIDTH = 90
 BADGE_HEIGHT = 54
 COLUMN_COUNT = 2
 ROW_COUNT = 5
 BADGES_PER_SHEET = COLUMN_COUNT * ROW_COUNT
-MARGIN_X = (A4_PORTRAIT[0] - COLUMN_COUNT * BADGE_WIDTH) / 2
-MARGIN_Y = (A4_PORTRAIT[1] - ROW_COUNT * BADGE_HEIGHT) / 2
+MARGIN_X = (PAGE.width - COLUMN_COUNT * BADGE_WIDTH) / 2
+MARGIN_Y = (PAGE.height - ROW_COUNT * BADGE_HEIGHT) / 2
 
 # Relative to the badge's corner.
 HEADER_BOX = Box(3, 3, 84, 11)
@@ -40,68 +35,46 @@ ORGANISATION_STYLE = TextStyle(8, colors.SECONDARY_TEXT)
 ATTENDEE_STYLE = TextStyle(8, colors.BRAND_TEXT, is_bold=True, align="center")
 VOLUNTEER_STYLE = replace(ATTENDEE_STYLE, color=colors.WHITE)
 
-TextLine = tuple[str, Box, TextStyle]
+
+@dataclass(frozen=True)
+class NameBadge:
+    event_title: str
+    organisation_name: str
+    display_name: str
+    ticket_code: str
+    is_volunteer: bool
 
 
-def render_name_badges(event: Event, badges: Sequence[NameBadge], language: Language) -> bytes:
-    document = PdfDocument(event.title, language, A4_PORTRAIT)
-    # Fitting a long text takes far longer than drawing it, so the shared texts are fitted once.
-    shared_lines = [
-        *_fit_lines(event.title, TITLE_BOX, TITLE_STYLE, language),
-        *_fit_lines(event.organisation.name, ORGANISATION_BOX, ORGANISATION_STYLE, language),
-    ]
+def render_name_badges(badges: Sequence[NameBadge], language: Language) -> bytes:
+    document = PdfDocument(badges[0].event_title, language, PAGE)
     for index, badge in enumerate(badges):
         slot_index = index % BADGES_PER_SHEET
         if slot_index == 0:
             document.add_page()
             _draw_cutting_lines(document)
-        _draw_badge(document, badge, slot_index, shared_lines)
+        _draw_badge(document, badge, slot_index)
     return document.to_bytes()
 
 
-def _fit_lines(text: str, box: Box, style: TextStyle, language: Language) -> list[TextLine]:
-    """Return the lines that `draw_text` makes of `text`, each with its own box and final size."""
-    draft = PdfDocument(text, language, A4_PORTRAIT)
-    draft.add_page()
-    draft.draw_text(text, box, style)
-    lines = cast(
-        list[str],
-        draft.multi_cell(
-            box.width, text=make_printable(text), dry_run=True, output=MethodReturnValue.LINES
-        ),
-    )
-    line_height = draft.font_size * LINE_HEIGHT_RATIO
-    middle_index = (len(lines) - 1) / 2
-    fitted_style = replace(style, size=draft.font_size_pt)
-    return [
-        (line, replace(box, y=box.y + (index - middle_index) * line_height), fitted_style)
-        for index, line in enumerate(lines)
-    ]
-
-
 def _draw_cutting_lines(document: PdfDocument) -> None:
-    with document.local_context(draw_color=colors.CAPTION, line_width=0.05):
-        for column_index in range(COLUMN_COUNT + 1):
-            x = MARGIN_X + column_index * BADGE_WIDTH
-            document.line(x, 0, x, document.h)
-        for row_index in range(ROW_COUNT + 1):
-            y = MARGIN_Y + row_index * BADGE_HEIGHT
-            document.line(0, y, document.w, y)
+    columns = (MARGIN_X + index * BADGE_WIDTH for index in range(COLUMN_COUNT + 1))
+    rows = (MARGIN_Y + index * BADGE_HEIGHT for index in range(ROW_COUNT + 1))
+    document.add_elements(
+        *(Polyline([(x, 0), (x, PAGE.height)], colors.CAPTION, width=0.05) for x in columns),
+        *(Polyline([(0, y), (PAGE.width, y)], colors.CAPTION, width=0.05) for y in rows),
+    )
 
 
-def _draw_badge(
-    document: PdfDocument, badge: NameBadge, slot_index: int, shared_lines: list[TextLine]
-) -> None:
+def _draw_badge(document: PdfDocument, badge: NameBadge, slot_index: int) -> None:
     row_index, column_index = divmod(slot_index, COLUMN_COUNT)
+    x, y = MARGIN_X + column_index * BADGE_WIDTH, MARGIN_Y + row_index * BADGE_HEIGHT
 
     def offset_box(box: Box) -> Box:
-        x, y = MARGIN_X + column_index * BADGE_WIDTH, MARGIN_Y + row_index * BADGE_HEIGHT
         return replace(box, x=x + box.x, y=y + box.y)
 
     document.fill_box(offset_box(HEADER_BOX), colors.BRAND_TINT, corner_radius=3)
     draw_logo(document, offset_box(LOGO_BOX))
-    for text, box, style in shared_lines:
-        document.draw_text(text, offset_box(box), style)
+    document.draw_text(badge.event_title, offset_box(TITLE_BOX), TITLE_STYLE)
     document.draw_text(badge.display_name, offset_box(NAME_BOX), NAME_STYLE)
 
     role, role_color, role_style = (
@@ -112,12 +85,5 @@ def _draw_badge(
     document.fill_box(offset_box(ROLE_BOX), role_color, corner_radius=2.7)
     role_label = translate(document.language, f"events:export.{role}")
     document.draw_text(role_label, offset_box(ROLE_TEXT_BOX), role_style)
-    _draw_ticket_code(document, offset_box(TICKET_BOX), badge.ticket_code)
-
-
-def _draw_ticket_code(document: PdfDocument, box: Box, ticket_code: str) -> None:
-    """A bitmap with a fixed mask is several times faster than `draw_qr_code`."""
-    box = document.resolve_box(box)
-    qr_code = QRCode(border=0, mask_pattern=0)
-    qr_code.add_data(ticket_code)
-    document.image(qr_code.make_image().get_image(), box.x, box.y, box.width, box.height)
+    document.draw_text(badge.organisation_name, offset_box(ORGANISATION_BOX), ORGANISATION_STYLE)
+    draw_qr_code(document, offset_box(TICKET_BOX), badge.ticket_code)

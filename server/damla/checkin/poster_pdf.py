@@ -1,9 +1,10 @@
 """An A4 poster that carries a static check-in code."""
 
+from damla.core import colors
 from damla.core.formatting import format_date_range, format_number, format_time_of_day
 from damla.core.languages import Language
-from damla.core.pdf import colors
-from damla.core.pdf.document import A4_PORTRAIT, Box, PdfDocument, TextStyle
+from damla.core.pdf.document import A4_PORTRAIT, PdfDocument, TextStyle
+from damla.core.pdf.elements import Box
 from damla.core.pdf.graphics import draw_logo, draw_qr_code
 from damla.core.translations import translate
 from damla.events.models import Event
@@ -15,7 +16,7 @@ HEADING_STYLE = TextStyle(38, colors.WHITE, is_bold=True, align="center")
 TITLE_STYLE = TextStyle(22, is_bold=True, align="center")
 DETAIL_STYLE = TextStyle(13, colors.SECONDARY_TEXT, align="center")
 STEP_NUMBER_STYLE = TextStyle(14, colors.BRAND_TEXT, is_bold=True, align="center")
-STEP_STYLE = TextStyle(12, align="center")
+STEP_STYLE = TextStyle(12, align="center", vertical_align="top")
 
 
 def render_poster(event: Event, payload: str, language: Language) -> bytes:
@@ -50,4 +51,4 @@ def _draw_steps(document: PdfDocument) -> None:
             format_number(index + 1, document.language), number_box, STEP_NUMBER_STYLE
         )
         step = translate(document.language, f"poster:steps.{key}")
-        document.draw_text(step, Box(x + 3, 262, STEP_WIDTH - 6, 14), STEP_STYLE)
+        document.draw_text(step, Box(x + 3, 263, STEP_WIDTH - 6, 18), STEP_STYLE)

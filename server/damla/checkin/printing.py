@@ -1,6 +1,5 @@
 """The data of name badges and posters."""
 
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -11,20 +10,14 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.checkin.errors import NotRegisteredError
 from damla.checkin.models import StaticToken
+from damla.checkin.name_badge_pdf import NameBadge
 from damla.checkin.tokens import CheckinToken
 from damla.core.errors import NotFoundError
 from damla.core.schemas import ApiModel
 from damla.events.attendees import IS_REGISTERED
-from damla.events.models import Registration
+from damla.events.models import Event, Registration
 
 MAX_BADGES_PER_FILE = 500
-
-
-@dataclass(frozen=True)
-class NameBadge:
-    display_name: str
-    ticket_code: str
-    is_volunteer: bool
 
 
 class NameBadgeSelection(ApiModel):
@@ -34,7 +27,7 @@ class NameBadgeSelection(ApiModel):
 
 
 def fetch_name_badges(
-    session: Session, event_id: UUID, registration_ids: list[UUID]
+    session: Session, event: Event, registration_ids: list[UUID]
 ) -> list[NameBadge]:
     """Skip ids without a ticket, since an attendee can cancel while the badges are printing."""
     rows = session.execute(
@@ -42,14 +35,21 @@ def fetch_name_badges(
             Registration.id, User.display_name, Registration.ticket_code, Registration.is_volunteer
         )
         .join_from(Registration, User)
-        .where(Registration.event_id == event_id, Registration.id.in_(registration_ids))
+        .where(Registration.event_id == event.id, Registration.id.in_(registration_ids))
         .where(IS_REGISTERED)
     )
     badges_by_id = {
-        row.id: NameBadge(row.display_name, row.ticket_code, row.is_volunteer) for row in rows
+        row.id: NameBadge(
+            event.title,
+            event.organisation.name,
+            row.display_name,
+            row.ticket_code,
+            row.is_volunteer,
+        )
+        for row in rows
     }
     if not badges_by_id:
-        raise NotRegisteredError(f"registrationIds contains no ticket for event {event_id}")
+        raise NotRegisteredError(f"registrationIds contains no ticket for event {event.id}")
     return [badges_by_id[row_id] for row_id in registration_ids if row_id in badges_by_id]
 
 

@@ -43,14 +43,14 @@ def encode_csv(rows: Iterable[CsvRow], language: Language) -> bytes:
 
 def _format_cell(cell: CsvCell, has_decimal_comma: bool) -> str:
     match cell:
+        case str():
+            # A leading tab makes the cell text. Unlike an apostrophe, Excel does not display it.
+            return f"\t{cell}" if cell.lstrip().startswith(FORMULA_PREFIXES) else cell
         case None:
             return ""
-        case str() if cell.lstrip().startswith(FORMULA_PREFIXES):
-            # A leading tab makes the cell text. Unlike an apostrophe, Excel does not display it.
-            return f"\t{cell}"
         case Decimal():
             return f"{cell:f}".replace(".", "," if has_decimal_comma else ".")
         case datetime():
-            return f"{cell:%Y-%m-%d %H:%M}"
+            return f"{cell.date()} {cell.time().isoformat('minutes')}"
         case _:
             return str(cell)

@@ -32,10 +32,17 @@ def format_time_of_day(instant: datetime, time_zone: str, language: Language) ->
 def format_date_range(
     start_at: datetime, end_at: datetime, time_zone: str, language: Language
 ) -> str:
-    """Return one date if both instants fall on the same local day, otherwise both dates."""
+    """Return one date if both instants fall on the same local day, otherwise both dates.
+
+    A line can break only between the two dates.
+    """
     start_date = format_calendar_date(start_at, time_zone, language)
     end_date = format_calendar_date(end_at, time_zone, language)
-    return start_date if start_date == end_date else f"{start_date} – {end_date}"
+    if start_date == end_date:
+        return start_date
+    return " ".join(
+        part.replace(" ", "\N{NO-BREAK SPACE}") for part in (f"{start_date} –", end_date)
+    )
 
 
 def _get_locale_id(language: Language) -> str:

@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Depends
 
+from damla.accounts.dependencies import enforce_rendering_limit
 from damla.core.csv_export import CsvResponse, build_csv_response
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.languages import DEFAULT_LANGUAGE, Language
@@ -30,7 +31,9 @@ def get_figures(
     return fetch_figures(session, organisation, year, now)
 
 
-@router.get("/figures.csv", response_class=CsvResponse)
+@router.get(
+    "/figures.csv", response_class=CsvResponse, dependencies=[Depends(enforce_rendering_limit)]
+)
 def export_figures(
     organisation: ManagedOrganisationDep,
     session: SessionDep,
@@ -50,7 +53,11 @@ def list_platform_totals(
     return platform_totals.fetch_platform_totals(session, dimension, page)
 
 
-@router.get("/platform-totals.csv", response_class=CsvResponse)
+@router.get(
+    "/platform-totals.csv",
+    response_class=CsvResponse,
+    dependencies=[Depends(enforce_rendering_limit)],
+)
 def export_platform_totals(
     session: SessionDep,
     dimension: PlatformDimension = PlatformDimension.CITY,

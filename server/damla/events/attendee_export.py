@@ -43,17 +43,17 @@ def build_attendee_table(session: Session, event: Event, language: Language) -> 
         .order_by(
             case((IS_REGISTERED, User.display_name)).nulls_last(), Registration.sequence_number
         )
-    )
+    ).all()
     rows: list[CsvRow] = [
         (
-            attendee.display_name,
-            format_ticket_code(attendee.ticket_code),
-            get_label("checkedIn" if attendee.checked_in_at else attendee.status),
-            get_label("volunteer" if attendee.is_volunteer else "attendee"),
-            localize_time(attendee.created_at),
-            localize_time(attendee.checked_in_at),
-            get_label(f"methods.{attendee.method}") if attendee.method else None,
+            name,
+            format_ticket_code(ticket_code),
+            get_label("checkedIn" if checked_in_at else status),
+            get_label("volunteer" if is_volunteer else "attendee"),
+            localize_time(created_at),
+            localize_time(checked_in_at),
+            get_label(f"methods.{method}") if method else None,
         )
-        for attendee in attendees
+        for name, ticket_code, status, is_volunteer, created_at, checked_in_at, method in attendees
     ]
     return [[get_label(f"columns.{key}") for key in COLUMN_KEYS], *rows]

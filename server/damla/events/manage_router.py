@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.concurrency import run_in_threadpool
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, enforce_rendering_limit
 from damla.core.csv_export import CsvResponse, build_csv_response
 from damla.core.dependencies import GatewaysDep, NowDep, SessionDep, SettingsDep
 from damla.core.images import store_image
@@ -113,7 +113,11 @@ def remove_event_staff(event: ManagedEventDep, staff_id: UUID, session: SessionD
     staff.remove_staff(session, event, staff_id)
 
 
-@router.get("/events/{event_id}/attendees.csv", response_class=CsvResponse)
+@router.get(
+    "/events/{event_id}/attendees.csv",
+    response_class=CsvResponse,
+    dependencies=[Depends(enforce_rendering_limit)],
+)
 def export_attendees(
     event: ManagedEventDep,
     user: CurrentUserDep,

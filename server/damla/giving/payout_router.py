@@ -3,9 +3,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, enforce_rendering_limit
 from damla.core.csv_export import CsvResponse, build_csv_response
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.pagination import Page, PageParamsDep
@@ -95,7 +95,11 @@ def list_statement_entries(
     return manage_queries.fetch_statement_entries(session, organisation, payout, page)
 
 
-@router.get("/payouts/{payout_id}/statement.csv", response_class=CsvResponse)
+@router.get(
+    "/payouts/{payout_id}/statement.csv",
+    response_class=CsvResponse,
+    dependencies=[Depends(enforce_rendering_limit)],
+)
 def export_statement(
     payout: ManagedPayoutDep,
     organisation: ManagedOrganisationDep,

@@ -1,9 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, enforce_rendering_limit
 from damla.core.dependencies import NowDep, SessionDep
 from damla.core.downloads import build_download_headers
 from damla.core.pagination import Page, PageParamsDep
@@ -91,6 +91,10 @@ def get_proposal_document(document: DocumentDep) -> ProposalDocument:
     return document
 
 
-@router.get("/{proposal_id}/document.docx", response_class=DocxResponse)
+@router.get(
+    "/{proposal_id}/document.docx",
+    response_class=DocxResponse,
+    dependencies=[Depends(enforce_rendering_limit)],
+)
 def export_proposal(document: DocumentDep) -> DocxResponse:
     return DocxResponse(render_docx(document), headers=build_download_headers("proposal.docx"))

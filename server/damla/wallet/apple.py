@@ -15,7 +15,7 @@ from cryptography.hazmat.primitives.serialization import Encoding
 from cryptography.hazmat.primitives.serialization.pkcs7 import PKCS7Options, PKCS7SignatureBuilder
 from PIL import ImageColor
 
-from damla.core.pdf import colors
+from damla.core import colors
 from damla.core.wallet_settings import AppleWalletCredentials
 from damla.events.codes import format_ticket_code
 from damla.events.rules import CHECKIN_OPENS_BEFORE_START

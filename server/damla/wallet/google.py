@@ -4,8 +4,8 @@ from datetime import datetime
 
 import jwt
 
+from damla.core import colors
 from damla.core.languages import Language
-from damla.core.pdf import colors
 from damla.core.wallet_settings import GoogleWalletCredentials
 from damla.events.codes import format_ticket_code
 from damla.wallet.content import (

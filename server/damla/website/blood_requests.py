@@ -15,14 +15,14 @@ from damla.blood.formatting import format_blood_type, get_blood_type_label
 from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.blood.rules import get_current_status
 from damla.blood.schemas import KnownBloodType
+from damla.core import colors
 from damla.core.dependencies import NowDep, SessionDep
-from damla.core.pdf.fonts import FONTS_DIRECTORY
+from damla.core.pdf.fonts import BRAND_FAMILY, Font
 from damla.website.negotiation import negotiate_language
 from damla.website.pages import render_not_found_page, render_page
 
 PREVIEW_SIZE = (1200, 630)
-PREVIEW_COLOR = "#C81E3A"
-PREVIEW_FONT_PATH = FONTS_DIRECTORY / "Poppins-SemiBold.ttf"
+PREVIEW_FONT_PATH = Font(BRAND_FAMILY, is_bold=True).path
 PREVIEW_HEADERS = {"Cache-Control": "public, max-age=86400"}
 
 router = APIRouter(include_in_schema=False)
@@ -61,11 +61,11 @@ def get_blood_request_preview(
 @cache
 def _render_preview_image(label: str) -> bytes:
     """Everything sits in the central square, to which messaging apps crop a thumbnail."""
-    image = Image.new("RGB", PREVIEW_SIZE, PREVIEW_COLOR)
+    image = Image.new("RGB", PREVIEW_SIZE, colors.BLOOD)
     canvas = ImageDraw.Draw(image)
-    canvas.rounded_rectangle((400, 70, 800, 470), radius=110, fill="white")
-    canvas.text((600, 275), label, PREVIEW_COLOR, ImageFont.truetype(PREVIEW_FONT_PATH, 160), "mm")
-    canvas.text((600, 548), "Damla", "white", ImageFont.truetype(PREVIEW_FONT_PATH, 60), "mm")
+    canvas.rounded_rectangle((400, 70, 800, 470), radius=110, fill=colors.WHITE)
+    canvas.text((600, 275), label, colors.BLOOD, ImageFont.truetype(PREVIEW_FONT_PATH, 160), "mm")
+    canvas.text((600, 548), "Damla", colors.WHITE, ImageFont.truetype(PREVIEW_FONT_PATH, 60), "mm")
     output = BytesIO()
     image.save(output, "PNG")
     return output.getvalue()

@@ -1,7 +1,6 @@
 from io import BytesIO
 from typing import Annotated
 
-import qrcode
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 from pydantic import Field
@@ -12,10 +11,9 @@ from damla.certificates.schemas import RevokedVerification, ValidVerification
 from damla.core.codes import normalize_code
 from damla.core.dependencies import SessionDep, SettingsDep
 from damla.core.errors import NotFoundError
+from damla.core.qr_codes import build_qr_image
 from damla.website.negotiation import is_html_preferred, negotiate_language
 from damla.website.pages import PAGE_HEADERS, render_page
-
-QR_QUIET_ZONE_MODULES = 2
 
 Verification = Annotated[ValidVerification | RevokedVerification, Field(discriminator="status")]
 
@@ -51,7 +49,7 @@ def get_verification_qr_code(session: SessionDep, settings: SettingsDep, code: s
         raise NotFoundError(f"No valid certificate has code={code!r}")
     verify_url = build_verify_url(settings, verification.verify_code)
     output = BytesIO()
-    qrcode.make(verify_url, border=QR_QUIET_ZONE_MODULES).save(output)
+    build_qr_image(verify_url, pixels_per_module=10, quiet_zone_modules=2).save(output, "PNG")
     return Response(output.getvalue(), media_type="image/png")
 
 

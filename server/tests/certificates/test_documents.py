@@ -10,7 +10,7 @@ from damla.accounts.schemas import MAX_DISPLAY_NAME_LENGTH
 from damla.certificates.certificate_pdf import render_certificate
 from damla.certificates.record_pdf import FIRST_PAGE_ROW_COUNT, render_volunteer_record
 from damla.core.languages import Language
-from damla.core.pdf.fonts import get_font_path
+from damla.core.pdf.fonts import Font
 from damla.opportunities.schemas import MAX_TITLE_LENGTH
 from tests.accounts.factories import create_user
 from tests.certificates.documents import extract_text, find_overlapping_words, list_link_urls
@@ -49,7 +49,7 @@ def test_name_is_printed_in_order_without_missing_glyphs(render_for_holder, capl
 
 
 def test_arabic_letters_are_joined(render_for_holder):
-    font = TTFont(get_font_path("Vazirmatn", is_bold=True))
+    font = TTFont(Font("Vazirmatn", is_bold=True).path)
     initial_form, isolated_form = (
         get_outline(font, font.getBestCmap()[ord(letter)])
         for letter in "\N{ARABIC LETTER MEEM INITIAL FORM}\N{ARABIC LETTER MEEM}"

@@ -112,6 +112,26 @@ def test_too_many_badges_for_one_file_are_refused(download_badges):
     assert get_field_errors(response) == {"registrationIds": "too_long"}
 
 
+def test_badges_render_after_the_database_session_is_released(app, register_name, download_badges):
+    pool = app.state.session_factory.kw["bind"].pool
+
+    async def report_connection_count(*_arguments, **_options):
+        return str(pool.checkedout()).encode()
+
+    with patch("anyio.to_process.run_sync", report_connection_count):
+        assert download_badges([register_name("Deniz")]).text == "0"
+
+
+def test_badges_and_poster_share_the_rendering_limit(
+    settings, clock, register_name, download_badges, download_poster
+):
+    settings.renderings_per_minute = 1
+    clock.set(clock.get_now())
+    download_poster()
+
+    assert get_error(download_badges([register_name("Deniz")])) == (429, "rate_limited")
+
+
 def test_poster_carries_static_payload(static_token, download_poster):
     with patch("damla.checkin.poster_pdf.draw_qr_code") as draw_qr_code:
         download_poster()

@@ -41,7 +41,7 @@ def test_range_within_one_local_day_is_one_date():
     assert format_date_range(INSTANT, end_at, TIME_ZONE, Language.EN) == "16 January 2027"
 
 
-def test_range_over_several_days_has_both_dates():
+def test_range_over_several_days_breaks_only_between_its_dates():
     date_range = format_date_range(INSTANT, INSTANT + timedelta(days=2), TIME_ZONE, Language.EN)
 
-    assert date_range == "16 January 2027 – 18 January 2027"
+    assert date_range == "16\xa0January\xa02027\xa0– 18\xa0January\xa02027"

@@ -4,7 +4,7 @@ import pytest
 from babel import Locale
 
 from damla.core.languages import Language
-from damla.core.pdf.fonts import make_printable, select_font_families
+from damla.core.pdf.fonts import get_language_family, make_printable, select_font_families
 from damla.core.translations import load_catalogue, translate
 
 
@@ -42,11 +42,12 @@ def test_count_selects_plural_form(language, count, expected):
 
 
 @pytest.mark.parametrize("language", Language)
-def test_one_font_has_every_letter_of_the_catalogue(language):
+def test_font_of_the_language_has_every_letter_of_its_catalogue(language):
     letters = "".join(sorted(filter(str.isalpha, set("".join(load_catalogue(language).values())))))
+    family = get_language_family(language)
 
     assert make_printable(letters) == letters
-    assert len(select_font_families(letters)) == 1
+    assert select_font_families(letters, family) == [family]
 
 
 @pytest.mark.parametrize("language", Language)

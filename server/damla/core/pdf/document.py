@@ -1,31 +1,15 @@
-import logging
+import unicodedata
 from dataclasses import dataclass, replace
-from typing import Literal, cast
+from typing import Literal
 
-from fpdf import FPDF
-from fpdf.enums import Align, MethodReturnValue
-
+from damla.core import colors
 from damla.core.languages import Language
-from damla.core.pdf import colors
-from damla.core.pdf.fonts import get_font_path, make_printable, select_font_families
+from damla.core.pdf.elements import Box, Element, Link, Rectangle, TextLine
+from damla.core.pdf.fonts import Font, get_language_family, make_printable, select_font_families
+from damla.core.pdf.text_layout import fit_text
 
-A4_PORTRAIT = (210, 297)
-A4_LANDSCAPE = (297, 210)
-LINE_HEIGHT_RATIO = 1.4
-SHRINK_RATIO = 0.92
-
-# At INFO, font subsetting logs the glyphs of every name in the document.
-logging.getLogger("fontTools").setLevel(logging.WARNING)
-
-
-@dataclass(frozen=True)
-class Box:
-    """In millimetres. `x` counts from the page's start edge, which is the right in Arabic."""
-
-    x: float
-    y: float
-    width: float
-    height: float
+A4_PORTRAIT = Box(0, 0, 210, 297)
+A4_LANDSCAPE = Box(0, 0, 297, 210)
 
 
 @dataclass(frozen=True)
@@ -35,76 +19,73 @@ class TextStyle:
     color: str = colors.TEXT
     is_bold: bool = False
     align: Literal["start", "center", "end"] = "start"
+    vertical_align: Literal["top", "center"] = "center"
+    font_family: str | None = None
+    """Defaults to that of the document's language."""
 
 
-class PdfDocument(FPDF):
+class PdfDocument:
     """A document laid out in boxes, which are mirrored for a right-to-left `language`."""
 
-    def __init__(self, title: str, language: Language, page_size: tuple[float, float]) -> None:
-        super().__init__(format=page_size)
+    def __init__(self, title: str, language: Language, page_box: Box) -> None:
+        self.title = title
         self.language = language
-        self.set_title(title)
-        self.set_creator("Damla")
-        self.set_lang(self.language)
-        self.set_auto_page_break(False)
-        self.set_text_shaping(True)
-        # The default alias would replace "{nb}" in a user's text with the page count.
-        self.alias_nb_pages("")
-        self.c_margin = 0
+        self.page_box = page_box
+        self.pages: list[list[Element]] = []
+
+    def add_page(self) -> None:
+        self.pages.append([])
+
+    def add_elements(self, *elements: Element) -> None:
+        """Add `elements` to the last page, without mirroring them."""
+        self.pages[-1].extend(elements)
 
     def resolve_box(self, box: Box) -> Box:
-        """Return `box` with `x` counted from the page's left edge."""
-        return replace(box, x=self.w - box.x - box.width) if self.language.is_right_to_left else box
+        """Convert `box.x` from the page's start edge to its left edge."""
+        if self.language.is_right_to_left:
+            return replace(box, x=self.page_box.width - box.x - box.width)
+        return box
 
     def draw_text(self, text: str, box: Box, style: TextStyle) -> None:
-        """Draw all of `text`, wrapped and shrunk to fit `box`, and centred in it vertically."""
+        """Draw all of `text`, wrapped and shrunk to fit `box`."""
         text = make_printable(text)
         box = self.resolve_box(box)
-        self._select_fonts(text, style)
-        while (text_height := self._measure_height(text, box.width)) > box.height:
-            self.set_font_size(self.font_size_pt * SHRINK_RATIO)
-
-        self.set_text_color(style.color)
-        self.set_xy(box.x, box.y + (box.height - text_height) / 2)
-        # `multi_cell` shapes the line again for each character, so `cell` is many times faster.
-        draw_cell = self.multi_cell if text_height > self._get_line_height() else self.cell
-        draw_cell(box.width, self._get_line_height(), text, align=self._resolve_alignment(style))
+        preferred_family = style.font_family or get_language_family(self.language)
+        fonts = [Font(name, style.is_bold) for name in select_font_families(text, preferred_family)]
+        fitted = fit_text(text, fonts, style.size, box)
+        top = box.y if style.vertical_align == "top" else box.y + (box.height - fitted.height) / 2
+        for index, line in enumerate(fitted.lines):
+            self.add_elements(
+                TextLine(
+                    text=line,
+                    box=Box(box.x, top + index * fitted.line_height, box.width, fitted.line_height),
+                    fonts=fonts,
+                    size=fitted.size,
+                    color=style.color,
+                    align=self._resolve_alignment(style),
+                    is_right_to_left=_is_right_to_left(text),
+                )
+            )
 
     def fill_box(self, box: Box, color: str, corner_radius: float = 0) -> None:
-        box = self.resolve_box(box)
-        self.set_fill_color(color)
-        self.rect(box.x, box.y, box.width, box.height, "F", corner_radius > 0, corner_radius)
+        self.add_elements(Rectangle(self.resolve_box(box), color, corner_radius))
 
     def link_box(self, box: Box, url: str) -> None:
-        box = self.resolve_box(box)
-        self.link(box.x, box.y, box.width, box.height, url)
+        self.add_elements(Link(self.resolve_box(box), url))
 
     def to_bytes(self) -> bytes:
-        return bytes(self.output())
+        # Imported on first use, because fpdf2 adds 25 MB to an API worker.
+        from damla.core.pdf.writer import write_pdf
 
-    def _select_fonts(self, text: str, style: TextStyle) -> None:
-        emphasis = "B" if style.is_bold else ""
-        families = select_font_families(text)
-        # Parsing and embedding a font dominates the rendering time, so each is added on first use.
-        for family in families:
-            if f"{family.lower()}{emphasis}" not in self.fonts:
-                self.add_font(family, emphasis, get_font_path(family, is_bold=style.is_bold))
-        self.set_font(families[0], emphasis, style.size)
-        self.set_fallback_fonts(families[1:])
+        return write_pdf(self.title, self.language, self.page_box, self.pages)
 
-    def _get_line_height(self) -> float:
-        return self.font_size * LINE_HEIGHT_RATIO
-
-    def _measure_height(self, text: str, width: float) -> float:
-        line_height = self._get_line_height()
-        if self.get_string_width(text) <= width:
-            return line_height
-        height = self.multi_cell(
-            width, line_height, text, dry_run=True, output=MethodReturnValue.HEIGHT
-        )
-        return cast(float, height)
-
-    def _resolve_alignment(self, style: TextStyle) -> Align:
+    def _resolve_alignment(self, style: TextStyle) -> Literal["L", "C", "R"]:
         if style.align == "center":
-            return Align.C
-        return Align.R if (style.align == "start") == self.language.is_right_to_left else Align.L
+            return "C"
+        return "R" if (style.align == "start") == self.language.is_right_to_left else "L"
+
+
+def _is_right_to_left(paragraph: str) -> bool:
+    """The first letter sets the direction of every line, as with HTML's `dir="auto"`."""
+    first_letter = next(filter(str.isalpha, paragraph), "A")
+    return unicodedata.bidirectional(first_letter) in ("R", "AL")

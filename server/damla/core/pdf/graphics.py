@@ -1,36 +1,57 @@
-from fpdf.drawing_primitives import Transform
-from qrcode import QRCode
+from functools import cache
 
-from damla.core.pdf import colors
-from damla.core.pdf.document import Box, PdfDocument
+from damla.core import colors
+from damla.core.pdf.document import PdfDocument, TextStyle
+from damla.core.pdf.elements import Bitmap, Box, Point, Polygon
+from damla.core.pdf.fonts import BRAND_FAMILY
+from damla.core.qr_codes import build_qr_image
 
-LOGO_SVG = """<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
-<path fill="{drop_color}" d="M24 3C19 10 8 20 8 30a16 16 0 0 0 32 0C40 20 29 10 24 3Z"/>
-<path fill="{heart_color}"
-d="M24 38c-5-3.6-8-6.3-8-9.7a4.3 4.3 0 0 1 8-2.2 4.3 4.3 0 0 1 8 2.2c0 3.4-3 6.1-8 9.7Z"/>
-</svg>"""
+BezierCurve = tuple[Point, Point, Point, Point]
+
+# The left halves of the logo's two shapes, in the view box of website/static/logo.svg.
+LOGO_SIZE = 48
+DROP_CURVES = (((24, 3), (19, 10), (8, 20), (8, 30)), ((8, 30), (8, 38.84), (15.16, 46), (24, 46)))
+HEART_CURVES = (
+    ((24, 38), (19, 34.4), (16, 31.7), (16, 28.3)),
+    ((16, 28.3), (16, 25.93), (17.93, 24), (20.3, 24)),
+    ((20.3, 24), (21.82, 24), (23.22, 24.8), (24, 26.1)),
+)
+SEGMENTS_PER_CURVE = 10
+# Keeps the edges sharp in viewers that smooth an enlarged bitmap.
+QR_PIXELS_PER_MODULE = 16
 
 
 def draw_logo(
     document: PdfDocument, box: Box, drop_color: str = colors.BRAND, heart_color: str = colors.WHITE
 ) -> None:
     box = document.resolve_box(box)
-    svg = LOGO_SVG.format(drop_color=drop_color, heart_color=heart_color)
-    document.image(svg.encode(), box.x, box.y, box.width, box.height)
+    scale = box.width / LOGO_SIZE
+    for curves, color in ((DROP_CURVES, drop_color), (HEART_CURVES, heart_color)):
+        points = [(box.x + x * scale, box.y + y * scale) for x, y in _compute_outline(curves)]
+        document.add_elements(Polygon(points, color))
+
+
+def draw_wordmark(document: PdfDocument, box: Box, size: float, color: str) -> None:
+    document.draw_text("Damla", box, TextStyle(size, color, is_bold=True, font_family=BRAND_FAMILY))
 
 
 def draw_qr_code(document: PdfDocument, box: Box, content: str) -> None:
-    """Fill the square `box` with vector modules. The caller leaves a quiet zone around it."""
-    box = document.resolve_box(box)
-    qr_code = QRCode(border=0)
-    qr_code.add_data(content)
-    matrix = qr_code.get_matrix()
-    # One path, since viewers show seams between separately filled modules.
-    with document.new_path() as path:
-        path.style.fill_color = colors.TEXT
-        path.style.stroke_color = None
-        path.transform = Transform.scaling(box.width / len(matrix)).translate(box.x, box.y)
-        for row_index, row in enumerate(matrix):
-            for column_index, is_dark in enumerate(row):
-                if is_dark:
-                    path.rectangle(column_index, row_index, 1, 1)
+    """Fill the square `box`. The caller leaves a quiet zone around it."""
+    image = build_qr_image(content, QR_PIXELS_PER_MODULE, quiet_zone_modules=0)
+    document.add_elements(Bitmap(document.resolve_box(box), image))
+
+
+@cache
+def _compute_outline(left_curves: tuple[BezierCurve, ...]) -> list[Point]:
+    left_half = [
+        _compute_curve_point(curve, step / SEGMENTS_PER_CURVE)
+        for curve in left_curves
+        for step in range(SEGMENTS_PER_CURVE + 1)
+    ]
+    return [*left_half, *((LOGO_SIZE - x, y) for x, y in reversed(left_half))]
+
+
+def _compute_curve_point(curve: BezierCurve, t: float) -> Point:
+    weights = ((1 - t) ** 3, 3 * (1 - t) ** 2 * t, 3 * (1 - t) * t**2, t**3)
+    terms = list(zip(weights, curve, strict=True))
+    return sum(weight * x for weight, (x, _) in terms), sum(weight * y for weight, (_, y) in terms)

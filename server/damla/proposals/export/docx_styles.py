@@ -1,19 +1,25 @@
 """Named styles of the DOCX export, and the OOXML properties that python-docx has no API for."""
 
 from dataclasses import dataclass
+from functools import cache
+from io import BytesIO
 
+import docx
 from docx.document import Document
 from docx.enum.style import WD_STYLE_TYPE
 from docx.oxml import parse_xml
 from docx.oxml.ns import nsdecls
 from docx.oxml.xmlchemy import BaseOxmlElement
 
+from damla.core import colors
 from damla.core.languages import Language
-from damla.core.pdf import colors
 
 # Present wherever Word is, with Latin, Cyrillic and Arabic glyphs.
 FONT_NAME = "Arial"
 TABLE_STYLE_NAME = "Proposal Table"
+DEFAULT_STYLE_NAMES = ("Default Paragraph Font", "Normal Table", "No List")
+# The numbering of the list styles, and a second copy of all styles for Word 2010.
+UNUSED_STYLE_PARTS = ("/numbering", "/stylesWithEffects")
 TWIPS_PER_POINT = 20
 # In 240ths of a line. Arabic script needs room for its marks.
 LINE_SPACING = 264
@@ -52,11 +58,35 @@ def create_shading(color: str) -> BaseOxmlElement:
     return create_element("shd", f'w:val="clear" w:color="auto" w:fill="{_get_hex(color)}"')
 
 
-def define_styles(document: Document, language: Language) -> None:
+def create_styled_document(language: Language) -> Document:
+    return docx.Document(BytesIO(_build_template(language)))
+
+
+@cache
+def _build_template(language: Language) -> bytes:
+    document = docx.Document()
+    _remove_unused_styles(document)
+    _define_styles(document, language)
+    output = BytesIO()
+    document.save(output)
+    return output.getvalue()
+
+
+def _remove_unused_styles(document: Document) -> None:
+    """python-docx searches all 164 styles of its template whenever a paragraph is given one."""
+    for style in list(document.styles):
+        if style.name not in (*PARAGRAPH_STYLES, *DEFAULT_STYLE_NAMES):
+            style.delete()
+    for relationship_id, relationship in list(document.part.rels.items()):
+        if relationship.reltype.endswith(UNUSED_STYLE_PARTS):
+            document.part.drop_rel(relationship_id)
+
+
+def _define_styles(document: Document, language: Language) -> None:
     styles = document.styles
     for name, definition in PARAGRAPH_STYLES.items():
         style = styles[name] if name in styles else styles.add_style(name, WD_STYLE_TYPE.PARAGRAPH)
-        style.element.remove_all("w:pPr", "w:rPr")
+        style.element.remove_all("w:link", "w:pPr", "w:rPr")
         style.element.append(_create_paragraph_properties(definition, language))
         style.element.append(_create_run_properties(definition, language))
     table_style = styles.add_style(TABLE_STYLE_NAME, WD_STYLE_TYPE.TABLE)

@@ -1,7 +1,6 @@
 import re
 from io import BytesIO
 
-import docx
 from docx.document import Document
 from docx.enum.table import WD_TABLE_ALIGNMENT, WD_TABLE_DIRECTION
 from docx.enum.text import WD_ALIGN_PARAGRAPH
@@ -9,14 +8,14 @@ from docx.shared import Mm
 from docx.table import Table, _Cell
 from docx.text.paragraph import Paragraph
 
+from damla.core import colors
 from damla.core.languages import Language
-from damla.core.pdf import colors
 from damla.proposals.content import replace_unstorable_characters
 from damla.proposals.export.docx_styles import (
     TABLE_STYLE_NAME,
     create_element,
     create_shading,
-    define_styles,
+    create_styled_document,
 )
 from damla.proposals.export.schemas import DocumentTable, ProposalDocument
 
@@ -27,12 +26,8 @@ FACT_WIDTHS_PCT = [28.0, 72.0]
 # A table of up to this many rows moves to the next page instead of splitting.
 MAX_UNSPLIT_ROW_COUNT = 8
 
-# In a right-to-left paragraph, Word reads LEFT as the start and RIGHT as the end.
-ALIGNMENTS = {
-    "start": WD_ALIGN_PARAGRAPH.LEFT,
-    "center": WD_ALIGN_PARAGRAPH.CENTER,
-    "end": WD_ALIGN_PARAGRAPH.RIGHT,
-}
+# In a right-to-left paragraph, Word reads RIGHT as the end.
+ALIGNMENTS = {"center": WD_ALIGN_PARAGRAPH.CENTER, "end": WD_ALIGN_PARAGRAPH.RIGHT}
 # From a Latin or Cyrillic letter to the last letter or digit before any Arabic or bracket.
 LEFT_TO_RIGHT_SPAN_PATTERN = re.compile(
     r"([A-Za-z\u00c0-\u052f](?:[^\u0600-\u06ff()\[\]]*[0-9A-Za-z\u00c0-\u052f])?)"
@@ -41,8 +36,7 @@ LEFT_TO_RIGHT_SPAN_PATTERN = re.compile(
 
 def render_docx(proposal: ProposalDocument) -> bytes:
     language = proposal.language
-    document = docx.Document()
-    define_styles(document, language)
+    document = create_styled_document(language)
     _set_up_pages(document, proposal)
     _write_text(document.add_paragraph(style="Subtitle"), proposal.subtitle, language)
     _write_text(document.add_paragraph(style="Title"), proposal.title, language)
@@ -133,7 +127,9 @@ def _write_table(document: Document, source: DocumentTable, language: Language) 
         row._tr.get_or_add_trPr().append(create_element("tblHeader" if is_header else "cantSplit"))
         for column, cell, text in zip(source.columns, row.cells, texts, strict=True):
             paragraph = _write_cell(cell, text, language, is_label=is_label)
-            paragraph.alignment = ALIGNMENTS[column.alignment]
-            paragraph.paragraph_format.keep_with_next = is_header or (is_short and not is_last)
+            if column.alignment != "start":
+                paragraph.alignment = ALIGNMENTS[column.alignment]
+            if is_header or (is_short and not is_last):
+                paragraph.paragraph_format.keep_with_next = True
             if source.is_timeline and text and not is_header and column is not source.columns[0]:
                 _shade_cell(cell, colors.BRAND_LIGHT)
