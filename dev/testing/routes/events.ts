@@ -45,6 +45,7 @@ export function buildEvent(
     freeSeatCount: 34,
     isSaved: false,
     isStaff: false,
+    staffIds: [],
     registration: null,
     certificateId: null,
     shareUrl: 'https://damla.example/share/event/1',

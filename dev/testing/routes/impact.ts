@@ -9,6 +9,7 @@ export function createBadge(
   return {
     code,
     id: null,
+    userId: '00000000-0000-4000-8000-000000000001',
     earnedAt: null,
     isNew: false,
     progress: 0,

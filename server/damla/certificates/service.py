@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -23,7 +24,6 @@ INSERT_CERTIFICATE = (
     insert(Certificate)
     .values(search_vector=func.to_tsvector("simple", bindparam("search_text")))
     .on_conflict_do_nothing(index_elements=[Certificate.user_id, Certificate.source_id])
-    .returning(Certificate.id)
 )
 
 
@@ -42,18 +42,27 @@ class CompletedWork:
     hours: Decimal
 
 
-def issue_certificate(session: Session, user: User, work: CompletedWork, now: datetime) -> UUID:
-    """Return the id of a new certificate, or of `user`'s for this source, even if revoked."""
-    is_issuer_verified = session.get_one(Organisation, work.organisation_id).verified
-    if is_issuer_verified and (new_id := _insert_certificate(session, user, work, now)):
-        publish_change(session, [user.id], ["certificates"], new_id)
-        return new_id
-    existing_id = session.scalar(
-        select(Certificate.id).filter_by(user_id=user.id, source_id=work.source_id)
-    )
-    if existing_id is None:
+def issue_certificates(
+    session: Session, work: CompletedWork, instants_by_holder: Mapping[User, datetime]
+) -> None:
+    """A holder who has a certificate for `work.source_id`, even a revoked one, keeps it."""
+    if not session.get_one(Organisation, work.organisation_id).verified:
         raise IssuerNotVerifiedError(f"Organisation {work.organisation_id} is not verified")
-    return existing_id
+    rows = [
+        {
+            "user_id": holder.id,
+            "holder_name": holder.display_name,
+            "language": holder.locale,
+            "verify_code": generate_code(VERIFY_CODE_LENGTH),
+            "issued_at": issued_at,
+            "search_text": normalize_search_text(f"{holder.display_name} {work.title}"),
+            **vars(work),
+        }
+        for holder, issued_at in instants_by_holder.items()
+    ]
+    if rows:
+        session.connection().execute(INSERT_CERTIFICATE, rows)
+        publish_change(session, [holder.id for holder in instants_by_holder], ["certificates"])
 
 
 def mark_certificate_revoked(session: Session, certificate: Certificate, now: datetime) -> None:
@@ -94,20 +103,3 @@ def erase_user_certificates(session: Session, user_id: UUID) -> None:
 def count_valid_certificates(session: Session, user_id: UUID) -> int:
     statement = select(func.count()).where(Certificate.user_id == user_id, ~Certificate.revoked)
     return session.execute(statement).scalar_one()
-
-
-def _insert_certificate(
-    session: Session, user: User, work: CompletedWork, now: datetime
-) -> UUID | None:
-    """Returns None if `user` already has a certificate for `work.source_id`."""
-    values = {
-        "user_id": user.id,
-        "holder_name": user.display_name,
-        "language": user.locale,
-        "verify_code": generate_code(VERIFY_CODE_LENGTH),
-        "issued_at": now,
-        "search_text": normalize_search_text(f"{user.display_name} {work.title}"),
-        **vars(work),
-    }
-    certificate_id: UUID | None = session.connection().scalar(INSERT_CERTIFICATE, values)
-    return certificate_id

@@ -6,15 +6,15 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from damla.checkin.awards import reward_checkins
 from damla.checkin.errors import UnknownTicketError
 from damla.checkin.rules import get_checkin_time, validate_checkin
 from damla.checkin.service import (
+    mark_checked_in,
     publish_checkin_change,
-    record_checkin,
     share_lock_event,
 )
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
-from damla.events.access import list_staff_user_ids
 from damla.events.models import CheckinMethod, Registration
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity
@@ -28,7 +28,8 @@ def check_in_manually(session: Session, registration: Registration, now: datetim
     event = registration.event
     checked_in_at = get_checkin_time(event, CheckinMethod.MANUAL, now)
     validate_checkin(registration, event, checked_in_at, now)
-    record_checkin(session, event, registration, CheckinMethod.MANUAL, checked_in_at)
+    mark_checked_in(registration, CheckinMethod.MANUAL, checked_in_at)
+    reward_checkins(session, event, [registration])
     notify_attendee(session, registration, NotificationType.CHECKIN_CONFIRMED, now)
 
 
@@ -47,8 +48,9 @@ def request_confirmation(
     if registration.checkin_requested_at is None:
         enforce_rate_limit(session, REQUESTS_PER_REGISTRATION, str(registration.id), now)
         registration.checkin_requested_at = now
-        staff_ids = list_staff_user_ids(session, event)
-        notify_about_opportunity(session, event, staff_ids, NotificationType.CHECKIN_REQUESTED, now)
+        notify_about_opportunity(
+            session, event, event.staff_user_ids, NotificationType.CHECKIN_REQUESTED, now
+        )
         publish_checkin_change(session, event, [user_id])
     return registration
 

@@ -1,17 +1,20 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import SQLColumnExpression, delete, select, update
+from sqlalchemy.orm import Session, selectinload
 
+from damla.checkin.awards import grant_or_withhold_awards
 from damla.checkin.models import UsedNonce
-from damla.checkin.service import LOCK_REGISTRATIONS, publish_checkin_change
-from damla.checkin.undo import reverse_checkin
+from damla.checkin.service import LOCK_REGISTRATIONS, publish_checkin_change, share_lock_event
+from damla.checkin.undo import reverse_checkins
 from damla.core.jobs import JobContext, define_job, enqueue_job
 from damla.events.models import Event, EventStatus, Registration
+from damla.organisations.models import Organisation
 
-# Reversing thousands of check-ins in one transaction would exhaust PostgreSQL's lock table.
-UNDO_BATCH_SIZE = 200
+# Changing thousands of users' totals in one transaction would exhaust PostgreSQL's lock table.
+BATCH_SIZE = 200
 IS_CHECKED_IN = Registration.checked_in_at.is_not(None)
 
 
@@ -26,7 +29,8 @@ def handle_event_cancellation(session: Session, event: Event, now: datetime) -> 
 
 @define_job()
 def reverse_remaining_checkins(context: JobContext, event_id: UUID) -> None:
-    _reverse_checkin_batch(context.session, context.session.get_one(Event, event_id), context.now)
+    event = share_lock_event(context.session, event_id)
+    _reverse_checkin_batch(context.session, event, context.now)
 
 
 @define_job(interval=timedelta(minutes=10))
@@ -40,17 +44,50 @@ def resume_checkin_reversals(context: JobContext) -> None:
         enqueue_job(context.session, reverse_remaining_checkins, event_id)
 
 
+@define_job()
+def grant_withheld_awards(context: JobContext, event_id: UUID) -> None:
+    session = context.session
+    event = share_lock_event(session, event_id)
+    registrations = _lock_batch(session, event, Registration.is_award_withheld)
+    grant_or_withhold_awards(session, event, registrations)
+    publish_checkin_change(session, event, [registration.user_id for registration in registrations])
+    if event.organisation.verified and len(registrations) == BATCH_SIZE:
+        enqueue_job(session, grant_withheld_awards, event.id)
+
+
+@define_job(interval=timedelta(minutes=1))
+def enqueue_withheld_awards(context: JobContext) -> None:
+    """Find the withheld awards whose organisation is verified again."""
+    event_ids = context.session.scalars(
+        select(Registration.event_id)
+        .distinct()
+        .join(Event)
+        .join(Organisation)
+        .where(Registration.is_award_withheld, Organisation.verified)
+    )
+    for event_id in event_ids:
+        enqueue_job(context.session, grant_withheld_awards, event_id)
+
+
 @define_job(interval=timedelta(hours=1))
 def delete_expired_nonces(context: JobContext) -> None:
     context.session.execute(delete(UsedNonce).where(UsedNonce.expires_at < context.now))
 
 
 def _reverse_checkin_batch(session: Session, event: Event, now: datetime) -> None:
-    registrations = session.scalars(
-        LOCK_REGISTRATIONS.filter_by(event_id=event.id).where(IS_CHECKED_IN).limit(UNDO_BATCH_SIZE)
-    ).all()
-    for registration in registrations:
-        reverse_checkin(session, registration, now)
+    registrations = _lock_batch(session, event, IS_CHECKED_IN)
+    reverse_checkins(session, event, registrations, now)
     publish_checkin_change(session, event, [registration.user_id for registration in registrations])
-    if len(registrations) == UNDO_BATCH_SIZE:
+    if len(registrations) == BATCH_SIZE:
         enqueue_job(session, reverse_remaining_checkins, event.id)
+
+
+def _lock_batch(
+    session: Session, event: Event, condition: SQLColumnExpression[bool]
+) -> Sequence[Registration]:
+    return session.scalars(
+        LOCK_REGISTRATIONS.filter_by(event_id=event.id)
+        .where(condition)
+        .limit(BATCH_SIZE)
+        .options(selectinload(Registration.user))
+    ).all()

@@ -1,11 +1,10 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, UserTransactionDep
 from damla.checkin import confirmations, print_router, service, staff_router
 from damla.checkin.jobs import handle_event_cancellation
 from damla.checkin.schemas import CheckinCreate, CheckinRequestCreate, CheckinResponse
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
-from damla.core.responses import build_json_response
 from damla.events.editing import register_cancellation_handler
 from damla.events.queries import fetch_registration
 from damla.events.schemas import RegistrationResponse
@@ -17,15 +16,13 @@ router.include_router(staff_router.router)
 router.include_router(print_router.router)
 
 
-@router.post("/checkin", tags=["checkin"], response_model=CheckinResponse)
-def check_in(
-    body: CheckinCreate,
-    user: CurrentUserDep,
-    session: SessionDep,
-    settings: SettingsDep,
-    now: NowDep,
-) -> Response:
-    return build_json_response(service.check_in_with_token(session, settings, user.id, body, now))
+@router.post("/checkin", tags=["checkin"])
+async def check_in(
+    body: CheckinCreate, transaction: UserTransactionDep, settings: SettingsDep, now: NowDep
+) -> CheckinResponse:
+    return await transaction.run(
+        lambda session, user: service.check_in_with_token(session, settings, user.id, body, now)
+    )
 
 
 @router.post("/checkin-requests", tags=["checkin"])

@@ -3,9 +3,12 @@
 from datetime import datetime, timedelta
 
 from damla.checkin.errors import CheckinUndoneError, NotRegisteredError, OutsideCheckinWindowError
-from damla.events.errors import AlreadyCheckedInError
 from damla.events.models import CheckinMethod, Event, Registration, RegistrationStatus
-from damla.events.rules import CHECKIN_OPENS_BEFORE_START, validate_not_cancelled
+from damla.events.rules import (
+    CHECKIN_OPENS_BEFORE_START,
+    validate_not_cancelled,
+    validate_not_checked_in,
+)
 
 # For this long after the end, staff can upload scans and confirm attendees by hand.
 CORRECTION_PERIOD = timedelta(days=7)
@@ -22,10 +25,7 @@ def validate_checkin(
     """Check, in this order: registration, already checked in, window."""
     if registration.status is not RegistrationStatus.REGISTERED:
         raise NotRegisteredError(f"Registration {registration.id} is {registration.status}")
-    if registration.checked_in_at is not None:
-        raise AlreadyCheckedInError(
-            f"Registration {registration.id} was checked in at {registration.checked_in_at}"
-        )
+    validate_not_checked_in(registration)
     validate_not_cancelled(event)
     opens_at = event.start_at - CHECKIN_OPENS_BEFORE_START
     if not opens_at <= arrived_at <= event.end_at:

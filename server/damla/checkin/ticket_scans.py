@@ -6,12 +6,13 @@ from datetime import datetime
 from sqlalchemy.orm import Session, selectinload
 
 from damla.checkin.attendees import build_attendee
+from damla.checkin.awards import reward_checkins
 from damla.checkin.rules import get_checkin_time, validate_checkin, validate_scanned_after_undo
 from damla.checkin.schemas import TicketScan, TicketScanResult, TicketScanStatus
 from damla.checkin.service import (
     LOCK_REGISTRATIONS,
+    mark_checked_in,
     publish_checkin_change,
-    record_checkin,
     share_lock_event,
 )
 from damla.core.errors import ApiError
@@ -25,38 +26,34 @@ def record_ticket_scans(
 ) -> list[TicketScanResult]:
     """Return one result for each of `scans`. A refused scan does not affect the others."""
     share_lock_event(session, event.id)
-    registrations = session.scalars(
-        LOCK_REGISTRATIONS.where(
-            Registration.event_id == event.id,
-            Registration.ticket_code.in_({scan.ticket_code for scan in scans}),
-        ).options(selectinload(Registration.user))
-    ).all()
+    statement = LOCK_REGISTRATIONS.where(
+        Registration.event_id == event.id,
+        Registration.ticket_code.in_({scan.ticket_code for scan in scans}),
+    ).options(selectinload(Registration.user))
+    registrations_by_code = {item.ticket_code: item for item in session.scalars(statement)}
 
-    results = [
-        TicketScanResult(
-            ticket_code=scan.ticket_code, status=TicketScanStatus.UNKNOWN_TICKET, attendee=None
+    results = []
+    checked_in = []
+    for scan in scans:
+        status, attendee = TicketScanStatus.UNKNOWN_TICKET, None
+        if registration := registrations_by_code.get(scan.ticket_code):
+            status = _apply_scan(event, registration, scan, now)
+            attendee = build_attendee(registration)
+            if status is TicketScanStatus.CHECKED_IN:
+                checked_in.append(registration)
+        results.append(
+            TicketScanResult(ticket_code=scan.ticket_code, status=status, attendee=attendee)
         )
-        for scan in scans
-    ]
-    checked_in_user_ids = []
-    for registration in registrations:
-        for scan, result in zip(scans, results, strict=True):
-            if scan.ticket_code != registration.ticket_code:
-                continue
-            result.status = _apply_scan(session, event, registration, scan, now)
-            result.attendee = build_attendee(registration)
-            if result.status is TicketScanStatus.CHECKED_IN:
-                checked_in_user_ids.append(registration.user_id)
 
-    notify_about_opportunity(
-        session, event, checked_in_user_ids, NotificationType.CHECKIN_CONFIRMED, now
-    )
-    publish_checkin_change(session, event, checked_in_user_ids)
+    reward_checkins(session, event, checked_in)
+    user_ids = [registration.user_id for registration in checked_in]
+    notify_about_opportunity(session, event, user_ids, NotificationType.CHECKIN_CONFIRMED, now)
+    publish_checkin_change(session, event, user_ids)
     return results
 
 
 def _apply_scan(
-    session: Session, event: Event, registration: Registration, scan: TicketScan, now: datetime
+    event: Event, registration: Registration, scan: TicketScan, now: datetime
 ) -> TicketScanStatus:
     # The phone's clock may be ahead of the server's.
     scanned_at = min(scan.scanned_at, now)
@@ -66,5 +63,5 @@ def _apply_scan(
         validate_scanned_after_undo(registration, scanned_at)
     except ApiError as error:
         return TicketScanStatus(error.code)
-    record_checkin(session, event, registration, scan.method, checked_in_at)
+    mark_checked_in(registration, scan.method, checked_in_at)
     return TicketScanStatus.CHECKED_IN

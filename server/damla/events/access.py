@@ -1,31 +1,15 @@
 """An event's staff are the members of its organisation, and those assigned to the event."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    CompoundSelect,
-    SQLColumnExpression,
-    bindparam,
-    or_,
-    select,
-    union,
-)
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, or_, select, union
+from sqlalchemy.orm import aliased
 
 from damla.accounts.models import User
 from damla.events.models import Event, EventStaff
 from damla.organisations.models import Membership
 
 UserId = UUID | SQLColumnExpression[UUID]
-
-SELECT_STAFF_USER_IDS = union(
-    select(Membership.user_id).where(Membership.organisation_id == bindparam("organisation_id")),
-    select(User.id)
-    .join(EventStaff, or_(EventStaff.user_id == User.id, EventStaff.email == User.email))
-    .where(EventStaff.event_id == bindparam("event_id")),
-)
 
 
 def select_assigned_event_ids(user_id: UserId) -> CompoundSelect[UUID]:
@@ -56,8 +40,3 @@ def build_is_staff_condition(user_id: UserId) -> ColumnElement[bool]:
         Event.organisation_id.in_(organisation_ids),
         Event.id.in_(select_assigned_event_ids(user_id)),
     )
-
-
-def list_staff_user_ids(session: Session, event: Event) -> Sequence[UUID]:
-    parameters = {"organisation_id": event.organisation_id, "event_id": event.id}
-    return session.scalars(SELECT_STAFF_USER_IDS, parameters).all()

@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.idempotency import find_previously_created
-from damla.events.access import list_staff_user_ids
 from damla.events.models import Event, EventStatus
 from damla.events.registrations import promote_waitlisted
 from damla.events.rules import ACTIVE_STATUSES, validate_not_cancelled
@@ -98,7 +97,7 @@ def remove_event(session: Session, event: Event, now: datetime) -> None:
     event.status = EventStatus.CANCELLED
     _run_cancellation_handlers(session, event, now)
     attendee_ids = list_attendee_ids(session, event, *ACTIVE_STATUSES)
-    user_ids = {*attendee_ids, *list_staff_user_ids(session, event)}
+    user_ids = {*attendee_ids, *event.staff_user_ids}
     notify_about_opportunity(session, event, user_ids, NotificationType.EVENT_REMOVED, now)
     publish_event_change(session, event, attendee_ids)
 
@@ -113,6 +112,6 @@ def _notify_participants(
 ) -> None:
     """Notify attendees, the waitlist, and staff from outside the organisation."""
     member_ids = list_member_ids(session, event.organisation_id)
-    external_staff_ids = set(list_staff_user_ids(session, event)).difference(member_ids)
+    external_staff_ids = set(event.staff_user_ids).difference(member_ids)
     user_ids = external_staff_ids.union(list_attendee_ids(session, event, *ACTIVE_STATUSES))
     notify_about_opportunity(session, event, user_ids, notification_type, now)

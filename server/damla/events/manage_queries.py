@@ -15,7 +15,7 @@ from damla.core.search import (
 )
 from damla.core.settings import Settings
 from damla.events.attendees import CONDITIONS_BY_GROUP, AttendeeGroup
-from damla.events.models import Event, EventStaff, EventStatus, Registration
+from damla.events.models import Event, EventStatus, Registration
 from damla.events.queries import SELECT_EVENTS, convert_event_row
 from damla.events.schemas import ManagedEventResponse
 from damla.opportunities.queries import build_schedule_query
@@ -33,12 +33,8 @@ def _select_attendee_count(group: AttendeeGroup) -> ScalarSelect[int]:
     return select(func.count()).where(*conditions).scalar_subquery()
 
 
-_STAFF_IDS = select(EventStaff.user_id).where(
-    EventStaff.event_id == Event.id, EventStaff.user_id.is_not(None)
-)
 SELECT_MANAGED_EVENTS = SELECT_EVENTS.add_columns(
     Event.created_at,
-    func.array(_STAFF_IDS.scalar_subquery()).label("staff_ids"),
     _select_attendee_count(AttendeeGroup.REGISTERED).label("registered_count"),
     _select_attendee_count(AttendeeGroup.CHECKED_IN).label("checked_in_count"),
     _select_attendee_count(AttendeeGroup.WAITLISTED).label("waitlisted_count"),

@@ -11,14 +11,18 @@ from sqlalchemy import (
     UniqueConstraint,
     false,
     func,
+    or_,
+    select,
     text,
+    union,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, declared_attr, deferred, mapped_column, relationship
 
 from damla.accounts.models import User
 from damla.core.database import Base, CreatedAt, UuidPrimaryKey
 from damla.events.codes import generate_ticket_code
 from damla.opportunities.models import Opportunity
+from damla.organisations.models import Membership
 from damla.saved_items.models import SavedItemType
 from damla.saved_items.service import register_saved_item_type
 
@@ -42,6 +46,26 @@ class CheckinMethod(StrEnum):
     NFC = "nfc"
     TICKET = "ticket"
     MANUAL = "manual"
+
+
+class EventStaff(Base):
+    """Grants one event's check-in to a user, or to whoever signs in with `email`.
+
+    An address is never resolved to a user here, so an organisation cannot learn whose it is.
+    """
+
+    __tablename__ = "event_staff"
+    __table_args__ = (
+        CheckConstraint("(user_id IS NULL) <> (email IS NULL)", name="user_or_email"),
+        UniqueConstraint("user_id", "event_id"),
+        UniqueConstraint("email", "event_id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    email: Mapped[str | None]
+    created_at: Mapped[CreatedAt]
 
 
 class Event(Opportunity):
@@ -75,29 +99,26 @@ class Event(Opportunity):
     status: Mapped[EventStatus] = mapped_column(server_default=EventStatus.OPEN.value)
     reminded_at: Mapped[datetime | None]
 
+    @declared_attr
+    @classmethod
+    def staff_user_ids(cls) -> Mapped[list[UUID]]:
+        """The organisation's members, and the users who are assigned by id or by address."""
+        members = select(Membership.user_id).where(
+            Membership.organisation_id == cls.organisation_id
+        )
+        assignees = (
+            select(User.id)
+            .join(EventStaff, or_(EventStaff.user_id == User.id, EventStaff.email == User.email))
+            .where(EventStaff.event_id == cls.id)
+        )
+        user_ids = union(
+            members.correlate_except(Membership), assignees.correlate_except(User, EventStaff)
+        )
+        return deferred(func.array(user_ids.scalar_subquery()), expire_on_flush=False)
+
     @property
     def free_seat_count(self) -> int:
         return self.capacity - self.taken_seat_count
-
-
-class EventStaff(Base):
-    """Grants one event's check-in to a user, or to whoever signs in with `email`.
-
-    An address is never resolved to a user here, so an organisation cannot learn whose it is.
-    """
-
-    __tablename__ = "event_staff"
-    __table_args__ = (
-        CheckConstraint("(user_id IS NULL) <> (email IS NULL)", name="user_or_email"),
-        UniqueConstraint("user_id", "event_id"),
-        UniqueConstraint("email", "event_id"),
-    )
-
-    id: Mapped[UuidPrimaryKey]
-    event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
-    email: Mapped[str | None]
-    created_at: Mapped[CreatedAt]
 
 
 class Registration(Base):
@@ -106,6 +127,7 @@ class Registration(Base):
         CheckConstraint("status = 'registered' OR NOT holds_seat", name="seat_is_registered"),
         UniqueConstraint("user_id", "event_id"),
         Index(None, "event_id", "status", "sequence_number"),
+        Index("ix_registrations_withheld", "event_id", postgresql_where=text("is_award_withheld")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -127,6 +149,8 @@ class Registration(Base):
     checkin_requested_at: Mapped[datetime | None]
     # Scans older than this are ignored.
     checkin_undone_at: Mapped[datetime | None]
+    # Set while the user's points and certificate wait for the organisation's verification.
+    is_award_withheld: Mapped[bool] = mapped_column(server_default=false())
 
     event: Mapped[Event] = relationship()
     user: Mapped[User] = relationship()

@@ -1,13 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Response
+from fastapi import APIRouter, Body
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, UserTransactionDep
 from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
-from damla.core.responses import build_json_response
-from damla.events import manage_router, queries, registrations, search
+from damla.events import manage_router, queries, registering, registrations, search
 from damla.events.dependencies import OwnRegistrationDep
 from damla.events.queries import EventRelation
 from damla.events.schemas import (
@@ -67,17 +66,15 @@ def get_event(
     return queries.fetch_event(session, settings, event_id, user.id)
 
 
-@router.post(
-    "/events/{event_id}/registrations",
-    status_code=201,
-    tags=["registrations"],
-    response_model=RegistrationResponse,
-)
-def register_for_event(
-    event_id: UUID, user: CurrentUserDep, session: SessionDep, settings: SettingsDep, now: NowDep
-) -> Response:
-    registration = registrations.register_for_event(session, event_id, user.id, now)
-    return build_json_response(queries.fetch_registration(session, settings, registration), 201)
+@router.post("/events/{event_id}/registrations", status_code=201, tags=["registrations"])
+async def register_for_event(
+    event_id: UUID, transaction: UserTransactionDep, settings: SettingsDep, now: NowDep
+) -> RegistrationResponse:
+    return await transaction.run(
+        lambda session, user: registering.register_for_event(
+            session, settings, event_id, user.id, now
+        )
+    )
 
 
 @router.get("/registrations", tags=["registrations"])

@@ -4,8 +4,13 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 
 from damla.core.errors import ConflictError
-from damla.events.errors import EventCancelledError, EventClosedError, EventEndedError
-from damla.events.models import Event, EventStatus, RegistrationStatus
+from damla.events.errors import (
+    AlreadyCheckedInError,
+    EventCancelledError,
+    EventClosedError,
+    EventEndedError,
+)
+from damla.events.models import Event, EventStatus, Registration, RegistrationStatus
 
 CHECKIN_OPENS_BEFORE_START = timedelta(hours=2)
 ACTIVE_STATUSES = (RegistrationStatus.REGISTERED, RegistrationStatus.WAITLISTED)
@@ -44,3 +49,10 @@ def validate_takes_registrations(event: Event, now: datetime) -> None:
 def validate_not_cancelled(event: Event) -> None:
     if event.status is EventStatus.CANCELLED:
         raise EventCancelledError(f"Event {event.id} is cancelled")
+
+
+def validate_not_checked_in(registration: Registration) -> None:
+    if registration.checked_in_at is not None:
+        raise AlreadyCheckedInError(
+            f"Registration {registration.id} was checked in at {registration.checked_in_at}"
+        )

@@ -54,6 +54,9 @@ class BaseEventResponse(OpportunityResponse):
     free_seat_count: int
     checkin_opens_at: datetime
     share_url: str
+    staff_ids: list[UUID] = Field(
+        description="The users who were assigned by id. Empty for a caller who is not staff."
+    )
 
 
 class EventResponse(BaseEventResponse):
@@ -89,7 +92,6 @@ class RegistrationResponse(RegistrationSummary):
 
 
 class ManagedEventResponse(BaseEventResponse):
-    staff_ids: list[UUID]
     registered_count: int = Field(description="Includes volunteers, who hold no seat.")
     checked_in_count: int
     waitlisted_count: int

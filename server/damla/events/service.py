@@ -4,10 +4,9 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from damla.core.errors import NotFoundError
-from damla.events.access import list_staff_user_ids
 from damla.events.models import Event, Registration, RegistrationStatus
 from damla.notifications.service import publish_change
 from damla.organisations.models import Organisation
@@ -17,9 +16,11 @@ SELECT_PUBLISHED_EVENT = (
     .join(Organisation)
     .where(Event.id == bindparam("event_id"), Event.removed_at.is_(None), Organisation.verified)
 )
-LOCK_PUBLISHED_EVENT = SELECT_PUBLISHED_EVENT.with_for_update(
-    key_share=True, of=Event
-).execution_options(populate_existing=True)
+LOCK_PUBLISHED_EVENT = (
+    SELECT_PUBLISHED_EVENT.options(undefer(Event.staff_user_ids))
+    .with_for_update(key_share=True, of=Event)
+    .execution_options(populate_existing=True)
+)
 LOCK_EVENT = (
     select(Event)
     .filter_by(id=bindparam("event_id"))
@@ -59,4 +60,4 @@ def list_attendee_ids(
 def publish_event_change(session: Session, event: Event, attendee_ids: Collection[UUID]) -> None:
     """Refresh the open screens of `attendee_ids` and of the event's staff."""
     publish_change(session, attendee_ids, ["events", "registrations"], event.id)
-    publish_change(session, list_staff_user_ids(session, event), ["events", "attendees"], event.id)
+    publish_change(session, event.staff_user_ids, ["events", "attendees"], event.id)

@@ -88,6 +88,7 @@ def _insert_staff(
     staff = EventStaff(event_id=event.id, user_id=body.user_id, email=body.email, created_at=now)
     session.add(staff)
     session.flush()
+    session.expire(event, ["staff_user_ids"])
 
     # An unverified organisation must not be able to put its text in a stranger's inbox.
     if event.organisation.verified:

@@ -1,9 +1,9 @@
-from collections.abc import Callable
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, insert, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from damla.impact.metrics import Metrics, fetch_metrics
@@ -13,7 +13,7 @@ from damla.notifications.models import Notification
 from damla.notifications.service import notify_users
 from damla.notifications.types import NotificationType
 
-INSERT_BADGE = insert(Badge).returning(Badge.id)
+INSERT_BADGE = insert(Badge)
 
 
 @dataclass(frozen=True)
@@ -42,35 +42,49 @@ BADGE_RULES = {
 }
 
 
-def award_badges(session: Session, user_id: UUID, metrics: Metrics, earned_at: datetime) -> None:
-    """Add each badge whose rule `metrics` newly meets. Requires `lock_totals`."""
-    for code, rule in BADGE_RULES.items():
-        if code in metrics.badge_codes or not rule.is_met(metrics):
-            continue
-        values = {"user_id": user_id, "code": code, "earned_at": earned_at}
-        badge_id = session.connection().execute(INSERT_BADGE, values).scalar_one()
-        notify_users(
-            session, [user_id], NotificationType.BADGE_EARNED, badge_id, earned_at, code=code
-        )
+def award_badges(
+    session: Session, user_metrics: Sequence[Metrics], instants_by_user_id: Mapping[UUID, datetime]
+) -> None:
+    """Add each badge whose rule `user_metrics` newly meet. Requires `lock_totals`."""
+    rows = []
+    for metrics in user_metrics:
+        user_id, earned_at = metrics.user_id, instants_by_user_id[metrics.user_id]
+        for code, rule in BADGE_RULES.items():
+            if code in metrics.badge_codes or not rule.is_met(metrics):
+                continue
+            badge_id = uuid4()
+            rows.append({"id": badge_id, "user_id": user_id, "code": code, "earned_at": earned_at})
+            notify_users(
+                session, [user_id], NotificationType.BADGE_EARNED, badge_id, earned_at, code=code
+            )
+    if rows:
+        session.connection().execute(INSERT_BADGE, rows)
 
 
-def revoke_badges(session: Session, user_id: UUID, metrics: Metrics) -> None:
-    """Delete each badge whose rule `metrics` no longer meets, with its notification."""
-    codes = [code for code in metrics.badge_codes if not BADGE_RULES[code].is_met(metrics)]
-    if not codes:
+def revoke_badges(session: Session, user_metrics: Sequence[Metrics]) -> None:
+    """Delete each badge whose rule `user_metrics` no longer meet, with its notification."""
+    keys = [
+        (metrics.user_id, code)
+        for metrics in user_metrics
+        for code in metrics.badge_codes
+        if not BADGE_RULES[code].is_met(metrics)
+    ]
+    if not keys:
         return
-    badge_ids = session.scalars(
-        delete(Badge).where(Badge.user_id == user_id, Badge.code.in_(codes)).returning(Badge.id)
+    deleted_badges = session.execute(
+        delete(Badge)
+        .where(tuple_(Badge.user_id, Badge.code).in_(keys))
+        .returning(Badge.user_id, Badge.id)
     ).all()
     session.execute(
         delete(Notification).where(
-            Notification.user_id == user_id, Notification.item_id.in_(badge_ids)
+            tuple_(Notification.user_id, Notification.item_id).in_(deleted_badges)
         )
     )
 
 
 def list_badges(session: Session, user_id: UUID) -> list[BadgeResponse]:
-    metrics = fetch_metrics(session, user_id)
+    [metrics] = fetch_metrics(session, [user_id])
     badges = session.scalars(select(Badge).filter_by(user_id=user_id))
     badges_by_code = {badge.code: badge for badge in badges}
     return [_build_response(code, badges_by_code.get(code), metrics) for code in BADGE_RULES]
@@ -89,6 +103,7 @@ def _build_response(code: BadgeCode, badge: Badge | None, metrics: Metrics) -> B
     return BadgeResponse(
         code=code,
         id=badge.id if badge else None,
+        user_id=metrics.user_id,
         earned_at=badge.earned_at if badge else None,
         is_new=badge is not None and badge.celebrated_at is None,
         progress=min(rule.get_value(metrics), rule.target),

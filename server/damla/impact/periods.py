@@ -4,7 +4,15 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
+
 from damla.accounts.models import User
+from damla.cities.models import City
+
+# A user has no city until onboarding is finished.
+SELECT_TIME_ZONES = select(
+    User.id, func.coalesce(City.time_zone, "UTC").label("time_zone")
+).outerjoin(User.city)
 
 
 class LeaderboardPeriod(StrEnum):
@@ -22,6 +30,11 @@ def get_profile_date(user: User, instant: datetime) -> date:
 
 def format_month_key(day: date) -> str:
     return f"{day:%Y-%m}"
+
+
+def build_month_key(day: SQLColumnExpression[date]) -> ColumnElement[str]:
+    """`format_month_key` in SQL."""
+    return func.to_char(day, "YYYY-MM", type_=Text)
 
 
 def get_period_key(period: LeaderboardPeriod, day: date) -> str:

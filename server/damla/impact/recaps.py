@@ -9,7 +9,7 @@ from damla.accounts.models import User
 from damla.core.errors import NotFoundError
 from damla.core.pagination import AnyRow
 from damla.impact.models import Activity, ActivityType, Badge, BadgeCode
-from damla.impact.periods import get_profile_date
+from damla.impact.periods import build_month_key, get_profile_date
 from damla.impact.recap_periods import RecapPeriod, parse_recap_period
 from damla.impact.schemas import (
     RecapActivityCount,
@@ -30,7 +30,7 @@ POINTS = func.coalesce(func.sum(Activity.points), 0).label("points")
 def list_recap_summaries(session: Session, user_id: UUID) -> list[RecapSummary]:
     """Return each year with activity, newest first, followed by its months with activity."""
     year = func.to_char(Activity.local_date, "YYYY")
-    month = func.to_char(Activity.local_date, "YYYY-MM")
+    month = build_month_key(Activity.local_date)
     rows = session.execute(
         select(func.coalesce(month, year).label("period"), ACTIVITY_COUNT, HOURS)
         .where(Activity.user_id == user_id)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from damla.cities.schemas import CityName
 from damla.core.schemas import ApiModel
 from damla.core.taxonomy import Category
 from damla.impact.models import ActivityType, BadgeCode
@@ -57,6 +58,7 @@ class BadgeResponse(ApiModel):
 
     code: BadgeCode
     id: UUID | None
+    user_id: UUID
     earned_at: datetime | None
     is_new: bool = Field(description="Earned, and not yet celebrated on any device.")
     progress: int
@@ -105,14 +107,14 @@ class CompletedWorkTotals(ApiModel):
 
 class ImpactCity(CompletedWorkTotals):
     id: str
-    name: str
+    name: CityName
     lat: float
     lon: float
 
 
 class ImpactPlace(CompletedWorkTotals):
     address: str
-    city_name: str
+    city_name: CityName
     category: Category
     last_date: date
 

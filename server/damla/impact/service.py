@@ -1,48 +1,31 @@
-from dataclasses import asdict, dataclass
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
-from damla.cities.models import City
-from damla.core.taxonomy import Category
+from damla.impact.activities import (
+    Award,
+    Occurrence,
+    delete_activities,
+    insert_activities,
+    upsert_awards,
+)
 from damla.impact.badges import award_badges, revoke_badges
-from damla.impact.models import Activity, ActivityType, ImpactTotals
-from damla.impact.periods import get_local_date
-from damla.impact.scores import add_to_scores, subtract_from_scores
+from damla.impact.models import ActivityType, ImpactTotals
+from damla.impact.periods import SELECT_TIME_ZONES, get_local_date
 from damla.impact.streaks import is_streak_active
 from damla.impact.totals import lock_totals, refresh_totals
 
-# A user has no city until onboarding is finished.
-SELECT_TIME_ZONE = (
-    select(func.coalesce(City.time_zone, "UTC"))
-    .select_from(User)
-    .outerjoin(User.city)
+SELECT_TIME_ZONE_AND_TOTALS = (
+    SELECT_TIME_ZONES.add_columns(ImpactTotals.__table__)
+    .join(ImpactTotals, ImpactTotals.user_id == User.id)
     .where(User.id == bindparam("user_id"))
 )
-SELECT_TIME_ZONE_AND_TOTALS = (
-    SELECT_TIME_ZONE.add_columns(ImpactTotals)
-    .join(ImpactTotals, ImpactTotals.user_id == User.id)
-    .execution_options(populate_existing=True)
-)
-INSERT_ACTIVITY = insert(Activity).on_conflict_do_nothing().returning(Activity.id)
-
-
-@dataclass(frozen=True)
-class Award:
-    """What completing a listing or an event earns, and what and where that work was."""
-
-    points: int
-    hours: Decimal
-    title: str
-    category: Category
-    city_id: str
-    address: str
-    organisation_id: UUID
 
 
 @dataclass(frozen=True)
@@ -60,55 +43,56 @@ def record_activity(
     activity_type: ActivityType,
     source_id: UUID,
     occurred_at: datetime,
+) -> None:
+    """`record_activities` for one user and no award."""
+    record_activities(session, activity_type, source_id, {user_id: occurred_at})
+
+
+def record_activities(
+    session: Session,
+    activity_type: ActivityType,
+    source_id: UUID,
+    instants_by_user_id: Mapping[UUID, datetime],
     award: Award | None = None,
-) -> bool:
+) -> set[UUID]:
     """Record an action once per user, type and source, and its `award` once per user and source.
 
-    Returns False if either was already recorded. A listing that is linked to an event passes the
-    event's id as `source_id`, so that its completion and the check-in share one award.
+    Returns the ids of the users who received `award`. A listing that is linked to an event passes
+    the event's id as `source_id`, so that its completion and the check-in share one award.
     """
-    lock_totals(session, user_id)
-    time_zone = session.execute(SELECT_TIME_ZONE, {"user_id": user_id}).scalar_one()
-    local_date = get_local_date(occurred_at, time_zone)
-    values: dict[str, object] = {
-        "user_id": user_id,
-        "type": activity_type,
-        "source_id": source_id,
-        "occurred_at": occurred_at,
-        "local_date": local_date,
-    }
-    is_awarded = award is not None and _insert_activity(session, values | asdict(award))
+    time_zones = lock_totals(session, instants_by_user_id)
+    if not time_zones:
+        return set()
+    occurrences = []
+    for user_id, time_zone in time_zones.items():
+        instant = instants_by_user_id[user_id]
+        occurrences.append(Occurrence(user_id, instant, get_local_date(instant, time_zone)))
+    awarded_user_ids = (
+        upsert_awards(session, activity_type, source_id, occurrences, award) if award else set()
+    )
     # An action whose award was already granted still counts towards the streak.
-    is_inserted = is_awarded or _insert_activity(session, values)
-    if award is not None and is_awarded:
-        add_to_scores(session, user_id, local_date, award.points, award.hours)
-    if is_inserted:
-        award_badges(session, user_id, refresh_totals(session, user_id), occurred_at)
-    return is_inserted if award is None else is_awarded
+    unawarded = [item for item in occurrences if item.user_id not in awarded_user_ids]
+    insert_activities(session, activity_type, source_id, unawarded)
+    award_badges(session, refresh_totals(session, instants_by_user_id), instants_by_user_id)
+    return awarded_user_ids
 
 
-def remove_activity(
-    session: Session, user_id: UUID, activity_type: ActivityType, source_id: UUID
-) -> None:
-    """Reverse `record_activity`, after which the same action can be recorded again."""
-    lock_totals(session, user_id)
-    removed = session.execute(
-        delete(Activity)
-        .filter_by(user_id=user_id, type=activity_type, source_id=source_id)
-        .returning(Activity.local_date, Activity.points, Activity.hours)
-    ).one_or_none()
-    if removed is None:
-        return
-    subtract_from_scores(session, user_id, removed.local_date, removed.points, removed.hours)
-    revoke_badges(session, user_id, refresh_totals(session, user_id))
+def remove_activities(
+    session: Session, activity_type: ActivityType, source_id: UUID, user_ids: Collection[UUID]
+) -> set[UUID]:
+    """Reverse `record_activities`, and return the ids of the users who lost an award."""
+    if not lock_totals(session, user_ids):
+        return set()
+    awarded_user_ids = delete_activities(session, activity_type, source_id, user_ids)
+    revoke_badges(session, refresh_totals(session, user_ids))
+    return awarded_user_ids
 
 
 def get_impact_summary(session: Session, user_id: UUID, now: datetime) -> ImpactSummary:
-    row = session.execute(SELECT_TIME_ZONE_AND_TOTALS, {"user_id": user_id}).one_or_none()
-    if row is None:
+    totals = session.execute(SELECT_TIME_ZONE_AND_TOTALS, {"user_id": user_id}).one_or_none()
+    if totals is None:
         return ImpactSummary()
-    time_zone, totals = row
-    is_active = is_streak_active(totals.last_active_date, get_local_date(now, time_zone))
+    is_active = is_streak_active(totals.last_active_date, get_local_date(now, totals.time_zone))
     return ImpactSummary(
         points=totals.points,
         hours=totals.hours,
@@ -116,7 +100,3 @@ def get_impact_summary(session: Session, user_id: UUID, now: datetime) -> Impact
         best_streak_days=totals.best_streak_days,
         last_active_date=totals.last_active_date,
     )
-
-
-def _insert_activity(session: Session, values: dict[str, object]) -> bool:
-    return session.connection().scalar(INSERT_ACTIVITY, values) is not None

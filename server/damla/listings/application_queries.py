@@ -36,6 +36,7 @@ SELECT_APPLICATIONS = (
     .outerjoin(
         Certificate,
         and_(
+            Application.status == ApplicationStatus.COMPLETED,
             Certificate.user_id == Application.user_id,
             Certificate.source_id == func.coalesce(Listing.event_id, Listing.id),
         ),

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -6,13 +7,15 @@ from damla.accounts.models import User
 from damla.certificates.models import CertificateSourceType
 from damla.impact.models import ActivityType
 from damla.listings.models import Listing
-from damla.opportunities.awards import AwardSource, grant_award
+from damla.opportunities.awards import AwardSource, grant_awards
 
 
-def award_completion(session: Session, listing: Listing, user: User, now: datetime) -> None:
-    """Record the points and issue the certificate. Unique constraints make each happen once."""
+def award_completion(
+    session: Session, listing: Listing, users: Collection[User], now: datetime
+) -> None:
+    """Give `users` the points and the certificate, unless they already have them."""
     # With the event as their source, this completion and the check-in share one award.
     source_id = listing.event_id or listing.id
     source_type = CertificateSourceType.EVENT if listing.event_id else CertificateSourceType.LISTING
     source = AwardSource(ActivityType.COMPLETION, source_type, source_id)
-    grant_award(session, listing, user, source, now)
+    grant_awards(session, listing, source, dict.fromkeys(users, now))

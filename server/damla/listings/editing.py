@@ -63,7 +63,7 @@ def update_listing(session: Session, listing: Listing, body: ListingUpdate, now:
 
     applicant_ids = _list_active_applicant_ids(session, listing)
     if listing.status is ListingStatus.CANCELLED:
-        release_linked_registrations(session, listing, applicant_ids, now)
+        release_linked_registrations(session, listing, applicant_ids)
         notify_about_opportunity(
             session, listing, applicant_ids, NotificationType.LISTING_CANCELLED, now
         )
@@ -81,7 +81,7 @@ def remove_listing(session: Session, listing: Listing, now: datetime) -> None:
     listing.removed_at = now
     replace_cover(session, listing, None)
     applicant_ids = _list_active_applicant_ids(session, listing)
-    release_linked_registrations(session, listing, applicant_ids, now)
+    release_linked_registrations(session, listing, applicant_ids)
     user_ids = [*applicant_ids, *list_member_ids(session, listing.organisation_id)]
     notify_about_opportunity(session, listing, user_ids, NotificationType.LISTING_REMOVED, now)
     publish_listing_change(session, listing, applicant_ids)

@@ -1,30 +1,19 @@
 """A listing can recruit the volunteers of one of its organisation's events."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session, contains_eager
+from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy.orm import Session
 
 from damla.core.errors import FieldReason, InvalidFieldError
-from damla.events.models import Event, EventStatus
+from damla.events.models import Event, EventStatus, Registration
 from damla.events.registrations import release_volunteers
 from damla.listings.errors import ListingEventLockedError
 from damla.listings.models import Application, ApplicationStatus, Listing, ListingStatus
 from damla.listings.rules import SLOT_HOLDING_STATUSES
 from damla.notifications.service import publish_change
 from damla.organisations.members import list_member_ids
-
-# Built once, because every check-in runs it.
-LOCK_LINKED_APPLICATIONS = (
-    select(Application)
-    .join(Listing)
-    .where(Application.user_id == bindparam("user_id"), Listing.event_id == bindparam("event_id"))
-    .options(contains_eager(Application.listing))
-    .with_for_update(of=Application, key_share=True)
-    .execution_options(populate_existing=True)
-)
 
 
 def link_listing_to_event(session: Session, listing: Listing, event_id: UUID | None) -> None:
@@ -48,7 +37,7 @@ def link_listing_to_event(session: Session, listing: Listing, event_id: UUID | N
 
 
 def release_linked_registrations(
-    session: Session, listing: Listing, user_ids: Collection[UUID], now: datetime
+    session: Session, listing: Listing, user_ids: Collection[UUID]
 ) -> None:
     """Release the registrations of `user_ids`, unless another listing of the event admits them."""
     if listing.event is None:
@@ -62,40 +51,69 @@ def release_linked_registrations(
             Application.status.in_(SLOT_HOLDING_STATUSES),
         )
     )
-    release_volunteers(session, listing.event, set(user_ids).difference(admitted_ids), now)
+    release_volunteers(session, listing.event, set(user_ids).difference(admitted_ids))
 
 
 def complete_linked_applications(
-    session: Session, event: Event, user_id: UUID, now: datetime
+    session: Session, event: Event, registrations: Sequence[Registration]
 ) -> None:
-    """Complete the user's accepted applications on check-in, which itself grants the award."""
-    for application in _lock_linked_applications(session, event, user_id):
-        is_cancelled = application.listing.status is ListingStatus.CANCELLED
-        if application.status is ApplicationStatus.ACCEPTED and not is_cancelled:
-            application.status = ApplicationStatus.COMPLETED
-            application.completed_at = now
-            application.is_completed_by_checkin = True
-            _publish_application_change(session, event, user_id)
+    """Complete the accepted applications of those who checked in, without a second award."""
+    checkin_times = {
+        item.user_id: item.checked_in_at for item in registrations if item.is_volunteer
+    }
+    if not checkin_times:
+        return
+    is_accepted = Application.status == ApplicationStatus.ACCEPTED
+    applications = _lock_linked_applications(
+        session, event, checkin_times, is_accepted & (Listing.status != ListingStatus.CANCELLED)
+    )
+    for application in applications:
+        application.status = ApplicationStatus.COMPLETED
+        application.completed_at = checkin_times[application.user_id]
+        application.is_completed_by_checkin = True
+    _publish_application_change(session, event, applications)
 
 
-def reopen_linked_applications(session: Session, event: Event, user_id: UUID) -> None:
+def reopen_linked_applications(session: Session, event: Event, user_ids: Collection[UUID]) -> None:
     """Reverse `complete_linked_applications`. The organisation's own completions stay."""
-    for application in _lock_linked_applications(session, event, user_id):
-        if application.is_completed_by_checkin:
-            application.status = ApplicationStatus.ACCEPTED
-            application.completed_at = None
-            application.is_completed_by_checkin = False
-            _publish_application_change(session, event, user_id)
+    applications = _lock_linked_applications(
+        session, event, user_ids, Application.is_completed_by_checkin
+    )
+    for application in applications:
+        application.status = ApplicationStatus.ACCEPTED
+        application.completed_at = None
+        application.is_completed_by_checkin = False
+    _publish_application_change(session, event, applications)
+
+
+def list_organisation_completions(
+    session: Session, event: Event, user_ids: Collection[UUID]
+) -> Sequence[Application]:
+    """Return the linked applications that the organisation itself completed, earliest first."""
+    is_completed = Application.status == ApplicationStatus.COMPLETED
+    return _lock_linked_applications(
+        session, event, user_ids, is_completed & ~Application.is_completed_by_checkin
+    )
 
 
 def _lock_linked_applications(
-    session: Session, event: Event, user_id: UUID
+    session: Session, event: Event, user_ids: Collection[UUID], condition: SQLColumnExpression[bool]
 ) -> Sequence[Application]:
     """The caller holds a lock on `event`, which excludes every decision on its listings."""
-    parameters = {"event_id": event.id, "user_id": user_id}
-    return session.scalars(LOCK_LINKED_APPLICATIONS, parameters).all()
+    return session.scalars(
+        select(Application)
+        .join(Listing)
+        .where(Listing.event_id == event.id, Application.user_id.in_(user_ids), condition)
+        .order_by(Application.completed_at)
+        .with_for_update(of=Application, key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
 
 
-def _publish_application_change(session: Session, event: Event, user_id: UUID) -> None:
-    user_ids = [user_id, *list_member_ids(session, event.organisation_id)]
-    publish_change(session, user_ids, ["listings", "applications"])
+def _publish_application_change(
+    session: Session, event: Event, applications: Sequence[Application]
+) -> None:
+    if applications:
+        user_ids = [application.user_id for application in applications]
+        member_ids = list_member_ids(session, event.organisation_id)
+        publish_change(session, [*user_ids, *member_ids], ["listings", "applications"])

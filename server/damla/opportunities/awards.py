@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -6,9 +7,10 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.certificates.models import CertificateSourceType
-from damla.certificates.service import CompletedWork, issue_certificate
+from damla.certificates.service import CompletedWork, issue_certificates
+from damla.impact.activities import Award
 from damla.impact.models import ActivityType
-from damla.impact.service import Award, record_activity
+from damla.impact.service import record_activities
 from damla.opportunities.models import Opportunity
 
 
@@ -21,14 +23,13 @@ class AwardSource:
     source_id: UUID
 
 
-def grant_award(
+def grant_awards(
     session: Session,
     opportunity: Opportunity,
-    user: User,
     source: AwardSource,
-    earned_at: datetime,
-) -> bool:
-    """Record the points and issue the certificate. Returns False if `user` already had them."""
+    instants_by_user: Mapping[User, datetime],
+) -> set[UUID]:
+    """Give points and a certificate to the users who have none for `source`; return their ids."""
     award = Award(
         points=opportunity.points,
         hours=opportunity.hours,
@@ -38,8 +39,9 @@ def grant_award(
         address=opportunity.address,
         organisation_id=opportunity.organisation_id,
     )
-    is_awarded = record_activity(
-        session, user.id, source.activity_type, source.source_id, earned_at, award
+    instants_by_user_id = {user.id: instant for user, instant in instants_by_user.items()}
+    awarded_user_ids = record_activities(
+        session, source.activity_type, source.source_id, instants_by_user_id, award
     )
     work = CompletedWork(
         source_type=source.source_type,
@@ -52,5 +54,5 @@ def grant_award(
         time_zone=opportunity.city.time_zone,
         hours=opportunity.hours,
     )
-    issue_certificate(session, user, work, earned_at)
-    return is_awarded
+    issue_certificates(session, work, instants_by_user)
+    return awarded_user_ids

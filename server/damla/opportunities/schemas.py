@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from damla.cities.schemas import CityId
+from damla.cities.schemas import CityId, CityName
 from damla.core.languages import Language
 from damla.core.schemas import (
     ApiModel,
@@ -76,7 +76,7 @@ class OpportunitySummary(ApiModel):
     category: Category
     cover_url: str | None
     city: str
-    city_name: str
+    city_name: CityName
     time_zone: str
     address: str
     start_at: datetime

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from damla.checkin.service import record_checkin
+from damla.checkin.awards import reward_checkins
+from damla.checkin.service import mark_checked_in
 from damla.events.models import CheckinMethod, Event, EventStatus, Registration, RegistrationStatus
 from damla.events.rules import CHECKIN_OPENS_BEFORE_START
 from dev.sample_data.context import SeedContext
@@ -29,6 +30,7 @@ def seed_checkins(context: SeedContext) -> None:
                 registration.checkin_requested_at = context.now - timedelta(minutes=index + 2)
         for registration in registrations:
             _check_in(context, event, registration)
+        reward_checkins(context.session, event, registrations)
 
 
 def _list_registrations(context: SeedContext, event: Event) -> list[Registration]:
@@ -41,4 +43,4 @@ def _list_registrations(context: SeedContext, event: Event) -> list[Registration
 def _check_in(context: SeedContext, event: Event, registration: Registration) -> None:
     lead_time = ARRIVAL_PERIOD * context.random.triangular(0, 1, 0.1)
     arrived_at = min(event.start_at, context.now) - lead_time
-    record_checkin(context.session, event, registration, context.random.choice(METHODS), arrived_at)
+    mark_checked_in(registration, context.random.choice(METHODS), arrived_at)

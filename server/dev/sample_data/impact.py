@@ -3,9 +3,10 @@ from decimal import Decimal
 from sqlalchemy import func, select, update
 
 from damla.core.taxonomy import Category
+from damla.impact.activities import Award
 from damla.impact.jobs import build_community_scores_insert
 from damla.impact.models import Activity, ActivityType, Badge, BadgeCode
-from damla.impact.service import Award, record_activity
+from damla.impact.service import record_activities
 from dev.sample_data.context import DEFAULT_CITY_ID, SeedContext, build_sample_id
 
 # One task on each of the last days, so that this month's scores are not all tied.
@@ -41,7 +42,6 @@ def _add_recent_awards(context: SeedContext) -> None:
             organisation_id=context.organisations["campus_volunteers"].id,
         )
         source_id, occurred_at = build_sample_id(title), context.get_past_instant(days_ago)
-        for user in context.random.sample(context.other_volunteers, VOLUNTEERS_PER_TASK):
-            record_activity(
-                context.session, user.id, ActivityType.COMPLETION, source_id, occurred_at, award
-            )
+        users = context.random.sample(context.other_volunteers, VOLUNTEERS_PER_TASK)
+        instants = {user.id: occurred_at for user in users}
+        record_activities(context.session, ActivityType.COMPLETION, source_id, instants, award)

@@ -3,7 +3,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 from damla.certificates.models import Certificate, CertificateSourceType
-from damla.certificates.service import CompletedWork, issue_certificate
+from damla.certificates.service import CompletedWork, issue_certificates
 from tests.accounts.factories import create_user
 from tests.organisations.factories import create_organisation
 
@@ -27,7 +27,9 @@ def create_completed_work(session, organisation=None, **overrides):
 
 def create_certificate(session, user=None, issued_at=ISSUED_AT, **work_overrides):
     work = create_completed_work(session, **work_overrides)
-    certificate_id = issue_certificate(session, user or create_user(session), work, issued_at)
-    certificate = session.get_one(Certificate, certificate_id)
+    user = user or create_user(session)
+    issue_certificates(session, work, {user: issued_at})
+    keys = {"user_id": user.id, "source_id": work.source_id}
+    certificate = session.query(Certificate).filter_by(**keys).one()
     session.commit()
     return certificate

@@ -1,6 +1,7 @@
 import re
 
-from damla.certificates.service import erase_certificate, issue_certificate
+from damla.certificates.models import Certificate
+from damla.certificates.service import erase_certificate, issue_certificates
 from damla.core.database import create_session_factory
 from tests.accounts.factories import create_user
 from tests.certificates.factories import ISSUED_AT, create_certificate, create_completed_work
@@ -16,9 +17,11 @@ def test_concurrent_issuing_yields_one_certificate(session, engine, gateways):
 
     def issue_in_own_transaction(_index):
         with create_session_factory(engine, gateways).begin() as own_session:
-            return issue_certificate(own_session, user, work, ISSUED_AT)
+            issue_certificates(own_session, work, {user: ISSUED_AT})
 
-    assert len(set(run_concurrently(issue_in_own_transaction, range(8)))) == 1
+    run_concurrently(issue_in_own_transaction, range(8))
+
+    assert session.query(Certificate).count() == 1
 
 
 def test_renaming_the_holder_does_not_change_the_certificate(session):

@@ -1,5 +1,6 @@
 import pytest
 
+from damla.checkin.jobs import enqueue_withheld_awards
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.events.factories import create_event, create_registration, create_staff_user
 
@@ -66,3 +67,15 @@ def upload_scans(request_as_staff):
 @pytest.fixture
 def undo_checkin(request_as_staff, registration):
     return lambda: request_as_staff("DELETE", f"/attendees/{registration.id}/checkin")
+
+
+@pytest.fixture
+def restore_verification(session, gateways, event):
+    """Verify the event's organisation, and run the periodic job that follows."""
+
+    def restore():
+        event.organisation.verified = True
+        session.commit()
+        gateways.jobs.enqueue(enqueue_withheld_awards.name, [])
+
+    return restore

@@ -1,5 +1,6 @@
 import pytest
 
+from damla.certificates.models import Certificate
 from damla.listings.applications import decide_applications
 from damla.listings.models import ApplicationStatus, ListingStatus
 from tests.checkin.helpers import EVENT_AWARD, NO_AWARD, get_award
@@ -11,17 +12,31 @@ LISTING_AWARD = {"points": 80, "certificates": 1}
 @pytest.fixture
 def accept_volunteer(session, event, registration):
     def accept():
-        listing = create_listing(session, event.organisation, event.start_at, event=event)
-        return create_application(session, listing, registration.user, ApplicationStatus.ACCEPTED)
+        listing = create_listing(
+            session, event.organisation, event.start_at, event=event, title="Door team", hours=1
+        )
+        application = create_application(session, listing, registration.user)
+        decide_application(session, application, ApplicationStatus.ACCEPTED)
+        return application
 
     return accept
 
 
-def complete_application(session, application):
+@pytest.fixture
+def checkin_certificate(session, accept_volunteer, create_payload, post_checkin):
+    """The attendee checked in, and the organisation completed their application afterwards."""
+    post_checkin(create_payload())
+    complete_application(session, accept_volunteer())
+    return session.query(Certificate).one()
+
+
+def decide_application(session, application, status):
     listing = application.listing
-    decide_applications(
-        session, listing, {application.id}, ApplicationStatus.COMPLETED, listing.start_at
-    )
+    decide_applications(session, listing, {application.id}, status, listing.start_at)
+
+
+def complete_application(session, application):
+    decide_application(session, application, ApplicationStatus.COMPLETED)
 
 
 def test_check_in_completes_the_application(
@@ -69,13 +84,43 @@ def test_undo_keeps_an_earlier_completion(
     assert get_award(session, attendee) == LISTING_AWARD
 
 
-def test_undo_passes_the_award_to_a_later_completion(
-    session, attendee, accept_volunteer, create_payload, post_checkin, undo_checkin
+@pytest.mark.usefixtures("checkin_certificate")
+def test_undo_passes_the_award_to_a_later_completion(session, attendee, undo_checkin):
+    undo_checkin()
+
+    assert get_award(session, attendee) == LISTING_AWARD
+
+
+def test_passed_award_has_a_new_certificate_for_the_listing(
+    session, client, checkin_certificate, undo_checkin
 ):
-    post_checkin(create_payload())
-    complete_application(session, accept_volunteer())
+    old_code = checkin_certificate.verify_code
 
     undo_checkin()
+
+    assert session.query(Certificate.title, Certificate.hours).all() == [("Door team", 1)]
+    assert client.get(f"/verify/{old_code}").json()["status"] == "revoked"
+
+
+def test_passed_award_does_not_replace_a_revoked_certificate(
+    session, checkin_certificate, undo_checkin
+):
+    checkin_certificate.revoked = True
+
+    undo_checkin()
+
+    assert session.query(Certificate).one().revoked
+
+
+@pytest.mark.usefixtures("checkin_certificate")
+def test_passed_award_waits_for_verification(
+    session, event, attendee, undo_checkin, restore_verification
+):
+    event.organisation.verified = False
+    undo_checkin()
+    assert get_award(session, attendee) == NO_AWARD
+
+    restore_verification()
 
     assert get_award(session, attendee) == LISTING_AWARD
 

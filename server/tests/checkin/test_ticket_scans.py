@@ -1,12 +1,16 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from damla.events.models import RegistrationStatus
+from damla.impact.models import Activity
 from damla.notifications.types import NotificationType
+from tests.accounts.factories import create_user
 from tests.checkin.helpers import EVENT_AWARD, build_scan, get_award
 from tests.events.factories import create_event, create_registration
+from tests.impact.factories import record_action
 from tests.recipients import list_notified_user_ids
+from tests.statements import capture_statements
 
 
 def test_scanning_a_b_a_checks_each_in_once(session, event, registration, upload_scans):
@@ -81,3 +85,28 @@ def test_attendee_is_notified_once_for_a_retried_upload(session, registration, u
     assert list_notified_user_ids(session, NotificationType.CHECKIN_CONFIRMED) == [
         registration.user_id
     ]
+
+
+def test_statement_count_does_not_grow_with_the_batch(app, session, event, upload_scans):
+    def count_statements(scan_count):
+        registrations = [create_registration(session, event) for _ in range(scan_count)]
+        for registration in registrations:
+            # Each new badge has its own notification, so the first one is earned beforehand.
+            record_action(session, registration.user)
+        with capture_statements(app) as statements:
+            upload_scans(*map(build_scan, registrations))
+        return len(statements)
+
+    assert count_statements(10) == count_statements(1)
+
+
+def test_each_scan_counts_on_its_attendees_own_day(session, clock, event, upload_scans):
+    event.start_at = datetime(2027, 3, 10, 21, 30, tzinfo=UTC)
+    event.end_at = event.start_at + timedelta(hours=3)
+    clock.set(event.end_at)
+    users = [create_user(session, city_id=city_id) for city_id in ("istanbul-tr", "berlin-de")]
+
+    upload_scans(*(build_scan(create_registration(session, event, user)) for user in users))
+
+    days = {activity.user_id: activity.local_date.day for activity in session.query(Activity)}
+    assert days == {users[0].id: 11, users[1].id: 10}

@@ -65,7 +65,7 @@ def test_undo_allows_a_new_check_in(
 def test_cancelling_the_event_undoes_more_than_one_batch(
     session, client, monkeypatch, event, registration, upload_scans
 ):
-    monkeypatch.setattr(jobs, "UNDO_BATCH_SIZE", 2)
+    monkeypatch.setattr(jobs, "BATCH_SIZE", 2)
     registrations = [registration, *(create_registration(session, event) for _ in range(4))]
     upload_scans(*map(build_scan, registrations))
     headers = create_member_headers(session, event.organisation)

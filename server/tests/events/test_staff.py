@@ -6,7 +6,7 @@ from damla.events.models import EventStaff
 from damla.events.personal_data import erase_personal_data
 from damla.notifications.types import NotificationType
 from tests.events.factories import create_event, create_staff_user
-from tests.recipients import list_notified_user_ids
+from tests.recipients import get_change_recipient_ids, list_notified_user_ids
 from tests.responses import get_field_errors
 
 
@@ -65,6 +65,34 @@ def test_staff_ids_replace_the_assigned_users(session, event, user, patch_event)
     create_staff_user(session, event)
 
     assert patch_event(staffIds=[str(user.id)]).json()["staffIds"] == [str(user.id)]
+
+
+def test_staff_see_the_staff_ids(user, add_staff, get_event):
+    add_staff(userId=str(user.id))
+
+    assert get_event().json()["staffIds"] == [str(user.id)]
+
+
+def test_other_users_see_no_staff_ids(session, event, get_event):
+    create_staff_user(session, event)
+
+    assert get_event().json()["staffIds"] == []
+
+
+def test_staff_do_not_see_an_event_that_was_never_published(event, user, add_staff, get_event):
+    event.organisation.verified = False
+
+    add_staff(userId=str(user.id))
+
+    assert get_event().status_code == 404
+
+
+def test_replacing_staff_refreshes_old_and_new_staff(session, gateways, event, user, patch_event):
+    old_user = create_staff_user(session, event)
+
+    patch_event(staffIds=[str(user.id)])
+
+    assert get_change_recipient_ids(gateways, "events") > {old_user.id, user.id}
 
 
 def test_staff_cannot_edit_the_event(client, event, user, user_headers, add_staff):

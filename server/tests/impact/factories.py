@@ -3,8 +3,9 @@ from decimal import Decimal
 from uuid import uuid4
 
 from damla.core.taxonomy import Category
+from damla.impact.activities import Award
 from damla.impact.models import ActivityType
-from damla.impact.service import Award, record_activity, remove_activity
+from damla.impact.service import record_activities, record_activity, remove_activities
 from tests.accounts.factories import create_user
 from tests.organisations.factories import create_organisation
 
@@ -29,7 +30,7 @@ def record_award(session, user, occurred_at=NOW, **overrides):
     """Record a check-in with an award, and return its source id."""
     source_id = uuid4()
     award = create_award(session, **overrides)
-    record_activity(session, user.id, ActivityType.CHECK_IN, source_id, occurred_at, award)
+    record_activities(session, ActivityType.CHECK_IN, source_id, {user.id: occurred_at}, award)
     session.commit()
     return source_id
 
@@ -40,7 +41,7 @@ def record_action(session, user, activity_type=ActivityType.APPLICATION, occurre
 
 
 def undo_award(session, user, source_id):
-    remove_activity(session, user.id, ActivityType.CHECK_IN, source_id)
+    remove_activities(session, ActivityType.CHECK_IN, source_id, [user.id])
     session.commit()
 
 

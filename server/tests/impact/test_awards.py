@@ -4,10 +4,10 @@ import pytest
 
 from damla.core.database import create_session_factory
 from damla.impact.models import ActivityType
-from damla.impact.service import ImpactSummary, get_impact_summary, record_activity, remove_activity
+from damla.impact.service import ImpactSummary, get_impact_summary, record_activities
 from tests.accounts.factories import create_user
 from tests.concurrency import run_concurrently
-from tests.impact.factories import NOW, create_award
+from tests.impact.factories import NOW, create_award, undo_award
 
 EVENT_ID = uuid4()
 
@@ -18,7 +18,8 @@ def award(session):
 
 
 def record_check_in(session, user, award, event_id=EVENT_ID):
-    return record_activity(session, user.id, ActivityType.CHECK_IN, event_id, NOW, award)
+    """Return whether `user` received `award`."""
+    return bool(record_activities(session, ActivityType.CHECK_IN, event_id, {user.id: NOW}, award))
 
 
 def test_awards_add_up(session, user, award):
@@ -43,7 +44,7 @@ def test_repeated_activity_is_awarded_once(session, user, award):
 
 
 def test_check_in_after_completion_counts_for_streak_without_second_award(session, user, award):
-    record_activity(session, user.id, ActivityType.COMPLETION, EVENT_ID, NOW, award)
+    record_activities(session, ActivityType.COMPLETION, EVENT_ID, {user.id: NOW}, award)
 
     is_awarded = record_check_in(session, user, award)
 
@@ -54,14 +55,14 @@ def test_check_in_after_completion_counts_for_streak_without_second_award(sessio
 def test_removal_reverses_points_hours_and_streak(session, user, award):
     record_check_in(session, user, award)
 
-    remove_activity(session, user.id, ActivityType.CHECK_IN, EVENT_ID)
+    undo_award(session, user, EVENT_ID)
 
     assert get_impact_summary(session, user.id, NOW) == ImpactSummary()
 
 
 def test_removed_activity_can_be_awarded_again(session, user, award):
     record_check_in(session, user, award)
-    remove_activity(session, user.id, ActivityType.CHECK_IN, EVENT_ID)
+    undo_award(session, user, EVENT_ID)
 
     record_check_in(session, user, award)
 

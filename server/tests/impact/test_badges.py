@@ -79,6 +79,12 @@ def test_locked_badge_reports_progress_rounded_down(session, user, fetch_badge):
     assert (badge["progress"], badge["target"]) == (38, 50)
 
 
+def test_badge_names_its_user(session, user, fetch_badge):
+    record_action(session, user)
+
+    assert fetch_badge("first_step")["userId"] == str(user.id)
+
+
 def test_badge_is_notified_once(session, user):
     record_action(session, user)
     record_action(session, user)

@@ -5,6 +5,7 @@ from damla.events.models import Registration, RegistrationStatus
 from damla.listings.editing import remove_listing
 from damla.listings.models import ListingStatus
 from damla.notifications.types import NotificationType
+from tests.certificates.factories import create_certificate
 from tests.events.factories import create_event, create_registration
 from tests.listings.factories import build_listing_body, create_application, create_listing
 from tests.recipients import list_notified_user_ids
@@ -76,6 +77,19 @@ def test_acceptance_registers_outside_the_capacity(
 
     assert get_registration_status() is RegistrationStatus.REGISTERED
     assert event.taken_seat_count == 1
+
+
+def test_volunteer_who_cancelled_the_ticket_returns_outside_the_capacity(
+    session, client, event, volunteer_headers, accept_volunteer
+):
+    accept_volunteer()
+    registration_id = session.query(Registration).one().id
+    client.delete(f"/registrations/{registration_id}", headers=volunteer_headers)
+    create_registration(session, event)
+
+    response = client.post(f"/events/{event.id}/registrations", headers=volunteer_headers)
+
+    assert (response.json()["status"], event.taken_seat_count) == ("registered", 1)
 
 
 def test_withdrawal_releases_the_registration(
@@ -150,6 +164,14 @@ def test_registration_lasts_while_another_listing_admits_the_volunteer(
     decide_application(accept_volunteer(), "rejected")
 
     assert get_registration_status() is RegistrationStatus.REGISTERED
+
+
+def test_rejected_application_omits_the_events_certificate(
+    session, event, volunteer, accept_volunteer, decide_application
+):
+    create_certificate(session, volunteer, source_id=event.id)
+
+    assert decide_application(accept_volunteer(), "rejected").json()["certificateId"] is None
 
 
 def test_two_listings_of_one_event_give_one_award(
