@@ -1,4 +1,4 @@
-import type { BrandCategory, DonationStage } from './generated';
+import type { BrandCategory, DonationStage, DonationTotals } from './generated';
 import type { Tone } from './palette';
 
 export const BRAND_CATEGORIES: readonly BrandCategory[] = [
@@ -19,3 +19,11 @@ export const DONATION_STAGE_TONES: Record<DonationStage, Tone> = {
   rejected: 'neutral',
   unreported: 'neutral',
 };
+
+/** Return what a user has raised in one currency, whether or not it has been paid out. */
+export function getRaisedAmount({
+  confirmed,
+  paidOut,
+}: DonationTotals): number {
+  return Number(confirmed) + Number(paidOut);
+}

@@ -90,3 +90,32 @@ test('a requester publishes a call, watches a donor answer, and closes it', asyn
   await expect(donorPhone.getText('Donors were found')).toBeVisible();
   await expect(donorPhone.getText('+90 501 234 56 78')).toBeHidden();
 });
+
+test('a draft corrected after a lost answer is published once', async ({
+  page,
+  phone,
+  t,
+}) => {
+  const creator = await createVolunteer({ city: 'van-tr' });
+  await openRequestForm(phone, t, creator);
+  await fillRequestForm(phone, t, 'Lakeside Hospital');
+  await page.route('**/blood-requests', async route => {
+    const response = await route.fetch();
+    await (route.request().method() === 'POST'
+      ? route.abort()
+      : route.fulfill({ response }));
+  });
+  await phone.getControl('Review call').click();
+  await phone.getControl('Publish and alert donors').click();
+  await expect(phone.getText('it won’t be posted twice')).toBeVisible();
+  await phone.restoreRequests();
+
+  await phone.getControl('Change something').click();
+  await phone.getControl('One unit more').click();
+  await phone.getControl('Review call').click();
+  await phone.getControl('Publish and alert donors').click();
+
+  await expect(phone.getText('Your call is out')).toBeVisible();
+  const { data } = await listOwnBloodRequests({ client: creator.client });
+  expect(data.items).toMatchObject([{ units: 2, status: 'open' }]);
+});

@@ -7,7 +7,7 @@ import {
   openRequestForm,
   publishBloodRequest,
 } from '../support/blood';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 const NOTE =
   'Surgery is this afternoon. The blood centre is on the ground floor of block B.';
@@ -66,6 +66,8 @@ test('no blood calls, and an unknown type', async ({
   await phone.getControl(t('blood:history.title')).click();
   await phone.getText(t('blood:history.own.emptyTitle')).waitFor();
   await saveScreenshot('blood-history-empty');
+  await phone.getControl(t('blood:history.answered.label'), 'tab').click();
+  await saveScreenshot('blood-history-unanswered');
 });
 
 for (const failure of ['pending', 'error'] as const) {
@@ -127,6 +129,47 @@ test('an incompatible call with long texts', async ({
   await saveScreenshot('blood-detail-incompatible');
 });
 
+test('an answered call without a network', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const city = 'edirne-tr';
+  const request = await publishBloodRequest(await createVolunteer({ city }), {
+    hospitalName: 'Meriç Hospital',
+  });
+  const donor = await createDonor('0-', { city });
+  await offerHelp(donor, request);
+  await phone.launchAs(donor);
+  await phone.getControl(t('shell:tabs.Blood'), 'tab').click();
+  await phone.getControl(t('blood:actions.coming')).waitFor();
+
+  await phone.setFakeState('network', { isConnected: false });
+  await phone.getControl(t('blood:actions.coming')).click();
+  await saveScreenshot('blood-detail-offline');
+});
+
+test('a blood form at the limit of open calls', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const creator = await createVolunteer({ city: 'siirt-tr' });
+  for (const hospitalName of [
+    'Botan Hospital',
+    'Tillo Clinic',
+    'Kurtalan Clinic',
+  ]) {
+    await publishBloodRequest(creator, { hospitalName, bloodType: '0-' });
+  }
+  await openRequestForm(phone, t, creator);
+  await saveScreenshot('blood-form-limit');
+
+  await phone.getControl(t('blood:form.moreUnits')).click();
+  await phone.goBack(t);
+  await saveScreenshot('blood-form-discard');
+});
+
 test('an empty blood form', async ({ phone, t, saveScreenshot }) => {
   await openRequestForm(phone, t, await createVolunteer());
   await saveScreenshot('blood-form');
@@ -144,6 +187,13 @@ test('publishing a blood call', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('blood:form.review')).click();
   await saveScreenshot('blood-review');
 
+  await phone.breakRequests('/blood-requests', 'unreachable');
+  await phone.getControl(t('blood:review.publish')).click();
+  await phone.getText(t('blood:review.unconfirmed')).waitFor();
+  await phone.restoreRequests();
+  await expect(phone.getControl(t('blood:review.publish'))).toBeEnabled();
+  await saveScreenshot('blood-review-unconfirmed');
+
   await phone.getControl(t('blood:review.publish')).click();
   await phone.getText(t('blood:donors.noneYet')).waitFor();
   await saveScreenshot('blood-published');
@@ -152,6 +202,7 @@ test('publishing a blood call', async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot('blood-own-waiting');
 
   await phone.getControl(t('blood:close.cancelled.action')).click();
+  await saveScreenshot('blood-cancel');
   await phone.getControl(t('blood:close.cancelled.confirm')).click();
   await phone.getControl(t('blood:actions.repost')).waitFor();
   await saveScreenshot('blood-own-cancelled');

@@ -21,6 +21,11 @@ test('brands and products', async ({ phone, t, saveScreenshot }) => {
 
   await phone.getControl(t('give:compare.browseBrands')).click();
   await saveScreenshot('give-brands');
+  const brandField = phone.getControl(t('give:brands.search'), 'searchbox');
+  await brandField.fill('zeppelin');
+  await phone.getText(t('give:brands.noMatchTitle')).waitFor();
+  await saveScreenshot('give-brands-empty');
+  await brandField.fill('');
   await phone.getControl('Patika').click();
   await phone.getText('Trail backpack').waitFor();
   await saveScreenshot('give-brand');
@@ -50,8 +55,6 @@ test('donations', async ({ phone, t, saveScreenshot }) => {
     await phone.getText(t('give:donation.timeline')).waitFor();
     await saveScreenshot(`give-donation-${stage}`);
   }
-  await phone.getControl(t('give:guide.title')).scrollIntoViewIfNeeded();
-  await saveScreenshot('give-donation-calculation');
 });
 
 test('first visit', async ({ phone, t, saveScreenshot }) => {
@@ -62,10 +65,24 @@ test('first visit', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('give:ngo.pickerTitle')).click();
   await phone.getControl('Blue Coast Society', 'radio').waitFor();
   await saveScreenshot('give-ngo-picker');
+  await phone.getControl(t('give:ngo.search'), 'searchbox').fill('zeppelin');
+  await phone.getText(t('give:ngo.emptyTitle')).waitFor();
+  await saveScreenshot('give-ngo-picker-empty');
   await phone.getControl(t('components:close')).last().click();
 
   await phone.getControl(t('give:donations.title')).click();
   await saveScreenshot('give-donations-empty');
+});
+
+test('a brand without products', async ({ phone, t, saveScreenshot }) => {
+  await phone.page.route('**/products?*', route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await phone.launchAs(await createVolunteer());
+  await phone.getControl(t('shell:tabs.Give'), 'tab').click();
+  await phone.getControl('Patika').click();
+  await phone.getText(t('give:brand.emptyTitle')).waitFor();
+  await saveScreenshot('give-brand-empty');
 });
 
 for (const failure of ['pending', 'error'] as const) {

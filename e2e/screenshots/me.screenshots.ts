@@ -138,10 +138,14 @@ test('invitations', async ({ phone, t, saveScreenshot }) => {
 });
 
 for (const failure of ['pending', 'error'] as const) {
-  test(`overview request ${failure}`, async ({ phone, t, saveScreenshot }) => {
+  test(`requests ${failure}`, async ({ phone, t, saveScreenshot }) => {
     await phone.breakRequests('/impact', failure);
+    await phone.breakRequests('/leaderboards', failure);
     await phone.launchAs(await createVolunteer());
     await phone.getControl(t('shell:tabs.Me'), 'tab').click();
     await saveScreenshot(`me-${failure}`);
+
+    await phone.getControl(t('me:leaderboard.title')).click();
+    await saveScreenshot(`me-leaderboard-${failure}`);
   });
 }

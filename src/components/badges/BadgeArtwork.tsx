@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { BadgeCode } from '../../api/generated';
@@ -18,15 +17,12 @@ interface BadgeArtworkProps {
   code: BadgeCode;
   size: number;
   isLocked?: boolean;
-  /** Replaces the badge's own icon. */
-  hasLockIcon?: boolean;
 }
 
 export function BadgeArtwork({
   code,
   size,
   isLocked = false,
-  hasLockIcon = false,
 }: BadgeArtworkProps) {
   const { artwork, tones } = useTheme();
   const { icon, color } = BADGE_APPEARANCES[code];
@@ -53,7 +49,7 @@ export function BadgeArtwork({
         />
       </Svg>
       <ThemedIcon
-        icon={hasLockIcon ? Lock : icon}
+        icon={icon}
         size={Math.round(size * ICON_SIZE_RATIO)}
         color="onFill"
       />

@@ -31,21 +31,16 @@ export function RequestOverview({ request }: RequestProps) {
           accessible={false}
         />
         <View style={styles.titles}>
-          <ThemedText variant="subheading" numberOfLines={3}>
-            {request.hospitalName}
-          </ThemedText>
+          <ThemedText variant="subheading">{request.hospitalName}</ThemedText>
           <PostedCaption request={request} />
         </View>
       </View>
       {isOpen && (
-        <View aria-hidden>
-          <ProgressBar
-            tone="danger"
-            value={request.responderCount}
-            max={request.units}
-            label={t('responders.title')}
-          />
-        </View>
+        <ProgressBar
+          tone="danger"
+          value={request.responderCount}
+          max={request.units}
+        />
       )}
       <View style={styles.facts}>
         <ThemedText variant="caption" color="secondary">

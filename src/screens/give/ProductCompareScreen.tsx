@@ -7,6 +7,7 @@ import { SearchIllustration } from '../../components/illustrations/SearchIllustr
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ScreenProps } from '../../routes';
 import { ChosenNgoRow } from './components/ChosenNgoRow';
 import { ProductList } from './components/ProductList';
@@ -23,12 +24,17 @@ export function ProductCompareScreen({
     meta: { isPersisted: !searchText },
   });
   const count = productsQuery.items.length;
+  const caption = productsQuery.hasNextPage
+    ? t('compare.order')
+    : t('compare.count', { count });
+  useAnnouncement(searchText && count > 0 ? caption : undefined);
 
   return (
     <ScreenLayout title={t('compare.title')} footer={<ChosenNgoRow />}>
       <ProductList
         query={productsQuery}
         shop={shop}
+        hasBrands
         header={
           <SearchField
             autoFocus
@@ -38,10 +44,8 @@ export function ProductCompareScreen({
         }
         subheader={
           count > 0 && (
-            <ThemedText variant="caption" color="caption" aria-live="polite">
-              {productsQuery.hasNextPage
-                ? t('compare.order')
-                : t('compare.count', { count })}
+            <ThemedText variant="caption" color="caption">
+              {caption}
             </ThemedText>
           )
         }

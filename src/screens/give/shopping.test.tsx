@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getAnnouncements } from '../../../dev/testing/announcements';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton, selectOption } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -100,4 +101,38 @@ test('the search text filters the products', async () => {
       'tent',
     ),
   );
+});
+
+test('the number of search results is announced', async () => {
+  await renderShopping('ProductCompare');
+
+  await userEvent.type(await screen.findByLabelText('Compare a product'), 't', {
+    submitEditing: true,
+  });
+
+  await waitFor(() =>
+    expect(getAnnouncements()).toContain(
+      '2 products, highest donation rate first',
+    ),
+  );
+});
+
+test('pressing the expanded product collapses it', async () => {
+  await renderShopping('ProductCompare');
+
+  await pressButton(/Trail backpack/);
+
+  expect(
+    screen.getByRole('button', { name: /Trail backpack/ }),
+  ).toBeCollapsed();
+});
+
+test('a first choice of NGO does not mention earlier donations', async () => {
+  await renderShopping('ProductCompare', null);
+
+  await pressButton('Choose an NGO');
+
+  expect(
+    await screen.findByText(/change your choice at any time/),
+  ).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ function DonorTypeChip({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={formatLabel(formatSpokenBloodType(bloodType))}
       style={[styles.chip, isUserType && styles.userChip]}
     >

@@ -71,7 +71,6 @@ function DonorProgress({ request }: RequestProps) {
         tone="danger"
         value={request.responderCount}
         max={request.units}
-        label={label}
       />
     </DetailSection>
   );

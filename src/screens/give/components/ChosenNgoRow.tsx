@@ -33,7 +33,9 @@ export function ChosenNgoRow() {
       />
       {isPickerOpen && (
         <NgoPickerSheet
-          message={t('ngo.pickerMessage')}
+          message={t(
+            hasNgo ? 'ngo.pickerMessage' : 'guide.steps.choose.message',
+          )}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

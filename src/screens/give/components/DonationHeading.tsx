@@ -23,9 +23,14 @@ export function DonationHeading({ donation }: { donation: DonationResponse }) {
         <Monogram name={ngo.name} imageUrl={ngo.logoUrl} size={LOGO_SIZE} />
       </View>
       <DonationAmount donation={donation} variant="display" />
-      <ThemedText color="secondary" isCentered>
-        {t('donations.recipient', { ngo: ngo.name })}
-      </ThemedText>
+      <View>
+        <ThemedText role="heading" variant="heading" isCentered>
+          {brand.name}
+        </ThemedText>
+        <ThemedText color="secondary" isCentered>
+          {t('donations.recipient', { ngo: ngo.name })}
+        </ThemedText>
+      </View>
       <DonationStageTag stage={donation.stage} />
     </View>
   );

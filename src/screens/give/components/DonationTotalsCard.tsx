@@ -1,3 +1,4 @@
+import { getRaisedAmount } from '@damla/common/giving';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DonationTotals } from '../../../api/generated';
@@ -20,7 +21,7 @@ export function DonationTotalsCard({ totals }: { totals: DonationTotals }) {
           {t('donations.total', { currency })}
         </ThemedText>
         <ThemedText variant="headline" color="brand">
-          {formatMoney(Number(confirmed) + Number(paidOut), currency)}
+          {formatMoney(getRaisedAmount(totals), currency)}
         </ThemedText>
       </View>
       <AmountRow

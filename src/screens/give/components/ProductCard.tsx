@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { isolateText } from '@damla/common/bidi';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -22,16 +23,18 @@ interface ProductCardProps {
   product: ProductResponse;
   highestRate: number;
   shop: ShopFlow;
+  hasBrand: boolean;
   isExpanded: boolean;
-  onExpand: () => void;
+  onToggle: () => void;
 }
 
 export function ProductCard({
   product,
   highestRate,
   shop,
+  hasBrand,
   isExpanded,
-  onExpand,
+  onToggle,
 }: ProductCardProps) {
   const { t } = useTranslation('give');
   const { formatPercent, formatShortMoney } = useFormatters();
@@ -40,16 +43,21 @@ export function ProductCard({
   const isNarrow = useIsNarrowLayout();
   const { id: productId, brandId, brand, currency } = product;
   const rate = Number(product.donationRatePct);
+  const price = formatShortMoney(product.price, currency);
+  // Offline, the reason beneath the button is too wide to fit beside the tag.
+  const isButtonWide = !useIsOnline() || isStacked;
 
   return (
     <ContentCard isPadded={false} style={isExpanded && styles.expandedCard}>
       <PressableSurface
         aria-expanded={isExpanded}
         style={styles.summary}
-        onPress={onExpand}
+        onPress={onToggle}
       >
         <View style={isStacked ? styles.column : styles.row}>
-          {!isNarrow && <Monogram name={brand.name} imageUrl={brand.logoUrl} />}
+          {hasBrand && !isNarrow && (
+            <Monogram name={brand.name} imageUrl={brand.logoUrl} />
+          )}
           <View style={!isStacked && styles.names}>
             <ThemedText
               variant="subheading"
@@ -58,7 +66,9 @@ export function ProductCard({
               {product.name}
             </ThemedText>
             <ThemedText variant="caption" color="caption">
-              {`${isolateText(brand.name)} · ${isolateText(formatShortMoney(product.price, currency))}`}
+              {hasBrand
+                ? `${isolateText(brand.name)} · ${isolateText(price)}`
+                : price}
             </ThemedText>
           </View>
           <View style={!isStacked && styles.figures}>
@@ -72,14 +82,7 @@ export function ProductCard({
             </ThemedText>
           </View>
         </View>
-        <View aria-hidden>
-          <ProgressBar
-            tone="success"
-            value={rate}
-            max={highestRate}
-            label={t('compare.rate')}
-          />
-        </View>
+        <ProgressBar tone="success" value={rate} max={highestRate} />
       </PressableSurface>
       {isExpanded && (
         <View style={styles.actions}>
@@ -97,7 +100,7 @@ export function ProductCard({
             label={t('shop.action')}
             trailingIcon={ExternalLink}
             isLoading={shop.isOpening}
-            style={styles.button}
+            style={isButtonWide ? styles.wideButton : styles.button}
             onPress={() => shop.openShop({ brandId, productId })}
           />
         </View>
@@ -122,4 +125,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
   },
   tag: { alignSelf: 'center' },
   button: { maxWidth: '100%', marginStart: 'auto' },
+  wideButton: { width: '100%' },
 }));

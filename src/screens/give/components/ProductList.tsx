@@ -7,15 +7,28 @@ import { ProductCard } from './ProductCard';
 type ProductListProps = Omit<
   ComponentProps<typeof PaginatedList<ProductResponse>>,
   'renderItem'
-> & { shop: ShopFlow };
+> & {
+  shop: ShopFlow;
+  /** Displays each product's brand. */
+  hasBrands?: boolean;
+};
 
-/** Products by descending rate. One is expanded at a time, initially the first. */
-export function ProductList({ shop, ...listProps }: ProductListProps) {
-  const [selectedId, setSelectedId] = useState<string>();
+/** Products by descending rate. At most one is expanded, initially the first. */
+export function ProductList({
+  shop,
+  hasBrands = false,
+  ...listProps
+}: ProductListProps) {
+  const [toggled, setToggled] = useState<{ id: string; isExpanded: boolean }>();
   const products = listProps.query.items;
-  const expandedProduct =
-    products.find(({ id }) => id === selectedId) ?? products.at(0);
+  const hasToggledProduct = products.some(({ id }) => id === toggled?.id);
   const highestRate = Number(products.at(0)?.donationRatePct);
+
+  function isExpanded({ id }: ProductResponse): boolean {
+    return hasToggledProduct
+      ? id === toggled?.id && toggled.isExpanded
+      : id === products.at(0)?.id;
+  }
 
   return (
     <PaginatedList
@@ -25,8 +38,11 @@ export function ProductList({ shop, ...listProps }: ProductListProps) {
           product={product}
           highestRate={highestRate}
           shop={shop}
-          isExpanded={product === expandedProduct}
-          onExpand={() => setSelectedId(product.id)}
+          hasBrand={hasBrands}
+          isExpanded={isExpanded(product)}
+          onToggle={() =>
+            setToggled({ id: product.id, isExpanded: !isExpanded(product) })
+          }
         />
       )}
     />

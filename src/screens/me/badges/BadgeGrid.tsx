@@ -14,7 +14,7 @@ const MAX_NAME_FONT_SCALE = 1.8;
 
 interface BadgeGridProps {
   badges: BadgeResponse[];
-  /** Smaller tiles, of which a locked one displays only its progress. */
+  /** Smaller tiles, without progress bars. */
   isCompact?: boolean;
 }
 
@@ -56,21 +56,18 @@ function BadgeTile({
         code={badge.code}
         size={isCompact ? 64 : 80}
         isLocked={isLocked}
-        hasLockIcon={isLocked && isCompact}
       />
-      {!(isLocked && isCompact) && (
-        <ThemedText
-          variant={isCompact ? 'caption' : 'captionStrong'}
-          color={isCompact ? 'secondary' : 'text'}
-          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-          isCentered
-        >
-          {name}
-        </ThemedText>
-      )}
+      <ThemedText
+        variant={isCompact ? 'caption' : 'captionStrong'}
+        color={isCompact ? 'secondary' : 'text'}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        isCentered
+      >
+        {name}
+      </ThemedText>
       {isLocked && !isCompact && (
-        <View aria-hidden style={styles.progress}>
-          <ProgressBar value={badge.progress} max={badge.target} label={name} />
+        <View style={styles.progress}>
+          <ProgressBar value={badge.progress} max={badge.target} />
         </View>
       )}
       {isLocked && (

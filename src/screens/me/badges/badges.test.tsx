@@ -28,6 +28,24 @@ test('a locked badge displays its rule and progress', async () => {
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 76 });
 });
 
+test('the Me tab names a locked badge', async () => {
+  await renderWithBadges('Tabs', { screen: 'Me' }, [createBadge('devoted')]);
+
+  expect(await screen.findByText('Devoted')).toBeOnTheScreen();
+});
+
+test('the Me tab offers a retry when only the badges fail to load', async () => {
+  const server = createServer();
+  addImpactRoutes(server, {});
+  server.respondWithError('GET', '/badges', 500, 'internal_error');
+
+  await renderScreen('Tabs', { screen: 'Me' }, { server });
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
+});
+
 test('a badge with an unknown code is omitted', async () => {
   await renderWithBadges('BadgeList', undefined, [
     createEarnedBadge('first_step'),

@@ -65,6 +65,8 @@ export function InviteButton({ community }: { community: CommunityResponse }) {
             variant="headline"
             color="brand"
             isLeftToRight
+            // Spelled out, or a screen reader would pronounce it as a word.
+            aria-label={[...joinCode].join(' ')}
             style={styles.codeText}
           >
             {joinCode}

@@ -1,3 +1,4 @@
+import { getRaisedAmount } from '@damla/common/giving';
 import { useQuery } from '@tanstack/react-query';
 import { getGivingSummaryOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -15,6 +16,5 @@ export function useDonatedText(): string {
   if (!totals) {
     return formatNumber(0);
   }
-  const amount = Number(totals.confirmed) + Number(totals.paidOut);
-  return formatCompactMoney(amount, totals.currency);
+  return formatCompactMoney(getRaisedAmount(totals), totals.currency);
 }

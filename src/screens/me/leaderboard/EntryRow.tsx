@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { LeaderboardEntry } from '../../../api/generated';
 import { InfoRow } from '../../../components/InfoRow';
 import { Monogram } from '../../../components/Monogram';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { cornerRadii } from '../../../theme/cornerRadii';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
@@ -14,24 +13,27 @@ interface EntryRowProps {
   entry: LeaderboardEntry;
   title?: string;
   subtitle?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function EntryRow({
   entry,
   title = entry.name,
   subtitle,
+  style,
 }: EntryRowProps) {
   const { formatNumber } = useFormatters();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const label = useEntryLabel({ ...entry, name: title });
+  const formatEntryLabel = useEntryLabel();
+  const label = formatEntryLabel({ ...entry, name: title });
 
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={subtitle ? `${label}. ${subtitle}` : label}
-      style={[styles.row, entry.isOwn && styles.ownRow]}
+      style={[styles.row, entry.isOwn && styles.ownRow, style]}
     >
       <ThemedText
         variant="labelStrong"
@@ -75,7 +77,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingStart: spacingScale.md,
     paddingEnd: spacingScale.lg,
   },
-  ownRow: { borderRadius: cornerRadii.lg, backgroundColor: tones.brand.tint },
+  ownRow: { backgroundColor: tones.brand.tint },
   rank: { minWidth: 24 },
   details: { flex: 1 },
 }));

@@ -76,3 +76,21 @@ test('a user who opted out is told that they are hidden', async () => {
 
   expect(await screen.findByText('Hidden from others')).toBeOnTheScreen();
 });
+
+test('screen readers get the podium in rank order', async () => {
+  const server = createServer();
+  server.on('GET', LEADERBOARD_URLS.city, () => ({
+    entries: ['Ada', 'Ben', 'Can'].map((name, index) => ({
+      rank: index + 1,
+      name,
+      points: 30 - index,
+      isOwn: false,
+    })),
+  }));
+
+  await renderScreen('Leaderboard', {}, { server });
+
+  expect(
+    await screen.findByLabelText(/^Rank 1: Ada.*Rank 2: Ben.*Rank 3: Can/),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LeaderboardEntry } from '../../../api/generated';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { cornerRadii } from '../../../theme/cornerRadii';
 import { EntryRow } from './EntryRow';
 
 interface OwnRankProps {
@@ -32,6 +34,11 @@ export function OwnRank({
       entry={entry}
       title={isCommunity ? entry.name : t('leaderboard.you')}
       subtitle={getSubtitle()}
+      style={styles.row}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { borderRadius: cornerRadii.lg },
+});

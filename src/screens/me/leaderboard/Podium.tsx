@@ -23,15 +23,20 @@ export const PODIUM_SIZE = STEPS.length;
 
 export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
   const styles = useStyles();
+  const formatEntryLabel = useEntryLabel();
+  // One label in rank order, because the columns start with second place.
+  const label = entries.slice(0, PODIUM_SIZE).map(formatEntryLabel).join('. ');
 
   return (
-    <HeroCard style={styles.podium}>
-      {ENTRY_INDEXES_BY_COLUMN.map(index => (
-        <View key={index} style={styles.column}>
-          {entries[index] && <PodiumStep entry={entries[index]} />}
-        </View>
-      ))}
-    </HeroCard>
+    <View accessible role="img" aria-label={label}>
+      <HeroCard style={styles.podium}>
+        {ENTRY_INDEXES_BY_COLUMN.map(index => (
+          <View key={index} style={styles.column}>
+            {entries[index] && <PodiumStep entry={entries[index]} />}
+          </View>
+        ))}
+      </HeroCard>
+    </View>
   );
 }
 
@@ -40,7 +45,6 @@ function PodiumStep({ entry }: { entry: LeaderboardEntry }) {
   const { t } = useTranslation('common');
   const { artwork } = useTheme();
   const styles = useStyles();
-  const label = useEntryLabel(entry);
   const { height, color } = STEPS[entry.rank - 1];
   const textProps = {
     color: 'onFill',
@@ -49,7 +53,7 @@ function PodiumStep({ entry }: { entry: LeaderboardEntry }) {
   } as const;
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.entry}>
+    <View style={styles.entry}>
       {entry.rank === 1 && (
         <Crown size={22} color={artwork.gold} fill={artwork.gold} />
       )}

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { LeaderboardEntry } from '../../../api/generated';
 
-/** Return the accessible name of `entry`. */
-export function useEntryLabel({
-  rank,
-  name,
-  points,
-}: LeaderboardEntry): string {
+/** Return a function that formats the accessible name of an entry. */
+export function useEntryLabel(): (entry: LeaderboardEntry) => string {
   const { t } = useTranslation(['me', 'common']);
-  return t('leaderboard.entry', {
-    rank,
-    name,
-    points: t('common:units.points', { count: points }),
-  });
+  return ({ rank, name, points }) =>
+    t('leaderboard.entry', {
+      rank,
+      name,
+      points: t('common:units.points', { count: points }),
+    });
 }

@@ -53,14 +53,7 @@ export function ActivitiesPage({
                   </ThemedText>
                 }
               />
-              <View aria-hidden>
-                <ProgressBar
-                  value={activityCount}
-                  max={maxCount}
-                  label={label}
-                  tone={tone}
-                />
-              </View>
+              <ProgressBar value={activityCount} max={maxCount} tone={tone} />
             </View>
           </View>
         );

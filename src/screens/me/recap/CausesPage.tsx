@@ -15,12 +15,12 @@ import { RecapPage } from './RecapPage';
 const CATEGORY_COLORS: Record<Category, keyof ArtworkColors> = {
   animals: 'amber',
   community: 'violet',
-  culture: 'skyline',
-  disaster_relief: 'hairBrown',
-  education: 'skinLight',
+  culture: 'orchid',
+  disaster_relief: 'slate',
+  education: 'azure',
   environment: 'leaf',
-  food: 'rose',
-  health: 'trunk',
+  food: 'teal',
+  health: 'rose',
 };
 
 export function CausesPage({ recap }: { recap: RecapResponse }) {
