@@ -3,7 +3,7 @@ import logging
 from contextlib import closing, contextmanager
 from uuid import uuid4
 
-import httpx
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
@@ -159,9 +159,9 @@ def client(app, session, settings):
 @pytest.fixture
 def live_server(app):
     """A thread-safe HTTP client of the app in a real uvicorn. It sees only committed rows."""
-    limits = httpx.Limits(max_connections=None, max_keepalive_connections=None)
+    limits = httpx2.Limits(max_connections=None, max_keepalive_connections=None)
     with (
         serve_app(app) as base_url,
-        httpx.Client(base_url=base_url, limits=limits, timeout=300, trust_env=False) as client,
+        httpx2.Client(base_url=base_url, limits=limits, timeout=300, trust_env=False) as client,
     ):
         yield client

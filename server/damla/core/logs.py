@@ -20,7 +20,7 @@ LEVELS_BY_LIBRARY_LOGGER = {
     # Logs every table of every font that a PDF embeds.
     "fontTools": logging.ERROR,
     # Logs URLs, which hold coordinates and WEATHER_API_KEY.
-    "httpx": logging.WARNING,
+    "httpx2": logging.WARNING,
     # Logs the IP address of each WebSocket.
     "uvicorn.error": logging.WARNING,
 }

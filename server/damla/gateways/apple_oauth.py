@@ -2,7 +2,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-import httpx
+import httpx2
 import jwt
 from pydantic import BaseModel, SecretStr, ValidationError
 
@@ -60,12 +60,12 @@ class AppleOAuthGateway:
         """Return on success, and on `invalid_grant`: a code or token that is no longer valid."""
         client = {"client_id": client_id, "client_secret": self._sign_client_secret(client_id)}
         try:
-            response = httpx.post(
+            response = httpx2.post(
                 self._base_url + path, data=form | client, timeout=APPLE_TIMEOUT_SECONDS
             )
             # A successful revocation has an empty body.
             body = AppleResponse.model_validate_json(response.content or "{}")
-        except (httpx.HTTPError, ValidationError) as error:
+        except (httpx2.HTTPError, ValidationError) as error:
             raise GatewayUnavailableError(f"Apple {path} failed: {type(error).__name__}") from error
         if not response.is_success and body.error != "invalid_grant":
             raise GatewayUnavailableError(

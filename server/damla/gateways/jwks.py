@@ -2,7 +2,7 @@ import logging
 import threading
 from datetime import datetime, timedelta
 
-import httpx
+import httpx2
 from joserfc.errors import JoseError
 from joserfc.jwk import Key, KeySet
 
@@ -42,7 +42,7 @@ class JwksCache:
     def _refresh_key_set(self) -> None:
         """Keep the previous keys on failure, so that sign-in survives an outage of the endpoint."""
         try:
-            response = httpx.get(self._jwks_url, timeout=JWKS_TIMEOUT_SECONDS).raise_for_status()
+            response = httpx2.get(self._jwks_url, timeout=JWKS_TIMEOUT_SECONDS).raise_for_status()
             self._key_set = KeySet.import_key_set(response.json())
-        except (httpx.HTTPError, JoseError, KeyError, ValueError) as error:
+        except (httpx2.HTTPError, JoseError, KeyError, ValueError) as error:
             logger.warning("Fetching the key set from %s failed: %r", self._jwks_url, error)

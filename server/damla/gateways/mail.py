@@ -18,7 +18,7 @@ class MailGateway(Protocol):
         """Block until the mail server has answered.
 
         Raises GatewayUnavailableError on a failure that a retry can fix. A permanently refused
-        recipient is only logged, so that one bad address does not stop a batch.
+        mail is only logged, so that one bad address does not stop a batch.
         """
 
     def open_connection(self) -> AbstractContextManager[Callable[[MailMessage], None]]:

@@ -1,7 +1,7 @@
 import logging
 from datetime import date
 
-import httpx
+import httpx2
 from pydantic import BaseModel, FiniteFloat, SecretStr
 
 from damla.gateways.errors import GatewayUnavailableError
@@ -24,8 +24,8 @@ CONDITIONS_BY_WMO_CODE = {
     code: condition for condition, codes in WMO_CODES_BY_CONDITION.items() for code in codes
 }
 
-# httpx logs each URL at INFO, and a forecast URL holds coordinates and the API key.
-logging.getLogger("httpx").setLevel(logging.WARNING)
+# httpx2 logs each URL at INFO, and a forecast URL holds coordinates and the API key.
+logging.getLogger("httpx2").setLevel(logging.WARNING)
 
 
 class DailySeries(BaseModel):
@@ -44,7 +44,7 @@ class OpenMeteoGateway:
     def __init__(self, forecast_url: str, api_key: SecretStr | None = None) -> None:
         """`forecast_url` is the full address of the endpoint, ending in /v1/forecast."""
         self._forecast_url = forecast_url
-        self._client = httpx.Client(
+        self._client = httpx2.Client(
             params={"apikey": api_key.get_secret_value()} if api_key else None,
             timeout=FORECAST_TIMEOUT_SECONDS,
         )
@@ -65,7 +65,7 @@ class OpenMeteoGateway:
             if not response.is_success:
                 raise GatewayUnavailableError(f"Forecast request returned {response.status_code}")
             return parse_forecast(response.content)
-        except (httpx.HTTPError, ValueError) as error:
+        except (httpx2.HTTPError, ValueError) as error:
             raise GatewayUnavailableError(f"Forecast failed: {type(error).__name__}") from error
 
 

@@ -74,14 +74,21 @@ def _convert_smtp_errors() -> Iterator[None]:
     try:
         yield
     except aiosmtplib.SMTPRecipientsRefused as error:
-        reply_code = error.recipients[0].code
-        if reply_code < MIN_PERMANENT_FAILURE_CODE:
-            raise GatewayUnavailableError(f"SMTP recipient deferred: {reply_code}") from None
-        logger.warning("SMTP recipient refused with code %d", reply_code)
+        _handle_refused_mail(error.recipients[0].code)
+    except aiosmtplib.SMTPDataError as error:
+        _handle_refused_mail(error.code)
     except aiosmtplib.SMTPResponseException as error:
         raise GatewayUnavailableError(f"{type(error).__name__}: {error.code}") from None
     except (aiosmtplib.SMTPException, OSError) as error:
         raise GatewayUnavailableError(f"SMTP submission failed: {error}") from error
+
+
+def _handle_refused_mail(reply_code: int) -> None:
+    if reply_code < MIN_PERMANENT_FAILURE_CODE:
+        raise GatewayUnavailableError(
+            f"SMTP server deferred a mail with code {reply_code}"
+        ) from None
+    logger.warning("SMTP server refused a mail with code %d", reply_code)
 
 
 def build_mime_message(message: MailMessage, sender: str) -> EmailMessage:

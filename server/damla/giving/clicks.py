@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from httpx import URL
+from httpx2 import URL
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 

@@ -36,7 +36,7 @@ class ApiRequest:
             }
             file_part = {"file": ("upload.csv", self.body["file"])}
             return {"headers": self.headers, "files": parts | file_part}
-        # httpx's own encoder refuses NaN and lone surrogates.
+        # httpx2's own encoder refuses NaN and lone surrogates.
         headers = self.headers | {"Content-Type": "application/json"}
         return {"headers": headers, "content": json.dumps(self.body)}
 

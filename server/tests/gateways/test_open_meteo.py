@@ -49,6 +49,14 @@ def test_request_asks_for_local_days_at_coordinates(gateway, json_server):
     }
 
 
+def test_url_with_key_and_coordinates_is_not_logged(gateway, caplog):
+    caplog.set_level("INFO")
+
+    gateway.fetch_forecast(41.01, 28.95)
+
+    assert caplog.messages == []
+
+
 def test_error_status_is_reported_without_url(gateway, json_server):
     json_server.set_response(FORECAST_PATH, {"error": True}, status_code=429)
 

@@ -1,7 +1,10 @@
+import ssl
+from contextlib import contextmanager
 from dataclasses import replace
 from email import message_from_bytes, policy
 
 import pytest
+import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
@@ -14,12 +17,14 @@ from dev.stack.processes import LOOPBACK_HOST, find_free_port
 MESSAGE = MailMessage(
     to="deniz@example.org", subject="Giriş kodun", text="رمزك 123456", html="<p>رمزك 123456</p>"
 )
+CREDENTIALS = {"smtp_username": "damla", "smtp_password": "secret"}
 
 
 class RecordingHandler:
     def __init__(self):
         self.port = find_free_port()
         self.recipient_reply = "250 OK"
+        self.data_reply = "250 OK"
         self.recipients = []
         self.messages = []
         self.logins = []
@@ -31,15 +36,15 @@ class RecordingHandler:
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.data_reply
 
     def record_login(self, server, session, envelope, mechanism, credentials):
         self.logins.append(tuple(credentials))
         return AuthResult(success=True)
 
 
-@pytest.fixture
-def smtp_server():
+@contextmanager
+def run_smtp_server(**options):
     handler = RecordingHandler()
     controller = Controller(
         handler,
@@ -47,10 +52,40 @@ def smtp_server():
         handler.port,
         authenticator=handler.record_login,
         auth_require_tls=False,
+        **options,
     )
     controller.start()
-    yield handler
-    controller.stop()
+    try:
+        yield handler
+    finally:
+        controller.stop()
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture(params=["starttls", "tls"])
+def smtp_security(request):
+    return request.param
+
+
+@pytest.fixture
+def trusted_authority(tmp_path, monkeypatch):
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
+    return authority
+
+
+def run_tls_server(smtp_security, certificate):
+    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    certificate.configure_cert(context)
+    if smtp_security == "starttls":
+        return run_smtp_server(tls_context=context, require_starttls=True)
+    return run_smtp_server(ssl_context=context)
 
 
 def create_gateway(port, **overrides):
@@ -91,14 +126,32 @@ def test_non_ascii_recipient_is_delivered(smtp_server):
     assert len(smtp_server.messages) == 1
 
 
-def test_credentials_are_sent(smtp_server):
-    create_gateway(smtp_server.port, smtp_username="damla", smtp_password="secret").send(MESSAGE)
+def test_credentials_and_mail_are_sent_over_tls(smtp_security, trusted_authority):
+    with run_tls_server(smtp_security, trusted_authority.issue_cert(LOOPBACK_HOST)) as server:
+        create_gateway(server.port, smtp_security=smtp_security, **CREDENTIALS).send(MESSAGE)
 
-    assert smtp_server.logins == [(b"damla", b"secret")]
+    assert (server.logins, len(server.messages)) == ([(b"damla", b"secret")], 1)
+
+
+@pytest.mark.parametrize(("is_trusted", "host"), [(False, LOOPBACK_HOST), (True, "other.example")])
+def test_invalid_certificate_gets_no_credentials(
+    smtp_security, trusted_authority, caplog, is_trusted, host
+):
+    # aiosmtpd logs the aborted handshake as an error.
+    caplog.set_level("CRITICAL", "mail.log")
+    certificate = (trusted_authority if is_trusted else trustme.CA()).issue_cert(host)
+
+    with (
+        run_tls_server(smtp_security, certificate) as server,
+        pytest.raises(GatewayUnavailableError, match="CERTIFICATE_VERIFY_FAILED"),
+    ):
+        create_gateway(server.port, smtp_security=smtp_security, **CREDENTIALS).send(MESSAGE)
+
+    assert server.logins == []
 
 
 def test_batch_shares_one_connection(smtp_server):
-    gateway = create_gateway(smtp_server.port, smtp_username="damla", smtp_password="secret")
+    gateway = create_gateway(smtp_server.port, **CREDENTIALS)
 
     with gateway.open_connection() as send_mail:
         send_mail(MESSAGE)
@@ -117,6 +170,23 @@ def test_batch_continues_after_refused_recipient(smtp_server):
     assert [message["To"] for message in smtp_server.messages] == [MESSAGE.to]
 
 
+def test_batch_continues_after_refused_message(smtp_server):
+    with create_gateway(smtp_server.port).open_connection() as send_mail:
+        smtp_server.data_reply = "554 The address is on the suppression list"
+        send_mail(replace(MESSAGE, to="suppressed@example.org"))
+        smtp_server.data_reply = "250 OK"
+        send_mail(MESSAGE)
+
+    assert smtp_server.messages[-1]["To"] == MESSAGE.to
+
+
+def test_deferred_message_is_retryable(smtp_server):
+    smtp_server.data_reply = "451 Try again later"
+
+    with pytest.raises(GatewayUnavailableError, match="451"):
+        create_gateway(smtp_server.port).send(MESSAGE)
+
+
 def test_starttls_does_not_fall_back_to_plain_text(smtp_server):
     with pytest.raises(GatewayUnavailableError):
         create_gateway(smtp_server.port, smtp_security="starttls").send(MESSAGE)
@@ -129,7 +199,7 @@ def test_refused_recipient_is_logged_without_address(smtp_server, caplog):
 
     create_gateway(smtp_server.port).send(MESSAGE)
 
-    assert caplog.messages == ["SMTP recipient refused with code 550"]
+    assert caplog.messages == ["SMTP server refused a mail with code 550"]
 
 
 def test_deferred_recipient_is_retryable(smtp_server):

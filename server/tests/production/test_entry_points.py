@@ -5,7 +5,7 @@ import signal
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
-import httpx
+import httpx2
 import pytest
 from pypdf import PdfReader
 from sqlalchemy import text
@@ -41,7 +41,7 @@ def deployment(migrated_engine, database_url, tmp_path_factory):
 
 @pytest.fixture
 def first_api(deployment):
-    with httpx.Client(base_url=deployment.api_urls[0], timeout=60, trust_env=False) as client:
+    with httpx2.Client(base_url=deployment.api_urls[0], timeout=60, trust_env=False) as client:
         yield client
 
 
@@ -49,7 +49,7 @@ def first_api(deployment):
 def second_api(deployment):
     if not deployment.apis[1].is_running():
         deployment.apis[1].start()
-    with httpx.Client(base_url=deployment.api_urls[1], timeout=60, trust_env=False) as client:
+    with httpx2.Client(base_url=deployment.api_urls[1], timeout=60, trust_env=False) as client:
         yield client
 
 
