@@ -1,6 +1,11 @@
-import { useEffect } from 'react';
+import { noop } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import {
+  Camera,
+  type CameraRef,
+  useCameraDevice,
+} from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../services';
 import { useQrOutput } from './useQrOutput';
 
@@ -11,6 +16,17 @@ export function CameraView(props: CameraViewProps) {
   const { isActive, isTorchOn, onError } = props;
   const device = useCameraDevice('back');
   const qrOutput = useQrOutput(props);
+  const cameraRef = useRef<CameraRef>(null);
+
+  // Android rejects a torch mode unless the session is running. The `torchMode` prop
+  // sets it before the start, and would report that rejection through `onError`.
+  const applyTorchMode = useCallback(() => {
+    cameraRef.current?.controller
+      ?.setTorchMode(isTorchOn ? 'on' : 'off')
+      .catch(noop);
+  }, [isTorchOn]);
+
+  useEffect(applyTorchMode, [applyTorchMode]);
 
   useEffect(() => {
     if (device) {
@@ -27,14 +43,14 @@ export function CameraView(props: CameraViewProps) {
     return null;
   }
 
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
+      ref={cameraRef}
       device={device}
       isActive={isActive}
       outputs={[qrOutput]}
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
       enableNativeTapToFocusGesture
+      onStarted={applyTorchMode}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -27,6 +27,12 @@ function renderCameraView(device) {
   return callbacks;
 }
 
+async function startSession(controller) {
+  const [{ ref, onStarted }] = Camera.mock.lastCall;
+  ref.current = { controller };
+  await onStarted();
+}
+
 afterEach(() => jest.useRealTimers());
 
 test.each([
@@ -67,13 +73,29 @@ test('reports only frames with a code on Android', () => {
   expect(onScan.mock.calls).toEqual([['K7QM4XD29TRW']]);
 });
 
-test.each([
-  [true, 'on'],
-  [false, undefined],
-])('with hasTorch=%s sets torchMode=%s', (hasTorch, expected) => {
-  renderCameraView({ hasTorch });
+test('sets no torch mode before the session has started', () => {
+  renderCameraView({ hasTorch: true });
 
-  expect(Camera.mock.lastCall[0].torchMode).toBe(expected);
+  expect(Camera.mock.lastCall[0].torchMode).toBeUndefined();
+});
+
+test('sets the torch mode when the session starts', async () => {
+  const setTorchMode = jest.fn().mockResolvedValue();
+  renderCameraView({ hasTorch: true });
+
+  await startSession({ setTorchMode });
+
+  expect(setTorchMode).toHaveBeenCalledWith('on');
+});
+
+test('a rejected torch mode is not a camera error', async () => {
+  const { onError } = renderCameraView({ hasTorch: false });
+
+  await startSession({
+    setTorchMode: jest.fn().mockRejectedValue(new Error('No flash unit')),
+  });
+
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('reports an error when the device has no camera', () => {
