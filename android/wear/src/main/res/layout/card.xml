@@ -4,7 +4,8 @@
     android:layout_marginBottom="6dp"
     android:background="@drawable/card_background"
     android:orientation="vertical"
-    android:padding="12dp">
+    android:padding="12dp"
+    android:screenReaderFocusable="true">
 
     <TextView android:id="@+id/caption" style="@style/CardText" />
     <TextView android:id="@+id/headline" style="@style/CardText.Headline" />
