@@ -114,7 +114,7 @@ test('event actions', async ({ phone, t, saveScreenshot }) => {
   await phone.setFakeState('calendar', { permissionStatus: 'denied' });
   await phone.getControl(t('events:calendar.add')).click();
   await saveScreenshot('event-calendar-denied');
-  await phone.getControl(t('events:openSettings')).click();
+  await phone.getControl(t('components:openSettings')).click();
 
   await phone.setFakeState('calendar', { permissionStatus: 'granted' });
   await phone.getControl(t('events:calendar.add')).click();

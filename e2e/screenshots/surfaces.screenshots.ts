@@ -28,7 +28,7 @@ test('countdown and system surfaces', async ({
   await phone.getControl(t('events:countdown.start')).click();
   await phone.getText(t('events:countdown.deniedTitle')).waitFor();
   await saveScreenshot('countdown-denied');
-  await phone.getControl(t('events:openSettings')).click();
+  await phone.getControl(t('components:openSettings')).click();
 
   await phone.setFakeState('countdown', { isEnabled: true });
   await phone.getControl(t('events:countdown.start')).click();

@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
     height: MARKER_SIZE,
     alignItems: 'center',
   },
-  userMarker: { zIndex: 1, pointerEvents: 'none' },
+  userMarker: { pointerEvents: 'none' },
   count: { position: 'absolute', top: 8 },
 });

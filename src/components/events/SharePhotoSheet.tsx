@@ -22,7 +22,7 @@ export function SharePhotoSheet({
   isOpen,
   onClose,
 }: SharePhotoSheetProps) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'components']);
   const { files, links, photos, scanner } = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
@@ -58,7 +58,7 @@ export function SharePhotoSheet({
           tone="warning"
           message={t('photo.cameraDenied')}
           action={{
-            label: t('openSettings'),
+            label: t('components:openSettings'),
             onPress: () => links.openSystemSettings(),
           }}
         />

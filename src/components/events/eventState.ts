@@ -31,3 +31,16 @@ export function getEventState(event: EventResponse, now: number): EventState {
   }
   return event.freeSeatCount === 0 ? 'full' : 'open';
 }
+
+/** The server grants a check-in's points and certificate only while the organisation is verified. */
+export function isAwardWithheld({
+  registration,
+  certificateId,
+  organisation,
+}: EventResponse): boolean {
+  return (
+    Boolean(registration?.checkedInAt) &&
+    !certificateId &&
+    !organisation.verified
+  );
+}

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import {
+  disconnectNetwork,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   addCertificateRoutes,
@@ -104,4 +107,18 @@ test('explains a revoked certificate instead of offering to share it', async () 
   ).toBeOnTheScreen();
   expect(screen.queryByText('Share certificate')).not.toBeOnTheScreen();
   expect(screen.queryByLabelText('Download as PDF')).not.toBeOnTheScreen();
+});
+
+test('a certificate that was only listed opens offline', async () => {
+  const server = createServer();
+  addCertificateRoutes(server, [createCertificate()]);
+  const { services } = await renderScreen('CertificateList', undefined, {
+    server,
+  });
+  await screen.findByText('Moda shore clean-up');
+  await disconnectNetwork(services);
+
+  await pressButton(/Moda shore clean-up/);
+
+  expect(await screen.findByText('8H3KQ 7MX2D')).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { getAvailableData } from '@damla/common/api/queryState';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { CertificateResponse } from '../../api/generated';
 import { getCertificateOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { useCachedListItem } from '../../components/useCachedListItem';
 import type { ScreenProps } from '../../routes';
 import { CertificateCard } from './components/CertificateCard';
 import { CertificateLinkActions } from './components/CertificateLinkActions';
@@ -16,11 +18,17 @@ export function CertificateDetailScreen({
   route,
 }: ScreenProps<'CertificateDetail'>) {
   const { t } = useTranslation('certificates');
-  const certificateQuery = useQuery(
-    getCertificateOptions({
-      path: { certificate_id: route.params.certificateId },
-    }),
+  const { certificateId } = route.params;
+  const detailQuery = useQuery(
+    getCertificateOptions({ path: { certificate_id: certificateId } }),
   );
+  const listCopy = useCachedListItem<CertificateResponse>(
+    'listCertificates',
+    certificateId,
+  );
+  const certificateQuery = detailQuery.data
+    ? detailQuery
+    : { ...detailQuery, ...listCopy };
   const loadedCertificate = getAvailableData(certificateQuery);
   const isShareable = loadedCertificate && !loadedCertificate.revoked;
 

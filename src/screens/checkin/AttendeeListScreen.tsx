@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchIllustration } from '../../components/illustrations/SearchIllustration';
+import { TicketsIllustration } from '../../components/illustrations/TicketsIllustration';
 import { SearchField } from '../../components/SearchField';
 import { StaleDataBanner } from '../../components/StaleDataBanner';
 import type { ScreenProps } from '../../routes';
@@ -62,7 +63,9 @@ export function AttendeeListScreen({ route }: ScreenProps<'AttendeeList'>) {
         }
         emptyState={
           <EmptyState
-            illustration={<SearchIllustration />}
+            illustration={
+              searchText ? <SearchIllustration /> : <TicketsIllustration />
+            }
             title={t(`attendees.${emptyReason}.title`)}
             message={t(`attendees.${emptyReason}.message`)}
           />

@@ -36,6 +36,7 @@ export function CheckinCodeScreen({
         )
       }
     >
+      <RotatingCode eventId={eventId} />
       {!isOnline && (
         <NoticeBanner
           tone="warning"
@@ -44,7 +45,6 @@ export function CheckinCodeScreen({
           message={t('code.offlineMessage')}
         />
       )}
-      <RotatingCode eventId={eventId} />
       {query.data && (
         <ContentCard>
           <ScanProgress

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvent } from '../../components/events/useEvent';
 import type { ScreenProps } from '../../routes';
@@ -24,6 +25,17 @@ export function CheckinResultScreen({
       }
     : { label: t('components:close'), onPress: navigation.goBack };
   const resultProps = { result, event, closeAction };
+  const isRequested =
+    Boolean(registration?.checkinRequestedAt) &&
+    status !== 'pending' &&
+    !isCheckedIn(result);
+
+  // If staff decline the request, that is the result to display, not the scan's refusal.
+  useEffect(() => {
+    if (isRequested) {
+      navigation.setParams({ status: 'requested' });
+    }
+  }, [isRequested, navigation]);
 
   if (isCheckedIn(result) || registration?.checkedInAt) {
     return <CheckedInResult {...resultProps} />;
@@ -31,7 +43,7 @@ export function CheckinResultScreen({
   if (status === 'pending') {
     return <WaitingResult {...resultProps} reason="pending" />;
   }
-  if (registration?.checkinRequestedAt) {
+  if (isRequested) {
     return <WaitingResult {...resultProps} reason="requested" />;
   }
   return <RefusedResult {...resultProps} />;

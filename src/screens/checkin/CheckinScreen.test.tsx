@@ -194,3 +194,50 @@ test.each([
     expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
   },
 );
+
+test('the ticket code is filled in from the user’s own ticket', async () => {
+  await renderScanner();
+
+  await pressButton('Enter code');
+
+  expect(await screen.findByDisplayValue('K7QM 4XD2 9TRW')).toBeOnTheScreen();
+});
+
+test('a cancelled event offers no request to confirm, even if its cached copy is open', async () => {
+  const { scanCode, server } = await renderScanner();
+  server.respondWithError('POST', '/checkin', 409, 'event_cancelled');
+
+  await scanCode(PAYLOAD);
+
+  await screen.findByText('Moda shore clean-up');
+  expect(screen.queryByText('Ask staff to confirm')).toBeNull();
+});
+
+test('a declined request replaces the refusal that led to it', async () => {
+  const { event, runtime, scanCode, server } = await renderScanner();
+  server.respondWithError('POST', '/checkin', 422, 'checkin_token_expired');
+  await scanCode(PAYLOAD);
+  await pressButton('Ask staff to confirm');
+  await screen.findByText('Waiting for staff');
+
+  event.registration = buildRegistration().event.registration;
+  await act(() => runtime.queryClient.invalidateQueries());
+
+  expect(
+    await screen.findByText('Staff couldn’t confirm you'),
+  ).toBeOnTheScreen();
+});
+
+test('a check-in with an unverified organiser says that the award will follow', async () => {
+  const { event, scanCode, server } = await renderScanner();
+  server.on('POST', '/checkin', () => {
+    event.organisation = { ...event.organisation, verified: false };
+    event.registration = { ...event.registration, checkedInAt: event.startAt };
+    return { event, awardedPoints: 0 };
+  });
+
+  await scanCode(PAYLOAD);
+
+  expect(await screen.findByText(/will follow/)).toBeOnTheScreen();
+  expect(screen.queryByText('+0')).toBeNull();
+});

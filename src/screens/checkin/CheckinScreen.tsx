@@ -6,6 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { useCheckinRequest } from '../../components/checkin/useCheckinRequest';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useReplaceScreen } from '../../components/useReplaceScreen';
 import type { CheckinResult, ScreenProps } from '../../routes';
 import { ButtonRow } from './components/ButtonRow';
 import { NfcSheet } from './components/NfcSheet';
@@ -13,10 +14,13 @@ import { ScannerLayout } from './components/ScannerLayout';
 import { TicketCodeSheet } from './components/TicketCodeSheet';
 import { useAttendeeScanner } from './hooks/useAttendeeScanner';
 import { useNfc } from './hooks/useNfc';
+import { useOwnTicketCode } from './hooks/useOwnTicketCode';
 
-export function CheckinScreen({ route, navigation }: ScreenProps<'Checkin'>) {
+export function CheckinScreen({ route }: ScreenProps<'Checkin'>) {
   const { t } = useTranslation('checkin');
+  const replaceScreen = useReplaceScreen();
   const nfc = useNfc();
+  const ownTicketCode = useOwnTicketCode(route.params.eventId);
   const checkinRequest = useCheckinRequest({ isErrorHandled: true });
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   const { notice, submitPayload } = useAttendeeScanner(
@@ -28,9 +32,7 @@ export function CheckinScreen({ route, navigation }: ScreenProps<'Checkin'>) {
   useAnnouncement(noticeTitle);
 
   function showResult(result: CheckinResult) {
-    if (navigation.isFocused()) {
-      navigation.replace('CheckinResult', result);
-    }
+    replaceScreen('CheckinResult', result);
   }
 
   async function readTag() {
@@ -90,6 +92,7 @@ export function CheckinScreen({ route, navigation }: ScreenProps<'Checkin'>) {
       <NfcSheet {...nfc} />
       <TicketCodeSheet
         isOpen={isCodeSheetOpen}
+        initialCode={ownTicketCode}
         message={t('scanner.codeMessage')}
         submitLabel={t('request.action')}
         requiresNetwork

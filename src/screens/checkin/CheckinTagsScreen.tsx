@@ -14,8 +14,8 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { showToast } from '../../components/showToast';
 import type { ScreenProps } from '../../routes';
 import { NfcSheet } from './components/NfcSheet';
-import { ScanIllustration } from './components/ScanIllustration';
 import { StaticTokenCard } from './components/StaticTokenCard';
+import { TagIllustration } from './components/TagIllustration';
 import { useNfc } from './hooks/useNfc';
 
 export function CheckinTagsScreen({ route }: ScreenProps<'CheckinTags'>) {
@@ -60,7 +60,11 @@ export function CheckinTagsScreen({ route }: ScreenProps<'CheckinTags'>) {
     >
       <PaginatedList
         query={tokensQuery}
-        subheader={<NoticeBanner message={t('tags.note')} />}
+        subheader={
+          tokensQuery.items.length > 0 && (
+            <NoticeBanner message={t('tags.note')} />
+          )
+        }
         renderItem={token => (
           <StaticTokenCard
             eventId={eventId}
@@ -70,7 +74,7 @@ export function CheckinTagsScreen({ route }: ScreenProps<'CheckinTags'>) {
         )}
         emptyState={
           <EmptyState
-            illustration={<ScanIllustration />}
+            illustration={<TagIllustration />}
             title={t('tags.emptyTitle')}
             message={t('tags.emptyMessage')}
           />

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import {
+  advanceTimers,
+  disconnectNetwork,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
   addStaffCheckinRoutes,
@@ -35,9 +39,7 @@ async function scanCode({ scanner }, value) {
   await act(async () => scanner.scanCode(value));
 }
 
-function setConnected({ network }, isConnected) {
-  return act(async () => network.store.setState({ isConnected }));
-}
+afterEach(() => jest.useRealTimers());
 
 test.each([
   ['Checked in', 'success', TICKET_CODE],
@@ -78,7 +80,7 @@ test('undo lowers the count again', async () => {
 
 test('search finds a name typed without its accents', async () => {
   await renderStaffScreen('AttendeeList');
-  const searchField = await screen.findByLabelText('Name or ticket code');
+  const searchField = await screen.findByLabelText('Name or code');
 
   fireEvent.changeText(searchField, 'isil cag');
   fireEvent(searchField, 'submitEditing');
@@ -90,7 +92,7 @@ test('search finds a name typed without its accents', async () => {
 test('a request is confirmed with one tap, even offline', async () => {
   const { services } = await renderStaffScreen('StaffCheckin');
   await screen.findByText('Asking to be confirmed');
-  await setConnected(services, false);
+  await disconnectNetwork(services);
 
   await pressButton('Confirm Amina Bello');
 
@@ -114,7 +116,7 @@ test('the code display keeps the screen on, and offers the ticket scanner when o
   const { services } = await renderStaffScreen('CheckinCode');
   await screen.findByLabelText('Check-in code');
 
-  await setConnected(services, false);
+  await disconnectNetwork(services);
 
   expect(services.wakeLock.store.getState().isHeld).toBe(true);
   expect(screen.getByText('Scan tickets instead')).toBeOnTheScreen();
@@ -128,4 +130,53 @@ test('writing a tag stores a static payload on it', async () => {
   await act(async () => services.nfc.tapTag());
 
   expect(services.nfc.store.getState().tagText).toBe('static');
+});
+
+test('the scanner drops its result when the attendee list has covered it', async () => {
+  const { services } = await renderStaffScreen('TicketScanner');
+  await scanCode(services, TICKET_CODE);
+  await screen.findByText('Checked in');
+
+  await pressButton('Find by name');
+  await pressButton('Back');
+
+  expect(await screen.findByText(/Scan one after another/)).toBeOnTheScreen();
+});
+
+test('declining a request is acknowledged', async () => {
+  const { server } = await renderStaffScreen('StaffCheckin');
+  server.on(
+    'DELETE',
+    '/events/{event_id}/attendees/{registration_id}/checkin-request',
+    () => buildAttendee(2),
+  );
+
+  await pressButton('Decline Amina Bello');
+
+  expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+});
+
+test('declining offline says why it is unavailable', async () => {
+  const { services } = await renderStaffScreen('StaffCheckin');
+  await screen.findByText('Asking to be confirmed');
+  await disconnectNetwork(services);
+
+  await pressButton('Decline Amina Bello');
+
+  expect(
+    await screen.findByText(
+      'We can’t reach Damla. Check your connection and try again.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('the overview follows the end of the check-in window', async () => {
+  jest.useFakeTimers();
+  await renderStaffScreen('StaffCheckin');
+  await screen.findByText('Check-in open');
+
+  jest.setSystemTime(Date.parse(buildEvent().endAt));
+  await advanceTimers(15_000);
+
+  expect(screen.getByText('Check-in closed')).toBeOnTheScreen();
 });

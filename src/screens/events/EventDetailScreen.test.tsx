@@ -1,8 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import {
+  disconnectNetwork,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { addAttendeeCheckinRoutes } from '../../../dev/testing/routes/checkin';
 import {
   addEventRoutes,
   buildEvent,
@@ -50,9 +54,7 @@ test('registering shows the ticket', async () => {
 test('Register is disabled offline', async () => {
   const { services } = await renderEvent();
 
-  await act(async () =>
-    services.network.store.setState({ isConnected: false }),
-  );
+  await disconnectNetwork(services);
 
   expect(screen.getByRole('button', { name: 'Register' })).toBeDisabled();
 });
@@ -165,4 +167,23 @@ test('with the camera denied, no picker opens and the sheet says why', async () 
 
   expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
   expect(services.photos.store.getState().lastSource).toBeNull();
+});
+
+test('a phone without a maps app is told so', async () => {
+  const { services } = await renderEvent();
+  jest.spyOn(services.links, 'openDirections').mockRejectedValue(new Error());
+
+  await pressButton('Directions');
+
+  expect(await screen.findByText(/maps app/)).toBeOnTheScreen();
+});
+
+test('a request to confirm after the event is displayed as waiting', async () => {
+  const event = buildRegisteredEvent(buildSchedule(-4));
+  const { server } = await renderEvent(event);
+  addAttendeeCheckinRoutes(server, event);
+
+  await pressButton('Ask staff to confirm');
+
+  expect(await screen.findByText('Waiting for staff')).toBeOnTheScreen();
 });

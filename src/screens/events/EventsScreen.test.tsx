@@ -132,3 +132,23 @@ test('the list opens offline, from a cache that holds no coordinates', async () 
 
   expect(await screen.findByText('Moda shore clean-up')).toBeOnTheScreen();
 });
+
+test('a selected event keeps its distance', async () => {
+  await renderEvents();
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: /Moda/ }));
+
+  const selection = within(screen.getByLabelText('Selected on the map'));
+  expect(await selection.findByText(/1\.2\skm/)).toBeOnTheScreen();
+});
+
+test('a failed search fixes the sheet at its full height', async () => {
+  const server = createServer();
+  addEventRoutes(server, []);
+  server.respondWithError('POST', '/events/search', 500, 'internal_error');
+
+  await renderScreen('Tabs', { screen: 'Events' }, { server });
+
+  await screen.findByText('That didn’t load');
+  expect(screen.queryByLabelText('Show the full list')).toBeNull();
+});

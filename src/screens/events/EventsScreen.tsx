@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -22,8 +23,11 @@ export function EventsScreen() {
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const nearbyEvents = useNearbyEvents(radiusKm);
-  // Without events, the map gives way to the empty state and its action.
-  const isSheetCollapsible = map.isAvailable && nearbyEvents.totalCount !== 0;
+  const isOnline = useIsOnline();
+  const { isPending, items } = nearbyEvents.query;
+  // The empty, error and offline states need the full height for their action.
+  const isSheetCollapsible =
+    map.isAvailable && (items.length > 0 || (isPending && isOnline));
 
   function changeRadius(newRadiusKm: RadiusKm) {
     setRadiusKm(newRadiusKm);

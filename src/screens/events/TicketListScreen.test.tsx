@@ -6,6 +6,7 @@ import {
   addEventRoutes,
   buildEvent,
   buildRegistration,
+  buildSchedule,
 } from '../../../dev/testing/routes/events';
 import {
   getRestartOptions,
@@ -45,4 +46,15 @@ test.each([
   await userEvent.press(await screen.findByRole('tab', { name }));
 
   expect(await screen.findByText('Moda shore clean-up')).toBeOnTheScreen();
+});
+
+test('a missed event displays no points', async () => {
+  const { event } = buildRegistration({ event: buildEvent(buildSchedule(-4)) });
+
+  await renderScreen('TicketList', undefined, {
+    server: createServerWithEvent(event),
+  });
+
+  await screen.findByText('Ended');
+  expect(screen.queryByText(/50 points/)).toBeNull();
 });

@@ -9,6 +9,9 @@ export function isCheckedIn({ status }: { status?: string }): boolean {
 }
 
 /** Whether the server has stopped accepting staff scans and confirmations for `event`. */
-export function isCorrectionPeriodOver(event: { endAt: string }): boolean {
-  return Date.now() > Date.parse(event.endAt) + CORRECTION_PERIOD_MS;
+export function isCorrectionPeriodOver(
+  event: { endAt: string },
+  now = Date.now(),
+): boolean {
+  return now > Date.parse(event.endAt) + CORRECTION_PERIOD_MS;
 }

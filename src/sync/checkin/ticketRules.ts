@@ -4,6 +4,7 @@ import type {
   CheckinEvent,
   TicketScanStatus,
 } from '../../api/generated';
+import { isCorrectionPeriodOver } from './scanStatus';
 
 export const queuedTicketScanSchema = z.object({
   eventId: z.string(),
@@ -63,6 +64,9 @@ export function predictScanStatus(
   }
   const time = Date.parse(scan.scannedAt);
   const isTooEarly = time < Date.parse(event.checkinOpensAt);
-  const isTooLate = scan.method === 'ticket' && time > Date.parse(event.endAt);
+  const isTooLate =
+    scan.method === 'ticket'
+      ? time > Date.parse(event.endAt)
+      : isCorrectionPeriodOver(event, time);
   return isTooEarly || isTooLate ? 'outside_checkin_window' : 'checked_in';
 }

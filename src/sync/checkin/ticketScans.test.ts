@@ -183,3 +183,25 @@ test('the list is erased on the first start after the correction period', async 
 
   expect(await hasStoredAttendees(restartedContext)).toBe(false);
 });
+
+test.each([
+  [6, 'checked_in'],
+  [8, 'outside_checkin_window'],
+])(
+  'a manual check-in %d days after the event is %s',
+  async (dayCount, expected) => {
+    const attendee = buildAttendee(1);
+    const { runtime } = await startOfflineWithList(
+      [attendee],
+      buildEvent(buildSchedule(-dayCount * 24)),
+    );
+
+    const result = await runtime.ticketScans.scanTicket(
+      EVENT_ID,
+      attendee.ticketCode,
+      'manual',
+    );
+
+    expect(result.status).toBe(expected);
+  },
+);

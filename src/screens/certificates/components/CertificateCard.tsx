@@ -15,6 +15,9 @@ import { formatCertificateDates } from '@damla/common/certificateText';
 import { CertificateEmblem } from './CertificateEmblem';
 import { CertificateVerification } from './CertificateVerification';
 
+/** The name is large already, and a long surname would break inside the word. */
+const MAX_NAME_FONT_SCALE = 1.25;
+
 export function CertificateCard({
   certificate,
 }: {
@@ -35,7 +38,12 @@ export function CertificateCard({
         <ThemedText color="secondary" isCentered>
           {t('detail.heading')}
         </ThemedText>
-        <ThemedText variant="headline" isCentered>
+        <ThemedText
+          role="heading"
+          variant="headline"
+          isCentered
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        >
           {certificate.holderName}
         </ThemedText>
         <View style={styles.contribution}>

@@ -24,6 +24,7 @@ export function CertificateLinkActions({ verifyUrl }: { verifyUrl: string }) {
         icon={Link}
         title={t('detail.copyLink')}
         subtitle={t('detail.copyLinkHint')}
+        hasChevron={false}
         onPress={copyLink}
       />
       <ListRow

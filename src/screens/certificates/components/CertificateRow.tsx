@@ -9,6 +9,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
 import { formatCertificateDates } from '@damla/common/certificateText';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { CertificateEmblem } from './CertificateEmblem';
 import { CertificateStatusTag } from './CertificateStatusTag';
 
@@ -19,6 +20,7 @@ export function CertificateRow({
 }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return (
     <ContentCard
@@ -29,7 +31,9 @@ export function CertificateRow({
       }
       style={styles.card}
     >
-      <CertificateEmblem isRevoked={certificate.revoked} size={44} />
+      {!isLargeText && (
+        <CertificateEmblem isRevoked={certificate.revoked} size={44} />
+      )}
       <View style={styles.texts}>
         <ThemedText variant="subheading">{certificate.title}</ThemedText>
         <ThemedText color="secondary">{certificate.issuerName}</ThemedText>

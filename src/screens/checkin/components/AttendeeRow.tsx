@@ -12,6 +12,7 @@ import { Monogram } from '../../../components/Monogram';
 import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { useCheckinLabel } from '../hooks/useCheckinLabel';
 
@@ -27,6 +28,7 @@ export const AttendeeRow = memo(
     const { t } = useTranslation(['staff', 'common']);
     const { displayName: name, status } = attendee;
     const isNarrow = useIsNarrowLayout();
+    const isLargeText = useIsLargeText();
     const checkinLabel = useCheckinLabel(attendee, timeZone);
     const isExpected = status === 'registered' && !checkinLabel;
 
@@ -35,7 +37,10 @@ export const AttendeeRow = memo(
         {!isNarrow && (
           <Monogram name={name} size={40} shape="circle" tone="brand" />
         )}
-        <View style={styles.texts}>
+        <View
+          accessible
+          style={[styles.texts, isExpected && isLargeText && styles.fullWidth]}
+        >
           <ThemedText variant="label">{name}</ThemedText>
           {checkinLabel && (
             <StatusTag icon={Check} tone="success" label={checkinLabel} />
@@ -89,4 +94,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacingScale.xxs,
   },
+  fullWidth: { minWidth: '100%' },
 });

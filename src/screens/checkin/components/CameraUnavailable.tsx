@@ -13,7 +13,10 @@ export function CameraUnavailable({ reason, onRetry }: CameraUnavailableProps) {
   const { links } = useServices();
   const action =
     reason === 'denied'
-      ? { label: t('openSettings'), onPress: links.openSystemSettings }
+      ? {
+          label: t('components:openSettings'),
+          onPress: links.openSystemSettings,
+        }
       : { label: t('components:retry'), onPress: onRetry };
 
   return (

@@ -4,9 +4,11 @@ import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { BadgeCelebration } from '../../../components/badges/BadgeCelebration';
+import { isAwardWithheld } from '../../../components/events/eventState';
 import { SharePhotoButton } from '../../../components/events/SharePhotoButton';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
+import { NoticeBanner } from '../../../components/NoticeBanner';
 import { SuccessLayout } from '../../../components/SuccessLayout';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { AwardCard } from './AwardCard';
@@ -19,6 +21,7 @@ export function CheckedInResult({ result, event, closeAction }: ResultProps) {
   const isRepeatScan = result.status === 'already_checked_in';
   const checkedInAt = event?.registration?.checkedInAt;
   const certificateId = event?.certificateId;
+  const isWithheld = event !== undefined && isAwardWithheld(event);
   const summary = checkedInAt
     ? t('result.summary', {
         title: isolateText(event.title),
@@ -38,7 +41,8 @@ export function CheckedInResult({ result, event, closeAction }: ResultProps) {
         </>
       }
     >
-      {!isRepeatScan && (
+      {isWithheld && <NoticeBanner message={t('result.awardWithheld')} />}
+      {!isRepeatScan && !isWithheld && (
         <AwardCard points={result.awardedPoints ?? event?.points ?? 0} />
       )}
       {certificateId && (

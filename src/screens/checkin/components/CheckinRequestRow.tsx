@@ -1,4 +1,3 @@
-import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { declineCheckinRequestMutation } from '../../../api/generated/@tanstack/
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { showToast } from '../../../components/showToast';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useManualCheckin } from '../hooks/useManualCheckin';
@@ -23,13 +23,18 @@ export function CheckinRequestRow({
 }: CheckinRequestRowProps) {
   const { t } = useTranslation('staff');
   const { formatElapsedTime } = useFormatters();
-  const isOnline = useIsOnline();
   const checkInAttendee = useManualCheckin(eventId);
+  const { id, displayName: name, checkinRequestedAt } = attendee;
   const decline = useMutation({
     ...declineCheckinRequestMutation(),
     meta: { invalidates: ['attendees'] },
+    onSuccess: () =>
+      showToast({
+        tone: 'neutral',
+        title: t('requests.declined'),
+        message: name,
+      }),
   });
-  const { id, displayName: name, checkinRequestedAt } = attendee;
 
   return (
     <ListRow
@@ -48,19 +53,17 @@ export function CheckinRequestRow({
         />
       }
       trailing={
-        isOnline && (
-          <IconButton
-            icon={X}
-            label={t('requests.declineName', { name })}
-            color="caption"
-            disabled={decline.isPending}
-            onPress={() =>
-              decline.mutate({
-                path: { event_id: eventId, registration_id: id },
-              })
-            }
-          />
-        )
+        <IconButton
+          icon={X}
+          label={t('requests.declineName', { name })}
+          color="caption"
+          disabled={decline.isPending}
+          onPress={() =>
+            decline.mutate({
+              path: { event_id: eventId, registration_id: id },
+            })
+          }
+        />
       }
     />
   );

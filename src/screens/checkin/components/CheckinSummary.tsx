@@ -8,6 +8,7 @@ import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { ScanProgress } from './ScanProgress';
 
 const COUNTED_GROUPS = ['checkedIn', 'notArrived', 'waitlisted'] as const;
@@ -52,13 +53,14 @@ export function CheckinSummary({
 function WindowTag({ event }: { event: CheckinEvent }) {
   const { t } = useTranslation(['staff', 'checkin', 'common']);
   const { formatDateTime } = useFormatters();
+  const now = useCurrentTime();
 
   if (event.status === 'cancelled') {
     return (
       <StatusTag tone="danger" label={t('common:eventStatuses.cancelled')} />
     );
   }
-  if (Date.now() < Date.parse(event.checkinOpensAt)) {
+  if (now < Date.parse(event.checkinOpensAt)) {
     return (
       <StatusTag
         tone="brand"
@@ -68,7 +70,7 @@ function WindowTag({ event }: { event: CheckinEvent }) {
       />
     );
   }
-  return Date.now() > Date.parse(event.endAt) ? (
+  return now > Date.parse(event.endAt) ? (
     <StatusTag tone="neutral" label={t('window.closed')} />
   ) : (
     <StatusTag tone="success" label={t('window.open')} />

@@ -30,7 +30,10 @@ export function NfcSheet({ isOpen, isEnabled, close }: NfcControls) {
             onPress={close}
           />
         ) : (
-          <ActionButton label={t('openSettings')} onPress={openSettings} />
+          <ActionButton
+            label={t('components:openSettings')}
+            onPress={openSettings}
+          />
         )
       }
     >

@@ -28,6 +28,9 @@ export function RefusedResult({ result, event, closeAction }: ResultProps) {
   const canResubmit = refusal === 'not_registered' || refusal === 'other_event';
   const canScanAgain =
     !canResubmit && !hasEnded && !FINAL_REFUSALS.includes(refusal);
+  // The cached event can predate its cancellation.
+  const canAskStaff =
+    !canResubmit && refusal !== 'event_cancelled' && refusal !== 'too_early';
   // A forged code can name any event.
   const verifiedEvent = refusal === 'checkin_token_invalid' ? undefined : event;
   const message =
@@ -58,7 +61,7 @@ export function RefusedResult({ result, event, closeAction }: ResultProps) {
               }
             />
           )}
-          {verifiedEvent && !canResubmit && (
+          {verifiedEvent && canAskStaff && (
             <RequestCheckinButton
               event={verifiedEvent}
               variant={canScanAgain ? 'outline' : 'solid'}

@@ -10,12 +10,17 @@ import { spacingScale } from '../../../theme/spacingScale';
 import { useRotatingCode } from '../hooks/useRotatingCode';
 import { ScanIllustration } from './ScanIllustration';
 
+const CARD_BORDER_WIDTH = 1;
+
 export function RotatingCode({ eventId }: { eventId: string }) {
   const { t } = useTranslation('staff');
   const getErrorMessage = useErrorMessage();
   const { width, height } = useWindowDimensions();
   const { payload, error } = useRotatingCode(eventId);
-  const size = Math.min(width - 2 * spacingScale.xl, height / 2);
+  const size = Math.min(
+    width - 2 * (spacingScale.gutter + CARD_BORDER_WIDTH),
+    height / 2,
+  );
 
   if (!payload && error) {
     return (

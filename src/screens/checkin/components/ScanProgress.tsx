@@ -23,13 +23,12 @@ export function ScanProgress({
   const isOnline = useIsOnline();
   const checkedInCount = filterAttendees(attendees, 'checkedIn').length;
   const registeredCount = filterAttendees(attendees, 'registered').length;
-  const label = t('progress', { checkedInCount, registeredCount });
 
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <ThemedText variant="label" color="secondary">
-          {label}
+          {t('progress', { checkedInCount, registeredCount })}
         </ThemedText>
         {pendingScanCount > 0 ? (
           <StatusTag
@@ -43,11 +42,7 @@ export function ScanProgress({
           )
         )}
       </View>
-      <ProgressBar
-        value={checkedInCount}
-        max={Math.max(registeredCount, 1)}
-        label={label}
-      />
+      <ProgressBar value={checkedInCount} max={Math.max(registeredCount, 1)} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Tone } from '@damla/common/palette';
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CenteredHeading } from '../../../components/CenteredHeading';
@@ -52,6 +52,12 @@ export function ScannerLayout({
   const handleFrame = useDistinctScans(onScan);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [cameraError, setCameraError] = useState<Error | null>(null);
+  const panelRef = useRef<ScrollView>(null);
+
+  // Reaching the footer on a small phone scrolls the result's position out of view.
+  useEffect(() => {
+    panelRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resultTone, isPaused]);
 
   if (permission === 'denied' || cameraError) {
     return (
@@ -97,6 +103,7 @@ export function ScannerLayout({
         <Viewfinder tone={resultTone} />
       </View>
       <ScrollView
+        ref={panelRef}
         style={styles.panel}
         contentContainerStyle={[styles.panelContent, { paddingBottom }]}
         alwaysBounceVertical={false}

@@ -1,9 +1,11 @@
 import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { parseTicketCode } from '@damla/common/checkin/parseTicketCode';
+import { formatTicketCode } from '@damla/common/ticketCodes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { ActionButton } from '../../../components/ActionButton';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -11,9 +13,13 @@ import { FormTextField } from '../../../components/FormTextField';
 import { ThemedText } from '../../../components/ThemedText';
 
 const MAX_TEXT_LENGTH = 32;
+/** Has Latin letters whatever the keyboard's language. */
+const KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface TicketCodeSheetProps {
   isOpen: boolean;
+  initialCode?: string;
   message: string;
   submitLabel: string;
   requiresNetwork?: boolean;
@@ -24,6 +30,7 @@ interface TicketCodeSheetProps {
 
 export function TicketCodeSheet({
   isOpen,
+  initialCode = '',
   message,
   submitLabel,
   requiresNetwork,
@@ -33,7 +40,7 @@ export function TicketCodeSheet({
   const { t } = useTranslation('checkin');
   const getErrorMessage = useErrorMessage();
   const { control, formState, handleSubmit, reset, setError } = useForm({
-    defaultValues: { ticketCode: '' },
+    values: { ticketCode: formatTicketCode(initialCode) },
     resolver: zodResolver(
       z.object({
         ticketCode: z.string().refine(parseTicketCode, t('ticketCode.invalid')),
@@ -75,7 +82,7 @@ export function TicketCodeSheet({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        keyboardType="ascii-capable"
+        keyboardType={KEYBOARD_TYPE}
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />

@@ -47,6 +47,7 @@ export function UndoDialog({
       title={t('undo.title')}
       message={t('undo.message', { name: isolateText(attendee.displayName) })}
       confirmLabel={t('undo.confirm')}
+      cancelLabel={t('undo.keep')}
       isLoading={isPending}
       error={errorMessage}
       onConfirm={() => startUndo(undoCheckin)}

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useRuntime } from '../../../runtimeContext';
@@ -11,11 +12,15 @@ export function useTicketScanner(eventId: string) {
   const { services, ticketScans } = useRuntime();
   const [result, setResult] = useState<TicketResult | null>(null);
   const scanCount = useRef(0);
+  const clearResult = useCallback(() => setResult(null), []);
+
+  // The attendee list can undo the displayed check-in while it covers the scanner.
+  useFocusEffect(clearResult);
 
   async function scanTicket(text: string, method: QueuedTicketScan['method']) {
     const scanNumber = ++scanCount.current;
     // The previous person's result must not be mistaken for this ticket's.
-    setResult(null);
+    clearResult();
     const newResult = await ticketScans.scanTicket(eventId, text, method);
     if (scanNumber === scanCount.current) {
       setResult(newResult);
@@ -26,5 +31,5 @@ export function useTicketScanner(eventId: string) {
     }
   }
 
-  return { result, scanTicket, clearResult: () => setResult(null) };
+  return { result, scanTicket, clearResult };
 }

@@ -46,9 +46,19 @@ test('a countdown that the system forbids leads to the settings', async () => {
 test.each([
   ['without a registration', buildEvent()],
   ['on the waitlist', buildRegistration({ status: 'waitlisted' }).event],
-  ['after the start', { ...buildRegistration().event, ...buildSchedule(-1) }],
-])('no countdown is offered %s', async (_, event) => {
-  await renderAction(event);
+])('%s, says that it needs a ticket', async (_, event) => {
+  const store = await renderAction(event);
+
+  await pressButton('Start countdown');
+
+  expect(
+    await screen.findByText('Available once you have a ticket'),
+  ).toBeOnTheScreen();
+  expect(store.getState().countdowns).toEqual([]);
+});
+
+test('no countdown is offered after the start', async () => {
+  await renderAction({ ...buildRegistration().event, ...buildSchedule(-1) });
 
   expect(screen.queryByText('Countdown')).not.toBeOnTheScreen();
 });

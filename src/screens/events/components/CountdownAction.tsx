@@ -11,7 +11,7 @@ import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { EventAction } from './EventAction';
 import { SettingsDialog } from './SettingsDialog';
 
-/** Renders nothing unless the user holds a seat at an event that has not started. */
+/** Renders nothing once the event has started or the user has checked in. */
 export function CountdownAction({ event }: { event: EventResponse }) {
   const { t } = useTranslation('events');
   const { countdowns } = useRuntime();
@@ -21,7 +21,8 @@ export function CountdownAction({ event }: { event: EventResponse }) {
   );
   const [isDenied, setIsDenied] = useState(false);
   const hasStarted = Date.parse(event.startAt) <= now;
-  if (hasStarted || getEventState(event, now) !== 'registered') {
+  const state = getEventState(event, now);
+  if (hasStarted || state === 'checkedIn') {
     return null;
   }
 
@@ -58,6 +59,9 @@ export function CountdownAction({ event }: { event: EventResponse }) {
         tone={isActive ? 'success' : 'brand'}
         label={t('countdown.action')}
         aria-label={t(isActive ? 'countdown.stop' : 'countdown.start')}
+        disabledReason={
+          state === 'registered' ? undefined : t('detail.needsTicket')
+        }
         onPress={toggleCountdown}
       />
       <SettingsDialog

@@ -18,7 +18,7 @@ export function EventActionBar({
   event: EventResponse;
   now: number;
 }) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'checkin']);
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const findEventsAction = useFindEventsAction();
@@ -58,7 +58,7 @@ export function EventActionBar({
         label={t('detail.checkIn')}
         disabledReason={
           isTooEarly
-            ? t('detail.checkinOpens', {
+            ? t('checkin:opensAt', {
                 time: formatDateTime(checkinOpensAt, timeZone),
               })
             : undefined

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
 import { ChipRow } from '../../../components/ChipRow';
 import { ContentCard } from '../../../components/ContentCard';
+import { getEventState } from '../../../components/events/eventState';
 import { PointsTag } from '../../../components/opportunities/PointsTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -29,6 +30,7 @@ export function EventCard({
   const openItem = useOpenItem();
   const { formatCalendarDate, formatTimeOfDay } = useFormatters();
   const { startAt, timeZone } = event;
+  const state = getEventState(event, Date.now());
   const startTime = `${formatCalendarDate(startAt, timeZone, 'weekday')} ${formatTimeOfDay(startAt, timeZone)}`;
   const distance =
     distanceKm === null ? [] : [t('distance', { km: distanceKm })];
@@ -54,8 +56,10 @@ export function EventCard({
           {[startTime, isolateText(event.address), ...distance].join(' · ')}
         </ThemedText>
         <ChipRow>
-          <EventStateTag event={event} />
-          {event.status !== 'cancelled' && <PointsTag points={event.points} />}
+          <EventStateTag state={state} freeSeatCount={event.freeSeatCount} />
+          {state !== 'cancelled' && state !== 'ended' && (
+            <PointsTag points={event.points} />
+          )}
         </ChipRow>
       </View>
     </ContentCard>

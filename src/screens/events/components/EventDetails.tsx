@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EventResponse } from '../../../api/generated';
 import { CheckinNotice } from '../../../components/checkin/CheckinNotice';
-import { getEventState } from '../../../components/events/eventState';
+import {
+  getEventState,
+  isAwardWithheld,
+} from '../../../components/events/eventState';
 import { TicketCard } from '../../../components/events/TicketCard';
 import { ReportButton } from '../../../components/moderation/ReportButton';
+import { NoticeBanner } from '../../../components/NoticeBanner';
 import { WeatherStrip } from '../../../components/opportunities/WeatherStrip';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
@@ -23,7 +27,7 @@ export function EventDetails({
   event: EventResponse;
   now: number;
 }) {
-  const { t } = useTranslation(['events', 'common']);
+  const { t } = useTranslation(['events', 'checkin', 'common']);
   const { formatDateRange, formatTimeRange } = useFormatters();
   const { startAt, endAt, timeZone, registration } = event;
   const state = getEventState(event, now);
@@ -45,10 +49,11 @@ export function EventDetails({
           color="secondary"
         >{`${event.address} · ${event.cityName}`}</ThemedText>
       </View>
-      {state !== 'cancelled' && (
-        <EventActionRow event={event} hasEnded={isOver} />
-      )}
+      {!isOver && <EventActionRow event={event} />}
       <EventNotice event={event} state={state} />
+      {isAwardWithheld(event) && (
+        <NoticeBanner message={t('checkin:result.awardWithheld')} />
+      )}
       {state !== 'cancelled' && <CheckinNotice event={event} />}
       {event.isStaff && state !== 'cancelled' && (
         <StaffCard eventId={event.id} />

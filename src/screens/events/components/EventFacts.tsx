@@ -6,12 +6,14 @@ import { ListRow } from '../../../components/ListRow';
 import { Monogram } from '../../../components/Monogram';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useOpenItem } from '../../../itemRoutes';
+import { SharePhotoRow } from './SharePhotoRow';
 
 export function EventFacts({ event }: { event: EventResponse }) {
   const { t } = useTranslation(['events', 'common']);
   const { formatHours } = useFormatters();
   const openItem = useOpenItem();
   const { organisation } = event;
+  const isCancelled = event.status === 'cancelled';
 
   return (
     <GroupedCard>
@@ -23,7 +25,7 @@ export function EventFacts({ event }: { event: EventResponse }) {
         subtitle={t('detail.organiser')}
         onPress={() => openItem('organisation', organisation.id)}
       />
-      {event.status !== 'cancelled' && (
+      {!isCancelled && (
         <ListRow
           icon={Award}
           tone="warning"
@@ -31,6 +33,7 @@ export function EventFacts({ event }: { event: EventResponse }) {
           subtitle={t('detail.award')}
         />
       )}
+      {!isCancelled && <SharePhotoRow event={event} />}
     </GroupedCard>
   );
 }

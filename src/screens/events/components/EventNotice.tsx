@@ -45,15 +45,6 @@ export function EventNotice({
       />
     );
   }
-  if (registration?.checkinRequestedAt) {
-    return (
-      <NoticeBanner
-        tone="warning"
-        icon={Hourglass}
-        message={t('notice.checkinRequested')}
-      />
-    );
-  }
   return state === 'full' && !event.isStaff ? (
     <NoticeBanner icon={Hourglass} message={t('notice.full')} />
   ) : null;

@@ -1,22 +1,25 @@
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import type { EventResponse } from '../../../api/generated';
-import { getEventState } from '../../../components/events/eventState';
+import type { EventState } from '../../../components/events/eventState';
 import { StatusTag } from '../../../components/StatusTag';
 
 const LOW_SEAT_COUNT = 10;
 
-export function EventStateTag({ event }: { event: EventResponse }) {
+interface EventStateTagProps {
+  state: EventState;
+  freeSeatCount: number;
+}
+
+export function EventStateTag({ state, freeSeatCount }: EventStateTagProps) {
   const { t } = useTranslation('events');
-  const state = getEventState(event, Date.now());
 
   switch (state) {
     case 'open':
       return (
         <StatusTag
-          tone={event.freeSeatCount <= LOW_SEAT_COUNT ? 'warning' : 'neutral'}
-          label={t('seatsLeft', { count: event.freeSeatCount })}
+          tone={freeSeatCount <= LOW_SEAT_COUNT ? 'warning' : 'neutral'}
+          label={t('seatsLeft', { count: freeSeatCount })}
         />
       );
     case 'registered':

@@ -20,6 +20,14 @@ interface NearbyEventListProps {
   onClearSelection: () => void;
 }
 
+/** A distance from the city centre would read as one from the user. */
+function getDistanceKm(
+  event: NearbyEventResponse | undefined,
+  isAroundCityCentre: boolean,
+): number | null {
+  return event && !isAroundCityCentre ? event.distanceKm : null;
+}
+
 export function NearbyEventList({
   nearbyEvents,
   radiusKm,
@@ -35,10 +43,9 @@ export function NearbyEventList({
     .slice(0, MAX_SELECTED_EVENTS);
   const renderEvent = useCallback(
     (event: NearbyEventResponse) => (
-      // A distance from the city centre would read as one from the user.
       <EventCard
         event={event}
-        distanceKm={isAroundCityCentre ? null : event.distanceKm}
+        distanceKm={getDistanceKm(event, isAroundCityCentre)}
       />
     ),
     [isAroundCityCentre],
@@ -59,7 +66,16 @@ export function NearbyEventList({
         }
         subheader={
           leadingIds.length > 0 && (
-            <SelectedEvents eventIds={leadingIds} onClear={onClearSelection} />
+            <SelectedEvents
+              eventIds={leadingIds}
+              getDistanceKm={eventId =>
+                getDistanceKm(
+                  query.items.find(event => event.id === eventId),
+                  isAroundCityCentre,
+                )
+              }
+              onClear={onClearSelection}
+            />
           )
         }
         emptyState={

@@ -9,13 +9,17 @@ import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
 import { EventCard } from './EventCard';
 
+interface SelectedEventsProps {
+  eventIds: string[];
+  getDistanceKm: (eventId: string) => number | null;
+  onClear: () => void;
+}
+
 export function SelectedEvents({
   eventIds,
+  getDistanceKm,
   onClear,
-}: {
-  eventIds: string[];
-  onClear: () => void;
-}) {
+}: SelectedEventsProps) {
   const { t } = useTranslation('events');
 
   return (
@@ -24,22 +28,36 @@ export function SelectedEvents({
         <ThemedText variant="label" color="secondary" style={styles.title}>
           {t('map.selected')}
         </ThemedText>
-        <TextLink label={t('map.clearSelection')} onPress={onClear} />
+        <TextLink
+          label={t('map.clearSelection')}
+          style={styles.link}
+          onPress={onClear}
+        />
       </View>
       {eventIds.map(eventId => (
-        <SelectedEventCard key={eventId} eventId={eventId} />
+        <SelectedEventCard
+          key={eventId}
+          eventId={eventId}
+          distanceKm={getDistanceKm(eventId)}
+        />
       ))}
     </View>
   );
 }
 
 /** The event can be on a page of the list that has not loaded. */
-function SelectedEventCard({ eventId }: { eventId: string }) {
+function SelectedEventCard({
+  eventId,
+  distanceKm,
+}: {
+  eventId: string;
+  distanceKm: number | null;
+}) {
   const query = useEvent(eventId);
   const event = getAvailableData(query);
 
   return event ? (
-    <EventCard event={event} isSelected />
+    <EventCard event={event} distanceKm={distanceKm} isSelected />
   ) : (
     <QueryFallback query={query} skeleton={<SkeletonRow />} />
   );
@@ -47,10 +65,7 @@ function SelectedEventCard({ eventId }: { eventId: string }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacingScale.md },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: -spacingScale.sm,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
   title: { flex: 1 },
+  link: { marginVertical: -spacingScale.sm },
 });

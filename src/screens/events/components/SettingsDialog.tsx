@@ -17,7 +17,7 @@ export function SettingsDialog({
   isOpen,
   onClose,
 }: SettingsDialogProps) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'components']);
   const { links } = useServices();
 
   function openSettings() {
@@ -31,7 +31,7 @@ export function SettingsDialog({
       icon={icon}
       title={t(`${permission}.deniedTitle`)}
       message={t(`${permission}.deniedMessage`)}
-      confirmLabel={t('openSettings')}
+      confirmLabel={t('components:openSettings')}
       onConfirm={openSettings}
       onCancel={onClose}
     />

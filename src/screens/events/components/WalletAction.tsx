@@ -1,12 +1,35 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EventResponse } from '../../../api/generated';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { createTicketSource } from '../../../components/wallet/passSources';
+import { usePassDestination } from '../../../components/wallet/usePassDestination';
 import { useSavePass } from '../../../components/wallet/useSavePass';
 import { EventAction } from './EventAction';
 
-export function WalletAction({ registrationId }: { registrationId: string }) {
+export function WalletAction({
+  registration,
+}: Pick<EventResponse, 'registration'>) {
+  const { t } = useTranslation(['wallet', 'events']);
+  const destination = usePassDestination();
+
+  if (!destination) {
+    return null;
+  }
+  return registration?.status === 'registered' ? (
+    <AddTicketAction registrationId={registration.id} />
+  ) : (
+    <EventAction
+      icon={Wallet}
+      label={t('action')}
+      aria-label={t('addTicket')}
+      disabledReason={t('events:detail.needsTicket')}
+    />
+  );
+}
+
+function AddTicketAction({ registrationId }: { registrationId: string }) {
   const { t } = useTranslation('wallet');
   const { destination, savePass, isSaving } = useSavePass(
     createTicketSource(registrationId),
@@ -29,10 +52,6 @@ export function WalletAction({ registrationId }: { registrationId: string }) {
     savePass();
   }
 
-  if (!destination) {
-    return null;
-  }
-
   return (
     <>
       <EventAction
@@ -40,6 +59,8 @@ export function WalletAction({ registrationId }: { registrationId: string }) {
         tone={isSaving ? 'neutral' : 'brand'}
         label={t(isSaving ? 'preparing' : 'action')}
         aria-label={t(isSaving ? 'preparing' : 'addTicket')}
+
+        requiresNetwork
         onPress={handlePress}
       />
       <ConfirmDialog
