@@ -5,11 +5,17 @@ from datetime import UTC, datetime, timedelta
 
 from fastapi import FastAPI
 from sqlalchemy import Engine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from damla.accounts.deleted_users import register_deleted_user_handler
 from damla.cities.names import RequestLanguageMiddleware
 from damla.core.body_limit import BodyLimitMiddleware
-from damla.core.database import create_database_engine, create_session_factory
+from damla.core.database import (
+    create_async_database_engine,
+    create_async_session_factory,
+    create_database_engine,
+    create_session_factory,
+)
 from damla.core.error_handlers import register_error_handlers
 from damla.core.openapi import describe_error_responses, get_operation_id
 from damla.core.request_limiter import RequestLimiter
@@ -36,7 +42,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         redoc_url=None,
     )
     engine = create_database_engine(settings, REQUEST_STATEMENT_TIMEOUT)
-    attach_resources(app, settings, gateways, engine)
+    async_engine = create_async_database_engine(settings, REQUEST_STATEMENT_TIMEOUT)
+    attach_resources(app, settings, gateways, engine, async_engine)
     app.add_middleware(RequestLanguageMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLimitMiddleware)
@@ -51,14 +58,19 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     return app
 
 
-def attach_resources(app: FastAPI, settings: Settings, gateways: Gateways, engine: Engine) -> None:
+def attach_resources(
+    app: FastAPI, settings: Settings, gateways: Gateways, engine: Engine, async_engine: AsyncEngine
+) -> None:
     """Set the state that the dependencies in core/dependencies.py read."""
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.get_now = lambda: datetime.now(UTC)
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine, gateways)
-    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.session_semaphore = asyncio.Semaphore(settings.get_engine_pool_size())
+    app.state.async_engine = async_engine
+    app.state.async_session_factory = create_async_session_factory(async_engine, gateways)
+    app.state.async_session_semaphore = asyncio.Semaphore(settings.get_engine_pool_size())
     app.state.request_limiter = RequestLimiter(
         gateways.counters, settings.secret_key, lambda: app.state.get_now()
     )
@@ -70,3 +82,4 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
     exchange_task.cancel()
     app.state.engine.dispose()
+    await app.state.async_engine.dispose()

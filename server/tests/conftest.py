@@ -16,7 +16,8 @@ from damla.core.settings import DatabaseSettings, Settings
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.fakes import create_fake_gateways
 from dev.settings import DEV_SECRET_KEY
-from tests.apps import create_shared_app
+from dev.stack.processes import RedisServer
+from tests.apps import create_shared_app, open_async_engine
 from tests.clock import Clock
 from tests.concurrency import serve_app
 
@@ -97,6 +98,12 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
+def redis_server():
+    with RedisServer() as server:
+        yield server
+
+
+@pytest.fixture
 def clock():
     return Clock()
 
@@ -127,10 +134,17 @@ def shared_app_engine(database_url):
         yield engine
 
 
+@pytest.fixture(scope="session")
+def shared_app_async_engine(database_url):
+    with open_async_engine(database_url) as engine:
+        yield engine
+
+
 @pytest.fixture
-def app(shared_app, shared_app_engine, settings, gateways, clock):
-    # The copy has its own event listeners, so those of one test do not reach the next.
-    attach_resources(shared_app, settings, gateways, shared_app_engine.execution_options())
+def app(shared_app, shared_app_engine, shared_app_async_engine, settings, gateways, clock):
+    # The copies have their own event listeners, so those of one test do not reach the next.
+    engines = shared_app_engine.execution_options(), shared_app_async_engine.execution_options()
+    attach_resources(shared_app, settings, gateways, *engines)
     # A dependency override would make FastAPI inspect every dependency again on each request.
     shared_app.state.get_now = clock.get_now
     return shared_app

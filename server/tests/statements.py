@@ -2,6 +2,8 @@ from contextlib import contextmanager
 
 from sqlalchemy import event
 
+from tests.apps import list_engines
+
 
 @contextmanager
 def capture_statements(app):
@@ -11,8 +13,10 @@ def capture_statements(app):
     def append_statement(statement, **_arguments):
         statements.append(statement)
 
-    event.listen(app.state.engine, "before_cursor_execute", append_statement, named=True)
+    for engine in list_engines(app):
+        event.listen(engine, "before_cursor_execute", append_statement, named=True)
     try:
         yield statements
     finally:
-        event.remove(app.state.engine, "before_cursor_execute", append_statement)
+        for engine in list_engines(app):
+            event.remove(engine, "before_cursor_execute", append_statement)

@@ -45,10 +45,10 @@ CurrentUserDep = Annotated[User, Depends(provide_current_user)]
 
 @dataclass(frozen=True)
 class UserTransaction:
-    """Replaces `CurrentUserDep` and `SessionDep` in a hot route, which is then `async`.
+    """Replaces `CurrentUserDep` and `SessionDep` in a frequent, short route, which is then `async`.
 
-    FastAPI switches threads for authentication, the route, the response's validation and the
-    commit. `run` switches once, so it also holds no row lock while it waits for the event loop.
+    Worker threads compete for the interpreter lock at every SQL statement, which can double a
+    request's CPU time under load. `run` needs no thread; `run_in_transaction` states its limits.
     """
 
     request: Request

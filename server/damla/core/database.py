@@ -1,13 +1,19 @@
-"""The declarative base, shared column types and the engine."""
+"""The declarative base, shared column types and the engines."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, func, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
 from damla.core.settings import DatabaseSettings
@@ -65,12 +71,24 @@ def create_database_engine(
     settings: DatabaseSettings, statement_timeout: timedelta = NO_TIMEOUT
 ) -> Engine:
     """The first statement that meets a lost connection fails, and the pool then replaces all."""
-    return create_engine(
-        parse_database_url(settings.database_url),
-        pool_size=settings.database_pool_size,
+    return create_engine(**_build_engine_options(settings, statement_timeout))
+
+
+def create_async_database_engine(
+    settings: DatabaseSettings, statement_timeout: timedelta = NO_TIMEOUT
+) -> AsyncEngine:
+    return create_async_engine(**_build_engine_options(settings, statement_timeout))
+
+
+def _build_engine_options(
+    settings: DatabaseSettings, statement_timeout: timedelta
+) -> dict[str, Any]:
+    return {
+        "url": parse_database_url(settings.database_url),
+        "pool_size": settings.get_engine_pool_size(),
         # Parameters hold personal data, which must not reach a log through an exception.
-        hide_parameters=True,
-        connect_args={
+        "hide_parameters": True,
+        "connect_args": {
             # The generic plan of a prepared statement ignores how unevenly rows spread over cities.
             "prepare_threshold": None,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -84,7 +102,7 @@ def create_database_engine(
             ),
             **KEEPALIVE_OPTIONS,
         },
-    )
+    }
 
 
 @contextmanager
@@ -99,3 +117,9 @@ def open_database_engine(settings: DatabaseSettings) -> Iterator[Engine]:
 def create_session_factory(engine: Engine, gateways: Gateways) -> sessionmaker[Session]:
     """Each session carries `gateways`, through which services enqueue jobs and push on commit."""
     return sessionmaker(engine, expire_on_commit=False, info={"gateways": gateways})
+
+
+def create_async_session_factory(
+    engine: AsyncEngine, gateways: Gateways
+) -> async_sessionmaker[AsyncSession]:
+    return async_sessionmaker(engine, expire_on_commit=False, info={"gateways": gateways})

@@ -1,5 +1,6 @@
 """Dependencies of every router. Those that do no I/O are async, which saves a thread switch."""
 
+import asyncio
 from collections.abc import AsyncIterator, Callable
 from datetime import datetime
 from typing import Annotated, TypeVar
@@ -8,9 +9,11 @@ from anyio import CancelScope
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 from damla.core.settings import Settings
+from damla.core.transactions import has_committed_callbacks, run_committed_callbacks
 from damla.gateways import Gateways
 
 T = TypeVar("T")
@@ -51,19 +54,22 @@ async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
 
 
 async def run_in_transaction(connection: HTTPConnection, function: Callable[[Session], T]) -> T:
-    """Call `function` with a new session and commit, in one thread switch.
+    """Call `function` with a new session on the event loop, and commit.
 
-    Unlike `SessionDep`, it leaves the caller with no session to hold while it awaits other work.
+    SQLAlchemy suspends `function` during each statement, so that other requests run meanwhile.
+    Anything else in it stops the whole process: it must not compute for long, or call a gateway
+    except after the commit.
     """
-
-    def call_and_commit() -> T:
-        with connection.app.state.session_factory() as session:
-            result = function(session)
-            session.commit()
+    session: AsyncSession = connection.app.state.async_session_factory()
+    try:
+        async with connection.app.state.async_session_semaphore, session:
+            result = await session.run_sync(function)
+            await session.commit()
             return result
-
-    async with connection.app.state.session_semaphore:
-        return await run_in_threadpool(call_and_commit)
+    finally:
+        if has_committed_callbacks(session.sync_session):
+            # Not one of AnyIO's threads, all of which an unresponsive Redis could then occupy.
+            await asyncio.to_thread(run_committed_callbacks, session.sync_session)
 
 
 # The "function" scope commits before the response is sent, so a failed commit answers 500.

@@ -23,8 +23,8 @@ from damla.gateways.settings import GatewaySettings
 MIN_SECRET_KEY_LENGTH = 32
 # A random key of the minimum length has about 29 distinct pairs of adjacent characters.
 MIN_SECRET_KEY_DISTINCT_PAIRS = 20
-# Below AnyIO's 40 worker threads, so that a transaction holding a lock always gets a thread.
-MAX_DATABASE_POOL_SIZE = 32
+# Its half is below AnyIO's 40 threads, so that a transaction holding a lock always gets a thread.
+MAX_DATABASE_POOL_SIZE = 64
 SHA256_FINGERPRINT = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
 
 
@@ -55,6 +55,10 @@ class DatabaseSettings(BaseSettings):
         default="postgresql:///damla", pattern=r"^postgres(ql)?(\+psycopg)?://"
     )
     database_pool_size: int = Field(default=16, ge=1, le=MAX_DATABASE_POOL_SIZE)
+
+    def get_engine_pool_size(self) -> int:
+        """An API process divides its connections between a synchronous and an async engine."""
+        return max(self.database_pool_size // 2, 1)
 
 
 class Settings(DatabaseSettings, GatewaySettings, WalletSettings):

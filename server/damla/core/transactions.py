@@ -6,6 +6,7 @@ from functools import partial
 from typing import TypeVar
 
 from sqlalchemy import bindparam, event, func, select
+from sqlalchemy.ext.asyncio import async_session
 from sqlalchemy.orm import Session, SessionTransaction
 
 logger = logging.getLogger(__name__)
@@ -41,21 +42,32 @@ def run_batch_after_commit(
     batches[callback].append(item)
 
 
-@event.listens_for(Session, "after_commit")
-def _mark_callbacks_committed(session: Session) -> None:
-    if not session.in_nested_transaction():
-        session.info["committed_callbacks"] = session.info.pop("pending_callbacks", [])
+def has_committed_callbacks(session: Session) -> bool:
+    return bool(session.info.get("committed_callbacks"))
 
 
-# Unlike after_commit, this event fires with the connection back in the pool.
-@event.listens_for(Session, "after_transaction_end")
-def _run_committed_callbacks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is not None:
-        return
-    session.info.pop("pending_callbacks", None)
-    session.info.pop("pending_batches", None)
+def run_committed_callbacks(session: Session) -> None:
     for callback in session.info.pop("committed_callbacks", []):
         try:
             callback()
         except Exception:
             logger.exception("After-commit callback failed")
+
+
+@event.listens_for(Session, "after_commit")
+def _mark_callbacks_committed(session: Session) -> None:
+    if not session.in_nested_transaction():
+        callbacks = session.info.pop("pending_callbacks", [])
+        session.info.setdefault("committed_callbacks", []).extend(callbacks)
+
+
+# Unlike after_commit, this event fires with the connection back in the pool.
+@event.listens_for(Session, "after_transaction_end")
+def _finish_transaction(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
+        return
+    session.info.pop("pending_callbacks", None)
+    session.info.pop("pending_batches", None)
+    # The callbacks block, so `run_in_transaction` moves those of its AsyncSession to a thread.
+    if async_session(session) is None:
+        run_committed_callbacks(session)

@@ -7,16 +7,9 @@ from damla.core.errors import RateLimitedError
 from damla.core.request_limiter import RequestLimiter
 from damla.gateways.redis_counters import RedisCounterGateway
 from dev.settings import DEV_SECRET_KEY
-from dev.stack.processes import RedisServer
 
 IP_ADDRESS = "192.0.2.1"
 LIMIT = 5
-
-
-@pytest.fixture
-def redis_server():
-    with RedisServer() as server:
-        yield server
 
 
 @pytest.fixture

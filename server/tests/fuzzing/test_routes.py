@@ -9,6 +9,7 @@ from hypothesis import strategies as st
 from sqlalchemy import event
 
 from dev.wallet_credentials import add_throwaway_wallet_credentials
+from tests.apps import list_engines
 from tests.fuzzing.requests import build_valid_requests, list_mutation_strategies
 
 EXAMPLES_PER_INPUT = int(os.environ.get("FUZZ_EXAMPLES_PER_INPUT", "2"))
@@ -25,7 +26,8 @@ def settings(settings):
 def valid_requests(app, client, session, gateways, monkeypatch):
     """Commits are rolled back and their jobs dropped, so that every request finds the same rows."""
     requests = build_valid_requests(client, session)
-    event.listen(app.state.engine, "commit", lambda connection: connection.connection.rollback())
+    for engine in list_engines(app):
+        event.listen(engine, "commit", lambda connection: connection.connection.rollback())
     monkeypatch.setattr(gateways.jobs, "enqueue", lambda *_arguments, **_options: None)
     with client:
         yield requests

@@ -1,18 +1,11 @@
 import pytest
 
-from dev.stack.processes import RedisServer
 from tests.local_servers import run_json_server
 
 
 @pytest.fixture
 def anyio_backend():
     return "asyncio"
-
-
-@pytest.fixture
-def redis_server():
-    with RedisServer() as server:
-        yield server
 
 
 @pytest.fixture

@@ -15,6 +15,7 @@ from damla.core.migrations import apply_migrations
 from damla.core.settings import DatabaseSettings
 from dev.settings import SERVER_DIRECTORY
 from tests.accounts.factories import get_auth_headers
+from tests.apps import open_async_engine
 from tests.profile.used_account import EMAIL
 
 ROWS_PATH = Path(__file__).with_name("rows_0001.sql")
@@ -40,6 +41,12 @@ def engine(database_url, clock):
 @pytest.fixture
 def shared_app_engine(engine):
     return engine
+
+
+@pytest.fixture
+def shared_app_async_engine(database_url):
+    with open_async_engine(database_url) as engine:
+        yield engine
 
 
 def read_rows(engine, columns_by_table):

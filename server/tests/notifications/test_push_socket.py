@@ -115,7 +115,7 @@ def test_open_sockets_hold_no_database_connection(live_server, app, settings, to
         for _ in range(settings.database_pool_size + 1):
             stack.enter_context(open_authenticated_socket(live_server, token))
 
-        assert app.state.engine.pool.checkedout() == 0
+        assert app.state.async_engine.pool.checkedout() == 0
 
 
 def test_http_request_is_told_to_upgrade(client):

@@ -7,19 +7,13 @@ from sqlalchemy import delete
 from damla.accounts.models import UserSession
 from damla.app import create_app
 from damla.gateways.redis_push import RedisPushGateway
-from dev.stack.processes import RedisServer, wait_until
+from dev.stack.processes import wait_until
 from tests.accounts.factories import create_session_token, create_user
 from tests.notifications.sockets import (
     open_authenticated_socket,
     receive_close_code,
     receive_message,
 )
-
-
-@pytest.fixture
-def redis_server():
-    with RedisServer() as server:
-        yield server
 
 
 @pytest.fixture

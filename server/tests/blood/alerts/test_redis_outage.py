@@ -9,14 +9,7 @@ from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.gateways.celery_jobs import CeleryJobGateway
 from damla.gateways.redis_push import CHANNEL, PushBatch, RedisPushGateway
 from dev.fakes.jobs import FakeJobGateway
-from dev.stack.processes import RedisServer
 from tests.blood.alerts.factories import create_donor, list_inbox_item_ids, publish_request
-
-
-@pytest.fixture
-def redis_server():
-    with RedisServer() as server:
-        yield server
 
 
 @pytest.fixture
