@@ -17,6 +17,11 @@ def format_calendar_date(instant: datetime, time_zone: str, language: Language) 
     return format_plain_date(instant.astimezone(ZoneInfo(time_zone)).date(), language)
 
 
+def format_short_date(instant: datetime, time_zone: str, language: Language) -> str:
+    day = instant.astimezone(ZoneInfo(time_zone)).date()
+    return dates.format_skeleton("yMMMd", day, locale=_get_locale_id(language))
+
+
 def format_plain_date(day: date, language: Language) -> str:
     return dates.format_date(day, "long", locale=_get_locale_id(language))
 

@@ -5,7 +5,12 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.certificates.service import count_valid_certificates
-from damla.core.formatting import format_calendar_date, format_number, format_time_of_day
+from damla.core.formatting import (
+    format_calendar_date,
+    format_number,
+    format_short_date,
+    format_time_of_day,
+)
 from damla.core.languages import Language
 from damla.core.translations import translate
 from damla.events.errors import EventEndedError
@@ -20,7 +25,7 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
     _validate_ticket(registration, now)
     event, holder = registration.event, registration.user
     language = holder.locale
-    time_zone = event.city.time_zone
+    time_zone, city_name = event.city.time_zone, event.city.get_name(language)
     return PassContent(
         holder_id=holder.id,
         language=language,
@@ -36,7 +41,7 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
         ],
         back_fields=[
             _build_field("organiser", event.organisation.name, language),
-            _build_field("address", f"{event.address} · {event.city.name}", language),
+            _build_field("address", f"{event.address} · {city_name}", language),
             _build_field("note", translate(language, "wallet:ticket.note"), language),
         ],
         admission=Admission(
@@ -44,7 +49,7 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
             ticket_code=registration.ticket_code,
             holder_name=holder.display_name,
             address=event.address,
-            city_name=event.city.name,
+            city_name=city_name,
             coordinates=(event.lat, event.lon) if event.has_exact_location else None,
             start_at=event.start_at.astimezone(ZoneInfo(time_zone)).replace(microsecond=0),
             end_at=event.end_at.astimezone(ZoneInfo(time_zone)).replace(microsecond=0),
@@ -87,9 +92,10 @@ def _build_field(key: str, value: str, language: Language) -> PassField:
 
 
 def _format_instant(instant: datetime, time_zone: str, language: Language) -> str:
+    """The month is abbreviated, because the start and the end share one row of the pass."""
     return translate(
         language,
         "wallet:dateAndTime",
-        date=format_calendar_date(instant, time_zone, language),
+        date=format_short_date(instant, time_zone, language),
         time=format_time_of_day(instant, time_zone, language),
     )

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 
 from damla.accounts.sessions import SESSION_IDLE_TIMEOUT
+from damla.accounts.suspensions import SUSPENSION_RETENTION
 from damla.blood.jobs import CONTACT_DETAILS_RETENTION
 from damla.core.dependencies import SettingsDep
 from damla.core.languages import DEFAULT_LANGUAGE
@@ -14,6 +15,7 @@ from damla.website.pages import render_page
 TEXT_VALUES = {
     "sessionDays": SESSION_IDLE_TIMEOUT.days,
     "contactDays": CONTACT_DETAILS_RETENTION.days,
+    "suspensionDays": SUSPENSION_RETENTION.days,
 }
 
 router = APIRouter(include_in_schema=False)
@@ -21,13 +23,7 @@ router = APIRouter(include_in_schema=False)
 
 @router.api_route("/", methods=["GET", "HEAD"])
 def show_home_page(request: Request, settings: SettingsDep) -> HTMLResponse:
-    store_urls = {"appStore": settings.app_store_url, "googlePlay": settings.google_play_url}
-    return render_page(
-        request,
-        "home",
-        panel_url=settings.panel_url,
-        store_urls={store: url for store, url in store_urls.items() if url},
-    )
+    return render_page(request, "home", panel_url=settings.panel_url)
 
 
 @router.api_route("/privacy", methods=["GET", "HEAD"])

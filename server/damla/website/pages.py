@@ -1,4 +1,3 @@
-from babel import Locale
 from fastapi import Request
 from fastapi.responses import HTMLResponse
 
@@ -7,6 +6,20 @@ from damla.core.settings import Settings
 from damla.core.templates import render_template
 from damla.website.negotiation import NEGOTIATED_HEADERS, negotiate_language
 
+# As in common/languages.ts.
+NATIVE_LANGUAGE_NAMES = {
+    Language.TR: "Türkçe",
+    Language.EN: "English",
+    Language.DE: "Deutsch",
+    Language.FR: "Français",
+    Language.ES: "Español",
+    Language.AR: "العربية",
+    Language.FA: "فارسی",
+    Language.RU: "Русский",
+    Language.HU: "Magyar",
+    Language.AZ: "Azərbaycanca",
+    Language.HA: "Hausa",
+}
 PAGE_HEADERS = {
     # A cached page would keep showing a revoked certificate as valid.
     "Cache-Control": "no-store",
@@ -19,6 +32,7 @@ def render_page(
 ) -> HTMLResponse:
     """Render templates/website/<name>.html in the language that `request` negotiates."""
     settings: Settings = request.app.state.settings
+    store_urls = {"appStore": settings.app_store_url, "googlePlay": settings.google_play_url}
     html = render_template(
         f"website/{name}.html",
         negotiate_language(request),
@@ -26,7 +40,8 @@ def render_page(
         page_url=f"{settings.public_url}{request.url.path}",
         app_link_base=settings.app_link_base,
         app_url=f"{settings.app_link_base}{request.url.path.lstrip('/')}",
-        language_names={code: Locale(code).language_name for code in Language},
+        store_urls={store: url for store, url in store_urls.items() if url},
+        language_names=NATIVE_LANGUAGE_NAMES,
         **context,
     )
     return HTMLResponse(html, status_code, PAGE_HEADERS)

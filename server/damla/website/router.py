@@ -5,9 +5,8 @@ from damla.website import (
     app_association,
     blood_requests,
     communities,
-    events,
     information,
-    listings,
+    opportunities,
     sign_in,
     unsubscribe,
     verification,
@@ -18,9 +17,8 @@ router.include_router(account_deletion.router)
 router.include_router(app_association.router)
 router.include_router(blood_requests.router)
 router.include_router(communities.router)
-router.include_router(events.router)
 router.include_router(information.router)
-router.include_router(listings.router)
+router.include_router(opportunities.router)
 router.include_router(sign_in.router)
 router.include_router(unsubscribe.router)
 router.include_router(verification.router)

@@ -21,6 +21,7 @@ router = APIRouter(tags=["certificates"])
 
 
 @router.get("/verify/{code}", response_model=Verification)
+@router.head("/verify/{code}", response_model=Verification, include_in_schema=False)
 def verify_certificate(
     request: Request, response: Response, session: SessionDep, code: str
 ) -> Verification | HTMLResponse:
@@ -34,7 +35,7 @@ def verify_certificate(
     return verification
 
 
-@router.get("/verify", include_in_schema=False)
+@router.api_route("/verify", methods=["GET", "HEAD"], include_in_schema=False)
 def show_lookup_page(request: Request, code: str = "") -> Response:
     verify_code = normalize_code(code)
     if len(verify_code) == VERIFY_CODE_LENGTH:

@@ -104,7 +104,7 @@ def test_ticket_uses_holder_language_and_event_time_zone(request_ticket, registr
 
     fields = list_fields(request_ticket("apple"), "eventTicket")
 
-    assert {"key": "start", "label": "Başlangıç", "value": "12 Haziran 2026, 10:00"} in fields
+    assert {"key": "start", "label": "Başlangıç", "value": "12 Haz 2026, 10:00"} in fields
 
 
 def test_berlin_ticket_shows_local_summer_time(session, request_ticket, registration):
@@ -118,7 +118,7 @@ def test_berlin_ticket_shows_local_summer_time(session, request_ticket, registra
         for field in list_fields(request_ticket("apple"), "eventTicket")
     }
 
-    assert values["start"] == "10 July 2027, 09:00"
+    assert values["start"] == "10 Jul 2027, 09:00"
 
 
 def test_ticket_omits_location_that_is_only_city_centre(request_ticket, registration):

@@ -40,8 +40,9 @@ def test_support_address_defaults_to_the_mail_sender(browser, settings):
     assert 'href="mailto:hello@damla.example"' in browser.get("/support").text
 
 
-def test_privacy_page_quotes_the_enforced_retention(browser):
-    assert "erased 30 days after it closes" in browser.get("/privacy").text
+@pytest.mark.parametrize("expected", ["erased 30 days after it closes", "identifier for 365 days"])
+def test_privacy_page_quotes_the_enforced_retention(browser, expected):
+    assert expected in browser.get("/privacy").text
 
 
 def test_pages_set_no_cookie(browser):

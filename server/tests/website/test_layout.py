@@ -6,7 +6,7 @@ from tests.certificates.factories import create_certificate
 from tests.listings.factories import create_listing
 
 INLINE_CODE_PATTERN = re.compile(r"<style|\sstyle=|\son\w+=|<script(?![^>]* src=)")
-ASSET_PATH_PATTERN = re.compile(r"/(?:static|fonts)/[\w.-]+")
+ASSET_PATH_PATTERN = re.compile(r"/(?:static|fonts)/[\w./-]+")
 
 
 @pytest.fixture
@@ -38,6 +38,10 @@ def test_lang_parameter_overrides_accept_language(browser):
     html = browser.get("/sign-in?lang=tr", headers={"Accept-Language": "ar"}).text
 
     assert "Damla’ya giriş yap" in html
+
+
+def test_language_is_named_as_in_the_app(browser):
+    assert ">Azərbaycanca</a>" in browser.get("/").text
 
 
 def test_pages_have_no_inline_script_or_style(html_of_all_pages):

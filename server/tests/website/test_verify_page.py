@@ -72,3 +72,7 @@ def test_content_type_is_negotiated(client, session, headers, expected_type):
     response = client.get(f"/verify/{create_certificate(session).verify_code}", headers=headers)
 
     assert response.headers["Content-Type"].startswith(expected_type)
+
+
+def test_link_checker_gets_an_answer_to_a_head_request(browser, session):
+    assert browser.head(f"/verify/{create_certificate(session).verify_code}").status_code == 200

@@ -29,7 +29,7 @@ def _build_facts(
     proposal: Proposal, details: ProposalResponse, now: datetime
 ) -> list[DocumentFact]:
     organisation, language, content = proposal.organisation, proposal.language, details.content
-    values = {"applicant": f"{organisation.name} · {organisation.city.name}"}
+    values = {"applicant": f"{organisation.name} · {organisation.city.get_name(language)}"}
     if details.grant:
         values |= {"funder": details.grant.funder, "programme": details.grant.title}
     if details.budget.requested_amount > 0:

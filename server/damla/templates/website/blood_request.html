@@ -8,7 +8,7 @@
 {% set deadline_time = t("blood:page.neededBy", time=format_time_of_day(blood_request.needed_by, city.time_zone)) %}
 
 {% block title %}{{ heading }} · {{ blood_request.hospital_name }}{% endblock %}
-{% block description %}{{ city.name }} · {{ units }} · {{ deadline_date }} · {{ deadline_time }}{% endblock %}
+{% block description %}{{ city.get_name(language) }} · {{ units }} · {{ deadline_date }} · {{ deadline_time }}{% endblock %}
 {% block preview_image %}{{ public_url }}/previews/blood-request.png?{{ {"bloodType": blood_request.blood_type.value, "lang": language.value} | urlencode }}{% endblock %}
 {% block head %}<link rel="stylesheet" href="/static/blood-request.css">{% endblock %}
 
@@ -26,12 +26,13 @@
     <span class="tag tone-neutral">{{ t("blood:page.noDonors") }}</span>
     {% endif %}
   </p>
-  {% set address %}<bdi>{{ blood_request.address }}, {{ city.name }}</bdi>{% endset %}
+  {% set address %}<bdi>{{ blood_request.address }}</bdi> · <bdi>{{ city.get_name(language) }}</bdi>{% endset %}
   {{ info_row("map-pin", blood_request.hospital_name, address) }}
   {{ info_row("calendar", deadline_time, deadline_date) }}
   {{ app_button(app_url, t("blood:page.help")) }}
   <small>{{ t("blood:page.phonePrivacy") }}</small>
 </article>
+{% include "website/store_links.html" %}
 <section class="card card-body">
   <h2>{{ t("blood:page.whoCanGive") }}</h2>
   <p class="tags">

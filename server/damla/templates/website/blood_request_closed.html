@@ -8,6 +8,7 @@
 
 {% block content %}
 {% call message_card(icon_name, tone, heading, t("blood:page.closedMessage")) %}
-{{ app_button(app_link_base, t("blood:page.openApp")) }}
+{{ app_button(app_link_base, t("website:openApp")) }}
 {% endcall %}
+{% include "website/store_links.html" %}
 {% endblock %}

@@ -20,7 +20,7 @@
 {% endmacro %}
 
 {% macro organisation_name(name) %}
-<p class="organisation-name"><bdi>{{ name }}</bdi> {{ icon("badge-check") }}</p>
+<p class="organisation-name"><bdi>{{ name }}</bdi>&nbsp;{{ icon("badge-check") }}</p>
 {% endmacro %}
 
 {% macro app_button(url, label) %}

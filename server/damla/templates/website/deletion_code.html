@@ -8,10 +8,10 @@
   <input type="hidden" name="email" value="{{ email }}">
   <label>
     <small>{{ t("deletion:code") }}</small>
-    <input name="code" dir="ltr" required inputmode="numeric" autocomplete="one-time-code">
+    <input name="code" dir="ltr" required inputmode="numeric" autocomplete="one-time-code"{% if error_key %} aria-describedby="form-error"{% endif %}>
   </label>
   {% if error_key %}
-  <p class="form-error tone-danger" role="alert">{{ t("deletion:errors." ~ error_key) }}</p>
+  <p id="form-error" class="form-error tone-danger" role="alert">{{ t("deletion:errors." ~ error_key) }}</p>
   {% endif %}
   <label class="confirmation">
     <input type="checkbox" name="confirmation" required>

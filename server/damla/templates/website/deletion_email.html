@@ -12,10 +12,10 @@
 <form class="form" method="post" action="/delete-account?lang={{ language }}">
   <label>
     <small>{{ t("deletion:email") }}</small>
-    <input name="email" type="email" value="{{ email }}" dir="ltr" required autocomplete="email">
+    <input name="email" type="email" value="{{ email }}" dir="ltr" required autocomplete="email"{% if error_key %} aria-describedby="form-error"{% endif %}>
   </label>
   {% if error_key %}
-  <p class="form-error tone-danger" role="alert">{{ t("deletion:errors." ~ error_key) }}</p>
+  <p id="form-error" class="form-error tone-danger" role="alert">{{ t("deletion:errors." ~ error_key) }}</p>
   {% endif %}
   <button class="button">{{ t("deletion:sendCode") }}</button>
 </form>

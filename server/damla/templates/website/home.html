@@ -23,9 +23,9 @@
     <p class="lead">{{ self.description() }}</p>
     <div class="actions">
       {% for store, url in store_urls.items() %}
-      {{ app_button(url, t("home:stores." ~ store)) }}
+      {{ app_button(url, t("website:stores." ~ store)) }}
       {% else %}
-      {{ app_button(app_link_base, t("home:openApp")) }}
+      {{ app_button(app_link_base, t("website:openApp")) }}
       {% endfor %}
     </div>
     <small>{{ t("home:availability") }}</small>
@@ -36,7 +36,7 @@
 <section class="stack">
   <h2>{{ t("home:features.title") }}</h2>
   <div class="features">
-    {% for feature, image in {"volunteering": "home-forest", "events": "cover", "blood": "home-blood", "giving": "home-giving"}.items() %}
+    {% for feature, image in {"volunteering": "covers/environment", "events": "covers/community", "blood": "home-blood", "giving": "home-giving"}.items() %}
     <article class="card">
       <img class="cover" src="/static/{{ image }}.svg" alt="">
       <div class="card-body">

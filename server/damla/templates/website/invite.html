@@ -3,11 +3,10 @@
 
 {% block title %}{{ t("communities:invite.title", name=community.name) }}{% endblock %}
 {% block description %}{{ t("communities:invite.description") }}{% endblock %}
-{% block robots %}noindex{% endblock %}
 
 {% block content %}
 <article class="card">
-  <img class="cover" src="/static/cover.svg" alt="">
+  <img class="cover" src="/static/covers/community.svg" alt="">
   <div class="card-body">
     <div>
       <h1><bdi>{{ community.name }}</bdi></h1>
@@ -22,4 +21,5 @@
     {{ info_row("log-in", community.join_code, t("communities:invite.codeHint")) }}
   </div>
 </article>
+{% include "website/store_links.html" %}
 {% endblock %}

@@ -5,6 +5,6 @@
 
 {% block content %}
 {% call message_card("compass", "brand", self.title(), t("website:notFound.description")) %}
-{{ app_button(app_link_base, t("website:notFound.action")) }}
+{{ app_button(app_link_base, t("website:openApp")) }}
 {% endcall %}
 {% endblock %}

@@ -12,7 +12,9 @@
   {% endcall %}
 </div>
 <div id="token-missing" hidden>
-  {{ message_card("link-broken", "warning", t("website:signIn.incomplete"), t("website:signIn.useCode")) }}
+  {% call message_card("link-broken", "warning", t("website:signIn.incomplete"), t("website:signIn.useCode")) %}
+  {{ app_button(app_link_base, t("website:openApp")) }}
+  {% endcall %}
 </div>
 <noscript>{{ message_card("log-in", "brand", self.title(), t("website:signIn.useCode")) }}</noscript>
 {% endblock %}

@@ -17,6 +17,7 @@
   align-items: center;
   padding-top: 32px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .cover {
@@ -81,6 +82,10 @@
   font-size: 0.75rem;
 }
 
+.no-wrap {
+  white-space: nowrap;
+}
+
 .user-text {
   white-space: pre-line;
 }
@@ -99,8 +104,14 @@
   color: var(--on-brand);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button.secondary {
+  background: var(--brand-tint);
+  color: var(--brand-text);
 }
 
 .button:hover {
@@ -109,6 +120,12 @@
 
 .button:active {
   filter: brightness(0.86);
+}
+
+.store-links {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 14rem), 1fr));
+  gap: 12px;
 }
 
 .form {
@@ -128,4 +145,13 @@
   background: var(--card);
   color: var(--text);
   font: inherit;
+}
+
+/* With enlarged text on a phone, long words need the width of the icons. */
+@container (width < 14rem) {
+  .icon-tile,
+  .button .icon,
+  li .icon {
+    display: none;
+  }
 }

@@ -20,6 +20,7 @@ body {
   color: var(--text-secondary);
   font: 1rem/1.5 var(--font);
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1,
@@ -87,6 +88,7 @@ small {
 }
 
 main {
+  container-type: inline-size;
   display: flex;
   flex: 1;
   flex-direction: column;
@@ -114,6 +116,8 @@ main {
   margin: 12px auto 0;
   padding-top: 12px;
   border-top: 1px solid var(--border);
+  /* Three of the names would otherwise make every page download two more fonts. */
+  font-family: system-ui, sans-serif;
 }
 
 .site-footer a {
