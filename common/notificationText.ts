@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { i18n as I18n, TFunction } from 'i18next';
 import { isolateText } from './bidi';
 import type { Formatters } from './formatters';
 import type { BadgeCode, BloodType, NotificationResponse } from './generated';
@@ -8,12 +8,10 @@ export interface NotificationText {
   body: string;
 }
 
-type Translate = TFunction<'common'>;
-
 /** Translate the `code` or `count` of the types that display one. */
 function describeValues(
   { itemType, code, count, bloodAlert }: NotificationResponse,
-  t: Translate,
+  t: TFunction<'common'>,
   formatters: Formatters,
 ): string | null {
   if (bloodAlert && count) {
@@ -41,9 +39,10 @@ function describeValues(
  */
 export function describeNotification(
   notification: NotificationResponse,
-  t: Translate,
+  i18n: I18n,
   formatters: Formatters,
 ): NotificationText {
+  const t = i18n.getFixedT(null, 'common');
   const { type, title, organisationName, body, code, bloodAlert } =
     notification;
   const lines = [
@@ -56,7 +55,9 @@ export function describeNotification(
   return {
     title: t(`notifications.titles.${type}`, {
       bloodType: bloodAlert && formatters.formatBloodType(code as BloodType),
-      city: bloodAlert?.cityName,
+      // An alert that an earlier release cached has no `localizedCityNames`.
+      city:
+        bloodAlert?.localizedCityNames?.[i18n.language] ?? bloodAlert?.cityName,
       defaultValue: t('notifications.unknownTitle'),
     }),
     body: lines.filter(Boolean).join('\n'),

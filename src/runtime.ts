@@ -115,9 +115,11 @@ export async function createAppRuntime(
     apiUrl,
     adapter: transports.httpAdapter,
     connectivity,
+    getLanguage: () => i18n.language,
     getSessionToken: () => auth.store.getState().session?.sessionToken,
     onSessionRejected: auth.expireSession,
   });
+  i18n.on('languageChanged', () => queryClient.invalidateQueries());
 
   const runtime: AppRuntime = {
     attendeeLists,

@@ -19,6 +19,7 @@ export interface ServerRequest<Data extends OperationData = OperationData> {
   body: Data['body'];
   path: Data['path'];
   query: URLSearchParams;
+  language: string | undefined;
   sessionToken: string | undefined;
 }
 
@@ -57,6 +58,7 @@ function matchRequest(
       typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     path: { ...match.groups },
     query: searchParams,
+    language: config.headers['X-Language'],
     sessionToken: config.headers.Authorization?.toString().replace(
       'Bearer ',
       '',

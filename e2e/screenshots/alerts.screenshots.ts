@@ -1,5 +1,6 @@
 import { createSession, createVolunteer } from '../support/api';
 import { createDonor, publishBloodRequest } from '../support/blood';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import {
   getNotificationBanner,
@@ -18,7 +19,7 @@ test('inbox', async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot('notification-banner');
 
   await phone.setFakeState('notifications', { displayed: [] });
-  await saveScreenshot('inbox-bell');
+
   await phone.getControl(t('inbox:title')).click();
   await phone.getText('Bosphorus Hospital').first().waitFor();
   await saveScreenshot('inbox');
@@ -32,6 +33,29 @@ test('inbox of a staff member', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('inbox:title')).click();
   await phone.getText(t('inbox:inPanel')).first().waitFor();
   await saveScreenshot('inbox-staff');
+});
+
+test('notification type from a newer server', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const item = {
+    id: '1',
+    type: 'not_yet_released',
+    itemType: 'not_yet_released',
+    itemId: '1',
+    title: 'Moda shore clean-up',
+    createdAt: new Date().toISOString(),
+    isRead: true,
+  };
+  await phone.page.route(`${API_URL}/notifications`, route =>
+    route.fulfill({ json: { items: [item], nextCursor: null } }),
+  );
+  await phone.launchAs(await createVolunteer());
+  await phone.getControl(t('inbox:title')).click();
+  await phone.getText(t('common:notifications.unknownTitle')).waitFor();
+  await saveScreenshot('inbox-unknown-type');
 });
 
 test('empty inbox and denied permission', async ({
@@ -63,11 +87,16 @@ for (const failure of ['pending', 'error'] as const) {
 }
 
 test('alert preferences', async ({ phone, t, saveScreenshot }) => {
-  await launchWithNotifications(phone, await createDonor('0-'));
+  // A donor of this type is not alerted by the requests of other tests.
+  await launchWithNotifications(phone, await createDonor('AB+'));
   await phone.getControl(t('inbox:title')).click();
   await phone.getControl(t('inbox:preferences.title')).click();
   await phone.getText(t('inbox:pause.start')).waitFor();
   await saveScreenshot('alert-preferences');
+
+  await phone.setFakeState('network', { isConnected: false });
+  await saveScreenshot('alert-preferences-offline');
+  await phone.setFakeState('network', { isConnected: true });
 
   await phone.getControl(t('inbox:pause.start')).click();
   await phone.getControl(t('inbox:pause.resume')).waitFor();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   applyToListing,
   listApplications,
@@ -42,6 +43,11 @@ test('empty feeds', async ({ phone, t, saveScreenshot }) => {
   await phone.getControl(t('discover:empty.changeCity')).waitFor();
   await saveScreenshot('discover-empty');
 
+  await phone.getControl(t('discover:feed.search'), 'searchbox').fill('xqzw');
+  await phone.getControl('xqzw', 'heading').waitFor();
+  await saveScreenshot('discover-empty-search');
+  await phone.getControl(t('components:clearSearch')).click();
+
   await phone.getControl(t('discover:filters.saved'), 'checkbox').click();
   await saveScreenshot('discover-empty-saved');
 
@@ -50,10 +56,13 @@ test('empty feeds', async ({ phone, t, saveScreenshot }) => {
 });
 
 for (const failure of ['pending', 'error'] as const) {
-  test(`feed request ${failure}`, async ({ phone, saveScreenshot }) => {
+  test(`listing requests ${failure}`, async ({ phone, saveScreenshot }) => {
     await phone.breakRequests('/listings', failure);
     await phone.launchAs(await createSession(SAMPLE_VOLUNTEER));
     await saveScreenshot(`discover-${failure}`);
+
+    await phone.openItem('listing', randomUUID());
+    await saveScreenshot(`listing-${failure}`);
   });
 }
 
@@ -72,6 +81,69 @@ test('listing', async ({ phone, saveScreenshot }) => {
   await phone.getControl(listing.organisation.name, 'link').click();
   await phone.getControl(listing.organisation.name, 'heading').waitFor();
   await saveScreenshot('organisation');
+});
+
+test('listings that take no application', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const account = await createVolunteer();
+  const { data: results } = await listListings({
+    client: account.client,
+    query: { q: 'adoption portraits' },
+  });
+  await phone.launchAs(account);
+
+  await phone.openItem('listing', results.items[0].id);
+  await phone.getText(t('common:errors.listing_full')).waitFor();
+  await saveScreenshot('listing-full');
+
+  await phone.openItem('listing', randomUUID());
+  await phone.getText(t('components:notFound.title')).waitFor();
+  await saveScreenshot('listing-not-found');
+});
+
+test('long names', async ({ phone, t, saveScreenshot }) => {
+  const owner = await createVerifiedOrganisation({
+    name: 'Arbeitsgemeinschaft Nachbarschaftshilfe und Katastrophenvorsorge Südostanatolien e. V.',
+    websiteUrl: 'https://example.org',
+  });
+  const profile = { city: 'kahramanmaras-tr' };
+  await phone.launchAs(
+    await createVolunteer({
+      ...profile,
+      displayName: 'Maximiliane-Friederike von Hohenzollern',
+    }),
+  );
+  await phone.openItem('organisation', owner.organisationId);
+  await phone.getText(t('discover:organisation.emptyMessage')).waitFor();
+  await saveScreenshot('organisation-empty');
+
+  const listing = await publishListing(owner, {
+    ...profile,
+    title:
+      'Kulissenbauerinnen und Bühnenhelfer für das generationsübergreifende Stadtteiltheaterfestival gesucht',
+    description: 'Wir bauen drei Tage lang Kulissen.\n\nWerkzeug ist da.',
+    address:
+      'Mehmet Akif Ersoy Kültür Merkezi, Trabzon Bulvarı No. 118, Dulkadiroğlu',
+    category: 'culture',
+    language: 'de',
+    startAt: addHoursToNow(24),
+    endAt: addHoursToNow(80),
+    hours: 18,
+    slots: 1000,
+  });
+  await phone.launch();
+  await phone.getText(listing.title).first().waitFor();
+  await saveScreenshot('discover-long-names');
+
+  await phone.openItem('listing', listing.id);
+  await phone.getControl(t('discover:translation.translate')).click();
+  await saveScreenshot('listing-translated');
+
+  await phone.setFakeState('network', { isConnected: false });
+  await saveScreenshot('listing-offline');
 });
 
 test('applying', async ({ phone, t, saveScreenshot }) => {
@@ -110,6 +182,13 @@ test('applying', async ({ phone, t, saveScreenshot }) => {
 
   await phone.getControl(t('discover:listing.apply')).click();
   await saveScreenshot('application-form');
+
+  await phone
+    .getControl(t('discover:form.messageLabel'), 'textbox')
+    .fill('I can bring an apron.');
+  await phone.goBack(t);
+  await saveScreenshot('application-discard');
+  await phone.getControl(t('components:discard.cancel')).click();
   await phone.getControl(t('discover:form.submit')).click();
   await phone.getText(t('discover:sent.title')).waitFor();
   await saveScreenshot('application-sent');

@@ -31,7 +31,7 @@ test.describe('sample volunteer', () => {
     await phone.getControl(t('me:map.title')).click();
     await phone.getText(t('me:map.credit')).waitFor();
     await saveScreenshot('me-map');
-    await phone.getControl('Bursa', 'radio').click();
+    await phone.getControl(/Bursa|بورصة|Бурса/, 'radio').click();
     await saveScreenshot('me-map-city');
     await phone.goBack(t);
 

@@ -13,11 +13,11 @@ test('settings', async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot('settings-profile');
   await phone.goBack(t);
 
-  const deletionRow = phone.getControl(t('settings:deletion.title'));
-  await deletionRow.scrollIntoViewIfNeeded();
-  await saveScreenshot('settings-end');
+  await phone.getControl(account.email).click();
+  await saveScreenshot('settings-sign-out');
+  await phone.getControl(t('me:signOut.cancel')).click();
 
-  await deletionRow.click();
+  await phone.getControl(t('settings:deletion.title')).click();
   await saveScreenshot('settings-deletion');
 
   await phone.getControl(t('settings:deletion.action')).click();

@@ -45,8 +45,8 @@ function pressButton(key: string): Action {
   return (phone, t) => phone.getControl(t(key)).first().click();
 }
 
-function pressSampleItem(name: string, role?: 'radio'): Action {
-  return phone => phone.getControl(name, role).first().click();
+function pressSampleItem(name: string): Action {
+  return phone => phone.getControl(name).first().click();
 }
 
 function fillField(key: string, text: string): Action {
@@ -87,7 +87,7 @@ export const ROUTE_TOURS: Record<string, RouteTour> = {
       BloodTypeStep: [
         fillField('pickers:profile.nameLabel', 'Ece Demir'),
         pressButton('pickers:city.title'),
-        pressSampleItem('Ankara', 'radio'),
+        phone => phone.page.getByRole('radio').first().click(),
         pressButton('onboarding:steps.continue'),
       ],
       LocationStep: [pressButton('onboarding:steps.skip')],

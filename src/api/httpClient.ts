@@ -15,6 +15,8 @@ interface HttpClientOptions {
   apiUrl: string;
   adapter?: AxiosAdapter;
   connectivity: ConnectivityMonitor;
+  /** The language of the city names in responses. */
+  getLanguage(): string;
   getSessionToken(): string | undefined;
   onSessionRejected(sessionToken: string): void;
 }
@@ -28,6 +30,7 @@ export function configureHttpClient({
   apiUrl,
   adapter,
   connectivity,
+  getLanguage,
   getSessionToken,
   onSessionRejected,
 }: HttpClientOptions): void {
@@ -53,6 +56,7 @@ export function configureHttpClient({
   }
 
   httpClient.interceptors.request.use(request => {
+    request.headers.set('X-Language', getLanguage());
     const sessionToken = getSessionToken();
     if (sessionToken && !request.headers.has('Authorization')) {
       request.headers.set(getAuthHeaders(sessionToken));

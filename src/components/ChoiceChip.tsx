@@ -4,11 +4,12 @@ import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
+import { InlineIcon } from './InlineIcon';
 import {
   PressableSurface,
   type PressableSurfaceProps,
 } from './PressableSurface';
-import { ThemedIcon, type IconComponent } from './ThemedIcon';
+import type { IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 const CHIP_HEIGHT = 38;
@@ -43,15 +44,11 @@ export function ChoiceChip({
       style={[styles.touchTarget, pressableProps.disabled && styles.disabled]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {leadingIcon && (
-          <ThemedIcon icon={leadingIcon} size={16} color={color} />
-        )}
+        {leadingIcon && <InlineIcon icon={leadingIcon} color={color} />}
         <ThemedText variant="label" color={color} style={styles.label}>
           {label}
         </ThemedText>
-        {trailingIcon && (
-          <ThemedIcon icon={trailingIcon} size={16} color={color} />
-        )}
+        {trailingIcon && <InlineIcon icon={trailingIcon} color={color} />}
       </View>
     </PressableSurface>
   );

@@ -14,6 +14,7 @@ import { useTheme } from '../theme/useTheme';
 import { BottomActionBar } from './BottomActionBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { NavigationBar } from './NavigationBar';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 /** Measured from the bottom of the status bar. */
@@ -23,6 +24,7 @@ const SHORT_WINDOW_COVER_HEIGHT = 124;
 interface CoverLayoutProps extends PropsWithChildren {
   /** Artwork that fills its parent. A tinted area is displayed without it. */
   cover?: ReactNode;
+  hasPhoto?: boolean;
   /** Displayed in the bar once the cover has scrolled out of view. */
   title?: string;
   actions?: ReactNode;
@@ -33,6 +35,7 @@ interface CoverLayoutProps extends PropsWithChildren {
 
 export function CoverLayout({
   cover,
+  hasPhoto = false,
   title,
   actions,
   footer,
@@ -59,7 +62,7 @@ export function CoverLayout({
 
   return (
     <View style={[styles.screen, { backgroundColor }]}>
-      <FocusedStatusBar />
+      <FocusedStatusBar isOnDarkBackground={hasPhoto && !isCollapsed} />
       <View style={styles.bar}>
         <Animated.View style={[styles.barBackground, barOpacityStyle]} />
         <NavigationBar
@@ -77,6 +80,7 @@ export function CoverLayout({
       >
         <View style={[styles.cover, { height: insets.top + coverHeight }]}>
           {cover}
+          {hasPhoto && <StatusBarScrim />}
         </View>
         <View style={[styles.sheet, { backgroundColor, paddingBottom }]}>
           {children}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
-import { ThemedIcon } from './ThemedIcon';
+import { InlineIcon } from './InlineIcon';
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -34,9 +34,7 @@ export function FieldLayout({
       {children}
       {message || counter ? (
         <View style={styles.footer}>
-          {error ? (
-            <ThemedIcon icon={CircleAlert} size={16} color="danger" />
-          ) : null}
+          {error ? <InlineIcon icon={CircleAlert} color="danger" /> : null}
           <ThemedText
             role={error ? 'alert' : undefined}
             variant="caption"

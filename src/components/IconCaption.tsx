@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 import { useIsLargeText } from '../theme/useIsLargeText';
-import { type IconComponent, ThemedIcon } from './ThemedIcon';
+import { InlineIcon } from './InlineIcon';
+import type { IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 /** One of a card's details, such as its date or address. */
@@ -16,7 +17,7 @@ export function IconCaption({
 
   return (
     <View style={styles.row}>
-      <ThemedIcon icon={icon} size={14} color="caption" />
+      <InlineIcon icon={icon} size={14} color="caption" />
       <ThemedText
         variant="caption"
         color="caption"

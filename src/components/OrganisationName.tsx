@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
-import { ThemedIcon } from './ThemedIcon';
+import { InlineIcon } from './InlineIcon';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
 
 interface OrganisationNameProps extends Pick<
@@ -29,7 +29,7 @@ export function OrganisationName({
       </ThemedText>
       {isVerified && (
         <View role="img" aria-label={t('verified')}>
-          <ThemedIcon icon={BadgeCheck} size={15} color="brand" />
+          <InlineIcon icon={BadgeCheck} size={15} color="brand" />
         </View>
       )}
     </View>

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { FieldLayout, type FieldTexts } from './FieldLayout';
 import { PressableSurface } from './PressableSurface';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
@@ -25,6 +26,7 @@ export function SelectField({
   onPress,
 }: SelectFieldProps) {
   const fieldStyles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   const displayedText = value || placeholder;
 
   return (
@@ -35,7 +37,7 @@ export function SelectField({
         onPress={onPress}
         style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid]}
       >
-        {icon && <ThemedIcon icon={icon} color="caption" />}
+        {icon && !isLargeText && <ThemedIcon icon={icon} color="caption" />}
         <ThemedText
           variant="bodyLarge"
           color={value ? 'text' : 'caption'}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
 import { IconButton } from './IconButton';
+import { Separator } from './Separator';
 import { ThemedText } from './ThemedText';
 import { useBottomPadding } from './useBottomPadding';
 
@@ -62,6 +63,7 @@ export function SheetContent({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         {bodySection}
       </BottomSheetScrollView>
+      {footerSection && <Separator />}
       {footerSection}
     </View>
   ) : (

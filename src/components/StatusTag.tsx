@@ -3,7 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { cornerRadii } from '../theme/cornerRadii';
 import { spacingScale } from '../theme/spacingScale';
 import { useTheme } from '../theme/useTheme';
-import { ThemedIcon, type IconComponent } from './ThemedIcon';
+import { InlineIcon } from './InlineIcon';
+import type { IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 interface StatusTagProps {
@@ -23,7 +24,7 @@ export function StatusTag({
 
   return (
     <View style={[styles.tag, { backgroundColor: tones[tone].tint }, style]}>
-      {icon && <ThemedIcon icon={icon} size={14} color={tone} />}
+      {icon && <InlineIcon icon={icon} size={14} color={tone} />}
       <ThemedText variant="captionStrong" color={tone} style={styles.label}>
         {label}
       </ThemedText>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
-import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsCompactHeading } from '../theme/useIsCompactHeading';
 import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { BottomActionBar } from './BottomActionBar';
 import { FocusedStatusBar } from './FocusedStatusBar';
@@ -36,8 +36,7 @@ export function SuccessLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
-  const isLargeText = useIsLargeText();
-  const isCompact = hasTallContent || isShortWindow || isLargeText;
+  const isCompact = useIsCompactHeading() || hasTallContent;
   useAnnouncement(title);
 
   return (

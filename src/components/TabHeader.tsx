@@ -67,6 +67,7 @@ export function TabHeader({
           <ThemedText
             role="heading"
             variant={leading ? 'title' : 'headline'}
+            numberOfLines={3}
             color="onFill"
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >

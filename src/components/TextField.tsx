@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../theme/spacingScale';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { FieldLayout, type FieldTexts } from './FieldLayout';
 import { ThemedIcon, type IconComponent } from './ThemedIcon';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 import { useFieldStyles } from './useFieldStyles';
+
+const MAX_MULTILINE_HEIGHT = 200;
 
 export interface TextFieldProps
   extends FieldTexts, Omit<ThemedTextInputProps, 'style'> {
@@ -26,6 +29,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const fieldStyles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const { value = '', maxLength, multiline } = inputProps;
   const counter =
@@ -40,7 +44,7 @@ export function TextField({
           Boolean(error) && fieldStyles.invalid,
         ]}
       >
-        {icon && <ThemedIcon icon={icon} color="caption" />}
+        {icon && !isLargeText && <ThemedIcon icon={icon} color="caption" />}
         <ThemedTextInput
           aria-label={label}
           accessibilityHint={error || hint}
@@ -53,7 +57,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={multiline && styles.multilineInput}
+          style={
+            multiline && [
+              styles.multilineInput,
+              isLargeText && styles.tallInput,
+            ]
+          }
         />
         {trailing}
       </View>
@@ -64,8 +73,9 @@ export function TextField({
 const styles = StyleSheet.create({
   multilineInput: {
     minHeight: 120,
-    maxHeight: 200,
+    maxHeight: MAX_MULTILINE_HEIGHT,
     paddingVertical: spacingScale.md,
     textAlignVertical: 'top',
   },
+  tallInput: { minHeight: MAX_MULTILINE_HEIGHT },
 });

@@ -5,11 +5,12 @@ import type { TextVariant } from '../theme/textStyles';
 import type { ForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { BusyIndicator } from './BusyIndicator';
+import { InlineIcon } from './InlineIcon';
 import {
   PressableSurface,
   type PressableSurfaceProps,
 } from './PressableSurface';
-import { ThemedIcon, type IconComponent } from './ThemedIcon';
+import type { IconComponent } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 export interface TextLinkProps extends PressableSurfaceProps {
@@ -44,9 +45,7 @@ export function TextLink({
       style={[styles.link, style]}
     >
       {isLoading && <BusyIndicator color={foregroundColors[foreground]} />}
-      {icon && !isLoading && (
-        <ThemedIcon icon={icon} size={16} color={foreground} />
-      )}
+      {icon && !isLoading && <InlineIcon icon={icon} color={foreground} />}
       <ThemedText
         variant={variant}
         color={foreground}
@@ -55,9 +54,7 @@ export function TextLink({
       >
         {label}
       </ThemedText>
-      {trailingIcon && (
-        <ThemedIcon icon={trailingIcon} size={16} color={foreground} />
-      )}
+      {trailingIcon && <InlineIcon icon={trailingIcon} color={foreground} />}
     </PressableSurface>
   );
 }
@@ -71,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacingScale.xs,
+    paddingVertical: spacingScale.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ const DIRECTIONAL_ICONS = new Set<IconComponent>([
   Undo2,
 ]);
 
-interface ThemedIconProps {
+export interface ThemedIconProps {
   icon: IconComponent;
   size?: number;
   color?: ForegroundColor;

@@ -5,6 +5,7 @@ import {
 import type { ComponentType, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { spacingScale } from '../theme/spacingScale';
 import { MAX_SCALED_FONT_SIZE } from '../theme/textStyles';
 import { useTheme } from '../theme/useTheme';
 
@@ -49,7 +50,8 @@ const useStyles = createThemedStyles(({ colors, textStyles, direction }) => ({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacingScale.sm,
     color: colors.text,
     // A lineHeight would move single-line text off centre on iOS.
     fontFamily: textStyles.bodyLarge.fontFamily,

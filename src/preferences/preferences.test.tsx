@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { createServer } from '../../dev/testing/createServer';
+import { renderApp } from '../../dev/testing/renderApp';
 import { renderComponent } from '../../dev/testing/renderComponent';
+import { addListingRoutes } from '../../dev/testing/routes/listings';
 import { getRestartOptions, startRuntime } from '../../dev/testing/testRuntime';
 import { useTheme } from '../theme/useTheme';
 
@@ -85,4 +88,17 @@ test('a restart applies the stored appearance to the system’s own views', asyn
   const { services } = await startRuntime(getRestartOptions(context));
 
   expect(services.systemAppearance.store.getState().appearance).toBe('dark');
+});
+
+test('a language change refetches open screens in that language', async () => {
+  const server = createServer();
+  addListingRoutes(server, []);
+  const { runtime } = await renderApp({ server });
+  await screen.findByText('Nothing here yet');
+
+  await act(() => runtime.preferences.setLanguage('ru'));
+
+  await waitFor(() =>
+    expect(server.getRequests('GET', '/listings').at(-1).language).toBe('ru'),
+  );
 });

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getAlertPreferencesOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useCurrentUser } from '../../auth/useCurrentUser';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -8,6 +9,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function useAlertStatusLabel(): string | undefined {
   const { t } = useTranslation('inbox');
   const { formatCalendarDate } = useFormatters();
+  const { bloodType } = useCurrentUser();
   const { data: preferences } = useQuery(getAlertPreferencesOptions());
   const { status } = useNotificationPermission();
 
@@ -15,7 +17,7 @@ export function useAlertStatusLabel(): string | undefined {
     return undefined;
   }
   const { scope, pausedUntil, isMailEnabled } = preferences;
-  if (scope === 'off') {
+  if (scope === 'off' || bloodType === 'unknown') {
     return t('status.off');
   }
   if (pausedUntil) {

@@ -40,6 +40,7 @@ export function OpportunityLayout<Item extends SharableOpportunity>({
     <CoverLayout
       background={background}
       title={item?.title}
+      hasPhoto={Boolean(item?.coverUrl)}
       cover={
         item && (
           <CoverArt

@@ -9,6 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { useReplaceScreen } from '../../components/useReplaceScreen';
 import type { ScreenProps } from '../../routes';
 import { ListingSummaryCard } from './components/ListingSummaryCard';
 import { OverlapWarning } from './components/OverlapWarning';
@@ -18,10 +19,10 @@ const messageSchema = zApplicationCreate.shape.message.unwrap().unwrap();
 
 export function ApplicationFormScreen({
   route,
-  navigation,
 }: ScreenProps<'ApplicationForm'>) {
   const { listingId } = route.params;
   const { t } = useTranslation('discover');
+  const replaceScreen = useReplaceScreen();
   const listingQuery = useListing(listingId);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { message: '' },
@@ -36,7 +37,7 @@ export function ApplicationFormScreen({
 
   function showConfirmation() {
     allowLeaving();
-    navigation.replace('ApplicationSent', { listingId });
+    replaceScreen('ApplicationSent', { listingId });
   }
 
   function confirmEarlierAttempt(error: unknown) {

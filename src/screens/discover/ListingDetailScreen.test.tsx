@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 import { getAnnouncements } from '../../../dev/testing/announcements';
 import { createServer } from '../../../dev/testing/createServer';
 import { disconnectNetwork } from '../../../dev/testing/interactions';
@@ -144,4 +145,12 @@ test('after the listing ends, an accepted volunteer is told what happens next', 
   });
 
   expect(screen.getByText(/Once they confirm/)).toBeOnTheScreen();
+});
+
+test('the status bar is light on a cover photo', async () => {
+  await renderListing({ coverUrl: 'https://damla.example/cover.jpg' });
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+    'light-content',
+  );
 });

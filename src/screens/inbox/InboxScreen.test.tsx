@@ -13,10 +13,10 @@ import {
   createNotification,
 } from '../../../dev/testing/routes/notifications';
 
-function renderInbox(items) {
+function renderInbox(items, language) {
   const server = createServer();
   addInboxRoutes(server, items);
-  return renderScreen('Inbox', undefined, { server });
+  return renderScreen('Inbox', undefined, { server, language });
 }
 
 test('the bell counts a pushed notification and opens the inbox', async () => {
@@ -115,3 +115,17 @@ test('a badge from a newer server shows no translation key', async () => {
 
   expect(screen.queryByText(/not_yet_released/)).toBeNull();
 });
+
+test.each([
+  [{ ru: 'Стамбул' }, 'Стамбул'],
+  [undefined, 'İstanbul'],
+])(
+  'in Russian, an alert with the city names %j says %s',
+  async (localizedCityNames, expectedName) => {
+    await renderInbox([createBloodAlert({ localizedCityNames })], 'ru');
+
+    expect(
+      await screen.findByText(`${expectedName}: нужна кровь A+`),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton, selectOption } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
@@ -43,4 +43,23 @@ test('keeps the details when sending fails', async () => {
 
   expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('They charge a fee')).toBeOnTheScreen();
+});
+
+test('a screen that opens while the report is being sent stays open', async () => {
+  const { server, runtime } = await renderScreen('ReportForm', ITEM);
+  let sendResponse;
+  server.on(
+    'POST',
+    '/reports',
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await submitReport();
+  await act(async () => runtime.incomingLinks.openItem('notification', '1'));
+
+  await act(async () => sendResponse(null));
+  await screen.findByText(/We’ll look into it/);
+
+  expect(
+    screen.getByRole('heading', { name: 'Notifications' }),
+  ).toBeOnTheScreen();
 });

@@ -33,7 +33,9 @@ export function ReportFormScreen({
   function closeWithThanks() {
     showToast({ message: t('report.sent') });
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   const submitForm = handleSubmit(body =>

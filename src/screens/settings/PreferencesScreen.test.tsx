@@ -1,6 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes';
+import { createServer } from '../../../dev/testing/createServer';
 import { pressButton, selectOption } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { createUser } from '../../../dev/testing/routes/accounts';
 
 const renderPreferences = () => renderScreen('Preferences', undefined);
 const findSwitch = name => screen.findByRole('switch', { name });
@@ -96,3 +99,19 @@ test('signing out erases the temporary files', async () => {
   expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
   expect(services.files.store.getState().savedFileNames).toEqual([]);
 });
+
+test.each([
+  ['A+', 'Alerts are on'],
+  ['unknown', 'Alerts are off'],
+])(
+  'with the permission and blood type %s, it says "%s"',
+  async (bloodType, expectedText) => {
+    const services = createFakeServices();
+    services.notifications.store.setState({ permissionStatus: 'granted' });
+    const server = createServer(createUser({ bloodType }));
+
+    await renderScreen('Preferences', undefined, { server, services });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -29,12 +29,11 @@ function buildDeviceNotification(
   notification: NotificationResponse,
 ): DeviceNotification {
   const { i18n, services } = runtime;
-  const t = i18n.getFixedT(null, 'common');
   const formatters = createAppFormatters(i18n, services);
   const channel = selectChannel(runtime, notification);
 
   return {
-    ...describeNotification(notification, t, formatters),
+    ...describeNotification(notification, i18n, formatters),
     id: notification.id,
     channel,
     channelName: i18n.t(`inbox:channels.${channel}`),

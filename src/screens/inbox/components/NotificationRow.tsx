@@ -23,17 +23,12 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, isNew }: NotificationRowProps) {
-  const { t } = useTranslation('inbox');
-  const { t: translateCommon } = useTranslation('common');
+  const { t, i18n } = useTranslation('inbox');
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
   const openItem = useOpenItem();
   const target = getNotificationTarget(notification);
-  const { title, body } = describeNotification(
-    notification,
-    translateCommon,
-    formatters,
-  );
+  const { title, body } = describeNotification(notification, i18n, formatters);
 
   return (
     <ContentCard

@@ -2,8 +2,7 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { useIsShortWindow } from '../../../theme/useIsShortWindow';
+import { useIsCompactHeading } from '../../../theme/useIsCompactHeading';
 
 const ILLUSTRATION_WIDTHS = {
   regular: { compact: 110, full: 190 },
@@ -24,8 +23,7 @@ export function IllustratedHeading({
   title,
   description,
 }: IllustratedHeadingProps) {
-  const isShortWindow = useIsShortWindow();
-  const isCompact = useIsLargeText() || isShortWindow;
+  const isCompact = useIsCompactHeading();
   const widths = ILLUSTRATION_WIDTHS[illustrationSize];
 
   return (

@@ -4,19 +4,19 @@ import { Logo } from '../../../components/illustrations/Logo';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
 import { createTextStyles } from '../../../theme/textStyles';
-import { useIsShortWindow } from '../../../theme/useIsShortWindow';
+import { useIsCompactHeading } from '../../../theme/useIsCompactHeading';
 
 const APP_NAME = 'Damla';
 
 export function IntroHeading() {
   const { t } = useTranslation('onboarding');
-  const isShortWindow = useIsShortWindow();
-  const sloganVariant = isShortWindow ? 'title' : 'display';
+  const isCompact = useIsCompactHeading();
+  const sloganVariant = isCompact ? 'title' : 'display';
 
   return (
     <View style={styles.heading}>
       <View style={styles.brand}>
-        <Logo size={isShortWindow ? 36 : 44} />
+        <Logo size={isCompact ? 36 : 44} />
         <ThemedText allowFontScaling={false} style={styles.wordmark}>
           {APP_NAME}
         </ThemedText>
@@ -30,7 +30,7 @@ export function IntroHeading() {
         </ThemedText>
       </View>
       <ThemedText
-        variant={isShortWindow ? 'body' : 'bodyLarge'}
+        variant={isCompact ? 'body' : 'bodyLarge'}
         color="secondary"
         isCentered
         style={styles.description}
