@@ -1,6 +1,7 @@
 import { toAsciiDigits } from '@damla/common/numbers';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { cornerRadii } from '../theme/cornerRadii';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
 import { FieldLayout, type FieldTexts } from './FieldLayout';
@@ -87,6 +88,7 @@ const useStyles = createThemedStyles(({ direction }) => ({
     justifyContent: 'center',
     paddingStart: 0,
     paddingEnd: 0,
+    borderRadius: cornerRadii.md,
   },
   // iOS does not deliver touches to a view whose opacity is 0.01 or less.
   input: {

@@ -1,4 +1,5 @@
 import type { Tone } from '@damla/common/palette';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { controlSizes } from '../theme/controlSizes';
 import { cornerRadii } from '../theme/cornerRadii';
@@ -41,6 +42,8 @@ export function NoticeBanner({
     <TextLink
       variant="labelStrong"
       color={color}
+      // Beneath the texts, a bare label would read as a second title.
+      trailingIcon={isNarrow ? ChevronRight : undefined}
       style={isNarrow ? styles.stackedAction : styles.rowAction}
       {...action}
     />
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'flex-start',
     marginTop: -spacingScale.sm,
-    marginBottom: -spacingScale.xs,
+    marginBottom: -spacingScale.sm,
   },
 });

@@ -22,9 +22,13 @@ export function AvailabilityBar({
 
   return (
     <View style={isStacked ? styles.column : styles.row}>
-      <View style={[styles.availability, !isStacked && styles.rowAvailability]}>
+      <View
+        style={isStacked ? styles.stackedAvailability : styles.rowAvailability}
+      >
         <ThemedText variant="labelStrong">{label}</ThemedText>
-        <ProgressBar value={takenCount} max={capacity} />
+        <View style={isStacked && styles.stackedBar}>
+          <ProgressBar value={takenCount} max={capacity} />
+        </View>
       </View>
       <View style={!isStacked && styles.rowAction}>{children}</View>
     </View>
@@ -34,7 +38,17 @@ export function AvailabilityBar({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.gutter },
   column: { gap: spacingScale.md },
-  availability: { gap: spacingScale.xs },
-  rowAvailability: { flex: 6, paddingTop: spacingScale.md },
+  stackedAvailability: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacingScale.md,
+  },
+  stackedBar: { flexGrow: 1, minWidth: 64 },
+  rowAvailability: {
+    flex: 6,
+    gap: spacingScale.xs,
+    paddingTop: spacingScale.md,
+  },
   rowAction: { flex: 11 },
 });

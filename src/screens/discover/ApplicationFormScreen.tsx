@@ -56,7 +56,7 @@ export function ApplicationFormScreen({
 
   return (
     <ScreenLayout
-      title={t('listing.apply')}
+      title={t('application.title')}
       isScrollable
       footer={
         <ActionButton

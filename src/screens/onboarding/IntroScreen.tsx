@@ -42,7 +42,9 @@ export function IntroScreen() {
           </View>
           <View style={styles.links}>
             <LanguageButton />
-            <LegalLinks />
+            <View style={styles.links}>
+              <LegalLinks />
+            </View>
           </View>
         </View>
       </ScrollView>
@@ -58,10 +60,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacingScale.lg,
     paddingTop: spacingScale.md,
   },
-  illustration: { flexGrow: 1, minHeight: 120, maxHeight: 234 },
+  illustration: { flexGrow: 1, minHeight: 104, maxHeight: 234 },
   footer: { paddingHorizontal: spacingScale.gutter },
   signInOptions: { gap: spacingScale.md },
   links: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
