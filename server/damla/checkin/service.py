@@ -39,7 +39,7 @@ SHARE_LOCK_EVENT = (
         joinedload(Event.city).load_only(City.time_zone),
         undefer(Event.staff_user_ids),
     )
-    .with_for_update(read=True, of=Event)
+    .with_for_update(read=True, key_share=True, of=Event)
     .execution_options(populate_existing=True)
 )
 
@@ -66,7 +66,7 @@ def check_in_with_token(
 
 
 def share_lock_event(session: Session, event_id: UUID) -> Event:
-    """Exclude a cancellation or a listing decision, but no other check-in. Take this lock first."""
+    """Exclude `lock_event`, but no other check-in and no registration. Take this lock first."""
     event = session.scalar(SHARE_LOCK_EVENT, {"event_id": event_id})
     if event is None:
         raise NotFoundError(f"No event has id {event_id}")

@@ -24,13 +24,16 @@ LOCK_PUBLISHED_EVENT = (
 LOCK_EVENT = (
     select(Event)
     .filter_by(id=bindparam("event_id"))
-    .with_for_update(key_share=True)
+    .with_for_update()
     .execution_options(populate_existing=True)
 )
 
 
 def lock_published_event(session: Session, event_id: UUID) -> Event:
-    """Find the event and take the lock of `lock_event`, in one statement."""
+    """Exclude `lock_event` and other registrations, which could take the same seat.
+
+    Check-ins are not excluded: their overlapping shared locks would starve a registration.
+    """
     event = session.scalar(LOCK_PUBLISHED_EVENT, {"event_id": event_id})
     if event is None:
         raise NotFoundError(f"No published event has id {event_id}")
@@ -40,8 +43,8 @@ def lock_published_event(session: Session, event_id: UUID) -> Event:
 def lock_event(session: Session, event: Event) -> None:
     """Lock and re-read `event`. Take this lock before that of a listing or a registration.
 
-    It prevents two registrations from taking the last seat, and two cancellations from promoting
-    the same person.
+    It excludes every other change to the event, its registrations and its check-ins, so that two
+    cancellations cannot promote the same person.
     """
     session.flush()
     session.scalars(LOCK_EVENT, {"event_id": event.id}).one()

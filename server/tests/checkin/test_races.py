@@ -1,16 +1,28 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from operator import call
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.orm import Session
 
 from damla.certificates.models import Certificate
+from damla.checkin.service import share_lock_event
+from damla.events.models import EventStatus
+from damla.events.service import lock_event, lock_published_event
 from damla.impact.models import Activity
+from dev.stack.processes import wait_until
 from tests.accounts.factories import get_auth_headers
 from tests.checkin.helpers import EVENT_AWARD, build_scan, get_award
 from tests.concurrency import run_concurrently
 from tests.events.factories import create_registration
 from tests.organisations.factories import create_member_headers
-from tests.responses import count_status_codes
+from tests.responses import count_status_codes, get_error
+
+IS_BLOCKING_ANOTHER_TRANSACTION = text(
+    "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted"
+    " AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+)
 
 
 @pytest.fixture
@@ -86,3 +98,29 @@ def test_no_check_in_survives_a_parallel_cancellation(session, client, event, at
     run_concurrently(call, [*attendee_scans[:10], cancel_event, *attendee_scans[10:]])
 
     assert session.query(Activity).count() == session.query(Certificate).count() == 0
+
+
+def test_registration_does_not_wait_for_a_check_in(session, engine, event):
+    share_lock_event(session, event.id)
+
+    with Session(engine) as other_session:
+        other_session.execute(text("SET LOCAL lock_timeout = '1s'"))
+
+        assert lock_published_event(other_session, event.id).id == event.id
+
+
+@pytest.mark.usefixtures("registration")
+def test_check_in_that_waited_for_a_cancellation_is_refused(
+    session, event, create_payload, post_checkin
+):
+    payload = create_payload()
+    lock_event(session, event)
+    event.status = EventStatus.CANCELLED
+    session.flush()
+
+    with ThreadPoolExecutor() as executor:
+        response = executor.submit(post_checkin, payload)
+        wait_until(lambda: response.done() or session.scalar(IS_BLOCKING_ANOTHER_TRANSACTION))
+        session.commit()
+
+    assert get_error(response.result()) == (409, "event_cancelled")
