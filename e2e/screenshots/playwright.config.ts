@@ -43,6 +43,14 @@ const panelProjects: ScreenshotProject[] = [
       hasTouch: true,
     },
   },
+  {
+    name: 'panel-phone',
+    use: {
+      viewport: { width: 375, height: 740 },
+      locale: 'tr',
+      hasTouch: true,
+    },
+  },
 ];
 
 export default defineConfig<ProjectOptions>({
