@@ -42,15 +42,11 @@ def encode_csv(rows: Iterable[CsvRow], language: Language) -> bytes:
 
 
 def _format_cell(cell: CsvCell, has_decimal_comma: bool) -> str:
-    match cell:
-        case str():
-            # A leading tab makes the cell text. Unlike an apostrophe, Excel does not display it.
-            return f"\t{cell}" if cell.lstrip().startswith(FORMULA_PREFIXES) else cell
-        case None:
-            return ""
-        case Decimal():
-            return f"{cell:f}".replace(".", "," if has_decimal_comma else ".")
-        case datetime():
-            return f"{cell.date()} {cell.time().isoformat('minutes')}"
-        case _:
-            return str(cell)
+    if isinstance(cell, str):
+        # A leading tab makes the cell text. Unlike an apostrophe, Excel does not display it.
+        return f"\t{cell}" if cell.lstrip().startswith(FORMULA_PREFIXES) else cell
+    if isinstance(cell, datetime):
+        return f"{cell.date().isoformat()} {cell.time().isoformat('minutes')}"
+    if isinstance(cell, Decimal):
+        return f"{cell:f}".replace(".", "," if has_decimal_comma else ".")
+    return "" if cell is None else str(cell)

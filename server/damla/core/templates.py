@@ -6,6 +6,7 @@ from functools import partial
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from damla.core import colors
 from damla.core.formatting import format_calendar_date, format_date_range, format_time_of_day
 from damla.core.languages import Language
 from damla.core.translations import translate
@@ -33,16 +34,24 @@ class MailCode:
 
 
 @dataclass(frozen=True)
+class MailLocation:
+    name: str
+    address: str
+
+
+@dataclass(frozen=True)
 class MailContent:
     """Translated plain text for each part of the mail layout, in display order."""
 
     subject: str
     heading: str
     paragraphs: Sequence[str]
+    location: MailLocation | None = None
     action: MailAction | None = None
     code: MailCode | None = None
     footnote: str | None = None
     footnote_link: MailAction | None = None
+    accent_color: str = colors.BRAND
 
 
 def render_template(name: str, language: Language, /, **context: object) -> str:

@@ -106,6 +106,14 @@ def test_revocation_deletes_the_stored_file(session, clock, gateways, certificat
     assert gateways.storage.files == {}
 
 
+def test_downloads_count_against_the_rendering_limit(download_as_holder, settings, clock):
+    settings.renderings_per_minute = 1
+    clock.set(clock.get_now())
+    download_as_holder()
+
+    assert get_error(download_as_holder()) == (429, "rate_limited")
+
+
 def test_revoked_certificate_cannot_be_downloaded(download_as_holder, certificate):
     certificate.revoked = True
 

@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from damla.core.languages import Language
-from damla.core.templates import MailAction, MailCode, MailContent, render_mail
+from damla.core.templates import MailAction, MailCode, MailContent, MailLocation, render_mail
 
 RECIPIENT = "deniz@example.org"
 CONTENT = MailContent(
@@ -40,6 +40,12 @@ def test_mail_without_action_has_no_link():
 
 def test_arabic_mail_is_right_to_left():
     assert '<html lang="ar" dir="rtl">' in render_mail(RECIPIENT, Language.AR, CONTENT).html
+
+
+def test_address_keeps_its_own_direction_in_an_arabic_mail():
+    content = replace(CONTENT, location=MailLocation("Moda Hospital", "14 Rıhtım Cd."))
+
+    assert 'dir="auto">14 Rıhtım Cd.<' in render_mail(RECIPIENT, Language.AR, content).html
 
 
 def test_subject_is_a_single_line():

@@ -33,6 +33,16 @@ def test_arabic_docx_is_right_to_left(ngo):
     assert document.styles["Normal"].element.xpath("w:pPr/w:bidi/@w:val") == ["1"]
 
 
+def test_every_referenced_style_is_defined(ngo):
+    document = export_complete_docx(ngo, "en")
+
+    referenced_ids = {
+        *document.element.xpath("(//w:pStyle | //w:tblStyle)/@w:val"),
+        *document.styles.element.xpath("(//w:basedOn | //w:next | //w:link)/@w:val"),
+    }
+    assert referenced_ids <= {style.style_id for style in document.styles}
+
+
 def test_markup_in_user_text_stays_text(editor):
     text = "</w:t> & <b>{{date}}</b>"
     editor.save_changes(summary=text)

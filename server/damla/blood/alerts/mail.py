@@ -5,11 +5,12 @@ from uuid import UUID
 from damla.blood.alerts.unsubscribe import build_unsubscribe_url
 from damla.blood.formatting import format_blood_type
 from damla.blood.models import BloodRequest
+from damla.core import colors
 from damla.core.formatting import format_calendar_date, format_time_of_day
 from damla.core.languages import Language
 from damla.core.settings import Settings
 from damla.core.share_urls import build_share_url
-from damla.core.templates import MailAction, MailContent, render_mail
+from damla.core.templates import MailAction, MailContent, MailLocation, render_mail
 from damla.core.translations import translate
 from damla.gateways.mail import MailMessage
 
@@ -30,7 +31,6 @@ def build_alert_mail(
         subject=heading,
         heading=heading,
         paragraphs=[
-            f"{request.hospital_name}\n{request.address}",
             t(
                 "alerts:mail.deadline",
                 count=request.units,
@@ -39,9 +39,11 @@ def build_alert_mail(
             ),
             t("alerts:mail.match"),
         ],
+        location=MailLocation(request.hospital_name, request.address),
         action=MailAction(t("alerts:mail.action"), share_url),
         footnote=t("alerts:mail.footnote"),
         footnote_link=MailAction(t("alerts:mail.unsubscribe"), unsubscribe_url),
+        accent_color=colors.BLOOD,
     )
     # RFC 8058: a mail client unsubscribes with one POST request.
     headers = {

@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal
 
-from PIL.Image import Image
-
 from damla.core.pdf.fonts import Font
 
 Point = tuple[float, float]
@@ -53,9 +51,9 @@ class Polyline:
 
 
 @dataclass(frozen=True)
-class Bitmap:
+class QrCode:
     box: Box
-    image: Image
+    content: str
 
 
 @dataclass(frozen=True)
@@ -64,4 +62,4 @@ class Link:
     url: str
 
 
-Element = TextLine | Rectangle | Polygon | Polyline | Bitmap | Link
+Element = TextLine | Rectangle | Polygon | Polyline | QrCode | Link

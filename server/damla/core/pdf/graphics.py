@@ -2,9 +2,8 @@ from functools import cache
 
 from damla.core import colors
 from damla.core.pdf.document import PdfDocument, TextStyle
-from damla.core.pdf.elements import Bitmap, Box, Point, Polygon
+from damla.core.pdf.elements import Box, Point, Polygon, QrCode
 from damla.core.pdf.fonts import BRAND_FAMILY
-from damla.core.qr_codes import build_qr_image
 
 BezierCurve = tuple[Point, Point, Point, Point]
 
@@ -17,8 +16,6 @@ HEART_CURVES = (
     ((20.3, 24), (21.82, 24), (23.22, 24.8), (24, 26.1)),
 )
 SEGMENTS_PER_CURVE = 10
-# Keeps the edges sharp in viewers that smooth an enlarged bitmap.
-QR_PIXELS_PER_MODULE = 16
 
 
 def draw_logo(
@@ -37,8 +34,7 @@ def draw_wordmark(document: PdfDocument, box: Box, size: float, color: str) -> N
 
 def draw_qr_code(document: PdfDocument, box: Box, content: str) -> None:
     """Fill the square `box`. The caller leaves a quiet zone around it."""
-    image = build_qr_image(content, QR_PIXELS_PER_MODULE, quiet_zone_modules=0)
-    document.add_elements(Bitmap(document.resolve_box(box), image))
+    document.add_elements(QrCode(document.resolve_box(box), content))
 
 
 @cache

@@ -11,16 +11,20 @@ from fpdf import FPDF
 
 from damla.core.languages import Language
 from damla.core.pdf.elements import (
-    Bitmap,
     Box,
     Element,
     Link,
     Polygon,
     Polyline,
+    QrCode,
     Rectangle,
     TextLine,
 )
 from damla.core.pdf.fonts import Font, needs_shaping, subset_font
+from damla.core.qr_codes import build_qr_image
+
+# Keeps the edges sharp in viewers that smooth an enlarged bitmap.
+QR_PIXELS_PER_MODULE = 16
 
 # At INFO, font subsetting logs the glyphs of every name in the document.
 logging.getLogger("fontTools").setLevel(logging.WARNING)
@@ -74,7 +78,8 @@ def _write_element(pdf: FPDF, element: Element) -> None:
             pdf.set_draw_color(color)
             pdf.set_line_width(width)
             pdf.polyline(points)
-        case Bitmap(box, image):
+        case QrCode(box, content):
+            image = build_qr_image(content, QR_PIXELS_PER_MODULE, quiet_zone_modules=0)
             pdf.image(image, box.x, box.y, box.width, box.height)
         case Link(box, url):
             pdf.link(box.x, box.y, box.width, box.height, url)

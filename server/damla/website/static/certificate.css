@@ -54,7 +54,8 @@
 }
 
 .verify-code {
-  letter-spacing: 0.1em;
+  letter-spacing: 0.05em;
+  white-space: nowrap;
 }
 
 .certificate-note {

@@ -147,10 +147,15 @@
   font: inherit;
 }
 
+@container (width < 19rem) {
+  .button .icon {
+    display: none;
+  }
+}
+
 /* With enlarged text on a phone, long words need the width of the icons. */
 @container (width < 14rem) {
   .icon-tile,
-  .button .icon,
   li .icon {
     display: none;
   }
