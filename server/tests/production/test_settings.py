@@ -6,8 +6,8 @@ from damla.core.settings import Settings, load_settings
 from dev.settings import SERVER_DIRECTORY
 
 DEPLOYMENT_PAGE_PATH = SERVER_DIRECTORY.parent / "docs" / "deployment.md"
-# Read by the command line and by uvicorn.
-OTHER_VARIABLES = {"PORT", "FORWARDED_ALLOW_IPS"}
+# Read by the command line, uvicorn and OpenSSL.
+OTHER_VARIABLES = {"PORT", "FORWARDED_ALLOW_IPS", "SSL_CERT_FILE"}
 RANDOM_KEY = "9c1f4be07a52d836e0b7c4a19f63d285"
 
 
