@@ -17,3 +17,7 @@ settings = load_settings()
 api = create_app(settings, create_production_gateways(settings))
 # Wrapping, unlike add_middleware, puts the request id on a 500 response too.
 app = RequestLogMiddleware(api)
+
+# Keeps the modules, routes and schemas out of later collections, each of which pauses all requests.
+gc.collect()
+gc.freeze()

@@ -29,21 +29,22 @@ from damla.weather.router import router as weather_router
 from damla.website.router import router as website_router
 
 ROUTERS = [
+    # FastAPI tries the routers in this order, so the busiest come first.
+    listings_router,
+    events_router,
+    checkin_router,
     accounts_router,
     announcements_router,
     blood_alerts_router,
     blood_router,
     certificates_router,
-    checkin_router,
     cities_router,
     communities_router,
     data_library_router,
-    events_router,
     funding_router,
     impact_router,
     giving_router,
     inbox_router,
-    listings_router,
     moderation_router,
     notifications_router,
     organisations_router,

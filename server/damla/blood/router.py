@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from damla.accounts.dependencies import CurrentUserDep
+from damla.accounts.dependencies import CurrentUserDep, UserTransactionDep
 from damla.blood import pins, queries, responses, service
 from damla.blood.compatibility import KNOWN_BLOOD_TYPES, list_recipient_types
 from damla.blood.dependencies import OwnRequestDep, ViewerDep, VisibleRequestDep
@@ -18,7 +18,7 @@ from damla.blood.schemas import (
     CommunityPinState,
 )
 from damla.communities.dependencies import JoinedCommunityIdDep
-from damla.core.dependencies import NowDep, SessionDep
+from damla.core.dependencies import NowDep, SessionDep, SettingsDep
 from damla.core.pagination import Page, PageParamsDep
 
 router = APIRouter(prefix="/blood-requests", tags=[BLOOD_TAG])
@@ -70,10 +70,14 @@ async def get_blood_compatibility() -> BloodCompatibility:
 
 
 @router.get("/{request_id}")
-def get_blood_request(
-    request_id: UUID, viewer: ViewerDep, session: SessionDep
+async def get_blood_request(
+    request_id: UUID, transaction: UserTransactionDep, settings: SettingsDep, now: NowDep
 ) -> BloodRequestDetail:
-    return queries.fetch_request_detail(session, viewer, request_id)
+    return await transaction.run(
+        lambda session, user: queries.fetch_request_detail(
+            session, queries.Viewer(user, settings, now), request_id
+        )
+    )
 
 
 @router.patch("/{request_id}")

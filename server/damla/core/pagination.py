@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
@@ -81,9 +81,14 @@ class KeysetQuery:
             .order_by(*(key.desc() if descending else key for key in sort_keys))
             .limit(bindparam("row_limit", type_=Integer))
         )
-        row_keys, cursor_keys = tuple_(*sort_keys), tuple_(*self._cursor_parameters)
-        self._next_page_statement = self._first_page_statement.where(
-            row_keys < cursor_keys if descending else row_keys > cursor_keys
+        self._sort_keys = sort_keys
+        self._is_descending = descending
+
+    @cached_property
+    def _next_page_statement(self) -> AnySelect:
+        row_keys, cursor_keys = tuple_(*self._sort_keys), tuple_(*self._cursor_parameters)
+        return self._first_page_statement.where(
+            row_keys < cursor_keys if self._is_descending else row_keys > cursor_keys
         )
 
     def fetch_page(

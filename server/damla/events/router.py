@@ -24,17 +24,19 @@ router.include_router(manage_router.router)
 
 
 @router.post("/events/search", tags=["events"])
-def search_events(
+async def search_events(
     body: EventSearchBody,
     page: PageParamsDep,
-    user: CurrentUserDep,
-    session: SessionDep,
+    transaction: UserTransactionDep,
     settings: SettingsDep,
     now: NowDep,
 ) -> NearbyEventPage:
     """A read. It uses POST so that the coordinates appear in no URL."""
-    area = search.resolve_search_area(user, body)
-    return search.fetch_nearby_events(session, settings, user.id, area, page, now)
+    return await transaction.run(
+        lambda session, user: search.fetch_nearby_events(
+            session, settings, user.id, search.resolve_search_area(user, body), page, now
+        )
+    )
 
 
 @router.post("/events/pins", tags=["events"])
@@ -60,10 +62,12 @@ def list_events(
 
 
 @router.get("/events/{event_id}", tags=["events"])
-def get_event(
-    event_id: UUID, user: CurrentUserDep, session: SessionDep, settings: SettingsDep
+async def get_event(
+    event_id: UUID, transaction: UserTransactionDep, settings: SettingsDep
 ) -> EventResponse:
-    return queries.fetch_event(session, settings, event_id, user.id)
+    return await transaction.run(
+        lambda session, user: queries.fetch_event(session, settings, event_id, user.id)
+    )
 
 
 @router.post("/events/{event_id}/registrations", status_code=201, tags=["registrations"])
@@ -78,15 +82,18 @@ async def register_for_event(
 
 
 @router.get("/registrations", tags=["registrations"])
-def list_registrations(
+async def list_registrations(
     page: PageParamsDep,
-    user: CurrentUserDep,
-    session: SessionDep,
+    transaction: UserTransactionDep,
     settings: SettingsDep,
     now: NowDep,
     ended: bool | None = None,
 ) -> Page[RegistrationResponse]:
-    return queries.fetch_user_registrations(session, settings, user.id, ended, page, now)
+    return await transaction.run(
+        lambda session, user: queries.fetch_user_registrations(
+            session, settings, user.id, ended, page, now
+        )
+    )
 
 
 @router.delete("/registrations/{registration_id}", tags=["registrations"])

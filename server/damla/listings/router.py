@@ -39,10 +39,14 @@ async def list_listings(
 
 
 @router.get("/listings/{listing_id}", tags=["listings"])
-def get_listing(
-    listing_id: UUID, user: CurrentUserDep, session: SessionDep, settings: SettingsDep, now: NowDep
+async def get_listing(
+    listing_id: UUID, transaction: UserTransactionDep, settings: SettingsDep, now: NowDep
 ) -> ListingDetailResponse:
-    return queries.fetch_listing_detail(session, settings, listing_id, user.id, now)
+    return await transaction.run(
+        lambda session, user: queries.fetch_listing_detail(
+            session, settings, listing_id, user.id, now
+        )
+    )
 
 
 @router.post("/listings/{listing_id}/applications", status_code=201, tags=["applications"])

@@ -1,16 +1,16 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy import select
 
-from damla.core.dependencies import GatewaysDep, SessionDep, SettingsDep
+from damla.core.dependencies import GatewaysDep, SettingsDep, run_in_transaction
 from damla.system.schemas import AvailableFeatures, ConfigResponse, HealthResponse
 
 router = APIRouter(tags=["system"])
 
 
 @router.get("/health")
-def get_health(session: SessionDep) -> HealthResponse:
+async def get_health(request: Request) -> HealthResponse:
     """Readiness: 503 while the database is unreachable. Requests succeed without Redis."""
-    session.execute(select(1))
+    await run_in_transaction(request, lambda session: session.scalar(select(1)))
     return HealthResponse(status="ok")
 
 
@@ -21,7 +21,7 @@ async def get_liveness() -> HealthResponse:
 
 
 @router.get("/config")
-def get_config(settings: SettingsDep, gateways: GatewaysDep) -> ConfigResponse:
+async def get_config(settings: SettingsDep, gateways: GatewaysDep) -> ConfigResponse:
     return ConfigResponse(
         public_url=settings.public_url,
         features=AvailableFeatures(

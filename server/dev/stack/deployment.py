@@ -29,7 +29,7 @@ class LocalDeployment:
         self.mailbox = Mailbox()
         self._output_directory = output_directory
         # Only libpq's variables are inherited, so that no setting points at a real service.
-        self._environment = {
+        self.environment = {
             **{name: value for name, value in os.environ.items() if name.startswith("PG")},
             "DATABASE_URL": database_url,
             "REDIS_URL": self.redis.url,
@@ -67,4 +67,4 @@ class LocalDeployment:
     ) -> LocalProcess:
         command = [sys.executable, "-m", *module_arguments]
         log_path = self._output_directory / f"{name}.log"
-        return LocalProcess(command, port, self._environment, log_path)
+        return LocalProcess(command, port, self.environment, log_path)
