@@ -188,3 +188,12 @@ describe('blood types and phone numbers', () => {
     );
   });
 });
+
+test.each([
+  ['en', '+45 points'],
+  ['ha', 'maki +45'],
+])('a gain of points in %s is "%s"', async (language, expectedText) => {
+  const { formatPointsGain } = await loadFormatters(language);
+
+  expect(formatPointsGain(45)).toBe(expectedText);
+});

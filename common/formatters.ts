@@ -69,6 +69,11 @@ export function createFormatters(
     return t('units.hours', { count: Number(hours) });
   }
 
+  /** `+80 points`. The sign stays with the number, which Hausa writes after the noun. */
+  function formatPointsGain(points: number): string {
+    return t('units.points', { count: points }).replace(/\d/, '+$&');
+  }
+
   function getBloodGroup(bloodType: BloodType): string {
     return bloodType.slice(0, -1).replace('0', t('bloodTypes.groupZero'));
   }
@@ -100,6 +105,7 @@ export function createFormatters(
     formatShortMoney,
     formatCompactMoney,
     formatHours,
+    formatPointsGain,
     formatBloodType,
     formatSpokenBloodType,
   };

@@ -15,7 +15,6 @@ interface CodeFieldProps extends FieldTexts {
   onChangeText: (code: string) => void;
   length?: number;
   autoFocus?: boolean;
-  editable?: boolean;
 }
 
 /** One transparent input covers the cells, so paste and autofill enter the whole code. */

@@ -13,7 +13,6 @@ interface OptionCardProps extends Omit<InfoRowProps, 'trailing'> {
   /** For a reason that is already visible, such as the offline banner. */
   isDisabled?: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
   'aria-label'?: string;
 }
 
@@ -21,7 +20,6 @@ export function OptionCard({
   isSelected,
   isDisabled = false,
   onPress,
-  role = 'radio',
   'aria-label': accessibleName,
   style,
   ...rowProps
@@ -30,7 +28,7 @@ export function OptionCard({
 
   return (
     <ContentCard
-      role={role}
+      role="radio"
       aria-label={accessibleName}
       aria-checked={isSelected}
       disabled={isDisabled}
@@ -48,11 +46,7 @@ export function OptionCard({
         isOnTint={isSelected}
         trailing={
           <View
-            style={[
-              styles.indicator,
-              role === 'checkbox' && styles.squareIndicator,
-              isSelected && styles.selectedIndicator,
-            ]}
+            style={[styles.indicator, isSelected && styles.selectedIndicator]}
           >
             {isSelected && (
               <ThemedIcon
@@ -89,7 +83,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderWidth: 1.5,
     borderColor: colors.fieldBorder,
   },
-  squareIndicator: { borderRadius: 6 },
   selectedIndicator: {
     borderColor: tones.brand.fill,
     backgroundColor: tones.brand.fill,

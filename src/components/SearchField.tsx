@@ -25,7 +25,6 @@ interface SearchFieldProps {
   placeholder: string;
   /** Receives the trimmed text after `SEARCH_DEBOUNCE_MS`, or on submit or clear. */
   onSearch: (query: string) => void;
-  initialQuery?: string;
   variant?: 'outlined' | 'raised';
   trailing?: ReactNode;
   autoFocus?: boolean;
@@ -35,7 +34,6 @@ interface SearchFieldProps {
 export function SearchField({
   placeholder,
   onSearch,
-  initialQuery = '',
   variant = 'outlined',
   trailing,
   autoFocus,
@@ -43,9 +41,9 @@ export function SearchField({
   const { t } = useTranslation('components');
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const [text, setText] = useState(initialQuery);
+  const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
-  const submittedQuery = useRef(initialQuery);
+  const submittedQuery = useRef('');
 
   function submitQuery(query: string) {
     if (query !== submittedQuery.current) {

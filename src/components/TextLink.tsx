@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: spacingScale.xs,
     paddingVertical: spacingScale.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { getAnnouncements } from '../../dev/testing/announcements';
 import { createServer } from '../../dev/testing/createServer';
+import { disconnectNetwork } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
+import { SESSION_TOKEN } from '../../dev/testing/routes/accounts';
 import { addImpactRoutes } from '../../dev/testing/routes/impact';
 import { addListingRoutes } from '../../dev/testing/routes/listings';
 
@@ -26,9 +28,17 @@ test('going offline is announced by the focused tab only', async () => {
   await screen.findByText('Badges');
   const earlierCount = getAnnouncements().length;
 
-  await act(async () =>
-    services.network.store.setState({ isConnected: false }),
-  );
+  await disconnectNetwork(services);
 
   expect(getAnnouncements().slice(earlierCount)).toEqual(['You’re offline']);
+});
+
+test('an expired session is announced', async () => {
+  const { runtime } = await renderEmptyFeed();
+
+  await act(() => runtime.auth.expireSession(SESSION_TOKEN));
+
+  expect(getAnnouncements()).toContain(
+    'Your session has ended. Please sign in again.',
+  );
 });

@@ -12,10 +12,8 @@ import { tabListProps } from '../components/tabListProps';
 import { type IconComponent, ThemedIcon } from '../components/ThemedIcon';
 import { ThemedText } from '../components/ThemedText';
 import type { TabRouteParams } from '../routes';
-import { controlSizes } from '../theme/controlSizes';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
-import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 
 type TabName = keyof TabRouteParams;
 
@@ -69,7 +67,6 @@ interface TabBarItemProps {
 function TabBarItem({ name, isSelected, onPress }: TabBarItemProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'brand' : 'caption';
 
@@ -80,12 +77,13 @@ function TabBarItem({ name, isSelected, onPress }: TabBarItemProps) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={[styles.tab, isNarrow ? styles.labelWidth : styles.equalWidth]}
+      style={styles.tab}
     >
       <ThemedIcon icon={TAB_ICONS[name]} size={24} color={color} />
       <ThemedText
         variant="captionStrong"
         color={color}
+        isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
@@ -105,17 +103,14 @@ const useStyles = createThemedStyles(({ colors, textStyles }) => ({
     borderTopColor: colors.border,
   },
   tab: {
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacingScale.xxs,
     paddingTop: spacingScale.sm,
     paddingBottom: spacingScale.xs,
   },
-  equalWidth: { flex: 1 },
-  labelWidth: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: controlSizes.touchTarget,
-  },
-  label: { fontSize: 11 },
+  // Tabs are equally wide, except that a label longer than `minWidth` widens its own.
+  label: { minWidth: 54, fontSize: 11 },
   selectedLabel: { fontFamily: textStyles.labelStrong.fontFamily },
 }));

@@ -1,8 +1,8 @@
-import { useIsLargeText } from './useIsLargeText';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useIsShortWindow } from './useIsShortWindow';
 
-/** True in a short window and with large text, where a page's heading takes a smaller style. */
+/** True on a small phone and with enlarged text, where a page's heading takes a smaller style. */
 export function useIsCompactHeading(): boolean {
   const isShortWindow = useIsShortWindow();
-  return useIsLargeText() || isShortWindow;
+  return useIsNarrowLayout() || isShortWindow;
 }

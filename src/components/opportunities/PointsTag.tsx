@@ -1,13 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/useFormatters';
 import { StatusTag } from '../StatusTag';
 
 export function PointsTag({ points }: { points: number }) {
-  const { t } = useTranslation('common');
+  const { formatPointsGain } = useFormatters();
 
-  return (
-    <StatusTag
-      tone="brand"
-      label={`+${t('units.points', { count: points })}`}
-    />
-  );
+  return <StatusTag tone="brand" label={formatPointsGain(points)} />;
 }

@@ -1,6 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
-import { pressButton } from '../../../dev/testing/interactions';
+import {
+  disconnectNetwork,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { createNewUser } from '../../../dev/testing/routes/accounts';
 import { RESEND_DELAY_SECONDS } from './components/ResendCodeButton';
@@ -150,4 +153,15 @@ test('reports the mail limit when resending', async () => {
   expect(
     await screen.findByText(/already sent several e-mails/),
   ).toBeOnTheScreen();
+});
+
+test('disables resending offline', async () => {
+  const { services } = await renderCodeScreen();
+  await skipResendDelay();
+
+  await disconnectNetwork(services);
+
+  expect(
+    screen.getByRole('button', { name: 'Send a new code' }),
+  ).toBeDisabled();
 });

@@ -51,6 +51,7 @@ export function SharedWithYouRow() {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     width: 250,
     flexDirection: 'row',
     alignItems: 'center',
