@@ -10,7 +10,8 @@ from damla.impact.metrics import Metrics, fetch_metrics
 from damla.impact.models import Badge, BadgeCode
 from damla.impact.schemas import BadgeResponse
 from damla.notifications.models import Notification
-from damla.notifications.service import notify_users
+from damla.notifications.schemas import NotificationResponse
+from damla.notifications.service import notify_without_retry
 from damla.notifications.types import NotificationType
 
 INSERT_BADGE = insert(Badge)
@@ -46,7 +47,7 @@ def award_badges(
     session: Session, user_metrics: Sequence[Metrics], instants_by_user_id: Mapping[UUID, datetime]
 ) -> None:
     """Add each badge whose rule `user_metrics` newly meet. Requires `lock_totals`."""
-    rows = []
+    rows, notifications = [], []
     for metrics in user_metrics:
         user_id, earned_at = metrics.user_id, instants_by_user_id[metrics.user_id]
         for code, rule in BADGE_RULES.items():
@@ -54,11 +55,10 @@ def award_badges(
                 continue
             badge_id = uuid4()
             rows.append({"id": badge_id, "user_id": user_id, "code": code, "earned_at": earned_at})
-            notify_users(
-                session, [user_id], NotificationType.BADGE_EARNED, badge_id, earned_at, code=code
-            )
+            notifications.append((user_id, _build_notification(badge_id, code, earned_at)))
     if rows:
         session.connection().execute(INSERT_BADGE, rows)
+        notify_without_retry(session, notifications)
 
 
 def revoke_badges(session: Session, user_metrics: Sequence[Metrics]) -> None:
@@ -95,6 +95,18 @@ def mark_badge_celebrated(session: Session, user_id: UUID, code: BadgeCode, now:
         update(Badge)
         .filter_by(user_id=user_id, code=code, celebrated_at=None)
         .values(celebrated_at=now)
+    )
+
+
+def _build_notification(
+    badge_id: UUID, code: BadgeCode, earned_at: datetime
+) -> NotificationResponse:
+    return NotificationResponse(
+        id=uuid4(),
+        type=NotificationType.BADGE_EARNED,
+        item_id=badge_id,
+        created_at=earned_at,
+        code=code,
     )
 
 

@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -8,15 +8,16 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.jobs import enqueue_job, get_session_gateways
-from damla.core.transactions import run_batch_after_commit
+from damla.core.transactions import run_after_commit, run_batch_after_commit
 from damla.notifications.jobs import send_notification
 from damla.notifications.models import Notification
-from damla.notifications.schemas import ChangeMessage
+from damla.notifications.schemas import ChangeMessage, NotificationResponse
 from damla.notifications.types import NotificationType
 
 _CONTENT_COLUMNS = [
     column for column in Notification.__table__.columns if column.name not in ("user_id", "sent_at")
 ]
+_INSERT_NOTIFICATION = insert(Notification)
 _INSERT_NOTIFICATIONS = (
     insert(Notification)
     .from_select(
@@ -66,6 +67,28 @@ def notify_users(
     }
     session.execute(_INSERT_NOTIFICATIONS, parameters)
     enqueue_job(session, send_notification, notification_id)
+
+
+def notify_without_retry(
+    session: Session, notifications: Sequence[tuple[UUID, NotificationResponse]]
+) -> None:
+    """Store each pair of user id and notification, and push it after `session` commits.
+
+    Unlike `notify_users`, it costs no job. After a failed push, the client's catch-up finds it.
+    """
+    push = get_session_gateways(session).push
+
+    def push_notifications() -> None:
+        for user_id, notification in notifications:
+            push.send(user_id, notification)
+
+    rows = [
+        {column.name: getattr(notification, column.name) for column in _CONTENT_COLUMNS}
+        | {"user_id": user_id, "sent_at": notification.created_at}
+        for user_id, notification in notifications
+    ]
+    session.connection().execute(_INSERT_NOTIFICATION, rows)
+    run_after_commit(session, push_notifications)
 
 
 def publish_change(

@@ -92,6 +92,14 @@ def test_badge_is_notified_once(session, user):
     assert list_notified_user_ids(session, NotificationType.BADGE_EARNED) == [user.id]
 
 
+def test_badge_is_pushed_with_the_id_of_its_inbox_item(session, gateways, user, fetch_json):
+    record_action(session, user)
+
+    [item] = fetch_json("/notifications")["items"]
+    [send] = [send for send in gateways.push.sends if send.payload.type == "badge_earned"]
+    assert (send.user_id, str(send.payload.id), item["code"]) == (user.id, item["id"], "first_step")
+
+
 def test_undo_removes_the_badge_and_its_notification(session, user, fetch_badge):
     undo_award(session, user, record_award(session, user))
 
