@@ -17,6 +17,7 @@ from dev.sample_data.giving import seed_giving
 from dev.sample_data.impact import seed_impact
 from dev.sample_data.listings import seed_listings
 from dev.sample_data.moderation import seed_moderation
+from dev.sample_data.ngo_history import seed_ngo_history
 from dev.sample_data.organisations import has_sample_organisations, seed_organisations
 from dev.sample_data.proposals import seed_proposals
 from dev.sample_data.users import seed_users
@@ -34,6 +35,7 @@ SEED_STEPS = [
     seed_announcements,
     seed_moderation,
     seed_blood_requests,
+    seed_ngo_history,
     seed_impact,
     seed_grants,
     seed_data_library,

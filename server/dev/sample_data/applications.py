@@ -45,13 +45,13 @@ def seed_applications(context: SeedContext) -> None:
     for key, record in load_listing_records().items():
         listing = context.listings[key]
         if listing.end_at < context.now:
-            _complete_listing(context, listing, record.accepted_count)
+            others = context.random.sample(context.other_volunteers, record.accepted_count)
+            complete_listing(context, listing, [context.deniz, *others])
         elif record.accepted_count:
             _fill_listing(context, listing, record.accepted_count)
 
 
-def _complete_listing(context: SeedContext, listing: Listing, accepted_count: int) -> None:
-    users = [context.deniz, *context.random.sample(context.other_volunteers, accepted_count)]
+def complete_listing(context: SeedContext, listing: Listing, users: list[User]) -> None:
     applied_at = _pick_application_time(context, listing)
     _add_applications(context, listing, users, ApplicationStatus.COMPLETED, applied_at)
 

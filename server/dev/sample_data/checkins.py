@@ -15,22 +15,23 @@ METHODS = [CheckinMethod.QR] * 5 + [CheckinMethod.TICKET] * 3 + list(CheckinMeth
 
 
 def seed_checkins(context: SeedContext) -> None:
-    """Everyone attended the past events. Where check-in is open, Deniz has not arrived yet."""
     for event in context.events.values():
-        if (
-            event.status is EventStatus.CANCELLED
-            or context.now < event.start_at - CHECKIN_OPENS_BEFORE_START
-        ):
-            continue
-        registrations = _list_registrations(context, event)
-        if context.now < event.end_at:
-            others = [item for item in registrations if item.user_id != context.deniz.id]
-            registrations = others[: round(len(others) * ARRIVED_SHARE)]
-            for index, registration in enumerate(others[len(registrations) :][:REQUEST_COUNT]):
-                registration.checkin_requested_at = context.now - timedelta(minutes=index + 2)
-        for registration in registrations:
-            _check_in(context, event, registration)
-        reward_checkins(context.session, event, registrations)
+        has_opened = event.start_at - CHECKIN_OPENS_BEFORE_START <= context.now
+        if has_opened and event.status is not EventStatus.CANCELLED:
+            check_in_attendees(context, event)
+
+
+def check_in_attendees(context: SeedContext, event: Event) -> None:
+    """Everyone attended a past event. Where check-in is open, Deniz is not checked in yet."""
+    registrations = _list_registrations(context, event)
+    if context.now < event.end_at:
+        others = [item for item in registrations if item.user_id != context.deniz.id]
+        registrations = others[: round(len(others) * ARRIVED_SHARE)]
+        for index, registration in enumerate(others[len(registrations) :][:REQUEST_COUNT]):
+            registration.checkin_requested_at = context.now - timedelta(minutes=index + 2)
+    for registration in registrations:
+        _check_in(context, event, registration)
+    reward_checkins(context.session, event, registrations)
 
 
 def _list_registrations(context: SeedContext, event: Event) -> list[Registration]:

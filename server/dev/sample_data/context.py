@@ -33,6 +33,7 @@ class SeedContext:
     deniz: User = field(init=False)
     leyla: User = field(init=False)
     other_volunteers: list[User] = field(default_factory=list)
+    extra_attendees: list[User] = field(default_factory=list)
     organisations: dict[str, Organisation] = field(default_factory=dict)
     owners: dict[str, User] = field(default_factory=dict)
     listings: dict[str, Listing] = field(default_factory=dict)

@@ -32,11 +32,16 @@ class EventRecord(OpportunityRecord):
     is_cancelled: bool = False
 
 
+def load_event_records() -> dict[str, EventRecord]:
+    return load_records("events.toml", EventRecord)
+
+
 def seed_events(context: SeedContext) -> None:
-    attendees = [context.leyla, *context.other_volunteers, *_add_extra_attendees(context)]
-    for key, record in load_records("events.toml", EventRecord).items():
-        event = context.events[key] = _add_event(context, key, record)
-        _add_registrations(context, event, _choose_attendees(context, record, attendees))
+    context.extra_attendees = _add_extra_attendees(context)
+    attendees = [context.leyla, *context.other_volunteers, *context.extra_attendees]
+    for key, record in load_event_records().items():
+        event = context.events[key] = add_event(context, key, record)
+        add_registrations(context, event, _choose_attendees(context, record, attendees))
         if record.is_cancelled:
             cancellation = EventUpdate(status=EventStatus.CANCELLED)
             update_event(context.session, event, cancellation, context.get_past_instant(3))
@@ -74,7 +79,7 @@ def _get_start_at(context: SeedContext, record: EventRecord) -> datetime:
     )
 
 
-def _add_event(context: SeedContext, key: str, record: EventRecord) -> Event:
+def add_event(context: SeedContext, key: str, record: EventRecord) -> Event:
     start_at = _get_start_at(context, record)
     hours = record.schedule.hours if record.schedule else IMMINENT_EVENT_HOURS
     times = {"start_at": start_at, "end_at": start_at + timedelta(hours=hours)}
@@ -97,7 +102,7 @@ def _choose_attendees(context: SeedContext, record: EventRecord, users: list[Use
     return attendees
 
 
-def _add_registrations(context: SeedContext, event: Event, users: list[User]) -> None:
+def add_registrations(context: SeedContext, event: Event, users: list[User]) -> None:
     event.taken_seat_count = min(len(users), event.capacity)
     context.session.add_all(
         Registration(

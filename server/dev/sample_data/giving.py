@@ -69,10 +69,12 @@ def _seed_blue_coast_payouts(context: SeedContext, brand: Brand) -> None:
             for user, age in zip(users, ages_in_days, strict=True)
         ]
 
-    paid_donations = add_sales(96, 88, 81, 74)
+    add_sales(*range(340, 190, -19))
+    _add_payout(context, brand, "blue_coast", days_ago=188)
+    paid_donations = add_sales(*range(182, 70, -9))
     _add_payout(context, brand, "blue_coast", days_ago=66)
     _add_report(context, paid_donations[-1], commission=0, days_ago=58)
-    add_sales(33, 27, 22, 16)
+    add_sales(56, 52, 46, 33, 27, 22, 16)
     _add_payout(context, brand, "blue_coast", days_ago=5, is_received=False)
     add_sales(5, 4, 2)
 

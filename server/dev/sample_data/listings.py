@@ -52,13 +52,13 @@ def load_listing_records() -> dict[str, ListingRecord]:
 
 def seed_listings(context: SeedContext) -> None:
     for key, record in load_listing_records().items():
-        context.listings[key] = _add_listing(context, key, record)
+        context.listings[key] = add_listing(context, key, record)
     for key in SAVED_BY_DENIZ:
         listing_id = context.listings[key].id
         add_saved_item(context.session, context.deniz.id, SavedItemType.LISTING, listing_id)
 
 
-def _add_listing(context: SeedContext, key: str, record: ListingRecord) -> Listing:
+def add_listing(context: SeedContext, key: str, record: ListingRecord) -> Listing:
     schedule = record.schedule
     start_at = context.get_local_instant(record.city, schedule.day_offset, schedule.start_time)
     body = ListingCreate.model_validate(
