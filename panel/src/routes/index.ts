@@ -1,5 +1,6 @@
 import { replace, type RouteObject } from 'react-router';
 import { NotFoundState } from '../components/NotFoundState';
+import { StartPage } from '../pages/organisation/StartPage';
 import { SIGN_IN_PATH } from '../session/redirectToSignIn';
 import { prefetchSession } from '../session/sessionQueries';
 import { AdminLayout } from '../shell/AdminLayout';
@@ -36,10 +37,7 @@ const adminRoutes: RouteObject[] = [
 ];
 
 const signedInRoutes: RouteObject[] = [
-  definePage(
-    '',
-    async () => (await import('../pages/organisation/StartPage')).StartPage,
-  ),
+  { index: true, Component: StartPage },
   definePage(
     'register',
     async () =>

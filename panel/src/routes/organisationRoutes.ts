@@ -1,5 +1,8 @@
 import { replace, type RouteObject } from 'react-router';
 import { prefetchEvent } from '../pages/event/eventQueries';
+import { OverviewPage } from '../pages/overview/OverviewPage';
+import { prefetchOverview } from '../pages/overview/overviewQueries';
+import { RouteError } from '../shell/RouteError';
 import { definePage, definePrefetch } from './definePage';
 
 const loadFormPages = () => import('../pages/opportunities/form/formPages');
@@ -7,10 +10,13 @@ const loadFormPages = () => import('../pages/opportunities/form/formPages');
 /** Below /organisations/:organisationId. */
 export const organisationRoutes: RouteObject[] = [
   { index: true, Component: () => null, loader: () => replace('overview') },
-  definePage(
-    'overview',
-    async () => (await import('../pages/overview/OverviewPage')).OverviewPage,
-  ),
+  // Most visits start here, so its code is in the entry chunk.
+  {
+    path: 'overview',
+    Component: OverviewPage,
+    ErrorBoundary: RouteError,
+    ...definePrefetch(prefetchOverview),
+  },
   definePage(
     'listings',
     async () =>

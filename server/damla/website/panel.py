@@ -5,6 +5,7 @@ from pathlib import Path
 from fastapi import FastAPI, Response
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
+from starlette.datastructures import Headers
 from starlette.types import Scope
 
 from damla.core.settings import Settings
@@ -15,8 +16,14 @@ class HashedAssets(StaticFiles):
     """Each file name contains a hash of its content, so a browser need not revalidate it."""
 
     async def get_response(self, path: str, scope: Scope) -> Response:
-        response = await super().get_response(path, scope)
+        if "br" in Headers(scope=scope).get("Accept-Encoding", "").replace(" ", "").split(","):
+            # The build writes this copy of every asset. Its media type is that of `path`.
+            response = await super().get_response(f"{path}.br", scope)
+            response.headers["Content-Encoding"] = "br"
+        else:
+            response = await super().get_response(path, scope)
         response.headers["Cache-Control"] = f"public, max-age={ONE_YEAR_SECONDS}, immutable"
+        response.headers["Vary"] = "Accept-Encoding"
         return response
 
 

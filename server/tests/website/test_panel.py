@@ -10,6 +10,7 @@ def shared_app(tmp_path_factory):
     build_directory = tmp_path_factory.mktemp("panel")
     (build_directory / "assets").mkdir()
     (build_directory / "assets" / "index-1a2b.js").write_text("start();")
+    (build_directory / "assets" / "index-1a2b.js.br").write_text("brotli")
     (build_directory / "index.html").write_text(INDEX_HTML)
     return create_shared_app(panel_directory=build_directory)
 
@@ -21,8 +22,22 @@ def test_page_path_returns_uncached_index(client, path):
     assert (response.text, response.headers["Cache-Control"]) == (INDEX_HTML, "no-cache")
 
 
-def test_asset_is_served(client):
-    assert client.get("/panel/assets/index-1a2b.js").text == "start();"
+@pytest.mark.parametrize("accept_encoding", ["gzip", "gzip, br;q=0"])
+def test_asset_is_uncompressed_unless_brotli_is_accepted(client, accept_encoding):
+    response = client.get(
+        "/panel/assets/index-1a2b.js", headers={"Accept-Encoding": accept_encoding}
+    )
+
+    assert response.text == "start();"
+
+
+def test_compressed_copy_is_served_with_media_type_of_asset(client):
+    response = client.head("/panel/assets/index-1a2b.js", headers={"Accept-Encoding": "gzip, br"})
+
+    assert response.headers["Content-Length"] == str(len("brotli"))
+    assert response.headers["Content-Encoding"] == "br"
+    assert response.headers["Content-Type"].startswith("text/javascript")
+    assert response.headers["Vary"] == "Accept-Encoding"
 
 
 def test_asset_is_cached_without_revalidation(client):

@@ -12,6 +12,7 @@ interface Series {
   formatTotal: (total: number) => string;
 }
 
+/** Omits each series that is zero in every month. */
 function useSeries({
   hours,
   applicationCounts,
@@ -34,13 +35,10 @@ function useSeries({
     formatTotal: total => formatMoney(total, currency),
   }));
 
-  // Most brands publish no listing or event.
-  return isBrand
-    ? [
-        ...donationSeries,
-        ...volunteeringSeries.filter(({ values }) => values.some(Boolean)),
-      ]
+  const series = isBrand
+    ? [...donationSeries, ...volunteeringSeries]
     : [...volunteeringSeries, ...donationSeries];
+  return series.filter(({ values }) => values.some(Boolean));
 }
 
 export function HistoryCharts({ history }: { history: OverviewHistory }) {

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { CalendarPlus, Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { getOverviewOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryContent } from '../../components/QueryContent';
 import { StatisticsCard } from '../../components/StatisticsCard';
@@ -14,6 +13,7 @@ import {
 } from '../../session/useOrganisation';
 import { AttentionCard } from './AttentionCard';
 import { HistoryCharts } from './HistoryCharts';
+import { getOverviewQueries } from './overviewQueries';
 import { UpcomingCard } from './UpcomingCard';
 
 const VOLUNTEERING_TOTALS = [
@@ -33,9 +33,7 @@ export function OverviewPage() {
   const { t } = useTranslation(['overview', 'shell', 'opportunities']);
   const { formatCalendarDate } = useFormatters();
   const { id, type, timeZone } = useOrganisation();
-  const overviewQuery = useQuery(
-    getOverviewOptions({ path: { organisation_id: id } }),
-  );
+  const overviewQuery = useQuery(getOverviewQueries(id).overview);
   const totalNames = type === 'brand' ? BRAND_TOTALS : VOLUNTEERING_TOTALS;
 
   return (

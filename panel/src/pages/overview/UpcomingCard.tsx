@@ -2,10 +2,6 @@ import { Group, Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarDays } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import {
-  listManagedEventsOptions,
-  listManagedListingsOptions,
-} from '../../api/generated/@tanstack/react-query.gen';
 import { InfoRow } from '../../components/InfoRow';
 import {
   getKind,
@@ -15,7 +11,8 @@ import { OpportunityCell } from '../../components/opportunities/OpportunityCell'
 import { PhaseTag } from '../../components/opportunities/PhaseTag';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
-import { useOrganisationParameter } from '../../session/useOrganisation';
+import { useOrganisation } from '../../session/useOrganisation';
+import { getOverviewQueries } from './overviewQueries';
 
 const ROW_COUNT = 4;
 const SKELETON = Array.from({ length: ROW_COUNT }, (_, index) => (
@@ -50,12 +47,9 @@ function UpcomingRows({ opportunities }: { opportunities: Opportunity[] }) {
 
 export function UpcomingCard() {
   const { t } = useTranslation('overview');
-  const request = {
-    path: useOrganisationParameter(),
-    query: { ended: false },
-  };
-  const listingsQuery = useQuery(listManagedListingsOptions(request));
-  const eventsQuery = useQuery(listManagedEventsOptions(request));
+  const queries = getOverviewQueries(useOrganisation().id);
+  const listingsQuery = useQuery(queries.listings);
+  const eventsQuery = useQuery(queries.events);
 
   return (
     <SectionCard title={t('upcoming.title')}>

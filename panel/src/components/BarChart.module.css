@@ -1,0 +1,55 @@
+.chart {
+  container-type: inline-size;
+  display: grid;
+  grid-auto-columns: minmax(0, 1fr);
+  grid-auto-flow: column;
+  margin: 0;
+  padding: 0;
+}
+
+.column {
+  position: relative;
+  display: flex;
+  justify-content: center;
+  padding-bottom: 1.5rem;
+  color: var(--damla-textCaption);
+  font-size: var(--mantine-font-size-xs);
+  white-space: nowrap;
+
+  /* A long series in a narrow card has room for every second label. */
+  @container (max-width: 26rem) {
+    .chart:has(> :nth-child(7)) > &:nth-last-child(even) > .label {
+      opacity: 0;
+    }
+  }
+}
+
+/* A label can be wider than its column. */
+.label {
+  position: absolute;
+  bottom: 0;
+}
+
+.track {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: flex-end;
+  width: 100%;
+  padding-top: 1.5rem;
+  color: var(--damla-textSecondary);
+  font-weight: 500;
+}
+
+.bar {
+  flex: none;
+  width: min(76%, 3rem);
+  min-height: 3px;
+  border-radius: 6px 6px 2px 2px;
+  background: var(--damla-chartMuted);
+  print-color-adjust: exact;
+
+  .column:last-child & {
+    background: var(--artwork-violet);
+  }
+}

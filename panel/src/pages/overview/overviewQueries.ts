@@ -1,0 +1,24 @@
+import type { Params } from 'react-router';
+import {
+  getOverviewOptions,
+  listManagedEventsOptions,
+  listManagedListingsOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../../api/queryClient';
+
+export function getOverviewQueries(organisationId: string) {
+  const path = { organisation_id: organisationId };
+  const upcomingRequest = { path, query: { ended: false } };
+  return {
+    overview: getOverviewOptions({ path }),
+    listings: listManagedListingsOptions(upcomingRequest),
+    events: listManagedEventsOptions(upcomingRequest),
+  };
+}
+
+export function prefetchOverview({ organisationId = '' }: Params): void {
+  const { overview, listings, events } = getOverviewQueries(organisationId);
+  queryClient.prefetchQuery(overview);
+  queryClient.prefetchQuery(listings);
+  queryClient.prefetchQuery(events);
+}
