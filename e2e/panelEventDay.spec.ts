@@ -10,10 +10,14 @@ import {
 import { createVolunteer } from './support/api';
 import { createCheckinEvent, getAward } from './support/checkin';
 import { captureDownload, extractPdfText } from './support/downloads';
-import { registerAttendee } from './support/events';
-import { publishListing } from './support/organisations';
+import { publishEvent, registerAttendee } from './support/events';
+import {
+  createVerifiedOrganisation,
+  publishListing,
+} from './support/organisations';
 import { DESKTOP_VIEWPORT, type Panel } from './support/panel';
 import { expect, test } from './support/panelFixtures';
+import { PHONE_VIEWPORT } from './support/phone';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
@@ -35,7 +39,7 @@ test('a check-in by hand grants the award, and undo takes it back', async ({
   expect(await getAward(attendee)).toMatchObject({ points: 50 });
   await panel.confirmRowAction(row, 'eventDay:undo.action');
 
-  await expect(row).toContainText('Not arrived');
+  await expect(row).toContainText('Not checked in');
   expect(await getAward(attendee)).toMatchObject({ points: 0 });
 });
 
@@ -58,7 +62,7 @@ test('a declined request notifies the attendee', async ({ panel }) => {
     'eventDay:request.decline',
   );
 
-  await expect(panel.getRow('Ece Demir')).toContainText('Not arrived');
+  await expect(panel.getRow('Ece Demir')).toContainText('Not checked in');
   const { data: inbox } = await listNotifications({ client });
   expect(inbox.items[0].type).toBe('checkin_declined');
 });
@@ -175,4 +179,37 @@ test('an announcement to an empty group keeps its text for another group', async
 
   const { data: inbox } = await listNotifications({ client });
   expect(inbox.items[0].body).toBe('We decide on Friday.');
+});
+
+test('the name badges button says why it is disabled', async ({
+  panel,
+  page,
+}) => {
+  const owner = await createVerifiedOrganisation();
+  await panel.signIn(owner.email);
+  await panel.openPage(`events/${(await publishEvent(owner)).id}`);
+  const button = panel.getButton('eventDay:badges.title');
+
+  await page
+    .getByRole('main')
+    .getByRole('link', { name: 'Events' })
+    .press('Tab');
+
+  await expect(button).toBeDisabled();
+  await expect(button).toHaveAccessibleDescription(/once someone has a ticket/);
+});
+
+test('staff check someone in on a phone without scrolling sideways', async ({
+  panel,
+  page,
+}) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openNewEvent(panel);
+  const row = panel.getRow('Ece Demir');
+  await row.getByText('Ece Demir').scrollIntoViewIfNeeded();
+  await expect(row.getByRole('button')).toBeInViewport();
+
+  await panel.selectRowAction(row, 'eventDay:checkIn.action');
+
+  await expect(row.getByText('By staff').first()).toBeInViewport();
 });

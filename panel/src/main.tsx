@@ -11,7 +11,7 @@ import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { configureHttpClient } from './api/httpClient';
 import { queryClient } from './api/queryClient';
-import { restoreLanguage } from './i18n/language';
+import { applyLanguage, getPreferredLanguage } from './i18n/language';
 import { routes } from './routes';
 import { redirectToSignIn } from './session/redirectToSignIn';
 import { registerFonts } from './theme/fonts';
@@ -25,7 +25,7 @@ async function startPanel(container: HTMLElement): Promise<void> {
     basename: import.meta.env.BASE_URL,
   });
   const i18n = await createI18n();
-  await restoreLanguage(i18n);
+  await applyLanguage(i18n, getPreferredLanguage());
 
   createRoot(container).render(
     <StrictMode>

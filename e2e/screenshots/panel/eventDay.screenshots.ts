@@ -35,6 +35,13 @@ test('page and dialogs', async ({ panel, page, saveScreenshot }) => {
     await panel.confirmDialog('components:cancel');
   }
 
+  await page.getByRole('main').locator('[aria-haspopup=menu]').first().click();
+  await page
+    .getByRole('menuitem', { name: panel.t('opportunities:events.cancel') })
+    .click();
+  await saveScreenshot('event-day-cancel');
+  await panel.confirmDialog('components:goBack');
+
   await panel.getButton('eventDay:posters.create').click();
   await panel.getButton('eventDay:staff.add').click();
   await panel.getField('team:email').fill('gate@example.org');
@@ -81,6 +88,7 @@ test('empty and failed list', async ({ panel, page, saveScreenshot }) => {
   });
   await panel.signIn(owner.email);
   await panel.openPage(`events/${event.id}`);
+  await panel.getButton('eventDay:badges.title').focus();
   await saveScreenshot('event-day-empty', { fullPage: true });
 
   await page.route(/\/(attendees|staff)$/, route => route.abort());

@@ -66,3 +66,23 @@ test('team and settings', async ({ panel, saveScreenshot }) => {
   await panel.getButton('components:cancel').click();
   await saveScreenshot('discard-dialog');
 });
+
+test('coordinator', async ({ panel, saveScreenshot }) => {
+  await panel.signIn('coordinator@example.org');
+  await panel.openPage('settings');
+  await saveScreenshot('settings-coordinator');
+});
+
+test('ended session', async ({ panel, page, context, saveScreenshot }) => {
+  await panel.signIn((await createVerifiedOrganisation()).email);
+  await panel.openPage('settings');
+  await panel.getField('organisation:fields.website').fill('river.example');
+  await context.clearCookies();
+  await panel.getButton('components:save').click();
+  await page.getByRole('dialog').waitFor();
+  await saveScreenshot('session-ended');
+
+  await panel.getButton('signIn:email.submit').click();
+  await panel.getButton('signIn:submit').waitFor();
+  await saveScreenshot('session-ended-code');
+});

@@ -6,18 +6,18 @@ import { maintainPushConnection } from '@damla/common/api/pushConnection';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-/** Refetch the queries that the server's messages outdate, while the caller is mounted. */
-export function useLiveUpdates(): void {
+/** While `isSignedIn`, refetch the queries that the server's messages outdate. */
+export function useLiveUpdates(isSignedIn: boolean): void {
   const queryClient = useQueryClient();
 
-  useEffect(
-    () =>
-      maintainPushConnection({
+  useEffect(() => {
+    if (isSignedIn) {
+      return maintainPushConnection({
         apiUrl: window.location.origin,
         onMessage: message => invalidateAffectedQueries(queryClient, message),
         // The refetch receives a 401, which opens the sign-in page.
         onSessionRejected: () => invalidateTags(queryClient, ['me']),
-      }),
-    [queryClient],
-  );
+      });
+    }
+  }, [isSignedIn, queryClient]);
 }

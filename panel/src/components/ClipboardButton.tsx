@@ -18,6 +18,7 @@ export function ClipboardButton({
   return (
     <Button
       variant="light"
+      aria-live="polite"
       leftSection={copied ? <Check /> : <Copy />}
       onClick={() => copy(value)}
     >

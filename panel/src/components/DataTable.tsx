@@ -9,7 +9,7 @@ export interface Column<Item> {
   /** Omitted for the column of row actions. */
   header?: ReactNode;
   renderCell: (item: Item) => ReactNode;
-  align?: 'start' | 'end';
+  align?: 'end';
   /** As narrow as its content, which does not wrap. */
   isCompact?: boolean;
   /** Hidden on a tablet. */
@@ -32,9 +32,10 @@ function getCellProps<Item>({
   isSecondary,
 }: Column<Item>) {
   return {
-    ta: align ?? 'start',
+    'data-align': align,
     visibleFrom: isSecondary ? 'lg' : undefined,
     className: isCompact ? classes.compactCell : undefined,
+    'data-label': typeof header === 'string' ? header : undefined,
   };
 }
 
@@ -66,6 +67,7 @@ export function DataTable<Item>({
       <Table
         aria-label={label}
         aria-busy={!items}
+        className={classes.stackable}
         horizontalSpacing="sm"
         verticalSpacing="xs"
       >

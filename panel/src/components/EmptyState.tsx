@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <Title order={2} fz={18} mt="sm">
         {title}
       </Title>
-      <Text c="neutral" maw={420}>
+      <Text c="neutral" maw={420} textWrap="balance">
         {message}
       </Text>
       {action && (

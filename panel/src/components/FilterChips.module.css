@@ -1,3 +1,19 @@
+/* Takes a toolbar’s free space, so that a search field grows only on a line of its own. */
+.chips {
+  flex-grow: 999;
+
+  /* On a phone the chips scroll in one line, to the edges of their card or page. */
+  @media (width < 36em) {
+    flex-basis: calc(100% + 2rem);
+    flex-wrap: nowrap;
+    margin: -0.25rem -1rem;
+    padding: 0.25rem 1rem;
+    overflow-x: auto;
+    scroll-padding-inline: 1rem;
+    white-space: nowrap;
+  }
+}
+
 .chip {
   min-height: 2.375rem;
   padding-inline: 0.875rem;

@@ -18,7 +18,12 @@ export function FilterChips<Value extends string>({
   const { formatNumber } = useFormatters();
 
   return (
-    <Group role="group" aria-label={t('filter')} gap="xs">
+    <Group
+      role="group"
+      aria-label={t('filter')}
+      gap="xs"
+      className={classes.chips}
+    >
       {options.map(option => (
         <UnstyledButton
           key={option.value}

@@ -1,6 +1,11 @@
-import { LANGUAGES, LANGUAGE_CODES } from '@damla/common/languages';
+import {
+  type Language,
+  LANGUAGE_CODES,
+  LANGUAGES,
+} from '@damla/common/languages';
 import { useLanguage } from '@damla/common/useLanguage';
 import { ActionIcon, Menu } from '@mantine/core';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { Check, Languages } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { selectLanguage } from '../i18n/language';
@@ -8,6 +13,13 @@ import { selectLanguage } from '../i18n/language';
 export function LanguageMenu() {
   const { t, i18n } = useTranslation('components');
   const activeLanguage = useLanguage();
+  const queryClient = useQueryClient();
+  // A mutation reports a failed download of the translations.
+  const languageChange = useMutation({
+    mutationFn: (language: Language) => selectLanguage(i18n, language),
+    // Responses hold city names in the previous language.
+    onSuccess: () => queryClient.invalidateQueries(),
+  });
 
   return (
     <Menu width={200}>
@@ -23,7 +35,7 @@ export function LanguageMenu() {
             lang={language}
             aria-current={language === activeLanguage}
             rightSection={language === activeLanguage && <Check />}
-            onClick={() => selectLanguage(i18n, language)}
+            onClick={() => languageChange.mutate(language)}
           >
             {LANGUAGES[language].nativeName}
           </Menu.Item>

@@ -1,12 +1,13 @@
 import { Box, Group, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Monogram, type MonogramProps } from './Monogram';
 
 /** A monogram beside a name, with an optional second line. */
 export function NameCell({
   caption,
+  children,
   ...monogramProps
-}: MonogramProps & { caption?: ReactNode }) {
+}: PropsWithChildren<MonogramProps & { caption?: ReactNode }>) {
   return (
     <Group gap="sm" wrap="nowrap">
       <Monogram {...monogramProps} />
@@ -19,6 +20,7 @@ export function NameCell({
             <bdi>{caption}</bdi>
           </Text>
         )}
+        {children}
       </Box>
     </Group>
   );

@@ -6,10 +6,12 @@ import { EmptyState } from './EmptyState';
 export function NoResultsState() {
   const { t } = useTranslation('components');
   return (
-    <EmptyState
-      icon={Search}
-      title={t('noResults.title')}
-      message={t('noResults.message')}
-    />
+    <div role="status">
+      <EmptyState
+        icon={Search}
+        title={t('noResults.title')}
+        message={t('noResults.message')}
+      />
+    </div>
   );
 }

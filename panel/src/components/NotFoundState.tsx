@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
 import { Compass } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -6,6 +7,8 @@ import { EmptyState } from './EmptyState';
 
 export function NotFoundState() {
   const { t } = useTranslation('components');
+
+  useDocumentTitle(`${t('notFound.title')} · Damla`);
 
   return (
     <EmptyState

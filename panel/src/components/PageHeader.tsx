@@ -2,6 +2,7 @@ import { Anchor, Box, Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import classes from './PageHeader.module.css';
 
 interface PageHeaderProps {
   title: string;
@@ -41,7 +42,11 @@ export function PageHeader({
         </Group>
         {description && <Text c="neutral">{description}</Text>}
       </Box>
-      {actions && <Group gap="xs">{actions}</Group>}
+      {actions && (
+        <Group gap="xs" className={classes.actions}>
+          {actions}
+        </Group>
+      )}
     </Group>
   );
 }

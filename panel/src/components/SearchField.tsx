@@ -26,7 +26,7 @@ export function SearchField({
       placeholder={label}
       maxLength={MAX_SEARCH_LENGTH}
       leftSection={<Search size={16} />}
-      w={{ base: '100%', xs: `calc(${label.length}ch + 4rem)` }}
+      flex={`1 1 calc(${label.length} * 0.9ch + 3.5rem)`}
       onChange={event => scheduleSearch(event.currentTarget.value.trim())}
     />
   );

@@ -1,6 +1,6 @@
 .card {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   row-gap: var(--mantine-spacing-md);
   margin: 0;
   padding-block: var(--mantine-spacing-md);
@@ -9,6 +9,7 @@
 
 .statistic {
   display: flex;
+  flex: 1 1 8rem;
   flex-direction: column-reverse;
   align-items: center;
   justify-content: flex-end;

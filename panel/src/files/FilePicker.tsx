@@ -6,7 +6,7 @@ import {
   UnstyledButton,
 } from '@mantine/core';
 import { FileUp, Upload } from 'lucide-react';
-import { type DragEvent, useRef, useState } from 'react';
+import { type DragEvent, type Ref, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Illustration } from '../components/Illustration';
 import { InfoRow } from '../components/InfoRow';
@@ -24,6 +24,7 @@ interface FilePickerProps {
   error?: string;
   /** For a picker that is the main content of its page. */
   isIllustrated?: boolean;
+  ref?: Ref<HTMLButtonElement>;
 }
 
 /** A button and drop target for one file. */
@@ -34,6 +35,7 @@ export function FilePicker({
   progress,
   error,
   isIllustrated,
+  ref,
 }: FilePickerProps) {
   const { t } = useTranslation('components');
   const { hint, getRefusalMessage } = useFileMessages(rules);
@@ -73,6 +75,7 @@ export function FilePicker({
       >
         {({ onClick }) => (
           <UnstyledButton
+            ref={ref}
             className={classes.dropTarget}
             mod={{ illustrated: isIllustrated }}
             disabled={isUploading}

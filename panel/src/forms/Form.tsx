@@ -3,6 +3,7 @@ import { CircleAlert } from 'lucide-react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '../components/NoticeBanner';
+import classes from './Form.module.css';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import type { FormSubmission } from './useApiForm';
 
@@ -29,28 +30,30 @@ export function Form({
     <form noValidate onSubmit={form.submitForm}>
       <Stack gap="lg">
         {children}
-        {form.errorMessage && (
-          <NoticeBanner tone="danger" icon={CircleAlert}>
-            {form.errorMessage}
-          </NoticeBanner>
-        )}
-        <Group justify="flex-end" gap="xs">
-          {form.isSaving && progress}
-          {onCancel && (
-            <Button
-              variant="default"
-              disabled={form.isSaving}
-              onClick={onCancel}
-            >
-              {t('cancel')}
-            </Button>
+        <Stack gap="sm" className={classes.footer}>
+          {form.errorMessage && (
+            <NoticeBanner tone="danger" icon={CircleAlert}>
+              {form.errorMessage}
+            </NoticeBanner>
           )}
-          <Button type="submit" miw={112} loading={form.isSaving}>
-            {submitLabel ?? t('save')}
-          </Button>
-        </Group>
+          <Group justify="flex-end" gap="xs">
+            {form.isSaving && progress}
+            {onCancel && (
+              <Button
+                variant="default"
+                disabled={form.isSaving}
+                onClick={onCancel}
+              >
+                {t('cancel')}
+              </Button>
+            )}
+            <Button type="submit" miw={112} loading={form.isSaving}>
+              {submitLabel ?? t('save')}
+            </Button>
+          </Group>
+        </Stack>
       </Stack>
-      {form.isDirty && !form.isSaving && <UnsavedChangesGuard />}
+      {form.isDirty && <UnsavedChangesGuard />}
     </form>
   );
 }

@@ -6,6 +6,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { BaseSyntheticEvent } from 'react';
+import { flushSync } from 'react-dom';
 import {
   type DefaultValues,
   type FieldPath,
@@ -15,6 +16,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { isSessionRejected } from '../api/httpClient';
 import { describeIssue } from './validation';
 
 interface ApiFormOptions<Values extends FieldValues, Output, Result> {
@@ -73,7 +75,8 @@ export function useApiForm<Values extends FieldValues, Output, Result>({
         { shouldFocus: true },
       );
     }
-    if (fieldErrors.length === 0) {
+    // A 401 opens the sign-in dialog, after which its message would be outdated.
+    if (fieldErrors.length === 0 && !isSessionRejected(error)) {
       form.setError('root', { message: getErrorMessage(error) });
     }
   }
@@ -83,7 +86,8 @@ export function useApiForm<Values extends FieldValues, Output, Result>({
     meta: { invalidates, isErrorHandled: true },
     onError: showServerError,
     onSuccess(result) {
-      form.reset(form.getValues());
+      // `UnsavedChangesGuard` must unmount before `onSuccess` navigates.
+      flushSync(() => form.reset(form.getValues()));
       onSuccess?.(result);
     },
   });

@@ -1,24 +1,23 @@
 import { Center, Loader } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { toApiError } from '@damla/common/api/ApiError';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { getMeOptions } from '../api/generated/@tanstack/react-query.gen';
+import { isSessionRejected } from '../api/httpClient';
 import { useLiveUpdates } from '../api/useLiveUpdates';
 import { ErrorState } from '../components/ErrorState';
 import { getOrganisationsOptions } from '../session/sessionQueries';
 import { SessionContext } from '../session/useSession';
-
-function LiveOutlet() {
-  useLiveUpdates();
-  return <Outlet />;
-}
 
 /** Renders its routes once the user and their organisations have loaded. */
 export function SessionLayout() {
   const { t } = useTranslation('components');
   const userQuery = useQuery(getMeOptions());
   const organisationsQuery = useQuery(getOrganisationsOptions());
+
+  useLiveUpdates(
+    Boolean(userQuery.data) && !isSessionRejected(userQuery.error),
+  );
 
   if (userQuery.data && organisationsQuery.data) {
     return (
@@ -28,14 +27,14 @@ export function SessionLayout() {
           organisations: organisationsQuery.data,
         }}
       >
-        <LiveOutlet />
+        <Outlet />
       </SessionContext>
     );
   }
 
   const error = userQuery.error ?? organisationsQuery.error;
   // After a 401 the sign-in page is already loading.
-  const hasFailed = error && toApiError(error).status !== 401;
+  const hasFailed = error && !isSessionRejected(error);
   return (
     <Center mih="100dvh">
       {hasFailed ? (

@@ -1,6 +1,6 @@
 import { Box, Burger, Button, Drawer, Group, Stack, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { useEffect } from 'react';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useLocation } from 'react-router';
 import { Logo } from '../components/Logo';
@@ -11,12 +11,19 @@ import { StatusBanners } from './StatusBanners';
 
 /** The sidebar stays beside the page on a desktop, and is a drawer on a tablet. */
 export function SidebarLayout() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'components']);
   const organisation = useSelectedOrganisation();
   const location = useLocation();
   const [isDrawerOpen, { open: openDrawer, close: closeDrawer }] =
     useDisclosure();
+  const mainRef = useRef<HTMLDivElement>(null);
+
   useEffect(closeDrawer, [location, closeDrawer]);
+  // As after a page load, the keyboard and screen readers continue from the new page's start.
+  useDidUpdate(
+    () => mainRef.current?.focus({ preventScroll: true }),
+    [location.pathname],
+  );
 
   return (
     <div className={classes.layout}>
@@ -46,13 +53,30 @@ export function SidebarLayout() {
           <bdi>{organisation?.name}</bdi>
         </Text>
       </Group>
-      <Drawer.Root opened={isDrawerOpen} onClose={closeDrawer} size={288}>
+      <Drawer.Root
+        opened={isDrawerOpen}
+        onClose={closeDrawer}
+        size={288}
+        classNames={{ content: classes.drawer }}
+      >
         <Drawer.Overlay />
         <Drawer.Content aria-label={t('menu')} radius={0}>
+          <Drawer.CloseButton
+            size={44}
+            aria-label={t('components:close')}
+            className={classes.drawerClose}
+          />
           <Sidebar organisation={organisation} />
         </Drawer.Content>
       </Drawer.Root>
-      <Stack component="main" id="content" gap="lg" className={classes.main}>
+      <Stack
+        ref={mainRef}
+        component="main"
+        id="content"
+        tabIndex={-1}
+        gap="lg"
+        className={classes.main}
+      >
         <StatusBanners organisation={organisation} />
         <Outlet />
       </Stack>

@@ -30,6 +30,7 @@
   /* On a wide window the padding grows, so that the content stays at most 80rem wide. */
   padding: 1.75rem max(clamp(1rem, 2.5vw, 2rem), 50% - 40rem) 3rem;
   background: var(--damla-page);
+  outline: none;
 
   @media (min-width: 62em) {
     border-inline-start: 1px solid var(--damla-border);
@@ -89,6 +90,16 @@
   padding-block: 0.5rem;
   border-top: 1px solid var(--damla-border);
   background: var(--damla-card);
+}
+
+.drawer {
+  position: relative;
+}
+
+.drawerClose {
+  position: absolute;
+  inset-block-start: 0.875rem;
+  inset-inline-end: 0.5rem;
 }
 
 .skipLink {

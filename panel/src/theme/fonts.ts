@@ -5,6 +5,8 @@ const WEIGHTS_BY_STYLE_NAME: Record<string, string> = {
   Bold: '700',
 };
 
+const PRELOADED_WEIGHTS = [400, 500, 600];
+
 const urlsByPath = import.meta.glob<string>('../../../assets/fonts/*.ttf', {
   eager: true,
   import: 'default',
@@ -18,5 +20,13 @@ export function registerFonts(): void {
     document.fonts.add(
       new FontFace(family, `url(${url})`, { weight, display: 'swap' }),
     );
+  }
+}
+
+/** Otherwise the downloads start only after the first layout, which is then repeated. */
+export function preloadFonts(family: string): void {
+  for (const weight of PRELOADED_WEIGHTS) {
+    // A failed download leaves the fallback font in place.
+    document.fonts.load(`${weight} 1rem ${family}`).catch(() => null);
   }
 }

@@ -18,6 +18,18 @@
 .input {
   --input-height-sm: 2.75rem;
 
+  & :where(textarea) {
+    padding-block: 0.625rem;
+  }
+
+  /* A coordinator still has to read the values that only an owner can change. */
+  & :is(input, textarea):disabled {
+    border-color: transparent;
+    background: var(--damla-muted);
+    color: var(--damla-textSecondary);
+    opacity: 1;
+  }
+
   &[data-variant='default'] {
     --input-bg: var(--damla-card);
     --input-bd-focus: var(--mantine-color-brand-outline);
@@ -74,5 +86,12 @@
   .button,
   .menuItem {
     min-height: 2.75rem;
+  }
+}
+
+/* Safari on a phone zooms into a focused field with smaller text. */
+@media (pointer: coarse) and (width < 36em) {
+  .input :is(input, textarea, select) {
+    font-size: 1rem;
   }
 }

@@ -1,5 +1,6 @@
 import { palette } from '@damla/common/palette';
 import { colorsTuple, createTheme, rem } from '@mantine/core';
+import { filterOptions } from './filterOptions';
 import classes from './theme.module.css';
 
 const light = palette.light.colors;
@@ -12,6 +13,13 @@ const toneColors = Object.fromEntries(
     colorsTuple(fill),
   ]),
 );
+
+const SELECT_PROPS = {
+  checkIconPosition: 'right',
+  filter: filterOptions,
+  // A closed list of currencies or countries would render again on every keystroke in its form.
+  comboboxProps: { keepMounted: false },
+};
 
 export const theme = createTheme({
   primaryColor: 'brand',
@@ -64,6 +72,7 @@ export const theme = createTheme({
       defaultProps: { variant: 'subtle', color: 'neutral', size: 44 },
     },
     Anchor: { defaultProps: { size: 'sm', fw: 500 } },
+    Avatar: { styles: { placeholder: { fontWeight: 600 } } },
     Button: {
       classNames: { root: classes.button, label: classes.buttonLabel },
     },
@@ -99,14 +108,14 @@ export const theme = createTheme({
       classNames: { title: classes.modalTitle, overlay: classes.overlay },
     },
     MultiSelect: {
-      defaultProps: { checkIconPosition: 'right' },
+      defaultProps: SELECT_PROPS,
       styles: { inputField: { minWidth: rem(32) } },
     },
     Paper: { defaultProps: { radius: 'lg' } },
     Popover: { defaultProps: { shadow: 'md' } },
     Radio: { classNames: { radio: classes.choice } },
     RadioIndicator: { classNames: { indicator: classes.choice } },
-    Select: { defaultProps: { checkIconPosition: 'right' } },
+    Select: { defaultProps: SELECT_PROPS },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {
       defaultProps: { events: { hover: true, focus: true, touch: true } },

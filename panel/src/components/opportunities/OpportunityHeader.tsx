@@ -1,8 +1,5 @@
-import { Button } from '@mantine/core';
-import { Pencil } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOrganisationPath } from '../../session/useOrganisation';
 import { PageHeader } from '../PageHeader';
@@ -11,18 +8,12 @@ import { getKind, type Opportunity } from './opportunity';
 import { OpportunityMenu } from './OpportunityMenu';
 import { PhaseTag } from './PhaseTag';
 
-/** `actions` precede the Edit button and the menu. */
+/** `children` are the buttons before the menu. */
 export function OpportunityHeader({
   opportunity,
-  actions,
-  hasEditButton = true,
-}: {
-  opportunity: Opportunity;
-  actions?: ReactNode;
-  /** False moves Edit into the menu. */
-  hasEditButton?: boolean;
-}) {
-  const { t } = useTranslation(['opportunities', 'shell']);
+  children,
+}: PropsWithChildren<{ opportunity: Opportunity }>) {
+  const { t } = useTranslation('shell');
   const formatters = useFormatters();
   const getPath = useOrganisationPath();
   const kind = getKind(opportunity);
@@ -31,29 +22,15 @@ export function OpportunityHeader({
     <PageHeader
       title={opportunity.title}
       breadcrumb={{
-        label: t(`shell:pages.${kind}`),
+        label: t(`pages.${kind}`),
         to: getPath(kind),
         detail: formatSchedule(opportunity, formatters),
       }}
       tag={<PhaseTag opportunity={opportunity} />}
       actions={
         <>
-          {actions}
-          {hasEditButton && opportunity.status !== 'cancelled' && (
-            <Button
-              component={Link}
-              to={getPath(`${kind}/${opportunity.id}/edit`)}
-              variant="default"
-              leftSection={<Pencil />}
-            >
-              {t('edit')}
-            </Button>
-          )}
-          <OpportunityMenu
-            opportunity={opportunity}
-            isInHeader
-            isEditHidden={hasEditButton}
-          />
+          {children}
+          <OpportunityMenu opportunity={opportunity} isInHeader />
         </>
       }
     />

@@ -13,13 +13,11 @@ import { OPPORTUNITY_APIS } from './opportunityApis';
 interface OpportunityMenuProps {
   opportunity: Opportunity;
   isInHeader?: boolean;
-  isEditHidden?: boolean;
 }
 
 export function OpportunityMenu({
   opportunity,
   isInHeader = false,
-  isEditHidden = false,
 }: OpportunityMenuProps) {
   const { t } = useTranslation('opportunities');
   const navigate = useNavigate();
@@ -51,7 +49,7 @@ export function OpportunityMenu({
     {
       label: t('edit'),
       icon: Pencil,
-      isHidden: isCancelled || isEditHidden,
+      isHidden: isCancelled,
       onSelect: () => navigate(getPath(`${kind}/${id}/edit`)),
     },
     {

@@ -10,8 +10,8 @@ import { FormDialog } from '../../forms/FormDialog';
 import { TextAreaField } from '../../forms/TextAreaField';
 import { TextField } from '../../forms/TextField';
 import { useApiForm } from '../../forms/useApiForm';
-import { useNewItemId } from '../../forms/useNewItemId';
-import { useOrganisation } from '../../session/useOrganisation';
+import { useItemSaver } from '../../forms/useItemSaver';
+import { useOrganisationParameter } from '../../session/useOrganisation';
 
 interface CommunityDialogProps {
   /** Absent for a new community. */
@@ -21,8 +21,8 @@ interface CommunityDialogProps {
 
 export function CommunityDialog({ community, onClose }: CommunityDialogProps) {
   const { t } = useTranslation('communities');
-  const organisation = useOrganisation();
-  const newCommunityId = useNewItemId();
+  const path = useOrganisationParameter();
+  const saveItem = useItemSaver(community?.id);
   const mode = community ? 'edit' : 'create';
   const form = useApiForm({
     schema: zCommunityCreate.omit({ id: true }),
@@ -31,12 +31,10 @@ export function CommunityDialog({ community, onClose }: CommunityDialogProps) {
       description: community?.description ?? '',
     },
     sendRequest: body =>
-      community
-        ? updateCommunity({ path: { community_id: community.id }, body })
-        : createCommunity({
-            path: { organisation_id: organisation.id },
-            body: { ...body, id: newCommunityId },
-          }),
+      saveItem({
+        sendCreate: id => createCommunity({ path, body: { ...body, id } }),
+        sendUpdate: id => updateCommunity({ path: { community_id: id }, body }),
+      }),
     invalidates: ['communities'],
     onSuccess() {
       showSuccessToast(t(`${mode}.done`));

@@ -12,7 +12,7 @@ import { NameBadgeButton } from './badges/NameBadgeButton';
 
 interface EventHeaderProps {
   event: ManagedEventResponse;
-  attendees: CheckinAttendee[];
+  attendees?: CheckinAttendee[];
 }
 
 export function EventHeader({ event, attendees }: EventHeaderProps) {
@@ -21,22 +21,16 @@ export function EventHeader({ event, attendees }: EventHeaderProps) {
   const path = { event_id: event.id };
 
   return (
-    <OpportunityHeader
-      opportunity={event}
-      hasEditButton={false}
-      actions={
-        <>
-          <NameBadgeButton eventId={event.id} attendees={attendees} />
-          <DownloadButton
-            label={t('export')}
-            fileName="attendees.csv"
-            sendRequest={options =>
-              exportAttendees({ ...options, path, query: { language } })
-            }
-          />
-          <AnnouncementButton opportunity={event} />
-        </>
-      }
-    />
+    <OpportunityHeader opportunity={event}>
+      <NameBadgeButton eventId={event.id} attendees={attendees} />
+      <DownloadButton
+        label={t('export')}
+        fileName="attendees.csv"
+        sendRequest={options =>
+          exportAttendees({ ...options, path, query: { language } })
+        }
+      />
+      <AnnouncementButton opportunity={event} />
+    </OpportunityHeader>
   );
 }

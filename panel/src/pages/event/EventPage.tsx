@@ -27,7 +27,7 @@ export function EventPage() {
     <QueryContent query={eventQuery}>
       {event => (
         <>
-          <EventHeader event={event} attendees={attendeesQuery.data ?? []} />
+          <EventHeader event={event} attendees={attendeesQuery.data} />
           <EventStatistics event={event} />
           <SplitLayout
             aside={

@@ -13,7 +13,7 @@ export function EventStatistics({ event }: { event: ManagedEventResponse }) {
           label: t('common:registrationStatuses.registered'),
           value: registeredCount,
         },
-        { label: t('opportunities:events.checkedIn'), value: checkedInCount },
+        { label: t('attendees.groups.checkedIn'), value: checkedInCount },
         {
           label: t('common:registrationStatuses.waitlisted'),
           value: waitlistedCount,

@@ -12,8 +12,10 @@ import { useBrand } from './useBrand';
 
 /** Renders `children` once the brand has settings, and a link to the settings until then. */
 export function BrandContent({
+  pageKey,
   children,
 }: {
+  pageKey: 'products' | 'sales' | 'payouts';
   children: (brand: ManagedBrandResponse) => ReactNode;
 }) {
   const { t } = useTranslation(['giving', 'shell']);
@@ -21,10 +23,7 @@ export function BrandContent({
   const brandQuery = useBrand();
   const setupState = (
     <>
-      <PageHeader
-        title={t('shell:pages.brand')}
-        description={t('brand.description')}
-      />
+      <PageHeader title={t(`shell:pages.${pageKey}`)} />
       <Paper withBorder>
         <EmptyState
           icon={Store}

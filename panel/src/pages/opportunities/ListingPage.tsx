@@ -1,5 +1,5 @@
-import { Anchor, SimpleGrid } from '@mantine/core';
-import { Link2 } from 'lucide-react';
+import { Anchor, Button, SimpleGrid } from '@mantine/core';
+import { Link2, Pencil } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { AnnouncementButton } from '../../components/announcements/AnnouncementButton';
@@ -22,10 +22,20 @@ export function ListingPage() {
     <QueryContent query={useListingQuery()}>
       {listing => (
         <>
-          <OpportunityHeader
-            opportunity={listing}
-            actions={<AnnouncementButton opportunity={listing} />}
-          />
+          <OpportunityHeader opportunity={listing}>
+            {listing.status !== 'cancelled' && (
+              <Button
+                component={Link}
+                to="edit"
+                variant="default"
+                visibleFrom="xs"
+                leftSection={<Pencil />}
+              >
+                {t('edit')}
+              </Button>
+            )}
+            <AnnouncementButton opportunity={listing} />
+          </OpportunityHeader>
           <StatisticsCard
             statistics={[
               {

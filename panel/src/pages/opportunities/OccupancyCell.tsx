@@ -14,8 +14,8 @@ export function OccupancyCell({ opportunity }: { opportunity: Opportunity }) {
     : opportunity.waitlistedCount;
 
   return (
-    <Stack gap={6} miw={150} me="md">
-      <Group justify="space-between" wrap="nowrap">
+    <Stack gap={6} miw={{ xs: 150 }} me="md">
+      <Group justify="space-between" gap="0 0.5rem">
         <Text size="xs" fw={500}>
           {t('occupancy', { takenCount, capacity })}
         </Text>

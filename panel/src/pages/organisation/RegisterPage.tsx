@@ -1,12 +1,12 @@
 import { Paper } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { registerOrganisation } from '../../api/generated';
+import { registerOrganisation, updateOrganisation } from '../../api/generated';
 import { PageHeader } from '../../components/PageHeader';
 import { SplitLayout } from '../../components/SplitLayout';
 import { Form } from '../../forms/Form';
 import { useApiForm } from '../../forms/useApiForm';
-import { useNewItemId } from '../../forms/useNewItemId';
+import { useItemSaver } from '../../forms/useItemSaver';
 import { getOrganisationPath } from '../../session/useOrganisation';
 import { useSession } from '../../session/useSession';
 import { ProfileFields } from './ProfileFields';
@@ -17,7 +17,7 @@ export function RegisterPage() {
   const { t } = useTranslation('organisation');
   const { user } = useSession();
   const navigate = useNavigate();
-  const id = useNewItemId();
+  const saveItem = useItemSaver();
   const form = useApiForm({
     schema: profileSchema,
     defaultValues: {
@@ -27,9 +27,14 @@ export function RegisterPage() {
       description: '',
       websiteUrl: '',
     },
-    sendRequest: body => registerOrganisation({ body: { ...body, id } }),
+    sendRequest: body =>
+      saveItem({
+        sendCreate: id => registerOrganisation({ body: { ...body, id } }),
+        sendUpdate: id =>
+          updateOrganisation({ path: { organisation_id: id }, body }),
+      }),
     invalidates: ['organisations'],
-    onSuccess: () => navigate(getOrganisationPath(id), { replace: true }),
+    onSuccess: id => navigate(getOrganisationPath(id), { replace: true }),
   });
 
   return (

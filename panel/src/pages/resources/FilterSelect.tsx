@@ -22,7 +22,7 @@ export function FilterSelect<Value extends string | number>({
   return (
     <Select
       aria-label={label}
-      w={`calc(${maxLabelLength}ch + 3rem)`}
+      w={{ base: '100%', xs: `calc(${maxLabelLength}ch + 3.5rem)` }}
       allowDeselect={false}
       data={options.map(option => ({
         label: option.label,

@@ -1,6 +1,12 @@
 import { Stack, Tabs } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+// On a phone the labels wrap, and the tabs stay in one row.
+const TAB_STYLES = {
+  list: { flexWrap: 'nowrap' },
+  tab: { whiteSpace: 'normal' },
+} as const;
+
 interface ViewTabsProps<View extends string> {
   views: readonly View[];
   value: View;
@@ -18,13 +24,18 @@ export function ViewTabs<View extends string>({
   children,
 }: ViewTabsProps<View>) {
   return (
-    <Tabs value={value} onChange={view => onChange(view as View)}>
+    <Tabs
+      value={value}
+      onChange={view => onChange(view as View)}
+      styles={TAB_STYLES}
+    >
       <Tabs.List>
         {views.map(view => (
           <Tabs.Tab
             key={view}
             value={view}
             mih={44}
+            px={{ base: 'xs', xs: 'md' }}
             fw={500}
             c={view === value ? 'brand' : 'neutral'}
           >

@@ -5,7 +5,7 @@ import { zSignInMailRequest } from '../../api/generated/zod.gen';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { TextField } from '../../forms/TextField';
 import { useApiForm } from '../../forms/useApiForm';
-import { useSendSignInMail } from './useSignIn';
+import { useSendSignInMail } from '../../session/signInRequests';
 
 export function EmailStep({ onSent }: { onSent: (email: string) => void }) {
   const { t } = useTranslation('signIn');

@@ -1,6 +1,6 @@
 import { isolateText } from '@damla/common/bidi';
 import { formatTicketCode } from '@damla/common/ticketCodes';
-import { Button, Table } from '@mantine/core';
+import { Box, Button, Table } from '@mantine/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckinAttendee } from '../../../api/generated';
@@ -24,35 +24,39 @@ export const AttendeeCells = memo(
     );
     const { displayName, ticketCode, checkinRequestedAt } = attendee;
 
+    const status = checkinRequestedAt ? (
+      <Button
+        size="xs"
+        variant="light"
+        color="warning"
+        aria-label={t('request.confirmName', {
+          name: isolateText(displayName),
+        })}
+        loading={isPending}
+        onClick={checkIn}
+      >
+        {t('request.confirm')}
+      </Button>
+    ) : (
+      <AttendeeTag attendee={attendee} timeZone={timeZone} />
+    );
+
     return (
       <>
         <Table.Td>
           <NameCell
             name={displayName}
             caption={checkinRequestedAt && t('request.caption')}
-          />
+          >
+            <Box hiddenFrom="xs" py={4}>
+              {status}
+            </Box>
+          </NameCell>
         </Table.Td>
-        <Table.Td c="neutral">
+        <Table.Td visibleFrom="xs" c="neutral">
           <bdi dir="ltr">{formatTicketCode(ticketCode)}</bdi>
         </Table.Td>
-        <Table.Td>
-          {checkinRequestedAt ? (
-            <Button
-              size="xs"
-              variant="light"
-              color="warning"
-              aria-label={t('request.confirmName', {
-                name: isolateText(displayName),
-              })}
-              disabled={isPending}
-              onClick={checkIn}
-            >
-              {t('request.confirm')}
-            </Button>
-          ) : (
-            <AttendeeTag attendee={attendee} timeZone={timeZone} />
-          )}
-        </Table.Td>
+        <Table.Td visibleFrom="xs">{status}</Table.Td>
         <Table.Td>
           <ActionMenu
             itemName={displayName}

@@ -1,4 +1,4 @@
-import { Table, VisuallyHidden } from '@mantine/core';
+import { Table, useMatches, VisuallyHidden } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,8 @@ import tableClasses from '../../../components/DataTable.module.css';
 import { AttendeeCells } from './AttendeeCells';
 import classes from './AttendeeTable.module.css';
 
-const ESTIMATED_ROW_HEIGHT = 53;
+/** On a phone the status is below the name. */
+const MIN_ROW_HEIGHTS = { base: 68, xs: 53 };
 const OVERSCAN_ROW_COUNT = 3;
 /** `aria-rowindex` counts from 1, and includes the header. */
 const FIRST_ROW_INDEX = 2;
@@ -24,10 +25,13 @@ interface AttendeeTableProps {
 export function AttendeeTable({ event, attendees }: AttendeeTableProps) {
   const { t } = useTranslation(['eventDay', 'components']);
   const scrollAreaRef = useRef<HTMLDivElement>(null);
+  const rowHeight = useMatches(MIN_ROW_HEIGHTS, {
+    getInitialValueInEffect: false,
+  });
   const virtualizer = useVirtualizer({
     count: attendees.length,
     getScrollElement: () => scrollAreaRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    estimateSize: () => rowHeight,
     getItemKey: useCallback(
       (index: number) => attendees[index].id,
       [attendees],
@@ -49,7 +53,7 @@ export function AttendeeTable({ event, attendees }: AttendeeTableProps) {
       <Table
         aria-rowcount={attendees.length + 1}
         layout="fixed"
-        miw={600}
+
         stickyHeader
         horizontalSpacing="sm"
         verticalSpacing={4}
@@ -57,8 +61,12 @@ export function AttendeeTable({ event, attendees }: AttendeeTableProps) {
         <Table.Thead className={tableClasses.head}>
           <Table.Tr aria-rowindex={1}>
             <Table.Th>{t('attendees.name')}</Table.Th>
-            <Table.Th w="24%">{t('attendees.ticket')}</Table.Th>
-            <Table.Th w="26%">{t('attendees.status')}</Table.Th>
+            <Table.Th w="24%" visibleFrom="xs">
+              {t('attendees.ticket')}
+            </Table.Th>
+            <Table.Th w="28%" visibleFrom="xs">
+              {t('attendees.status')}
+            </Table.Th>
             <Table.Th w={72}>
               <VisuallyHidden>{t('components:actions')}</VisuallyHidden>
             </Table.Th>
@@ -72,7 +80,7 @@ export function AttendeeTable({ event, attendees }: AttendeeTableProps) {
               ref={virtualizer.measureElement}
               data-index={index}
               aria-rowindex={index + FIRST_ROW_INDEX}
-              className={tableClasses.row}
+              h={rowHeight}
             >
               <AttendeeCells
                 attendee={attendees[index]}

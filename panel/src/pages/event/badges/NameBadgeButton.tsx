@@ -1,10 +1,10 @@
 import { filterAttendees } from '@damla/common/checkin/attendeeFilters';
-import { Button } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { Printer } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import type { CheckinAttendee } from '../../../api/generated';
 import { DialogTitle } from '../../../components/DialogTitle';
+import { GuardedButton } from '../../../components/GuardedButton';
 import { NameBadgeDownload } from './NameBadgeDownload';
 
 export function NameBadgeButton({
@@ -12,10 +12,11 @@ export function NameBadgeButton({
   attendees,
 }: {
   eventId: string;
-  attendees: CheckinAttendee[];
+  /** Undefined until the list has loaded. */
+  attendees?: CheckinAttendee[];
 }) {
   const { t } = useTranslation('eventDay');
-  const ticketHolders = filterAttendees(attendees, 'registered');
+  const ticketHolders = filterAttendees(attendees ?? [], 'registered');
 
   // The dialog keeps the list that it opened with, so a new registration shifts no file's range.
   function openDialog(): void {
@@ -34,13 +35,16 @@ export function NameBadgeButton({
   }
 
   return (
-    <Button
+    <GuardedButton
       variant="default"
       leftSection={<Printer />}
-      disabled={ticketHolders.length === 0}
+      disabledReason={
+        ticketHolders.length === 0 &&
+        t(attendees ? 'badges.needsTickets' : 'badges.needsList')
+      }
       onClick={openDialog}
     >
       {t('badges.title')}
-    </Button>
+    </GuardedButton>
   );
 }

@@ -9,7 +9,7 @@ export function SalesPage() {
   const { t } = useTranslation(['giving', 'shell']);
 
   return (
-    <BrandContent>
+    <BrandContent pageKey="sales">
       {() => (
         <>
           <PageHeader

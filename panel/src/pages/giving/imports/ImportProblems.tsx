@@ -24,15 +24,16 @@ export function ImportProblems({
     {
       header: t('problems.column'),
       isCompact: true,
-      renderCell: ({ column }) => <bdi>{column}</bdi>,
+      renderCell: ({ column }) => column && <bdi>{column}</bdi>,
     },
     {
       header: t('problems.value'),
-      renderCell: ({ value }) => (
-        <Text fw={500} miw={72}>
-          <bdi>{value}</bdi>
-        </Text>
-      ),
+      renderCell: ({ value }) =>
+        value && (
+          <Text fw={500} miw={72}>
+            <bdi>{value}</bdi>
+          </Text>
+        ),
     },
     {
       header: t('problems.cause'),

@@ -15,7 +15,9 @@ import { ImportLayout } from './ImportLayout';
 
 export function ProductImportPage() {
   return (
-    <BrandContent>{brand => <ProductImport brand={brand} />}</BrandContent>
+    <BrandContent pageKey="products">
+      {brand => <ProductImport brand={brand} />}
+    </BrandContent>
   );
 }
 

@@ -28,7 +28,7 @@ export function SalesImportPage() {
   const path = useOrganisationParameter();
 
   return (
-    <BrandContent>
+    <BrandContent pageKey="sales">
       {() => (
         <ImportLayout<ReportImportResult>
           kind="sales"

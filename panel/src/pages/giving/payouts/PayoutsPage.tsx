@@ -18,7 +18,7 @@ export function PayoutsPage() {
   );
 
   return isBrand ? (
-    <BrandContent>
+    <BrandContent pageKey="payouts">
       {() => (
         <>
           {header}

@@ -14,7 +14,7 @@ export function ProductsPage() {
   const [dialog, setDialog] = useState<{ product?: ManagedProductResponse }>();
 
   return (
-    <BrandContent>
+    <BrandContent pageKey="products">
       {brand => (
         <>
           <PageHeader

@@ -16,7 +16,14 @@ export function ApplicantCell({ application }: { application: Application }) {
       : t('firstTime');
 
   return (
-    <Group gap="sm" wrap="nowrap" align="flex-start" py={4} miw={250} maw={520}>
+    <Group
+      gap="sm"
+      wrap="nowrap"
+      align="flex-start"
+      py={4}
+      miw={{ xs: 250 }}
+      maw={520}
+    >
       <Monogram name={displayName} />
       <Stack gap={2} miw={0}>
         <Text fw={500}>

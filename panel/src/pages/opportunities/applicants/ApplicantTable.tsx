@@ -45,7 +45,7 @@ export function ApplicantTable({ listingId }: { listingId?: string }) {
       query: { ...QUERIES_BY_FILTER[filter], listingId, limit: PAGE_SIZE },
     }),
   );
-  const { selectionColumn, selectedApplications, clearSelection } =
+  const { selectionColumns, selectedApplications, clearSelection } =
     useApplicationSelection(query.items);
   const columns = useApplicantColumns({ hasListingColumn: !listingId });
 
@@ -53,7 +53,7 @@ export function ApplicantTable({ listingId }: { listingId?: string }) {
     <PaginatedTable
       label={t('shell:pages.applicants')}
       query={query}
-      columns={[selectionColumn, ...columns]}
+      columns={[...selectionColumns, ...columns]}
       getRowKey={application => application.id}
       emptyState={
         <EmptyState

@@ -28,7 +28,9 @@ export function DecisionButtons({ application }: { application: Application }) {
 
   return (
     <Flex
-      direction={{ base: 'column', lg: 'row' }}
+      role="group"
+      aria-label={application.applicant.displayName}
+      direction={{ base: 'row', xs: 'column', lg: 'row' }}
       gap={4}
       w="max-content"
       ms="auto"

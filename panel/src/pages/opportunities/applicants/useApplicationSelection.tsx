@@ -1,6 +1,6 @@
 import { isolateText } from '@damla/common/bidi';
 import { toggleValue } from '@damla/common/toggleValue';
-import { Checkbox } from '@mantine/core';
+import { Checkbox, Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '../../../components/DataTable';
@@ -23,15 +23,20 @@ export function useApplicationSelection(applications: Application[]) {
   const selectionColumn: Column<Application> = {
     isCompact: true,
     header: (
-      <Checkbox
-        aria-label={t('selectAll')}
-        disabled={selectable.length === 0}
-        checked={isAllSelected}
-        indeterminate={hasSelection && !isAllSelected}
-        onChange={() =>
-          setSelectedIds(isAllSelected ? [] : selectable.map(({ id }) => id))
-        }
-      />
+      <Group gap="sm">
+        <Checkbox
+          aria-label={t('selectAll')}
+
+          checked={isAllSelected}
+          indeterminate={hasSelection && !isAllSelected}
+          onChange={() =>
+            setSelectedIds(isAllSelected ? [] : selectable.map(({ id }) => id))
+          }
+        />
+        <Text aria-hidden inherit hiddenFrom="xs">
+          {t('selectAll')}
+        </Text>
+      </Group>
     ),
     renderCell: application =>
       selectable.includes(application) && (
@@ -48,7 +53,7 @@ export function useApplicationSelection(applications: Application[]) {
   };
 
   return {
-    selectionColumn,
+    selectionColumns: selectable.length > 0 ? [selectionColumn] : [],
     selectedApplications,
     clearSelection: () => setSelectedIds([]),
   };

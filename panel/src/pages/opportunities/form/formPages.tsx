@@ -1,3 +1,6 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import type { Opportunity } from '../../../components/opportunities/opportunity';
 import {
   useEventQuery,
   useListingQuery,
@@ -6,23 +9,37 @@ import { QueryContent } from '../../../components/QueryContent';
 import { CreateForm } from './CreateForm';
 import { EditForm } from './EditForm';
 
+const REFETCH_OPTIONS = { refetchOnMount: 'always' } as const;
+
+/** Ignores cached data: a form reads its values once, and outdated ones would revert a colleague's changes. */
+function CurrentContent({
+  query,
+  children,
+}: {
+  query: UseQueryResult<Opportunity>;
+  children: (opportunity: Opportunity) => ReactNode;
+}) {
+  const data = query.isFetchedAfterMount ? query.data : undefined;
+  return <QueryContent query={{ ...query, data }}>{children}</QueryContent>;
+}
+
 export function NewListingPage() {
   return <CreateForm kind="listings" />;
 }
 
 export function DuplicateListingPage() {
   return (
-    <QueryContent query={useListingQuery()}>
+    <CurrentContent query={useListingQuery(REFETCH_OPTIONS)}>
       {listing => <CreateForm kind="listings" template={listing} />}
-    </QueryContent>
+    </CurrentContent>
   );
 }
 
 export function EditListingPage() {
   return (
-    <QueryContent query={useListingQuery()}>
+    <CurrentContent query={useListingQuery(REFETCH_OPTIONS)}>
       {listing => <EditForm opportunity={listing} />}
-    </QueryContent>
+    </CurrentContent>
   );
 }
 
@@ -32,16 +49,16 @@ export function NewEventPage() {
 
 export function DuplicateEventPage() {
   return (
-    <QueryContent query={useEventQuery()}>
+    <CurrentContent query={useEventQuery(REFETCH_OPTIONS)}>
       {event => <CreateForm kind="events" template={event} />}
-    </QueryContent>
+    </CurrentContent>
   );
 }
 
 export function EditEventPage() {
   return (
-    <QueryContent query={useEventQuery()}>
+    <CurrentContent query={useEventQuery(REFETCH_OPTIONS)}>
       {event => <EditForm opportunity={event} />}
-    </QueryContent>
+    </CurrentContent>
   );
 }

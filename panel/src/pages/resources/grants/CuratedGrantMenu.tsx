@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import {
   type GrantResponse,
   restoreCuratedGrant,
-  updateCuratedGrant,
   withdrawCuratedGrant,
 } from '../../../api/generated';
 import { ActionMenu } from '../../../components/ActionMenu';
@@ -38,15 +37,7 @@ export function CuratedGrantMenu({ grant }: { grant: GrantResponse }) {
   return (
     <>
       <ActionMenu itemName={grant.title} actions={actions} />
-      {isEditing && (
-        <GrantDialog
-          title={t('form.edit')}
-          grant={grant}
-          isCurated
-          sendRequest={body => updateCuratedGrant({ path, body })}
-          onClose={editDialog.close}
-        />
-      )}
+      {isEditing && <GrantDialog grant={grant} onClose={editDialog.close} />}
     </>
   );
 }

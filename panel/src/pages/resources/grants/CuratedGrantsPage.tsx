@@ -5,7 +5,7 @@ import { Landmark, Plus } from 'lucide-react';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createCuratedGrant, type GrantResponse } from '../../../api/generated';
+import { type GrantResponse } from '../../../api/generated';
 import { listCuratedGrantsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -88,14 +88,7 @@ export function CuratedGrantsPage() {
           )
         }
       />
-      {isAdding && (
-        <GrantDialog
-          title={t('form.addCurated')}
-          isCurated
-          sendRequest={body => createCuratedGrant({ body })}
-          onClose={addDialog.close}
-        />
-      )}
+      {isAdding && <GrantDialog onClose={addDialog.close} />}
     </>
   );
 }

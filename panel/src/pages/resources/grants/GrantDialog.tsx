@@ -2,7 +2,6 @@ import { Box, SimpleGrid, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import {
   Category,
-  type GrantCreate,
   type GrantResponse,
   OrganisationType,
 } from '../../../api/generated';
@@ -15,8 +14,9 @@ import { TextAreaField } from '../../../forms/TextAreaField';
 import { TextField } from '../../../forms/TextField';
 import { useApiForm } from '../../../forms/useApiForm';
 import { useCurrencyOptions } from '../../../forms/useCurrencyOptions';
-import { useNewItemId } from '../../../forms/useNewItemId';
+import { useItemSaver } from '../../../forms/useItemSaver';
 import { getGrantFormValues, grantSchema } from './grantForm';
+import { getGrantRequests } from './grantRequests';
 import { useCountryOptions } from './useCountryOptions';
 
 const NUMBER_FIELD_NAMES = [
@@ -27,30 +27,28 @@ const NUMBER_FIELD_NAMES = [
 ] as const;
 
 interface GrantDialogProps {
-  title: string;
   /** Omitted for a new grant. */
   grant?: GrantResponse;
-  isCurated?: boolean;
-  sendRequest: (body: GrantCreate) => Promise<unknown>;
+  /** The owner of a private grant. Omitted for a curated one. */
+  organisationId?: string;
   onSaved?: () => void;
   onClose: () => void;
 }
 
 export function GrantDialog({
-  title,
   grant,
-  isCurated,
-  sendRequest,
+  organisationId,
   onSaved,
   onClose,
 }: GrantDialogProps) {
   const { t } = useTranslation(['grants', 'common']);
-  const newGrantId = useNewItemId();
+  const saveItem = useItemSaver(grant?.id);
+  const isCurated = !organisationId;
+  const creationTitle = t(isCurated ? 'form.addCurated' : 'form.addPrivate');
   const form = useApiForm({
     schema: grantSchema,
     defaultValues: getGrantFormValues(grant),
-    sendRequest: fields =>
-      sendRequest({ ...fields, id: grant?.id ?? newGrantId }),
+    sendRequest: fields => saveItem(getGrantRequests(fields, organisationId)),
     invalidates: ['grants'],
     onSuccess() {
       showSuccessToast(t('form.saved'));
@@ -63,7 +61,7 @@ export function GrantDialog({
   return (
     <FormDialog
       form={form}
-      title={title}
+      title={grant ? t('form.edit') : creationTitle}
       description={t(isCurated ? 'form.curatedHint' : 'form.privateHint')}
       isWide
       onClose={onClose}

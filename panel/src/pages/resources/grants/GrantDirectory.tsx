@@ -1,5 +1,5 @@
 import { usePaginatedQuery } from '@damla/common/api/usePaginatedQuery';
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Landmark } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,33 +41,32 @@ export function GrantDirectory() {
         value={scope}
         onChange={setScope}
       />
-      <Group gap="xs">
-        <FilterSelect
-          label={t('themes')}
-          options={[
-            { label: t('anyTheme') },
-            ...Object.values(Category).map(value => ({
-              value,
-              label: t(`common:categories.${value}`),
-            })),
-          ]}
-          value={theme}
-          onChange={setTheme}
-        />
-        <FilterSelect
-          label={t('deadline.label')}
-          options={[
-            { label: t('deadline.any') },
-            ...CLOSING_DAY_COUNTS.map(count => ({
-              value: count,
-              label: t('deadline.within', { count }),
-            })),
-          ]}
-          value={closingWithinDays}
-          onChange={setClosingWithinDays}
-        />
-        <SearchField label={t('search')} onSearch={setSearchText} />
-      </Group>
+
+      <FilterSelect
+        label={t('themes')}
+        options={[
+          { label: t('anyTheme') },
+          ...Object.values(Category).map(value => ({
+            value,
+            label: t(`common:categories.${value}`),
+          })),
+        ]}
+        value={theme}
+        onChange={setTheme}
+      />
+      <FilterSelect
+        label={t('deadline.label')}
+        options={[
+          { label: t('deadline.any') },
+          ...CLOSING_DAY_COUNTS.map(count => ({
+            value: count,
+            label: t('deadline.within', { count }),
+          })),
+        ]}
+        value={closingWithinDays}
+        onChange={setClosingWithinDays}
+      />
+      <SearchField label={t('search')} onSearch={setSearchText} />
     </>
   );
   const emptyScopeState = (

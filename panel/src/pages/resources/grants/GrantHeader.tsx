@@ -7,7 +7,6 @@ import { useNavigate } from 'react-router';
 import {
   deletePrivateGrant,
   type OrganisationGrantResponse,
-  updatePrivateGrant,
 } from '../../../api/generated';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { createConfirmedAction } from '../../../components/confirmDialog';
@@ -71,9 +70,8 @@ export function GrantHeader({ grant }: { grant: OrganisationGrantResponse }) {
       />
       {isEditing && (
         <GrantDialog
-          title={t('form.edit')}
           grant={grant}
-          sendRequest={body => updatePrivateGrant({ path, body })}
+          organisationId={path.organisation_id}
           onClose={editDialog.close}
         />
       )}

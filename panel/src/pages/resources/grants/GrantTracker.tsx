@@ -2,7 +2,6 @@ import {
   Button,
   Group,
   Paper,
-  SimpleGrid,
   Skeleton,
   Stack,
   Text,
@@ -19,6 +18,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { useOrganisationPath } from '../../../session/useOrganisation';
 import { TitleCell } from '../TitleCell';
 import { DeadlineTag } from './DeadlineTag';
+import classes from './GrantTracker.module.css';
 import { TrackingMenu } from './TrackingMenu';
 import { useGrantTexts } from './useGrantTexts';
 import { useTrackedGrantsQuery } from './useTrackedGrantsQuery';
@@ -43,13 +43,13 @@ function StatusColumn({
       bg="var(--damla-muted)"
       p="xs"
     >
-      <Stack gap="xs">
-        <Group justify="space-between" p={6}>
-          <Title order={2} fz="sm">
-            {title}
-          </Title>
-          <Text c="neutral">{grants.length}</Text>
-        </Group>
+      <Group justify="space-between" p={6}>
+        <Title order={2} fz="sm">
+          {title}
+        </Title>
+        <Text c="neutral">{grants.length}</Text>
+      </Group>
+      <div className={classes.cards}>
         {grants.map(grant => (
           <Paper key={grant.id} withBorder radius="md" p="sm">
             <Stack gap="xs">
@@ -66,7 +66,7 @@ function StatusColumn({
             </Stack>
           </Paper>
         ))}
-      </Stack>
+      </div>
     </Paper>
   );
 }
@@ -91,7 +91,7 @@ export function GrantTracker({ onBrowse }: { onBrowse: () => void }) {
     <QueryContent query={query} skeleton={<Skeleton h={320} radius="lg" />}>
       {grants => (
         <>
-          <SimpleGrid minColWidth="11.5rem" autoFlow="auto-fit" spacing="sm">
+          <div className={classes.board}>
             {Object.values(GrantStatus).map(status => (
               <StatusColumn
                 key={status}
@@ -99,7 +99,7 @@ export function GrantTracker({ onBrowse }: { onBrowse: () => void }) {
                 grants={grants.filter(grant => grant.status === status)}
               />
             ))}
-          </SimpleGrid>
+          </div>
           <Text size="xs" c="dimmed">
             {t('tracking.reminders')}
           </Text>

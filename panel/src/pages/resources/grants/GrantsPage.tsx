@@ -2,10 +2,9 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { createPrivateGrant } from '../../../api/generated';
 import { PageHeader } from '../../../components/PageHeader';
 import { useUrlFilter } from '../../../components/useUrlFilter';
-import { useOrganisationParameter } from '../../../session/useOrganisation';
+import { useOrganisation } from '../../../session/useOrganisation';
 import { ViewTabs } from '../ViewTabs';
 import { GrantDialog } from './GrantDialog';
 import { GrantDirectory } from './GrantDirectory';
@@ -15,7 +14,7 @@ const VIEWS = ['directory', 'tracker'] as const;
 
 export function GrantsPage() {
   const { t } = useTranslation(['grants', 'shell']);
-  const path = useOrganisationParameter();
+  const organisation = useOrganisation();
   const [view, setView] = useUrlFilter(VIEWS, 'view');
   const [isAdding, addDialog] = useDisclosure();
 
@@ -48,8 +47,7 @@ export function GrantsPage() {
       </ViewTabs>
       {isAdding && (
         <GrantDialog
-          title={t('form.addPrivate')}
-          sendRequest={body => createPrivateGrant({ path, body })}
+          organisationId={organisation.id}
           onSaved={() => setView('tracker')}
           onClose={addDialog.close}
         />

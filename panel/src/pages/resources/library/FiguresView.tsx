@@ -85,7 +85,7 @@ export function FiguresView() {
 
   return (
     <>
-      <Group justify="space-between">
+      <Group gap="xs">
         <FilterChips
           options={FORMATS.map(value => ({
             value,
@@ -94,16 +94,14 @@ export function FiguresView() {
           value={format}
           onChange={setFormat}
         />
-        <Group gap="xs">
-          <PeriodSelect year={year} onChange={setYear} />
-          <DownloadButton
-            label={t('downloadCsv')}
-            fileName={`${t('views.figures')} (${year ?? t('lastTwelveMonths')}).csv`}
-            sendRequest={options =>
-              exportFigures({ ...options, path, query: { year, locale } })
-            }
-          />
-        </Group>
+        <PeriodSelect year={year} onChange={setYear} />
+        <DownloadButton
+          label={t('downloadCsv')}
+          fileName={`${t('views.figures')} (${year ?? t('lastTwelveMonths')}).csv`}
+          sendRequest={options =>
+            exportFigures({ ...options, path, query: { year, locale } })
+          }
+        />
       </Group>
       <QueryContent
         query={figuresQuery}

@@ -55,6 +55,7 @@ export function ItemDialog({
       )}
       {target.type === 'file' && !target.item && (
         <FilePicker
+          ref={fileField.ref}
           label={fileField.value?.name ?? t('form.file')}
           rules={DOCUMENT_RULES}
           onPick={pickFile}
@@ -69,7 +70,7 @@ export function ItemDialog({
         label={t('form.source')}
         description={t('form.sourceHint')}
       />
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextField
           control={control}
           name="year"

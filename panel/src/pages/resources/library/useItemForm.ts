@@ -10,6 +10,7 @@ import { zLibraryItemUpdate } from '../../../api/generated/zod.gen';
 import { createUploadOptions } from '../../../files/uploadOptions';
 import { optionalUrlSchema, requiredUrlSchema } from '../../../forms/urlSchema';
 import { useApiForm } from '../../../forms/useApiForm';
+import { useItemSaver } from '../../../forms/useItemSaver';
 import { useNewItemId } from '../../../forms/useNewItemId';
 import { createNumberTextSchema } from '../../../forms/validation';
 import { useOrganisationParameter } from '../../../session/useOrganisation';
@@ -34,24 +35,28 @@ type ItemOutput = z.output<ReturnType<typeof createItemSchema>>;
 export function useItemForm(target: ItemFormTarget, onSuccess: () => void) {
   const { item } = target;
   const path = useOrganisationParameter();
-  const id = useNewItemId();
+  const saveItem = useItemSaver(item?.id);
+  const newFileId = useNewItemId();
   const [uploadProgress, setUploadProgress] = useState(0);
 
-  async function saveItem({ file, url, ...fields }: ItemOutput): Promise<void> {
-    if (item) {
-      await updateLibraryItem({
-        path: { ...path, library_item_id: item.id },
-        body: { ...fields, url },
-      });
-    } else if (file) {
-      await uploadLibraryFile({
+  function sendRequest({ file, url, ...fields }: ItemOutput): Promise<unknown> {
+    // An update cannot replace a file, so it must not answer a corrected upload.
+    if (file) {
+      return uploadLibraryFile({
         ...createUploadOptions(file, setUploadProgress),
         path,
-        body: { ...fields, id, file },
+        body: { ...fields, id: newFileId, file },
       });
-    } else if (url) {
-      await createLibraryLink({ path, body: { ...fields, id, url } });
     }
+    return saveItem({
+      sendCreate: id =>
+        createLibraryLink({ path, body: { ...fields, id, url: url! } }),
+      sendUpdate: id =>
+        updateLibraryItem({
+          path: { ...path, library_item_id: id },
+          body: { ...fields, url },
+        }),
+    });
   }
 
   const form = useApiForm({
@@ -67,7 +72,7 @@ export function useItemForm(target: ItemFormTarget, onSuccess: () => void) {
       url: item?.url ?? '',
       file: null,
     },
-    sendRequest: saveItem,
+    sendRequest,
     invalidates: ['library'],
     onSuccess,
   });

@@ -101,7 +101,7 @@ export function ConflictView() {
             value={resolutions[index]}
             onChange={value => setResolution(index, value as Resolution)}
           >
-            <Group gap="xl" mih={44}>
+            <Group gap="1rem 2rem" mih={44}>
               {listResolutions(conflict).map(value => (
                 <Radio
                   key={value}

@@ -53,14 +53,10 @@
   }
 }
 
-.prose {
+textarea.prose {
   padding: var(--mantine-spacing-md);
   font-size: 0.9375rem;
   line-height: 1.7;
-}
-
-.cell {
-  padding-block: 0.625rem;
 }
 
 .row {

@@ -10,6 +10,8 @@ import { TimelineChart } from './TimelineChart';
 
 const MONTH_NUMBERS = range(1, Number(zActivityRow.shape.startMonth.maxValue));
 
+const SELECT_WIDTH = { base: 'calc(50% - 0.25rem)', xs: 130 };
+
 export function ActivityFields() {
   const { t } = useTranslation(['proposals', 'grants']);
   const { content, updateContent } = useDraft();
@@ -43,7 +45,7 @@ export function ActivityFields() {
             />
             <NativeSelect
               label={t('rows.activities.startMonth')}
-              w={130}
+              w={SELECT_WIDTH}
               data={startOptions}
               value={row.startMonth}
               onChange={event =>
@@ -52,7 +54,7 @@ export function ActivityFields() {
             />
             <NativeSelect
               label={t('rows.activities.monthCount')}
-              w={130}
+              w={SELECT_WIDTH}
               data={durationOptions}
               value={row.monthCount}
               onChange={event =>

@@ -64,7 +64,7 @@ export function BudgetFields() {
         maw={280}
         searchable
         allowDeselect={false}
-        comboboxProps={{ keepMounted: false }}
+
         data={useCurrencyOptions()}
         value={content.currency}
         onChange={currency => currency && updateContent({ currency })}
@@ -100,6 +100,7 @@ export function BudgetFields() {
                 label={t('budget.rowTotal')}
                 labelElement="div"
                 miw={116}
+                ms="auto"
                 ta="end"
               >
                 <Text fw={600} lh="2.75rem">

@@ -1,6 +1,5 @@
 import { Textarea } from '@mantine/core';
 import { zCostRow } from '../../../../api/generated/zod.gen';
-import classes from '../editor/editor.module.css';
 import { useLengthError } from './useLengthError';
 
 interface CellInputProps {
@@ -21,7 +20,7 @@ export function CellInput({
     <Textarea
       label={label}
       autosize
-      classNames={{ input: classes.cell }}
+
       flex={`1 1 ${flexBasis}`}
       value={value}
       error={useLengthError(value, zCostRow.shape.description)}

@@ -5,6 +5,7 @@ import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { ProposalContent } from '../../../../api/generated';
+import { GuardedButton } from '../../../../components/GuardedButton';
 import { useDraft } from '../draft/useDraft';
 import classes from '../editor/editor.module.css';
 
@@ -31,6 +32,7 @@ export function RowList<Name extends ListName>({
   const { content, updateContent } = useDraft();
   const [removal, setRemoval] = useState<{ row: RowOf<Name>; index: number }>();
   const lastRowRef = useRef<HTMLDivElement>(null);
+  const addButtonRef = useRef<HTMLButtonElement>(null);
   const listName: ListName = name;
   const rows: RowOf<Name>[] = content[name];
   const hasCapacity = rows.length < MAX_ROW_COUNT;
@@ -59,6 +61,8 @@ export function RowList<Name extends ListName>({
   function removeRow(index: number): void {
     setRemoval({ row: rows[index], index });
     spliceRows(index, 1);
+    // The focused button unmounts with its row.
+    addButtonRef.current?.focus({ preventScroll: true });
   }
 
   return (
@@ -89,14 +93,15 @@ export function RowList<Name extends ListName>({
         );
       })}
       <Group gap="xs">
-        <Button
+        <GuardedButton
+          ref={addButtonRef}
           variant="default"
           leftSection={<Plus />}
-          disabled={!hasCapacity}
+          disabledReason={!hasCapacity && t('rows.limitReached')}
           onClick={addRow}
         >
           {t(`rows.${listName}.add`)}
-        </Button>
+        </GuardedButton>
         {removal &&
           hasCapacity &&
           !rows.some(({ id }) => id === removal.row.id) && (

@@ -59,8 +59,8 @@ export function OwnFigurePicker({ onPick }: PickerProps) {
         {figures =>
           figures.series.map(series => (
             <Paper key={getLabel(series)} withBorder px="md" py="sm">
-              <Group wrap="nowrap">
-                <Box flex={1}>
+              <Group gap="xs">
+                <Box flex="1 1 12rem">
                   <TitleCell
                     title={getLabel(series)}
                     caption={getDefinition(series)}

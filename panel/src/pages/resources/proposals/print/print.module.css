@@ -11,6 +11,11 @@
   print-color-adjust: exact;
   page: proposal;
 
+  /* Keeps the tables as wide, relative to their text, as on paper. */
+  @media screen and (width < 36em) {
+    zoom: 0.55;
+  }
+
   & h2 {
     margin: 0 0 14pt;
     font-size: 22pt;

@@ -2,8 +2,8 @@ import { useCountdown } from '@damla/common/useCountdown';
 import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showSuccessToast } from '../../components/showToast';
-import { useSendSignInMail } from './useSignIn';
+import { showSuccessToast } from '../components/showToast';
+import { useSendSignInMail } from './signInRequests';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -30,6 +30,7 @@ export function ResendButton({ email }: { email: string }) {
     <Button
       variant="subtle"
       px="xs"
+      mx={-8}
       loading={resend.isPending}
       onClick={() => resend.mutate(email)}
     >
