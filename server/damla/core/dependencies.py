@@ -1,6 +1,5 @@
 """Dependencies of every router. Those that do no I/O are async, which saves a thread switch."""
 
-import asyncio
 from collections.abc import AsyncIterator, Callable
 from datetime import datetime
 from typing import Annotated, TypeVar
@@ -13,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 from damla.core.settings import Settings
-from damla.core.transactions import has_committed_callbacks, run_committed_callbacks
+from damla.core.transactions import defer_callbacks
 from damla.gateways import Gateways
 
 T = TypeVar("T")
@@ -40,8 +39,8 @@ async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     Requests queue on the semaphore, which has the size of the pool. Without it, every thread can
     end up waiting for a connection whose holder is waiting for a thread.
     """
-    async with connection.app.state.session_semaphore:
-        session: Session = connection.app.state.session_factory()
+    session: Session = connection.app.state.session_factory()
+    async with defer_callbacks(session), connection.app.state.session_semaphore:
         try:
             yield session
             await run_in_threadpool(session.commit)
@@ -61,15 +60,11 @@ async def run_in_transaction(connection: HTTPConnection, function: Callable[[Ses
     except after the commit.
     """
     session: AsyncSession = connection.app.state.async_session_factory()
-    try:
-        async with connection.app.state.async_session_semaphore, session:
-            result = await session.run_sync(function)
-            await session.commit()
-            return result
-    finally:
-        if has_committed_callbacks(session.sync_session):
-            # Not one of AnyIO's threads, all of which an unresponsive Redis could then occupy.
-            await asyncio.to_thread(run_committed_callbacks, session.sync_session)
+    semaphore = connection.app.state.async_session_semaphore
+    async with defer_callbacks(session.sync_session), semaphore, session:
+        result = await session.run_sync(function)
+        await session.commit()
+        return result
 
 
 # The "function" scope commits before the response is sent, so a failed commit answers 500.

@@ -1,12 +1,13 @@
 """Transaction locks, and side effects that wait for their transaction to commit."""
 
+import asyncio
 import logging
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
 from functools import partial
 from typing import TypeVar
 
 from sqlalchemy import bindparam, event, func, select
-from sqlalchemy.ext.asyncio import async_session
 from sqlalchemy.orm import Session, SessionTransaction
 
 logger = logging.getLogger(__name__)
@@ -42,12 +43,23 @@ def run_batch_after_commit(
     batches[callback].append(item)
 
 
-def has_committed_callbacks(session: Session) -> bool:
-    return bool(session.info.get("committed_callbacks"))
+@asynccontextmanager
+async def defer_callbacks(session: Session) -> AsyncIterator[None]:
+    """Run the session's after-commit callbacks only when the context exits.
+
+    They can wait for Redis, and must then hold nothing that other requests need: neither the event
+    loop, nor a pool's semaphore, nor one of AnyIO's threads.
+    """
+    callbacks = session.info.setdefault("deferred_callbacks", [])
+    try:
+        yield
+    finally:
+        if callbacks:
+            await asyncio.to_thread(_run_callbacks, callbacks)
 
 
-def run_committed_callbacks(session: Session) -> None:
-    for callback in session.info.pop("committed_callbacks", []):
+def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
+    for callback in callbacks:
         try:
             callback()
         except Exception:
@@ -57,17 +69,18 @@ def run_committed_callbacks(session: Session) -> None:
 @event.listens_for(Session, "after_commit")
 def _mark_callbacks_committed(session: Session) -> None:
     if not session.in_nested_transaction():
-        callbacks = session.info.pop("pending_callbacks", [])
-        session.info.setdefault("committed_callbacks", []).extend(callbacks)
+        session.info["committed_callbacks"] = session.info.pop("pending_callbacks", [])
 
 
 # Unlike after_commit, this event fires with the connection back in the pool.
 @event.listens_for(Session, "after_transaction_end")
-def _finish_transaction(session: Session, transaction: SessionTransaction) -> None:
+def _dispatch_committed_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is not None:
         return
     session.info.pop("pending_callbacks", None)
     session.info.pop("pending_batches", None)
-    # The callbacks block, so `run_in_transaction` moves those of its AsyncSession to a thread.
-    if async_session(session) is None:
-        run_committed_callbacks(session)
+    callbacks = session.info.pop("committed_callbacks", [])
+    if "deferred_callbacks" in session.info:
+        session.info["deferred_callbacks"].extend(callbacks)
+    else:
+        _run_callbacks(callbacks)

@@ -1,10 +1,7 @@
 from celery import Celery
-from kombu.exceptions import OperationalError
 from pydantic import JsonValue
-from redis import RedisError
 
-from damla.gateways.errors import GatewayUnavailableError
-from damla.gateways.redis_client import REDIS_TIMEOUT_SECONDS
+from damla.gateways.redis_client import REDIS_TIMEOUT_SECONDS, RedisCircuitBreaker
 from damla.gateways.request_ids import current_request_id
 
 # On Redis, Celery consumes the lowest number first.
@@ -16,6 +13,7 @@ class CeleryJobGateway:
     """Publishes tasks by name for damla.worker. It never retries, because a request is waiting."""
 
     def __init__(self, redis_url: str) -> None:
+        self._breaker = RedisCircuitBreaker()
         self._celery = Celery(broker=redis_url, set_as_current=False)
         self._celery.conf.update(
             task_publish_retry=False,
@@ -29,7 +27,7 @@ class CeleryJobGateway:
     def enqueue(
         self, job_name: str, arguments: list[JsonValue], *, is_low_priority: bool = False
     ) -> None:
-        try:
+        with self._breaker.guard_call(f"Enqueueing {job_name}"):
             self._celery.send_task(
                 job_name,
                 arguments,
@@ -39,5 +37,3 @@ class CeleryJobGateway:
                 ignore_result=True,
                 priority=LOW_PRIORITY if is_low_priority else NORMAL_PRIORITY,
             )
-        except (OperationalError, RedisError) as error:
-            raise GatewayUnavailableError(f"Enqueueing {job_name} failed: {error}") from error

@@ -12,8 +12,7 @@ from redis.asyncio.client import PubSub
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
-from damla.gateways.errors import GatewayUnavailableError
-from damla.gateways.redis_client import create_redis_client
+from damla.gateways.redis_client import RedisCircuitBreaker, create_redis_client
 from damla.gateways.subscriptions import PushSignal, Subscription, SubscriptionRegistry
 
 CHANNEL = "damla:push"
@@ -35,6 +34,7 @@ class RedisPushGateway:
     def __init__(self, redis_url: str) -> None:
         self._redis_url = redis_url
         self._publisher = create_redis_client(redis_url)
+        self._breaker = RedisCircuitBreaker()
         self._registry = SubscriptionRegistry()
 
     @asynccontextmanager
@@ -60,10 +60,8 @@ class RedisPushGateway:
         self._publish(PushBatch(user_ids=[user_id.hex], signal=PushSignal.REAUTHENTICATE))
 
     def _publish(self, batch: PushBatch) -> None:
-        try:
+        with self._breaker.guard_call(f"Publishing to {CHANNEL}"):
             self._publisher.publish(CHANNEL, batch.model_dump_json())
-        except RedisError as error:
-            raise GatewayUnavailableError(f"Publishing to {CHANNEL} failed: {error}") from error
 
     async def _run_subscriber(self) -> None:
         while True:

@@ -64,10 +64,12 @@ class PushSocket:
 
     async def _authenticate(self, token: str) -> UUID:
         async with self.authentication_semaphore:
-            return await run_in_transaction(
+            transaction = run_in_transaction(
                 self.websocket,
                 lambda session: authenticate_session(session, token, self.connected_at).user_id,
             )
+            # A disconnect cancels this task, and a cancelled statement loses its connection.
+            return await asyncio.shield(transaction)
 
     async def _subscribe(self, token: str) -> None:
         """Forward messages until WebSocketDisconnect or UnauthenticatedError is raised."""

@@ -1,5 +1,6 @@
 """What `SessionDep` and `run_in_transaction` both guarantee, and how they isolate each other."""
 
+import asyncio
 import threading
 from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
@@ -133,12 +134,14 @@ def test_request_waiting_for_lock_blocks_no_other(live_server, session, service,
     assert (status_code, was_blocked) == (200, True)
 
 
-def test_slow_callback_does_not_block_event_loop(live_server, service):
+@for_both_routes
+def test_slow_callback_blocks_no_other_request(app, live_server, service, path):
     """The barrier opens only if the callbacks of both requests wait at the same time."""
+    app.state.session_semaphore = app.state.async_session_semaphore = asyncio.Semaphore(1)
     barrier = threading.Barrier(2, timeout=30)
     service.side_effect = lambda session: run_after_commit(session, barrier.wait)
 
-    run_concurrently(live_server.get, ["/event-loop"] * 2)
+    run_concurrently(live_server.get, [path] * 2)
 
     assert not barrier.broken
 

@@ -1,12 +1,15 @@
 import json
 from contextlib import ExitStack
+from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import event, text
 
 from damla.accounts.cookies import SESSION_COOKIE_NAME
 from damla.notifications import push_socket
 from damla.notifications.schemas import ChangeMessage, PushMessage
 from damla.notifications.service import publish_change
+from dev.stack.processes import wait_until
 from tests.accounts.factories import build_bearer_headers, create_session_token, create_user
 from tests.notifications.factories import create_notification
 from tests.notifications.sockets import (
@@ -116,6 +119,23 @@ def test_open_sockets_hold_no_database_connection(live_server, app, settings, to
             stack.enter_context(open_authenticated_socket(live_server, token))
 
         assert app.state.async_engine.pool.checkedout() == 0
+
+
+def test_disconnect_during_authentication_keeps_database_connection(
+    live_server, app, session, gateways, user, token
+):
+    engine, on_execute, on_commit = app.state.async_engine.sync_engine, Mock(), Mock()
+    with open_authenticated_socket(live_server, token):
+        event.listen(engine, "before_cursor_execute", on_execute)
+        event.listen(engine, "commit", on_commit)
+        session.execute(text("LOCK TABLE user_sessions"))
+        gateways.push.reauthenticate(user.id)
+        wait_until(lambda: on_execute.called)
+    live_server.get("/health/live")
+
+    session.commit()
+
+    assert wait_until(lambda: on_commit.called, timeout_seconds=10)
 
 
 def test_http_request_is_told_to_upgrade(client):
