@@ -2,14 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../dev/testing/renderComponent';
 import { SEARCH_DEBOUNCE_MS, SearchField } from './SearchField';
 
-async function renderSearchField(initialQuery = '') {
+async function renderSearchField() {
   const onSearch = jest.fn();
   await renderComponent(
-    <SearchField
-      placeholder="Search"
-      initialQuery={initialQuery}
-      onSearch={onSearch}
-    />,
+    <SearchField placeholder="Search" onSearch={onSearch} />,
   );
   jest.useFakeTimers();
   return { onSearch, input: screen.getByLabelText('Search') };
@@ -43,7 +39,9 @@ test('reports submitted text immediately and once', async () => {
 });
 
 test('clearing reports an empty query immediately', async () => {
-  const { onSearch, input } = await renderSearchField('oak');
+  const { onSearch, input } = await renderSearchField();
+  fireEvent.changeText(input, 'oak');
+  advanceTime(SEARCH_DEBOUNCE_MS);
 
   fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
 

@@ -1,26 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAuth } from '../../auth/useAuth';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacingScale } from '../../theme/spacingScale';
 import { IntroHeading } from './components/IntroHeading';
 import { LanguageButton } from './components/LanguageButton';
 import { LegalLinks } from './components/LegalLinks';
+import { SessionExpiredBanner } from './components/SessionExpiredBanner';
 import { SignInOptions } from './components/SignInOptions';
 import { IntroIllustration } from './illustrations/IntroIllustration';
 
 export function IntroScreen() {
-  const { t } = useTranslation('common');
   const { isSessionExpired } = useAuth();
   const styles = useStyles();
-  const expiryMessage = isSessionExpired
-    ? t('errors.unauthenticated')
-    : undefined;
-  useAnnouncement(expiryMessage);
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -35,9 +28,7 @@ export function IntroScreen() {
         </View>
         <View style={styles.footer}>
           <View style={styles.signInOptions}>
-            {expiryMessage && (
-              <NoticeBanner tone="warning" message={expiryMessage} />
-            )}
+            {isSessionExpired && <SessionExpiredBanner />}
             <SignInOptions />
           </View>
           <View style={styles.links}>
