@@ -4,13 +4,25 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacingScale } from '../theme/spacingScale';
 import { useBottomPadding } from './useBottomPadding';
 
+interface BottomActionBarProps extends ViewProps {
+  /** False lets the keyboard cover the bar. */
+  isSticky?: boolean;
+}
+
 /** Stays above the home indicator, and above the keyboard while it is open. */
-export function BottomActionBar({ style, ...viewProps }: ViewProps) {
+export function BottomActionBar({
+  isSticky = true,
+  style,
+  ...viewProps
+}: BottomActionBarProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
 
   return (
-    <KeyboardStickyView offset={{ opened: paddingBottom - spacingScale.md }}>
+    <KeyboardStickyView
+      enabled={isSticky}
+      offset={{ opened: paddingBottom - spacingScale.md }}
+    >
       <View {...viewProps} style={[styles.bar, { paddingBottom }, style]} />
     </KeyboardStickyView>
   );

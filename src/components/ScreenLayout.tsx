@@ -12,11 +12,14 @@ import { Separator } from './Separator';
 interface ScreenLayoutProps
   extends NavigationBarProps, ScrollOptions, PropsWithChildren {
   footer?: ReactNode;
+  /** False lets the keyboard cover `footer`, which leaves room for search results. */
+  isFooterSticky?: boolean;
   background?: 'page' | 'card';
 }
 
 export function ScreenLayout({
   footer,
+  isFooterSticky,
   background = 'page',
   isScrollable,
   onRefresh,
@@ -45,6 +48,7 @@ export function ScreenLayout({
       </ScreenBody>
       {footer ? (
         <BottomActionBar
+          isSticky={isFooterSticky}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >
           {footer}

@@ -6,6 +6,9 @@ import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { Separator } from './Separator';
 import { ThemedText } from './ThemedText';
 
+const MIN_CELL_WIDTH = 62;
+const VALUE_CHARACTER_WIDTH = 13;
+
 interface StatisticsRowProps {
   statistics: readonly { value: string; label: string }[];
 }
@@ -21,7 +24,14 @@ export function StatisticsRow({ statistics }: StatisticsRowProps) {
           {index > 0 && (
             <Separator orientation={isStacked ? 'horizontal' : 'vertical'} />
           )}
-          <View accessible style={isStacked ? styles.stackedCell : cellStyle}>
+          <View
+            accessible
+            style={
+              isStacked
+                ? styles.stackedCell
+                : [cellStyle, { minWidth: getMinCellWidth(value) }]
+            }
+          >
             <ThemedText variant="title" color="brand" isCentered>
               {value}
             </ThemedText>
@@ -40,11 +50,16 @@ export function StatisticsRow({ statistics }: StatisticsRowProps) {
   );
 }
 
+/** A label can wrap, but a value must stay on one line. */
+function getMinCellWidth(value: string): number {
+  return Math.max(MIN_CELL_WIDTH, value.length * VALUE_CHARACTER_WIDTH);
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.xs },
   column: { gap: spacingScale.sm },
   cell: { flex: 1 },
-  contentWidthCell: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
+  contentWidthCell: { flexGrow: 1, flexShrink: 1 },
   stackedCell: {
     flexDirection: 'row-reverse',
     alignItems: 'center',

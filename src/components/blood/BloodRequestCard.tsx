@@ -1,3 +1,4 @@
+import { useIsOnline } from '@damla/common/api/useIsOnline';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { useCurrentStatus } from './useCurrentStatus';
 
 export function BloodRequestCard({ request }: RequestProps) {
   const openItem = useOpenItem();
+  const isOnline = useIsOnline();
   const status = useCurrentStatus(request);
 
   return (
@@ -38,6 +40,7 @@ export function BloodRequestCard({ request }: RequestProps) {
             key={request.id}
             request={request}
             variant="outline"
+            style={isOnline && styles.stretchedButton}
           />
         </View>
       )}
@@ -76,4 +79,6 @@ const styles = StyleSheet.create({
     marginTop: -spacingScale.xs,
   },
   mainAction: { flex: 1 },
+  // As high as the main action, which has a reason beneath it only when offline.
+  stretchedButton: { height: 'auto' },
 });

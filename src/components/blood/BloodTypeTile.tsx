@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import type { BloodType } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { type DiscShape, getDiscStyle } from '../discStyle';
 import { ThemedText } from '../ThemedText';
 
 const FONT_SIZE_RATIO = 0.35;
+const LARGE_TEXT_MIN_SIZE = 76;
 
 interface BloodTypeTileProps {
   bloodType: BloodType;
@@ -19,12 +21,15 @@ interface BloodTypeTileProps {
 export function BloodTypeTile({
   bloodType,
   variant = 'solid',
-  size = 44,
+  size: regularSize = 44,
   shape = 'rounded',
   accessible = true,
 }: BloodTypeTileProps) {
   const { formatBloodType, formatSpokenBloodType } = useFormatters();
   const { tones } = useTheme();
+  const size = useIsLargeText()
+    ? Math.max(regularSize, LARGE_TEXT_MIN_SIZE)
+    : regularSize;
   const colorsByVariant = {
     solid: ['onFill', tones.danger.fill],
     tinted: ['danger', tones.danger.tint],

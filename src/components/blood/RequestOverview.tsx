@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BloodRequestSummary } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacingScale } from '../../theme/spacingScale';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 import { ProgressBar } from '../ProgressBar';
 import { ThemedText } from '../ThemedText';
@@ -19,18 +20,19 @@ export interface RequestProps {
 export function RequestOverview({ request }: RequestProps) {
   const { t } = useTranslation('blood');
   const donorCountLabel = useDonorCountLabel(request);
+  const isStacked = useIsLargeText();
   const isOpen = request.status === 'open';
 
   return (
     <View style={styles.overview}>
-      <View style={styles.heading}>
+      <View style={isStacked ? styles.stackedHeading : styles.heading}>
         <BloodTypeTile
           bloodType={request.bloodType}
           variant={isOpen ? 'solid' : 'muted'}
           size={56}
           accessible={false}
         />
-        <View style={styles.titles}>
+        <View style={!isStacked && styles.titles}>
           <ThemedText variant="subheading">{request.hospitalName}</ThemedText>
           <PostedCaption request={request} />
         </View>
@@ -67,6 +69,7 @@ function PostedCaption({ request }: RequestProps) {
 const styles = StyleSheet.create({
   overview: { gap: spacingScale.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  stackedHeading: { gap: spacingScale.sm },
   titles: { flex: 1, gap: spacingScale.xxs },
   facts: {
     flexDirection: 'row',

@@ -192,6 +192,12 @@ test('the phone and the blood type keep their order in Arabic', async () => {
   expect(screen.getByText(/\u2066B−\u2069/)).toBeOnTheScreen();
 });
 
+test('an address that starts with a number keeps its order in Arabic', async () => {
+  await renderDetail({ address: '12 Shore Road' }, { language: 'ar' });
+
+  expect(screen.getByText(/\u206812 Shore Road\u2069/)).toBeOnTheScreen();
+});
+
 test('a share link opens the request, which then appears in Shared with You', async () => {
   const server = createServer();
   const request = createBloodRequest();

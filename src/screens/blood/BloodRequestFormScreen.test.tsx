@@ -217,6 +217,22 @@ test('a user with 3 open requests is warned before typing', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a refusal at the limit links to the open requests, and keeps the draft', async () => {
+  const { server, publishForm } = await renderFilledForm();
+  server.respondWithError(
+    'POST',
+    CREATE_URL,
+    409,
+    'open_request_limit_reached',
+  );
+  await publishForm();
+
+  await pressButton('My calls');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Shore Hospital')).toBeOnTheScreen();
+});
+
 test('a repost keeps the details and asks for a new deadline', async () => {
   await renderOwnRequest({ status: 'expired' });
 

@@ -30,7 +30,11 @@ export function ProductCompareScreen({
   useAnnouncement(searchText && count > 0 ? caption : undefined);
 
   return (
-    <ScreenLayout title={t('compare.title')} footer={<ChosenNgoRow />}>
+    <ScreenLayout
+      title={t('compare.title')}
+      footer={<ChosenNgoRow />}
+      isFooterSticky={false}
+    >
       <ProductList
         query={productsQuery}
         shop={shop}

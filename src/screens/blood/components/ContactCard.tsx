@@ -10,13 +10,15 @@ import { showToast } from '../../../components/showToast';
 import { TextLink } from '../../../components/TextLink';
 import { useServices } from '../../../services';
 import { spacingScale } from '../../../theme/spacingScale';
-import { formatDestination } from '../destination';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { formatAddress, formatDestination } from '../destination';
 import type { BloodRequest } from '../hooks/useBloodRequest';
 import { PhoneRow } from './PhoneRow';
 
 export function ContactCard({ request }: { request: BloodRequest }) {
   const { t } = useTranslation('blood');
   const { clipboard, links } = useServices();
+  const isLargeText = useIsLargeText();
   const { contactPhone } = request;
   const isOpen = request.status === 'open';
 
@@ -39,15 +41,22 @@ export function ContactCard({ request }: { request: BloodRequest }) {
         icon={Hospital}
         tone={isOpen ? 'danger' : 'neutral'}
         title={request.hospitalName}
-        subtitle={`${request.address}, ${request.cityDetails.name}`}
+        subtitle={formatAddress(request.address, request.cityDetails.name)}
+        action={
+          isLargeText && (
+            <TextLink label={t('detail.copyAddress')} onPress={copyAddress} />
+          )
+        }
         trailing={
-          <IconButton
-            icon={Copy}
-            label={t('detail.copyAddress')}
-            color="caption"
-            style={styles.copyButton}
-            onPress={copyAddress}
-          />
+          !isLargeText && (
+            <IconButton
+              icon={Copy}
+              label={t('detail.copyAddress')}
+              color="caption"
+              style={styles.copyButton}
+              onPress={copyAddress}
+            />
+          )
         }
       />
       {isOpen && contactPhone ? (

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { FieldLayout } from '../../../components/FieldLayout';
-import { NoticeBanner } from '../../../components/NoticeBanner';
 import { BloodTypePicker } from '../../../components/pickers/BloodTypePicker';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScrollTarget } from '../../../components/ScrollTarget';
 import { useOwnOpenRequests } from '../hooks/useOwnOpenRequests';
 import type { RequestForm } from '../hooks/useRequestForm';
+import { OpenRequestLimitNotice } from './OpenRequestLimitNotice';
 import { RequestFields } from './RequestFields';
 
 // The server enforces the limit; the warning only spares the user a form that it would refuse.
@@ -20,8 +19,7 @@ interface RequestEntryStepProps {
 }
 
 export function RequestEntryStep({ form, onContinue }: RequestEntryStepProps) {
-  const { t } = useTranslation(['blood', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('blood');
   const isAtLimit = useOwnOpenRequests().length >= MAX_OPEN_REQUESTS;
   const { field, fieldState } = useController({
     control: form.control,
@@ -40,16 +38,7 @@ export function RequestEntryStep({ form, onContinue }: RequestEntryStepProps) {
         />
       }
     >
-      {isAtLimit && (
-        <NoticeBanner
-          tone="warning"
-          message={t('common:errors.open_request_limit_reached')}
-          action={{
-            label: t('history.title'),
-            onPress: () => navigation.navigate('BloodRequestHistory'),
-          }}
-        />
-      )}
+      {isAtLimit && <OpenRequestLimitNotice tone="warning" />}
       <ScrollTarget ref={field.ref}>
         <FieldLayout
           label={t('form.bloodType')}

@@ -1,9 +1,8 @@
-import { toApiError } from '@damla/common/api/ApiError';
-import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import Clock from 'lucide-react-native/icons/clock';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
@@ -14,9 +13,11 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useAndroidBackPress } from '../../../components/useAndroidBackPress';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { formatAddress } from '../destination';
 import { type RequestDraft, toRequestBody } from '../requestSchema';
 import { NoteSection } from './NoteSection';
 import { PhoneRow } from './PhoneRow';
+import { PublishingError } from './PublishingError';
 import { RequestHeading } from './RequestHeading';
 
 interface RequestReviewStepProps {
@@ -36,6 +37,8 @@ export function RequestReviewStep({
 }: RequestReviewStepProps) {
   const { t } = useTranslation('blood');
   const { formatDateTime, formatSpokenBloodType } = useFormatters();
+  // With large text, a taller error would push the buttons off a small screen.
+  const maxErrorHeight = useWindowDimensions().height / 3;
   useAndroidBackPress(onEdit);
   useAnnouncement(t('review.title'));
 
@@ -47,7 +50,11 @@ export function RequestReviewStep({
       onBack={onEdit}
       footer={
         <>
-          {error ? <PublishingError error={error} /> : null}
+          {error ? (
+            <ScrollView style={{ maxHeight: maxErrorHeight }}>
+              <PublishingError error={error} />
+            </ScrollView>
+          ) : null}
           <ActionButton
             label={t('review.publish')}
             icon={Megaphone}
@@ -75,7 +82,7 @@ export function RequestReviewStep({
           icon={Hospital}
           tone="danger"
           title={draft.hospitalName}
-          subtitle={`${draft.address}, ${draft.city.name}`}
+          subtitle={formatAddress(draft.address, draft.city.name)}
         />
         <ListRow
           icon={Clock}
@@ -87,20 +94,5 @@ export function RequestReviewStep({
       </GroupedCard>
       <NoteSection note={draft.note} />
     </ScreenLayout>
-  );
-}
-
-/** Without an answer, the request may have been published all the same. */
-function PublishingError({ error }: { error: unknown }) {
-  const { t } = useTranslation('blood');
-  const getErrorMessage = useErrorMessage();
-  const { code } = toApiError(error);
-  const isUnanswered = code === 'timeout' || code === 'offline';
-
-  return (
-    <NoticeBanner
-      tone="danger"
-      message={isUnanswered ? t('review.unconfirmed') : getErrorMessage(error)}
-    />
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 interface AmountRowProps {
   label: string;
@@ -9,8 +10,10 @@ interface AmountRowProps {
 }
 
 export function AmountRow({ label, value, isEmphasised }: AmountRowProps) {
+  const isStacked = useIsLargeText();
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isStacked && styles.row}>
       <ThemedText
         variant={isEmphasised ? 'labelStrong' : 'body'}
         color={isEmphasised ? 'text' : 'secondary'}
@@ -28,7 +31,7 @@ export function AmountRow({ label, value, isEmphasised }: AmountRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     justifyContent: 'space-between',
     columnGap: spacingScale.md,
   },

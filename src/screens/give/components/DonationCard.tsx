@@ -3,13 +3,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DonationResponse } from '../../../api/generated';
 import { ChipRow } from '../../../components/ChipRow';
 import { ContentCard } from '../../../components/ContentCard';
 import { IconCaption } from '../../../components/IconCaption';
 import { InfoRow } from '../../../components/InfoRow';
 import { Monogram } from '../../../components/Monogram';
+import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
@@ -37,13 +38,16 @@ export function DonationCard({ donation }: { donation: DonationResponse }) {
       style={styles.card}
       onPress={() => navigation.navigate('DonationDetail', { donationId })}
     >
-      <InfoRow
-        leading={<Monogram name={brand.name} imageUrl={brand.logoUrl} />}
-        title={brand.name}
-        subtitle={t('donations.recipient', { ngo: donation.ngo.name })}
-        trailing={!isStacked && amount}
-      />
-      {isStacked && amount}
+      <View style={styles.heading}>
+        {!isStacked && <Monogram name={brand.name} imageUrl={brand.logoUrl} />}
+        <View style={styles.texts}>
+          <InfoRow title={brand.name} trailing={!isStacked && amount} />
+          {isStacked && amount}
+          <ThemedText variant="caption" color="caption">
+            {t('donations.recipient', { ngo: donation.ngo.name })}
+          </ThemedText>
+        </View>
+      </View>
       {stage !== 'rejected' && Number(returnedAmount) > 0 && (
         <IconCaption
           icon={Undo2}
@@ -57,7 +61,7 @@ export function DonationCard({ donation }: { donation: DonationResponse }) {
           <IconCaption
             icon={CalendarClock}
             text={t('donations.notes.due', {
-              date: formatCalendarDate(payoutDueAt),
+              date: formatCalendarDate(payoutDueAt, undefined, 'dayMonth'),
             })}
           />
         ) : (
@@ -74,5 +78,7 @@ export function DonationCard({ donation }: { donation: DonationResponse }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacingScale.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  texts: { flex: 1 },
   footer: { alignItems: 'center', justifyContent: 'space-between' },
 });

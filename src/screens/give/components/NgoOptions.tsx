@@ -10,6 +10,7 @@ import { RadioGroup } from '../../../components/pickers/RadioGroup';
 import { QueryContent } from '../../../components/QueryContent';
 import { ShowMoreLink } from '../../../components/ShowMoreLink';
 import { SkeletonRow } from '../../../components/SkeletonRow';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 const MAX_DESCRIPTION_LENGTH = 120;
 
@@ -25,6 +26,7 @@ export function NgoOptions({
   onSelect,
 }: NgoOptionsProps) {
   const { t } = useTranslation('give');
+  const isLargeText = useIsLargeText();
   const ngosQuery = usePaginatedQuery({
     ...listNgosInfiniteOptions({ query: { q: searchText } }),
     meta: { isPersisted: false },
@@ -48,7 +50,11 @@ export function NgoOptions({
             {ngosQuery.items.map(ngo => (
               <OptionCard
                 key={ngo.id}
-                leading={<Monogram name={ngo.name} imageUrl={ngo.logoUrl} />}
+                leading={
+                  !isLargeText && (
+                    <Monogram name={ngo.name} imageUrl={ngo.logoUrl} />
+                  )
+                }
                 title={ngo.name}
                 subtitle={truncateDescription(ngo.description) || ngo.cityName}
                 isSelected={ngo.id === selectedNgoId}

@@ -1,4 +1,3 @@
-import { useIsOnline } from '@damla/common/api/useIsOnline';
 import { isolateText } from '@damla/common/bidi';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -44,8 +43,6 @@ export function ProductCard({
   const { id: productId, brandId, brand, currency } = product;
   const rate = Number(product.donationRatePct);
   const price = formatShortMoney(product.price, currency);
-  // Offline, the reason beneath the button is too wide to fit beside the tag.
-  const isButtonWide = !useIsOnline() || isStacked;
 
   return (
     <ContentCard isPadded={false} style={isExpanded && styles.expandedCard}>
@@ -86,21 +83,22 @@ export function ProductCard({
       </PressableSurface>
       {isExpanded && (
         <View style={styles.actions}>
-          {rate === highestRate && (
-            <StatusTag
-              tone="success"
-              icon={Trophy}
-              label={t('compare.highest')}
-              style={styles.tag}
-            />
-          )}
+          <View style={styles.tagCell}>
+            {rate === highestRate && (
+              <StatusTag
+                tone="success"
+                icon={Trophy}
+                label={t('compare.highest')}
+              />
+            )}
+          </View>
           <ActionButton
             requiresNetwork
             size="small"
             label={t('shop.action')}
             trailingIcon={ExternalLink}
             isLoading={shop.isOpening}
-            style={isButtonWide ? styles.wideButton : styles.button}
+            style={styles.button}
             onPress={() => shop.openShop({ brandId, productId })}
           />
         </View>
@@ -123,7 +121,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingHorizontal: spacingScale.lg,
     paddingBottom: spacingScale.lg,
   },
-  tag: { alignSelf: 'center' },
-  button: { maxWidth: '100%', marginStart: 'auto' },
-  wideButton: { width: '100%' },
+  // Takes the free width of a shared line, so the button widens only on a line of its own.
+  tagCell: { flexGrow: 1000, maxWidth: '100%', justifyContent: 'center' },
+  button: { flexGrow: 1, maxWidth: '100%' },
 }));

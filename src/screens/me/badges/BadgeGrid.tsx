@@ -50,13 +50,18 @@ function BadgeTile({
       onPress={() =>
         navigation.navigate('BadgeDetail', { codeOrId: badge.code })
       }
-      style={styles.tile}
+      style={[styles.tile, !name.includes(' ') && styles.oneWordTile]}
     >
       <BadgeArtwork
         code={badge.code}
         size={isCompact ? 64 : 80}
         isLocked={isLocked}
       />
+      {isLocked && !isCompact && (
+        <View style={styles.progress}>
+          <ProgressBar value={badge.progress} max={badge.target} />
+        </View>
+      )}
       <ThemedText
         variant={isCompact ? 'caption' : 'captionStrong'}
         color={isCompact ? 'secondary' : 'text'}
@@ -65,11 +70,6 @@ function BadgeTile({
       >
         {name}
       </ThemedText>
-      {isLocked && !isCompact && (
-        <View style={styles.progress}>
-          <ProgressBar value={badge.progress} max={badge.target} />
-        </View>
-      )}
       {isLocked && (
         <ThemedText variant="caption" color="caption" isCentered>
           {progressText}
@@ -81,11 +81,12 @@ function BadgeTile({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacingScale.lg },
-  // A long name can extend into the neighbouring columns.
   tile: {
-    marginHorizontal: -spacingScale.xs,
+    marginHorizontal: spacingScale.xxs,
     alignItems: 'center',
     gap: spacingScale.xs,
   },
+  // One word cannot wrap, so it may extend into the neighbouring columns.
+  oneWordTile: { marginHorizontal: -spacingScale.xs },
   progress: { width: 64 },
 });

@@ -10,6 +10,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { HeroCard } from '../components/HeroCard';
 
 const TOTAL_NAMES = ['points', 'monthPoints', 'hours'] as const;
@@ -17,6 +18,7 @@ const TOTAL_NAMES = ['points', 'monthPoints', 'hours'] as const;
 export function CommunityTotalsCard({ communityId }: { communityId: string }) {
   const { t } = useTranslation('communities');
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
   const totalsQuery = useQuery(
     getCommunityTotalsOptions({ path: { community_id: communityId } }),
   );
@@ -35,7 +37,7 @@ export function CommunityTotalsCard({ communityId }: { communityId: string }) {
       <ThemedText role="heading" variant="subheading" color="onFill" isCentered>
         {t('totals.title')}
       </ThemedText>
-      <ContentCard variant="raised" style={styles.statistics}>
+      <ContentCard variant="raised" style={!isLargeText && styles.statistics}>
         <StatisticsRow
           statistics={TOTAL_NAMES.map(name => ({
             value: formatNumber(totals[name], 0),

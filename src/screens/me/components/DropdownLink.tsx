@@ -6,6 +6,7 @@ import { OptionCard } from '../../../components/OptionCard';
 import { RadioGroup } from '../../../components/pickers/RadioGroup';
 import { TextLink } from '../../../components/TextLink';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 interface DropdownLinkProps<Value> {
   title: string;
@@ -21,6 +22,7 @@ export function DropdownLink<Value extends string>({
   value,
   onChange,
 }: DropdownLinkProps<Value>) {
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectValue(newValue: Value) {
@@ -36,7 +38,7 @@ export function DropdownLink<Value extends string>({
         accessibilityHint={title}
         trailingIcon={ChevronDown}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.link}
+        style={[styles.link, !isLargeText && styles.inlineLink]}
       />
       <BottomSheet
         isOpen={isSheetOpen}
@@ -61,9 +63,7 @@ export function DropdownLink<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  link: {
-    flexShrink: 1,
-    alignSelf: 'center',
-    marginVertical: -spacingScale.md,
-  },
+  link: { flexShrink: 1, alignSelf: 'center' },
+  // Offsets the part of the touch target that exceeds the text.
+  inlineLink: { marginVertical: -spacingScale.md },
 });

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { spacingScale } from '../../../theme/spacingScale';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 import { useTheme } from '../../../theme/useTheme';
 import { PagerControls } from './PagerControls';
@@ -23,7 +23,7 @@ const MOMENTUM_SECONDS = 0.25;
 export function Pager({ children }: PropsWithChildren) {
   const { animationDuration, direction } = useTheme();
   const isShortWindow = useIsShortWindow();
-  const isPageTall = useIsLargeText() || isShortWindow;
+  const isPageTall = useIsNarrowLayout() || isShortWindow;
   const pages = Children.toArray(children);
   const lastIndex = pages.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(0);
