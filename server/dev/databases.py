@@ -14,20 +14,31 @@ def create_database_if_missing(database_url: str) -> None:
     name = _get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
         if name not in connection.scalars(text("SELECT datname FROM pg_database")):
-            quoted_name = connection.dialect.identifier_preparer.quote(name)
+            quoted_name = _quote_database_name(connection, database_url)
             connection.exec_driver_sql(
                 f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"
             )
 
 
+def disable_synchronous_commit(database_url: str) -> None:
+    """For a temporary database, whose commits need not wait for the disk."""
+    with _connect_to_server(database_url) as connection:
+        quoted_name = _quote_database_name(connection, database_url)
+        connection.exec_driver_sql(f"ALTER DATABASE {quoted_name} SET synchronous_commit = off")
+
+
 def drop_database(database_url: str) -> None:
     with _connect_to_server(database_url) as connection:
-        quoted_name = connection.dialect.identifier_preparer.quote(_get_database_name(database_url))
+        quoted_name = _quote_database_name(connection, database_url)
         connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
 
 
 def replace_database_name(database_url: str, name: str) -> str:
     return parse_database_url(database_url).set(database=name).render_as_string(hide_password=False)
+
+
+def _quote_database_name(connection: Connection, database_url: str) -> str:
+    return connection.dialect.identifier_preparer.quote(_get_database_name(database_url))
 
 
 def _get_database_name(database_url: str) -> str:

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import httpx2
 import pytest
+from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
@@ -13,7 +14,12 @@ from damla.cities.models import City
 from damla.cli import migrate_database
 from damla.core.database import Base, create_session_factory, open_database_engine
 from damla.core.settings import DatabaseSettings, Settings
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.databases import (
+    create_database_if_missing,
+    disable_synchronous_commit,
+    drop_database,
+    replace_database_name,
+)
 from dev.fakes import create_fake_gateways
 from dev.settings import DEV_SECRET_KEY
 from dev.stack.processes import RedisServer
@@ -25,6 +31,11 @@ from tests.concurrency import serve_app
 gc.set_threshold(50_000)
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_collection_finish():
+    """Exclude the imported modules from every later garbage collection."""
+    gc.freeze()
 
 
 @pytest.hookimpl(wrapper=True)
@@ -47,6 +58,7 @@ def create_temporary_database():
     """Yield the URL of a new database on the server of DATABASE_URL."""
     url = replace_database_name(DatabaseSettings().database_url, f"damla_test_{uuid4().hex}")
     create_database_if_missing(url)
+    disable_synchronous_commit(url)
     yield url
     drop_database(url)
 
@@ -86,15 +98,18 @@ def engine(migrated_engine, cleanup_sql):
         connection.exec_driver_sql(cleanup_sql)
 
 
-@pytest.fixture
-def settings(database_url, tmp_path):
+@pytest.fixture(scope="session")
+def shared_settings():
     return Settings(
-        database_url=database_url,
         public_url="https://damla.example",
         panel_url="https://panel.damla.example",
         secret_key=DEV_SECRET_KEY,
-        storage_directory=tmp_path,
     )
+
+
+@pytest.fixture
+def settings(shared_settings, database_url):
+    return shared_settings.model_copy(update={"database_url": database_url})
 
 
 @pytest.fixture
@@ -110,9 +125,7 @@ def clock():
 
 @pytest.fixture
 def gateways(settings, clock, engine):
-    gateways = create_fake_gateways(settings, get_now=clock.get_now)
-    yield gateways
-    gateways.jobs.close()
+    return create_fake_gateways(settings, get_now=clock.get_now, job_engine=engine)
 
 
 @pytest.fixture
@@ -141,10 +154,16 @@ def shared_app_async_engine(database_url):
 
 
 @pytest.fixture
-def app(shared_app, shared_app_engine, shared_app_async_engine, settings, gateways, clock):
+def app_gateways(gateways):
+    """A module overrides this fixture to give the app a real gateway."""
+    return gateways
+
+
+@pytest.fixture
+def app(shared_app, shared_app_engine, shared_app_async_engine, settings, app_gateways, clock):
     # The copies have their own event listeners, so those of one test do not reach the next.
     engines = shared_app_engine.execution_options(), shared_app_async_engine.execution_options()
-    attach_resources(shared_app, settings, gateways, *engines)
+    attach_resources(shared_app, settings, app_gateways, *engines)
     # A dependency override would make FastAPI inspect every dependency again on each request.
     shared_app.state.get_now = clock.get_now
     return shared_app
@@ -158,11 +177,19 @@ def isolated_app(settings, gateways, clock):
     return app
 
 
+@pytest.fixture(scope="session")
+def event_loop_portal():
+    """Without it, a TestClient starts an event loop and its threads for each request."""
+    with start_blocking_portal(backend_options={"use_uvloop": True}) as portal:
+        yield portal
+
+
 @pytest.fixture
-def client(app, session, settings):
+def client(app, session, settings, event_loop_portal):
     """Commits `session` before each request, and expires its objects after each response."""
     # Entering the client would run the lifespan, which closes the shared connections.
     with closing(TestClient(app, base_url=settings.public_url)) as client:
+        client.portal = event_loop_portal
         client.event_hooks = {
             "request": [lambda _request: session.commit()],
             "response": [lambda _response: session.expire_all()],
@@ -174,8 +201,10 @@ def client(app, session, settings):
 def live_server(app):
     """A thread-safe HTTP client of the app in a real uvicorn. It sees only committed rows."""
     limits = httpx2.Limits(max_connections=None, max_keepalive_connections=None)
+    # The server has no TLS, and loading the trusted certificates outlasts most tests.
+    transport = httpx2.HTTPTransport(verify=False, limits=limits)
     with (
         serve_app(app) as base_url,
-        httpx2.Client(base_url=base_url, limits=limits, timeout=300, trust_env=False) as client,
+        httpx2.Client(base_url=base_url, transport=transport, timeout=300) as client,
     ):
         yield client

@@ -4,6 +4,9 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from sqlalchemy import Engine
+
+from damla.core.database import create_database_engine
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.gateways.storage import StorageGateway
@@ -35,12 +38,15 @@ def create_fake_gateways(
     get_now: Callable[[], datetime] = lambda: datetime.now(UTC),
     print_mail: bool = False,
     storage: StorageGateway | None = None,
+    job_engine: Engine | None = None,
 ) -> FakeGateways:
     """Pass a `storage` on disk when the database outlives the process, since rows hold its keys."""
+    # A request holds its connection while it enqueues, so sharing the app's pool would deadlock.
+    job_engine = job_engine or create_database_engine(settings)
     gateways: FakeGateways = FakeGateways(
         mail=FakeMailGateway(print_messages=print_mail),
         push=FakePushGateway(),
-        jobs=FakeJobGateway(settings, get_gateways=lambda: gateways, get_now=get_now),
+        jobs=FakeJobGateway(settings, job_engine, lambda: gateways, get_now),
         cache=FakeCacheGateway(get_now),
         counters=FakeCounterGateway(get_now),
         storage=storage or FakeStorageGateway(),

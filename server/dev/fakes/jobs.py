@@ -9,8 +9,9 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from pydantic import JsonValue
+from sqlalchemy import Engine
 
-from damla.core.database import create_database_engine, create_session_factory
+from damla.core.database import create_session_factory
 from damla.core.jobs import JobContext, load_jobs, run_job
 from damla.core.settings import Settings
 from damla.gateways import Gateways
@@ -41,6 +42,7 @@ class FakeJobGateway(FakeService):
     def __init__(
         self,
         settings: Settings,
+        engine: Engine,
         get_gateways: Callable[[], Gateways],
         get_now: Callable[[], datetime],
     ) -> None:
@@ -48,8 +50,7 @@ class FakeJobGateway(FakeService):
         self._settings = settings
         self._get_gateways = get_gateways
         self._get_now = get_now
-        # A request holds its connection while it enqueues, so sharing its pool would deadlock.
-        self._engine = create_database_engine(settings)
+        self._engine = engine
         self._inline_queue = ThreadLocalQueue()
         self._executor: ThreadPoolExecutor | None = None
         # A thread of their own keeps a backlog of PDFs from delaying sign-in mail and alerts.

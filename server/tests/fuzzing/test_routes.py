@@ -29,8 +29,7 @@ def valid_requests(app, client, session, gateways, monkeypatch):
     for engine in list_engines(app):
         event.listen(engine, "commit", lambda connection: connection.connection.rollback())
     monkeypatch.setattr(gateways.jobs, "enqueue", lambda *_arguments, **_options: None)
-    with client:
-        yield requests
+    return requests
 
 
 def find_server_errors(client, valid_request):

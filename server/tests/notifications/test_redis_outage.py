@@ -5,7 +5,6 @@ from redis import Redis
 from sqlalchemy import delete
 
 from damla.accounts.models import UserSession
-from damla.app import create_app
 from damla.gateways.redis_push import RedisPushGateway
 from dev.stack.processes import wait_until
 from tests.accounts.factories import create_session_token, create_user
@@ -17,8 +16,8 @@ from tests.notifications.sockets import (
 
 
 @pytest.fixture
-def app(settings, gateways, redis_server):
-    return create_app(settings, replace(gateways, push=RedisPushGateway(redis_server.url)))
+def app_gateways(gateways, redis_server):
+    return replace(gateways, push=RedisPushGateway(redis_server.url))
 
 
 @pytest.fixture

@@ -3,7 +3,6 @@ from dataclasses import replace
 import pytest
 from redis import Redis
 
-from damla.app import create_app
 from damla.blood.alerts.jobs import retry_unsent_blood_alerts
 from damla.blood.models import BloodRequest, BloodRequestStatus
 from damla.gateways.celery_jobs import CeleryJobGateway
@@ -13,20 +12,17 @@ from tests.blood.alerts.factories import create_donor, list_inbox_item_ids, publ
 
 
 @pytest.fixture
-def app(settings, gateways, redis_server):
+def app_gateways(gateways, redis_server):
     url = redis_server.url
-    return create_app(
-        settings, replace(gateways, push=RedisPushGateway(url), jobs=CeleryJobGateway(url))
-    )
+    return replace(gateways, push=RedisPushGateway(url), jobs=CeleryJobGateway(url))
 
 
 @pytest.fixture
-def worker(settings, gateways, clock, redis_server):
+def worker(settings, engine, gateways, clock, redis_server):
     """Runs jobs in this process, and pushes through the real Redis."""
-    jobs = FakeJobGateway(settings, lambda: worker_gateways, clock.get_now)
+    jobs = FakeJobGateway(settings, engine, lambda: worker_gateways, clock.get_now)
     worker_gateways = replace(gateways, push=RedisPushGateway(redis_server.url), jobs=jobs)
-    yield jobs
-    jobs.close()
+    return jobs
 
 
 @pytest.fixture
