@@ -26,13 +26,12 @@
     <span class="tag tone-neutral">{{ t("blood:page.noDonors") }}</span>
     {% endif %}
   </p>
-  {% set address %}<bdi>{{ blood_request.address }}</bdi> · <bdi>{{ city.get_name(language) }}</bdi>{% endset %}
+  {% set address %}<bdi>{{ blood_request.address }}</bdi>&nbsp;· <bdi>{{ city.get_name(language) }}</bdi>{% endset %}
   {{ info_row("map-pin", blood_request.hospital_name, address) }}
   {{ info_row("calendar", deadline_time, deadline_date) }}
   {{ app_button(app_url, t("blood:page.help")) }}
   <small>{{ t("blood:page.phonePrivacy") }}</small>
 </article>
-{% include "website/store_links.html" %}
 <section class="card card-body">
   <h2>{{ t("blood:page.whoCanGive") }}</h2>
   <p class="tags">
@@ -42,4 +41,5 @@
   </p>
   <small>{{ t("blood:page.finalCheck") }}</small>
 </section>
+{% include "website/store_links.html" %}
 {% endblock %}

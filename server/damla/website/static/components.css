@@ -110,6 +110,7 @@
 }
 
 .button.secondary {
+  padding-inline: 12px;
   background: var(--brand-tint);
   color: var(--brand-text);
 }

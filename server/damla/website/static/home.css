@@ -153,8 +153,18 @@ h3 {
   border-top: 1px solid var(--border);
 }
 
+@media (width >= 900px) {
+  .hero {
+    grid-template-columns: 3fr 2fr;
+  }
+}
+
 @media (width < 600px) {
   .home-header nav {
     display: none;
+  }
+
+  .actions .button {
+    width: 100%;
   }
 }

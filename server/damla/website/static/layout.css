@@ -95,7 +95,7 @@ main {
   gap: 12px;
   width: min(100%, 600px);
   margin: -64px auto 0;
-  padding-inline: 20px;
+  padding-inline: clamp(12px, 11vw - 23px, 20px);
 }
 
 .site-footer {
