@@ -118,3 +118,32 @@ test('without a camera, a ticket code asks staff, who confirm it live', async ({
   await expect(phone.getText('Your certificate is ready')).toBeVisible();
   expect(await getAward(attendee)).toEqual(ONE_AWARD);
 });
+
+test('a tag that staff write checks an attendee in, who returns to the event', async ({
+  phone,
+  secondPhone: staffPhone,
+  t,
+}) => {
+  const { attendee, event, staff } = await createCheckinEvent();
+  await openEventAs(staffPhone, staff, event.id);
+  await staffPhone.getControl(t('events:staff.title')).click();
+  await staffPhone.getControl('NFC tags').click();
+  await staffPhone.getControl('Write a new tag').click();
+  await staffPhone.getText('Ready for the tag').waitFor();
+  await staffPhone.page.evaluate(() => window.preview.fakes.nfc.tapTag());
+  await staffPhone.getText('The tag is ready').waitFor();
+  const { tagText } = await staffPhone.getFakeState('nfc');
+
+  await openEventAs(phone, attendee, event.id);
+  await phone.getControl(/^Check in$/).click();
+  await phone.getControl('Use NFC').click();
+  await phone.getText('Ready for the tag').waitFor();
+  await phone.page.evaluate(
+    text => window.preview.fakes.nfc.tapTag(text),
+    tagText,
+  );
+  await phone.getControl('Back to event').click();
+
+  await expect(phone.getText('Thanks for coming')).toBeVisible();
+  expect(await getAward(attendee)).toEqual(ONE_AWARD);
+});

@@ -96,3 +96,34 @@ test('the calendar entry follows a change of place and a cancellation', async ({
   await updateEvent({ ...request, body: { status: 'cancelled' } });
   await expect.poll(getEntries).toEqual([]);
 });
+
+test('the countdown and the widget follow a moved start and a cancellation', async ({
+  phone,
+}) => {
+  const owner = await createVerifiedOrganisation();
+  const event = await publishEvent(owner, {
+    startAt: addHoursToNow(3),
+    endAt: addHoursToNow(6),
+  });
+  const request = { client: owner.client, path: { event_id: event.id } };
+  const startAt = addHoursToNow(4);
+  async function getDisplayedStartTimes() {
+    const { countdowns } = await phone.getFakeState('countdown');
+    const { snapshot } = await phone.getFakeState('widgets');
+    return [countdowns[0]?.startAt, snapshot?.eventCards[0].countdownTo];
+  }
+  await phone.launchAs(await createVolunteer());
+  await phone.openItem('event', event.id);
+  await phone.getControl(/^Register$/).click();
+  await phone.getControl('QR code', 'img').waitFor();
+  await phone.getControl('Start countdown').click();
+  await phone.getText('Countdown started').waitFor();
+
+  await updateEvent({ ...request, body: { startAt } });
+  await expect
+    .poll(getDisplayedStartTimes)
+    .toEqual([Date.parse(startAt), Date.parse(startAt)]);
+
+  await updateEvent({ ...request, body: { status: 'cancelled' } });
+  await expect.poll(getDisplayedStartTimes).toEqual([undefined, undefined]);
+});

@@ -5,9 +5,13 @@ import {
   updateEvent,
 } from '../generated';
 import { createSession, createVolunteer } from '../support/api';
-import { publishEvent } from '../support/events';
+import { createCheckinEvent, openEventAs } from '../support/checkin';
+import { publishEvent, registerAttendee } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createVerifiedOrganisation } from '../support/organisations';
+import {
+  addHoursToNow,
+  createVerifiedOrganisation,
+} from '../support/organisations';
 import type { Phone } from '../support/phone';
 
 const SAMPLE_VOLUNTEER = 'deniz@example.org';
@@ -71,8 +75,22 @@ test('no events and no tickets', async ({ phone, t, saveScreenshot }) => {
   await expect(phone.getText(t('events:nearby.emptyMessage'))).toBeInViewport();
   await saveScreenshot('events-empty');
 
+  await phone.setFakeState('location', { permissionStatus: 'denied' });
+  await phone.getControl(t('events:location.use')).click();
+  await saveScreenshot('events-location-denied');
+  await phone.getControl(t('components:openSettings')).click();
+
+  await phone.setFakeState('network', { isConnected: false });
+  await phone.getControl(t('events:nearby.widen', { km: 100 })).click();
+  await saveScreenshot('events-offline-empty');
+  await phone.setFakeState('network', { isConnected: true });
+
   await phone.getControl(t('events:tickets.title')).click();
   await saveScreenshot('tickets-empty');
+  for (const segment of ['past', 'saved']) {
+    await phone.getControl(t(`events:tickets.${segment}.label`), 'tab').click();
+    await saveScreenshot(`tickets-empty-${segment}`);
+  }
 
   await openSampleEvent(phone, TITLES_BY_STATE.attended);
   await saveScreenshot('event-ended');
@@ -151,4 +169,45 @@ test('staff, closed event and linked listing', async ({
   await phone.openItem('listing', listings.items[0].id);
   await phone.getControl(/Neighbourhood health day/).scrollIntoViewIfNeeded();
   await saveScreenshot('listing-linked-event');
+});
+
+test('missed event', async ({ phone, t, saveScreenshot }) => {
+  const { attendee, event } = await createCheckinEvent({
+    title: 'Repair café',
+  });
+  await phone.page.clock.setSystemTime(addHoursToNow(24));
+  await openEventAs(phone, attendee, event.id);
+  await phone.getText(t('checkin:request.missedTitle')).waitFor();
+  await saveScreenshot('event-missed');
+
+  await phone.getControl(t('checkin:request.action')).click();
+  await phone.getText(t('checkin:waiting.requested.message')).waitFor();
+  await saveScreenshot('event-missed-requested');
+});
+
+test('three-day event in another time zone, with long texts', async ({
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const event = await publishEvent(await createVerifiedOrganisation(), {
+    title:
+      'International neighbourhood festival of repair, reuse and shared cooking',
+    city: 'berlin-de',
+    address: 'Nachbarschaftszentrum, Karl-Marx-Straße 131, second courtyard',
+    startAt: addHoursToNow(48),
+    endAt: addHoursToNow(100),
+    hours: 18,
+  });
+  const volunteer = await createVolunteer({
+    displayName: 'Ayşe Nur Büyükçekmeceli Karaosmanoğlu',
+  });
+  await openEventAs(phone, volunteer, event.id);
+  await phone.getControl(t('wallet:addTicket')).click();
+  await saveScreenshot('event-needs-ticket');
+
+  await registerAttendee(volunteer, event.id);
+  await phone.launch(`/share/event/${event.id}`);
+  await phone.getControl(t('events:ticket.qrLabel'), 'img').waitFor();
+  await saveScreenshot('event-long-texts');
 });

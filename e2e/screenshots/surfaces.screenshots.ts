@@ -17,6 +17,8 @@ test('countdown and system surfaces', async ({
   const volunteer = await createSession('deniz@example.org');
   const event = await publishEvent(await createVerifiedOrganisation(), {
     title: 'Repair café',
+    city: 'izmir-tr',
+    address: 'Alsancak Community Hall',
     startAt: addHoursToNow(1.5),
     endAt: addHoursToNow(4),
   });

@@ -16,7 +16,10 @@ export async function createCheckinEvent(fields: Partial<EventCreate> = {}) {
   // Another city keeps these events out of the sample volunteer's search.
   const event = await publishEvent(staff, { city: 'edirne-tr', ...fields });
   const attendee = await createVolunteer();
-  const { ticketCode } = await registerAttendee(attendee, event.id);
+  const { id: registrationId, ticketCode } = await registerAttendee(
+    attendee,
+    event.id,
+  );
 
   async function createPayload(body: CheckinTokenCreate = {}): Promise<string> {
     const { data } = await createCheckinToken({
@@ -27,7 +30,7 @@ export async function createCheckinEvent(fields: Partial<EventCreate> = {}) {
     return data.payload;
   }
 
-  return { staff, event, attendee, ticketCode, createPayload };
+  return { staff, event, attendee, registrationId, ticketCode, createPayload };
 }
 
 export async function openEventAs(

@@ -10,7 +10,11 @@ import {
 } from '../permissions';
 import { type FetchSampleCodes, SampleCodeButtons } from './SampleCodeButtons';
 
-interface FakeScanner extends Fake<ScannerService, PermissionState> {
+interface ScannerState extends PermissionState {
+  isCameraFailing: boolean;
+}
+
+interface FakeScanner extends Fake<ScannerService, ScannerState> {
   /** Deliver `value` to the active camera view, if there is one. */
   scanCode(value: string): void;
 }
@@ -19,10 +23,24 @@ interface FakeScanner extends Fake<ScannerService, PermissionState> {
 export function createFakeScanner(
   fetchSampleCodes?: FetchSampleCodes,
 ): FakeScanner {
-  const store = createStore(() => INITIAL_PERMISSION_STATE);
+  const store = createStore<ScannerState>(() => ({
+    ...INITIAL_PERMISSION_STATE,
+    isCameraFailing: false,
+  }));
   const listeners = new Set<CameraViewProps['onScan']>();
 
-  function CameraView({ isActive, isTorchOn, onScan }: CameraViewProps) {
+  function CameraView({
+    isActive,
+    isTorchOn,
+    onScan,
+    onError,
+  }: CameraViewProps) {
+    useEffect(() => {
+      if (store.getState().isCameraFailing) {
+        onError(new Error('Simulated failure for isCameraFailing=true.'));
+      }
+    }, [onError]);
+
     useEffect(() => {
       if (isActive) {
         listeners.add(onScan);

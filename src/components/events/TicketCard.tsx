@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../auth/useCurrentUser';
 import { cornerRadii } from '../../theme/cornerRadii';
 import { spacingScale } from '../../theme/spacingScale';
 import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { useTheme } from '../../theme/useTheme';
 import { QrCode } from '../QrCode';
 import { ThemedText } from '../ThemedText';
@@ -86,8 +87,17 @@ interface TicketFieldProps {
 }
 
 function TicketField({ label, value, isTrailing }: TicketFieldProps) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
-    <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
+    <View
+      accessible
+      style={[
+        styles.field,
+        !isNarrow && styles.sharedLineField,
+        isTrailing && styles.trailingField,
+      ]}
+    >
       <ThemedText variant="caption" color="onFill">
         {label}
       </ThemedText>
@@ -107,6 +117,7 @@ const styles = StyleSheet.create({
   header: { gap: spacingScale.sm, paddingHorizontal: spacingScale.gutter },
   headerRow: { flexDirection: 'row', flexWrap: 'wrap' },
   field: { maxWidth: '100%', gap: spacingScale.xxs },
+  sharedLineField: { maxWidth: '56%' },
   trailingField: { flexGrow: 1, alignItems: 'flex-end' },
   stub: {
     alignItems: 'center',

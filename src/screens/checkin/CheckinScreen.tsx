@@ -2,7 +2,6 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
 import { useCheckinRequest } from '../../components/checkin/useCheckinRequest';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -69,24 +68,20 @@ export function CheckinScreen({ route }: ScreenProps<'Checkin'>) {
         isPaused={isCodeSheetOpen || nfc.isOpen}
         onScan={payload => submitPayload(payload, 'qr')}
         footer={
-          <ButtonRow>
-            {nfc.isSupported && (
-              <ActionButton
-                label={t('scanner.useNfc')}
-                icon={Nfc}
-                variant="tinted"
-                size="small"
-                onPress={readTag}
-              />
-            )}
-            <ActionButton
-              label={t('ticketCode.open')}
-              icon={Keyboard}
-              variant="tinted"
-              size="small"
-              onPress={() => setIsCodeSheetOpen(true)}
-            />
-          </ButtonRow>
+          <ButtonRow
+            buttons={[
+              nfc.isSupported && {
+                label: t('scanner.useNfc'),
+                icon: Nfc,
+                onPress: readTag,
+              },
+              {
+                label: t('ticketCode.open'),
+                icon: Keyboard,
+                onPress: () => setIsCodeSheetOpen(true),
+              },
+            ]}
+          />
         }
       />
       <NfcSheet {...nfc} />

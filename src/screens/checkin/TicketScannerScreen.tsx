@@ -4,7 +4,6 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckinAttendee } from '../../api/generated';
-import { ActionButton } from '../../components/ActionButton';
 import type { ScreenProps } from '../../routes';
 import { AttendeeListFallback } from './components/AttendeeListFallback';
 import { ButtonRow } from './components/ButtonRow';
@@ -60,27 +59,24 @@ export function TicketScannerScreen({
               attendees={attendees}
               pendingScanCount={pendingScanCount}
             />
-            <ButtonRow>
-              <ActionButton
-                label={t('scanner.search')}
-                icon={Search}
-                variant="tinted"
-                size="small"
-                onPress={() =>
-                  navigation.navigate('AttendeeList', {
-                    eventId,
-                    isSearching: true,
-                  })
-                }
-              />
-              <ActionButton
-                label={t('checkin:ticketCode.open')}
-                icon={Keyboard}
-                variant="tinted"
-                size="small"
-                onPress={() => setIsCodeSheetOpen(true)}
-              />
-            </ButtonRow>
+            <ButtonRow
+              buttons={[
+                {
+                  label: t('scanner.search'),
+                  icon: Search,
+                  onPress: () =>
+                    navigation.navigate('AttendeeList', {
+                      eventId,
+                      isSearching: true,
+                    }),
+                },
+                {
+                  label: t('checkin:ticketCode.open'),
+                  icon: Keyboard,
+                  onPress: () => setIsCodeSheetOpen(true),
+                },
+              ]}
+            />
           </>
         }
       />

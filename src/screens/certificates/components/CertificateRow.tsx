@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import type { CertificateResponse } from '../../../api/generated';
-import { ChipRow } from '../../../components/ChipRow';
 import { ContentCard } from '../../../components/ContentCard';
-import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacingScale } from '../../../theme/spacingScale';
@@ -37,16 +34,10 @@ export function CertificateRow({
       <View style={styles.texts}>
         <ThemedText variant="subheading">{certificate.title}</ThemedText>
         <ThemedText color="secondary">{certificate.issuerName}</ThemedText>
-        <ThemedText variant="caption" color="caption">
-          {formatCertificateDates(certificate, formatters)}
+        <ThemedText variant="caption" color="caption" style={styles.caption}>
+          {`${formatCertificateDates(certificate, formatters)} · ${formatters.formatHours(certificate.hours)}`}
         </ThemedText>
-        <ChipRow style={styles.tags}>
-          <CertificateStatusTag isRevoked={certificate.revoked} />
-          <StatusTag
-            icon={Clock}
-            label={formatters.formatHours(certificate.hours)}
-          />
-        </ChipRow>
+        <CertificateStatusTag isRevoked={certificate.revoked} />
       </View>
     </ContentCard>
   );
@@ -55,5 +46,5 @@ export function CertificateRow({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacingScale.md },
   texts: { flex: 1, gap: spacingScale.xxs },
-  tags: { marginTop: spacingScale.xs },
+  caption: { marginBottom: spacingScale.xs },
 });

@@ -16,9 +16,12 @@ export function AwardCard({ points }: { points: number }) {
   const statistics = [
     {
       value: formatLeftToRight(`+${formatNumber(points)}`),
-      label: t('result.points'),
+      label: t('result.points', { count: points }),
     },
-    { value: formatNumber(streakDays), label: t('result.streak') },
+    {
+      value: formatNumber(streakDays),
+      label: t('result.streak', { count: streakDays }),
+    },
   ];
   if (standing) {
     statistics.push({

@@ -1,14 +1,33 @@
-import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  type ActionButtonProps,
+} from '../../../components/ActionButton';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
-/** Buttons that share a line, and wrap when their labels do not fit. */
-export function ButtonRow({ children }: PropsWithChildren) {
+/** Small buttons that share a line, without icons in a narrow layout, and wrap when their labels do not fit. */
+export function ButtonRow({
+  buttons,
+}: {
+  buttons: (ActionButtonProps | false | undefined)[];
+}) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        button => button && <View style={styles.cell}>{button}</View>,
+      {buttons.map(
+        button =>
+          button && (
+            <ActionButton
+              key={button.label}
+              {...button}
+              icon={isNarrow ? undefined : button.icon}
+              variant="tinted"
+              size="small"
+              style={styles.button}
+            />
+          ),
       )}
     </View>
   );
@@ -16,5 +35,5 @@ export function ButtonRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { CheckinAttendee } from '../../../api/generated';
 import { declineCheckinRequestMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ActionButton } from '../../../components/ActionButton';
@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { showToast } from '../../../components/showToast';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { spacingScale } from '../../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { useManualCheckin } from '../hooks/useManualCheckin';
 
 interface CheckinRequestRowProps {
@@ -23,6 +23,7 @@ export function CheckinRequestRow({
 }: CheckinRequestRowProps) {
   const { t } = useTranslation('staff');
   const { formatElapsedTime } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const checkInAttendee = useManualCheckin(eventId);
   const { id, displayName: name, checkinRequestedAt } = attendee;
   const decline = useMutation({
@@ -36,39 +37,46 @@ export function CheckinRequestRow({
       }),
   });
 
+  const confirmName = t('requests.confirmName', { name });
+  const confirmRequest = () => checkInAttendee(attendee);
+
   return (
     <ListRow
       title={name}
       subtitle={
         checkinRequestedAt ? formatElapsedTime(checkinRequestedAt) : undefined
       }
-      action={
-        <ActionButton
-          label={t('requests.confirm')}
-          aria-label={t('requests.confirmName', { name })}
-          variant="tinted"
-          size="small"
-          onPress={() => checkInAttendee(attendee)}
-          style={styles.button}
-        />
-      }
       trailing={
-        <IconButton
-          icon={X}
-          label={t('requests.declineName', { name })}
-          color="caption"
-          disabled={decline.isPending}
-          onPress={() =>
-            decline.mutate({
-              path: { event_id: eventId, registration_id: id },
-            })
-          }
-        />
+        <>
+          {isNarrow ? (
+            <IconButton
+              icon={Check}
+              label={confirmName}
+              variant="tinted"
+              onPress={confirmRequest}
+            />
+          ) : (
+            <ActionButton
+              label={t('requests.confirm')}
+              aria-label={confirmName}
+              variant="tinted"
+              size="small"
+              onPress={confirmRequest}
+            />
+          )}
+          <IconButton
+            icon={X}
+            label={t('requests.declineName', { name })}
+            color="caption"
+            disabled={decline.isPending}
+            onPress={() =>
+              decline.mutate({
+                path: { event_id: eventId, registration_id: id },
+              })
+            }
+          />
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginVertical: spacingScale.xs },
-});

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { StaticTokenResponse } from '../../../api/generated';
 import { revokeStaticTokenMutation } from '../../../api/generated/@tanstack/react-query.gen';
-import { ActionButton } from '../../../components/ActionButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ContentCard } from '../../../components/ContentCard';
 import { InfoRow } from '../../../components/InfoRow';
@@ -44,23 +43,15 @@ export function StaticTokenCard({
           time: formatDateTime(token.expiresAt),
         })}
       />
-      <ButtonRow>
-        {onWrite && (
-          <ActionButton
-            label={t('tags.writeCopy')}
-            variant="tinted"
-            size="small"
-            onPress={() => onWrite(token.payload)}
-          />
-        )}
-        <ActionButton
-          label={t('tags.revoke')}
-          variant="tinted"
-          tone="danger"
-          size="small"
-          onPress={openDialog}
-        />
-      </ButtonRow>
+      <ButtonRow
+        buttons={[
+          onWrite && {
+            label: t('tags.writeCopy'),
+            onPress: () => onWrite(token.payload),
+          },
+          { label: t('tags.revoke'), tone: 'danger', onPress: openDialog },
+        ]}
+      />
       <ConfirmDialog
         {...dialogProps}
         icon={Ban}

@@ -12,6 +12,7 @@ import { useOpenItem } from '../../../itemRoutes';
 import { cornerRadii } from '../../../theme/cornerRadii';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { EventStateTag } from './EventStateTag';
 
 interface EventCardProps {
@@ -28,12 +29,21 @@ export function EventCard({
   const { t } = useTranslation('events');
   const styles = useStyles();
   const openItem = useOpenItem();
+  const isNarrow = useIsNarrowLayout();
   const { formatCalendarDate, formatTimeOfDay } = useFormatters();
   const { startAt, timeZone } = event;
   const state = getEventState(event, Date.now());
   const startTime = `${formatCalendarDate(startAt, timeZone, 'weekday')} ${formatTimeOfDay(startAt, timeZone)}`;
   const distance =
     distanceKm === null ? [] : [t('distance', { km: distanceKm })];
+  const tags = (
+    <ChipRow style={isNarrow && styles.fullWidth}>
+      <EventStateTag state={state} freeSeatCount={event.freeSeatCount} />
+      {state !== 'cancelled' && state !== 'ended' && (
+        <PointsTag points={event.points} />
+      )}
+    </ChipRow>
+  );
 
   return (
     <ContentCard
@@ -55,13 +65,9 @@ export function EventCard({
         <ThemedText variant="caption" color="caption">
           {[startTime, isolateText(event.address), ...distance].join(' · ')}
         </ThemedText>
-        <ChipRow>
-          <EventStateTag state={state} freeSeatCount={event.freeSeatCount} />
-          {state !== 'cancelled' && state !== 'ended' && (
-            <PointsTag points={event.points} />
-          )}
-        </ChipRow>
+        {!isNarrow && tags}
       </View>
+      {isNarrow && tags}
     </ContentCard>
   );
 }
@@ -69,8 +75,10 @@ export function EventCard({
 const useStyles = createThemedStyles(({ tones }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: spacingScale.md,
+    columnGap: spacingScale.md,
+    rowGap: spacingScale.sm,
     padding: spacingScale.md,
   },
   selectedCard: { borderWidth: 2, borderColor: tones.brand.accent },
@@ -84,4 +92,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
     backgroundColor: tones.brand.tint,
   },
   texts: { flex: 1, gap: spacingScale.xs },
+  fullWidth: { width: '100%' },
 }));
