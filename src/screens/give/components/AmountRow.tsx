@@ -31,7 +31,6 @@ export function AmountRow({ label, value, isEmphasised }: AmountRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-
     justifyContent: 'space-between',
     columnGap: spacingScale.md,
   },
