@@ -86,6 +86,8 @@ def _build_engine_options(
     return {
         "url": parse_database_url(settings.database_url),
         "pool_size": settings.get_engine_pool_size(),
+        # The most recently used connection has the warmest caches in PostgreSQL.
+        "pool_use_lifo": True,
         # Parameters hold personal data, which must not reach a log through an exception.
         "hide_parameters": True,
         "connect_args": {

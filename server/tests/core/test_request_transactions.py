@@ -146,6 +146,14 @@ def test_slow_callback_blocks_no_other_request(app, live_server, service, path):
     assert not barrier.broken
 
 
+def test_fake_gateway_refuses_call_on_event_loop(app, gateways, service):
+    """This makes the tests of any route fail if it calls a gateway there before its commit."""
+    service.side_effect = lambda _session: gateways.jobs.enqueue("job", [])
+
+    with TestClient(app) as client, pytest.raises(RuntimeError, match="on the event loop"):
+        client.get("/event-loop")
+
+
 def test_event_loop_route_answers_while_threads_hold_all_their_connections(
     live_server, session, settings, service
 ):
