@@ -21,12 +21,15 @@ from damla.blood.schemas import BloodRequestCreate, BloodRequestUpdate
 from damla.cities.service import get_city
 from damla.core.errors import FieldReason, InvalidFieldError, require_field
 from damla.core.idempotency import find_previously_created
+from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.core.transactions import acquire_transaction_lock
 from damla.notifications.types import NotificationType
 
 MAX_OPEN_REQUESTS = 3
 MAX_DAILY_REQUESTS = 5
 DAILY_LIMIT_WINDOW = timedelta(hours=24)
+# Each edit notifies the responders with a sound.
+EDIT_LIMIT = RateLimit("edits per blood request", max_count=20, window=DAILY_LIMIT_WINDOW)
 
 NOTIFICATION_TYPES_BY_STATUS = {
     BloodRequestStatus.FULFILLED: NotificationType.BLOOD_REQUEST_FULFILLED,
@@ -78,6 +81,7 @@ def update_blood_request(
     if body.status:
         close_blood_request(session, request, body.status, now)
     elif changes:
+        enforce_rate_limit(session, EDIT_LIMIT, str(request.id), now)
         notify_participants(session, request, NotificationType.BLOOD_REQUEST_CHANGED, now)
         if "city" in changes:
             publish_relocation_alert(session, request, previous_city_id, now)

@@ -1,9 +1,6 @@
 """Calendar months, each represented by its first day."""
 
 from datetime import date
-from typing import Any
-
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func
 
 MONTHS_PER_YEAR = 12
 
@@ -17,7 +14,3 @@ def add_months(day: date, month_count: int) -> date:
 def list_recent_months(today: date, month_count: int) -> list[date]:
     """Oldest first, ending with the month of `today`."""
     return [add_months(today, offset) for offset in range(1 - month_count, 1)]
-
-
-def truncate_to_month(instant: SQLColumnExpression[Any], time_zone: str) -> ColumnElement[date]:
-    return cast(func.date_trunc("month", func.timezone(time_zone, instant)), Date)

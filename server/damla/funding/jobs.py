@@ -80,7 +80,9 @@ def _select_due_reminders(now: datetime) -> AnySelect:
         .join(Organisation, Organisation.id == TrackedGrant.organisation_id)
         .join(City, City.id == Organisation.city_id)
         .join(Membership, Membership.organisation_id == Organisation.id)
+        .join(User, User.id == Membership.user_id)
         .where(
+            User.suspended_at.is_(None),
             TrackedGrant.status.in_(REMINDED_STATUSES),
             ~Grant.is_withdrawn,
             # Covers every time zone, and unlike `remaining_days` can use the index.

@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from httpx2 import URL
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from damla.accounts.models import User
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.core.transactions import acquire_transaction_lock
 from damla.giving.errors import NgoNotChosenError
@@ -13,6 +14,7 @@ from damla.giving.models import Brand, Donation, DonationStatus, Product
 from damla.giving.money import round_money
 from damla.giving.ngos import find_chosen_ngo
 from damla.impact.models import ActivityType
+from damla.impact.periods import get_local_date
 from damla.impact.service import record_activity
 
 CLICK_REUSE_PERIOD = timedelta(hours=24)
@@ -36,6 +38,7 @@ def record_click(session: Session, user_id: UUID, brand: Brand, now: datetime) -
         select(Donation).filter_by(**fields).where(Donation.created_at > now - CLICK_REUSE_PERIOD)
     )
     if recent_donation:
+        _record_repeated_click(session, session.get_one(User, user_id), recent_donation, now)
         return recent_donation
     enforce_rate_limit(session, NEW_CLICK_LIMIT, str(user_id), now)
     donation = Donation(
@@ -56,3 +59,11 @@ def build_tracked_url(brand: Brand, click_id: UUID, product: Product | None) -> 
     if product and product.sku:
         parameters["sku"] = product.sku
     return str(URL(brand.tracking_base_url).copy_merge_params(parameters))
+
+
+def _record_repeated_click(session: Session, user: User, donation: Donation, now: datetime) -> None:
+    """A click that reuses `donation` on a later calendar day still continues the streak."""
+    today = get_local_date(now, user.time_zone)
+    if today != get_local_date(donation.created_at, user.time_zone):
+        source_id = uuid5(donation.id, today.isoformat())
+        record_activity(session, user.id, ActivityType.SHOP, source_id, now)

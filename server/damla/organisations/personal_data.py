@@ -49,7 +49,8 @@ def _transfer_or_unpublish(session: Session, organisation: Organisation, now: da
     """If no owner remains, promote the earliest coordinator; without one, withdraw verification."""
     successor = session.scalar(
         select(Membership)
-        .filter_by(organisation_id=organisation.id)
+        .join(Membership.user)
+        .where(Membership.organisation_id == organisation.id, User.suspended_at.is_(None))
         .order_by(Membership.role != MemberRole.OWNER, Membership.created_at)
         .limit(1)
     )

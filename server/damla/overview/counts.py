@@ -44,6 +44,7 @@ def fetch_attention(
             build_is_party_condition(Donation, organisation),
             Donation.ngo_id != organisation.id,
             Donation.status == DonationStatus.CONFIRMED,
+            Donation.amount > 0,
             Donation.payout_id.is_(None),
             Donation.payout_due_at <= now,
         ).label("overdue_donation_count"),

@@ -2,7 +2,7 @@ import pytest
 
 from damla.blood.jobs import expire_blood_requests
 from damla.blood.models import BloodRequestStatus
-from damla.blood.service import remove_blood_request, remove_open_requests
+from damla.blood.service import EDIT_LIMIT, remove_blood_request, remove_open_requests
 from damla.notifications.types import NotificationType
 from tests.blood.factories import create_blood_request, create_blood_response
 from tests.listings.factories import get_relative_time
@@ -35,6 +35,17 @@ def test_edit_that_changes_nothing_notifies_nobody(session, patch_request, respo
 
     assert response.status_code == 200
     assert list_notified_user_ids(session, NotificationType.BLOOD_REQUEST_CHANGED) == []
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [({"units": 9}, (429, "rate_limited")), ({"status": "fulfilled"}, (200, None))],
+)
+def test_edit_limit_stops_edits_but_not_closing(patch_request, fields, expected):
+    for index in range(EDIT_LIMIT.max_count):
+        patch_request(note=str(index)).raise_for_status()
+
+    assert get_error(patch_request(**fields)) == expected
 
 
 def test_blood_type_cannot_be_edited(patch_request):

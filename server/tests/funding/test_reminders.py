@@ -44,6 +44,14 @@ def test_member_is_reminded_14_and_3_days_before_the_deadline(session, gateways,
     assert len(gateways.mail.messages) == 2
 
 
+def test_suspended_member_is_not_reminded(session, gateways, clock, ngo, run_job):
+    create_member(session, ngo.organisation).suspended_at = clock.get_now()
+
+    run_job(18)
+
+    assert len(gateways.mail.messages) == 1
+
+
 def test_missed_first_reminder_is_not_sent_together_with_the_last(session, run_job):
     run_job(18)
 

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from datetime import UTC, datetime
 
 import pytest
 
@@ -83,6 +84,16 @@ def test_concurrent_clicks_create_one_donation(live_server, donor, brand):
 
 def test_click_counts_towards_streak(donor, click_id):
     assert donor.fetch_json("/me")["streakDays"] == 1
+
+
+def test_click_reused_on_the_next_day_continues_streak(clock, donor, brand):
+    clock.set(datetime(2027, 3, 10, 17, tzinfo=UTC))
+    donor.create_click(brand)
+    clock.advance(hours=23)
+
+    donor.create_click(brand)
+
+    assert donor.fetch_json("/me")["streakDays"] == 2
 
 
 def test_donation_is_unreported_after_30_days(clock, donor, click_id):

@@ -81,6 +81,15 @@ def test_donation_is_overdue_only_for_brand_after_its_payout_term(client, sessio
     assert "overdueDonationCount" not in fetch_open_tasks(ngo)
 
 
+def test_sale_without_commission_is_never_overdue(client, session, clock, ngo):
+    brand = create_brand(client, session)
+    brand.send_report(create_donor(client, session, ngo).create_click(brand), commission="0")
+
+    clock.advance(days=366)
+
+    assert fetch_open_tasks(brand) == {}
+
+
 def test_sent_payout_awaits_confirmation_by_ngo(client, session, ngo):
     create_brand_with_sale(client, session, ngo).pay_balance()
 

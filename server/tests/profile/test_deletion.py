@@ -141,6 +141,16 @@ def test_solely_owned_organisation_passes_to_its_earliest_coordinator(client, se
     assert get_roles_by_user_id(session) == {first.id: "owner", second.id: "coordinator"}
 
 
+def test_suspended_coordinator_inherits_no_organisation(client, session, clock):
+    organisation = create_organisation(session)
+    first, second = (create_member(session, organisation, MemberRole.COORDINATOR) for _ in range(2))
+    first.suspended_at = clock.get_now()
+
+    delete_user(client, session, create_member(session, organisation))
+
+    assert get_roles_by_user_id(session) == {first.id: "coordinator", second.id: "owner"}
+
+
 def test_organisation_with_another_owner_promotes_nobody(client, session):
     organisation = create_organisation(session)
     coordinator = create_member(session, organisation, MemberRole.COORDINATOR)
