@@ -42,6 +42,8 @@ def encode_csv(rows: Iterable[CsvRow], language: Language) -> bytes:
 
 
 def _format_cell(cell: CsvCell, has_decimal_comma: bool) -> str:
+    if cell is None:
+        return ""
     if isinstance(cell, str):
         # A leading tab makes the cell text. Unlike an apostrophe, Excel does not display it.
         return f"\t{cell}" if cell.lstrip().startswith(FORMULA_PREFIXES) else cell
@@ -49,4 +51,4 @@ def _format_cell(cell: CsvCell, has_decimal_comma: bool) -> str:
         return f"{cell.date().isoformat()} {cell.time().isoformat('minutes')}"
     if isinstance(cell, Decimal):
         return f"{cell:f}".replace(".", "," if has_decimal_comma else ".")
-    return "" if cell is None else str(cell)
+    return str(cell)

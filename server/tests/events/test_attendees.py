@@ -62,3 +62,9 @@ def test_export_gives_the_checkin_in_the_citys_time(csv_rows_by_name):
     row = csv_rows_by_name["Çağrı Işık"]
 
     assert (row["Checked in at"], row["Check-in method"]) == ("2027-01-16 09:41", "NFC")
+
+
+def test_export_labels_each_status(csv_rows_by_name):
+    statuses = sorted(row["Status"] for row in csv_rows_by_name.values())
+
+    assert statuses == ["Checked in", "On the waitlist", "On the waitlist", "Registered"]
