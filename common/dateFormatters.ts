@@ -96,7 +96,7 @@ export function createDateFormatters(
     start: Instant,
     end: Instant,
     timeZone = deviceTimeZone,
-    style: DateStyle = 'long',
+    style: DateStyle = isSameDay(start, end, timeZone) ? 'long' : 'short',
   ): string {
     const instants = isSameDay(start, end, timeZone) ? [start] : [start, end];
     return instants

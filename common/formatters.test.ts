@@ -197,3 +197,11 @@ test.each([
 
   expect(formatPointsGain(45)).toBe(expectedText);
 });
+
+test('a range of several days abbreviates its dates by default', async () => {
+  const { formatDateRange } = await loadFormatters();
+
+  expect(formatDateRange('2027-01-16T06:30:00Z', '2027-01-18T10:00:00Z')).toBe(
+    'Sat 16 Jan – Mon 18 Jan',
+  );
+});

@@ -28,7 +28,11 @@ export function formatLocalNumber(
   const cacheKey = JSON.stringify([language, options]);
   let format = numberFormats.get(cacheKey);
   if (!format) {
-    format = new Intl.NumberFormat(language, options);
+    // Chromium has no number formats for Azerbaijani. German has the same separators and order.
+    format = new Intl.NumberFormat(
+      language === 'az' ? 'de' : language,
+      options,
+    );
     numberFormats.set(cacheKey, format);
   }
   return toAsciiDigits(format.format(value));
