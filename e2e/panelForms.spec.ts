@@ -77,7 +77,7 @@ test('correcting an announcement after a lost response says that the first one w
   panel,
   page,
 }) => {
-  const { attendee, event, staff } = await createCheckinEvent();
+  const { event, staff } = await createCheckinEvent();
   await panel.signIn(staff.email);
   await panel.openPage(`events/${event.id}`);
   await panel.getButton('announcements:compose.events').click();

@@ -106,3 +106,11 @@ test('a brand adds, edits and deletes a product', async ({ panel, page }) => {
   await panel.confirmRowAction(row, 'giving:products.delete.action');
   await expect(page.getByText('No products yet')).toBeVisible();
 });
+
+test('an NGO has no brand pages', async ({ panel, page }) => {
+  await panel.signIn('ngo@example.org');
+
+  await panel.openPage('products');
+
+  await expect(page.getByText('We can’t find this page')).toBeVisible();
+});

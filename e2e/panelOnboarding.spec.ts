@@ -93,3 +93,39 @@ test('Enter picks the city that matches best', async ({ panel, page }) => {
 
   await expect(cityField).toHaveValue('Ankara');
 });
+
+test('the dialog tells the last owner why they cannot leave', async ({
+  panel,
+  page,
+}) => {
+  const { email } = await panel.signIn(
+    (await createVerifiedOrganisation()).email,
+  );
+  await panel.openPage('team');
+
+  await panel.selectRowAction(panel.getRow(email), 'team:leave.action');
+  await panel.getButton('team:leave.action').click();
+
+  await expect(page.getByRole('dialog')).toContainText('at least one owner');
+});
+
+test('an expired link offers only a new one', async ({ panel, page }) => {
+  await panel.open('sign-in#token=expired');
+
+  await panel.getButton('signIn:submit').click();
+
+  await expect(
+    page.getByRole('link', { name: 'Get a new link' }),
+  ).toBeVisible();
+  await expect(panel.getButton('signIn:submit')).toBeHidden();
+});
+
+test('city names follow a change of language', async ({ panel, page }) => {
+  await panel.signIn('ngo@example.org');
+  await panel.openPage('listings');
+
+  await panel.getButton('components:language').click();
+  await page.getByRole('menuitem', { name: 'Русский' }).click();
+
+  await expect(page.getByRole('table')).toContainText('Стамбул');
+});

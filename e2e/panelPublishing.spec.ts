@@ -226,3 +226,13 @@ test('the overview, a table, a form and an event have no accessibility violation
     expect.soft(failures, pagePath).toEqual([]);
   }
 });
+
+test('a title without spaces leaves its row’s menu in view', async ({
+  panel,
+}) => {
+  const { title } = await publishListing(owner, { title: 'W'.repeat(120) });
+
+  await panel.openPage('listings');
+
+  await expect(panel.getRow(title).getByRole('button')).toBeInViewport();
+});

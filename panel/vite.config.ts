@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Rolldown } from 'vite';
-import { precompressAssets } from './precompressAssets.ts';
+import { addCompileHints, precompressAssets } from './buildPlugins.ts';
 
 const apiUrl = `http://127.0.0.1:${process.env.PORT ?? 8000}`;
 
@@ -30,7 +30,7 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/panel/',
   cacheDir: '../node_modules/.vite-panel',
-  plugins: [react(), precompressAssets()],
+  plugins: [react(), addCompileHints(), precompressAssets()],
   // With Vite's default fields, moment's locales register on a second copy of moment.
   resolve: { mainFields: ['browser', 'module'] },
   build: {

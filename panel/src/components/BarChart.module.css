@@ -15,13 +15,6 @@
   color: var(--damla-textCaption);
   font-size: var(--mantine-font-size-xs);
   white-space: nowrap;
-
-  /* A long series in a narrow card has room for every second label. */
-  @container (max-width: 26rem) {
-    .chart:has(> :nth-child(7)) > &:nth-last-child(even) > .label {
-      opacity: 0;
-    }
-  }
 }
 
 /* A label can be wider than its column. */
@@ -51,5 +44,18 @@
 
   .column:last-child & {
     background: var(--artwork-violet);
+  }
+}
+
+/* A long series in a narrow card has room for every second label. Arabic months have no short form. */
+.chart:has(> :nth-child(7)) > :nth-last-child(even) > .label {
+  @container (width < 29rem) {
+    opacity: 0;
+  }
+
+  &:dir(rtl) {
+    @container (width < 38rem) {
+      opacity: 0;
+    }
   }
 }

@@ -92,4 +92,9 @@
   .stackable [data-align='end'] {
     text-align: end;
   }
+
+  /* Users’ text can break anywhere, so it has no minimum width of its own. */
+  .stackable td:has(:is(a, p) > bdi) {
+    min-width: 11rem;
+  }
 }

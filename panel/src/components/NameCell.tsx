@@ -1,27 +1,20 @@
-import { Box, Group, Text } from '@mantine/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Group } from '@mantine/core';
+import type { PropsWithChildren } from 'react';
 import { Monogram, type MonogramProps } from './Monogram';
+import { TitleCell } from './TitleCell';
 
 /** A monogram beside a name, with an optional second line. */
 export function NameCell({
   caption,
   children,
   ...monogramProps
-}: PropsWithChildren<MonogramProps & { caption?: ReactNode }>) {
+}: PropsWithChildren<MonogramProps & { caption?: string | null }>) {
   return (
     <Group gap="sm" wrap="nowrap">
       <Monogram {...monogramProps} />
-      <Box miw={0}>
-        <Text fw={500}>
-          <bdi>{monogramProps.name}</bdi>
-        </Text>
-        {caption && (
-          <Text size="xs" c="dimmed">
-            <bdi>{caption}</bdi>
-          </Text>
-        )}
+      <TitleCell title={monogramProps.name} caption={caption}>
         {children}
-      </Box>
+      </TitleCell>
     </Group>
   );
 }

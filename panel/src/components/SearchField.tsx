@@ -1,6 +1,7 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
+import classes from './SearchField.module.css';
 
 const DEFAULT_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
@@ -26,7 +27,9 @@ export function SearchField({
       placeholder={label}
       maxLength={MAX_SEARCH_LENGTH}
       leftSection={<Search size={16} />}
-      flex={`1 1 calc(${label.length} * 0.9ch + 3.5rem)`}
+      inputSize="1"
+      className={classes.field}
+      wrapperProps={{ 'data-placeholder': label }}
       onChange={event => scheduleSearch(event.currentTarget.value.trim())}
     />
   );

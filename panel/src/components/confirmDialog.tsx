@@ -1,3 +1,4 @@
+import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { useMutation } from '@tanstack/react-query';
@@ -5,6 +6,7 @@ import type { LucideIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from './ActionMenu';
 import { DialogTitle } from './DialogTitle';
+import { ErrorBanner } from './ErrorBanner';
 import { showSuccessToast } from './showToast';
 
 const MODAL_ID = 'confirm';
@@ -22,6 +24,14 @@ interface ConfirmOptions {
   onSuccess?: () => void;
 }
 
+function setIsDismissible(isDismissible: boolean): void {
+  modals.updateModal({
+    modalId: MODAL_ID,
+    closeOnEscape: isDismissible,
+    closeOnClickOutside: isDismissible,
+  });
+}
+
 function ConfirmBody({
   message,
   confirmLabel,
@@ -32,9 +42,13 @@ function ConfirmBody({
   onSuccess,
 }: ConfirmOptions) {
   const { t } = useTranslation('components');
+  const getErrorMessage = useErrorMessage();
   const mutation = useMutation({
     mutationFn: sendRequest,
-    meta: { invalidates },
+    meta: { invalidates, isErrorHandled: true },
+    // Closing the dialog during the request would hide its failure.
+    onMutate: () => setIsDismissible(false),
+    onError: () => setIsDismissible(true),
     onSuccess() {
       modals.close(MODAL_ID);
       showSuccessToast(successMessage);
@@ -45,10 +59,14 @@ function ConfirmBody({
   return (
     <Stack gap="lg">
       <Text c="neutral">{message}</Text>
+      {mutation.isError && (
+        <ErrorBanner>{getErrorMessage(mutation.error)}</ErrorBanner>
+      )}
       <Group justify="flex-end" gap="xs">
         <Button
           variant="default"
           data-autofocus
+          disabled={mutation.isPending}
           onClick={() => modals.close(MODAL_ID)}
         >
           {t('goBack')}

@@ -1,8 +1,7 @@
 import { Button, Group, Stack } from '@mantine/core';
-import { CircleAlert } from 'lucide-react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoticeBanner } from '../components/NoticeBanner';
+import { ErrorBanner } from '../components/ErrorBanner';
 import classes from './Form.module.css';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import type { FormSubmission } from './useApiForm';
@@ -31,11 +30,7 @@ export function Form({
       <Stack gap="lg">
         {children}
         <Stack gap="sm" className={classes.footer}>
-          {form.errorMessage && (
-            <NoticeBanner tone="danger" icon={CircleAlert}>
-              {form.errorMessage}
-            </NoticeBanner>
-          )}
+          {form.errorMessage && <ErrorBanner>{form.errorMessage}</ErrorBanner>}
           <Group justify="flex-end" gap="xs">
             {form.isSaving && progress}
             {onCancel && (

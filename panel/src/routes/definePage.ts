@@ -18,7 +18,9 @@ export function definePrefetch(
   prefetchQueries: (params: Params) => void,
 ): Pick<RouteObject, 'loader' | 'shouldRevalidate'> {
   return {
-    loader: ({ params }) => prefetchQueries(params),
+    loader({ params }) {
+      prefetchQueries(params);
+    },
     shouldRevalidate: () => false,
   };
 }

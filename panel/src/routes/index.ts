@@ -1,6 +1,7 @@
 import { replace, type RouteObject } from 'react-router';
 import { NotFoundState } from '../components/NotFoundState';
 import { StartPage } from '../pages/organisation/StartPage';
+import { prefetchSelectedOverview } from '../pages/overview/overviewQueries';
 import { SIGN_IN_PATH } from '../session/redirectToSignIn';
 import { prefetchSession } from '../session/sessionQueries';
 import { AdminLayout } from '../shell/AdminLayout';
@@ -37,7 +38,11 @@ const adminRoutes: RouteObject[] = [
 ];
 
 const signedInRoutes: RouteObject[] = [
-  { index: true, Component: StartPage },
+  {
+    index: true,
+    Component: StartPage,
+    ...definePrefetch(prefetchSelectedOverview),
+  },
   definePage(
     'register',
     async () =>

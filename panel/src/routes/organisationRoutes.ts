@@ -2,10 +2,38 @@ import { replace, type RouteObject } from 'react-router';
 import { prefetchEvent } from '../pages/event/eventQueries';
 import { OverviewPage } from '../pages/overview/OverviewPage';
 import { prefetchOverview } from '../pages/overview/overviewQueries';
+import { BrandLayout } from '../shell/BrandLayout';
 import { RouteError } from '../shell/RouteError';
 import { definePage, definePrefetch } from './definePage';
 
 const loadFormPages = () => import('../pages/opportunities/form/formPages');
+
+const brandRoutes: RouteObject[] = [
+  definePage(
+    'brand',
+    async () => (await import('../pages/giving/brand/BrandPage')).BrandPage,
+  ),
+  definePage(
+    'products',
+    async () =>
+      (await import('../pages/giving/products/ProductsPage')).ProductsPage,
+  ),
+  definePage(
+    'products/import',
+    async () =>
+      (await import('../pages/giving/imports/ProductImportPage'))
+        .ProductImportPage,
+  ),
+  definePage(
+    'sales',
+    async () => (await import('../pages/giving/donations/SalesPage')).SalesPage,
+  ),
+  definePage(
+    'sales/import',
+    async () =>
+      (await import('../pages/giving/imports/SalesImportPage')).SalesImportPage,
+  ),
+];
 
 /** Below /organisations/:organisationId. */
 export const organisationRoutes: RouteObject[] = [
@@ -81,30 +109,7 @@ export const organisationRoutes: RouteObject[] = [
     async () =>
       (await import('../pages/communities/CommunityPage')).CommunityPage,
   ),
-  definePage(
-    'brand',
-    async () => (await import('../pages/giving/brand/BrandPage')).BrandPage,
-  ),
-  definePage(
-    'products',
-    async () =>
-      (await import('../pages/giving/products/ProductsPage')).ProductsPage,
-  ),
-  definePage(
-    'products/import',
-    async () =>
-      (await import('../pages/giving/imports/ProductImportPage'))
-        .ProductImportPage,
-  ),
-  definePage(
-    'sales',
-    async () => (await import('../pages/giving/donations/SalesPage')).SalesPage,
-  ),
-  definePage(
-    'sales/import',
-    async () =>
-      (await import('../pages/giving/imports/SalesImportPage')).SalesImportPage,
-  ),
+  { Component: BrandLayout, children: brandRoutes },
   definePage(
     'donations',
     async () =>

@@ -5,14 +5,23 @@ import { useSession } from './useSession';
 
 const STORAGE_KEY = 'damla.organisationId';
 
-/** Return the organisation in the URL, else the one last opened, else the user's first. */
+/** Return the organisation with `organisationId`, else the one last opened, else the first. */
+export function selectOrganisation(
+  organisations: ManagedOrganisationResponse[],
+  organisationId = localStorage.getItem(STORAGE_KEY),
+): ManagedOrganisationResponse | undefined {
+  return (
+    organisations.find(({ id }) => id === organisationId) ?? organisations.at(0)
+  );
+}
+
+/** Return the organisation that the sidebar displays, also on a page that belongs to none. */
 export function useSelectedOrganisation():
   ManagedOrganisationResponse | undefined {
-  const { organisations } = useSession();
-  const { organisationId = localStorage.getItem(STORAGE_KEY) } = useParams();
-  const organisation =
-    organisations.find(({ id }) => id === organisationId) ??
-    organisations.at(0);
+  const organisation = selectOrganisation(
+    useSession().organisations,
+    useParams().organisationId,
+  );
 
   useEffect(() => {
     if (organisation) {

@@ -12,6 +12,11 @@ body {
   overflow-wrap: break-word;
 }
 
+/* A long word in a name or title must not widen its table or card. */
+:is(a, p) > bdi {
+  overflow-wrap: anywhere;
+}
+
 .lucide {
   flex-shrink: 0;
 }
@@ -26,6 +31,7 @@ textarea {
   unicode-bidi: plaintext;
 }
 
-[dir='rtl'] :is(input, textarea):not([autocomplete='one-time-code']) {
+:where([dir='rtl'])
+  :where(input, textarea):not([autocomplete='one-time-code']) {
   text-align: right;
 }

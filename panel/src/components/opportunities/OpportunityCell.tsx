@@ -1,5 +1,5 @@
 import { CATEGORY_TONES } from '@damla/common/categoryTones';
-import { Anchor, Box, Group, Image, Text } from '@mantine/core';
+import { Group, Image } from '@mantine/core';
 import {
   BookOpen,
   HeartPulse,
@@ -11,11 +11,11 @@ import {
   Users,
   Utensils,
 } from 'lucide-react';
-import { Link } from 'react-router';
 import type { Category, ListingSummary } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getOrganisationPath } from '../../session/useOrganisation';
 import { IconDisc } from '../IconDisc';
+import { TitleCell } from '../TitleCell';
 import { formatSchedule } from './formatSchedule';
 import type { OpportunityKind } from './opportunity';
 
@@ -59,18 +59,11 @@ export function OpportunityCell({
           tone={CATEGORY_TONES[category]}
         />
       )}
-      <Box miw={0}>
-        <Anchor
-          component={Link}
-          to={getOrganisationPath(orgId, `${kind}/${id}`)}
-          c="var(--damla-text)"
-        >
-          <bdi>{title}</bdi>
-        </Anchor>
-        <Text size="xs" c="dimmed">
-          {formatSchedule(opportunity, formatters)}
-        </Text>
-      </Box>
+      <TitleCell
+        title={title}
+        caption={formatSchedule(opportunity, formatters)}
+        to={getOrganisationPath(orgId, `${kind}/${id}`)}
+      />
     </Group>
   );
 }

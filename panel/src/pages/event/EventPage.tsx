@@ -1,8 +1,4 @@
-import { SimpleGrid } from '@mantine/core';
 import { useForceUpdate, useInterval } from '@mantine/hooks';
-import { EventAnnouncementHistory } from '../../components/announcements/AnnouncementHistory';
-import { DescriptionCard } from '../../components/opportunities/DescriptionCard';
-import { DetailsCard } from '../../components/opportunities/DetailsCard';
 import { useEventQuery } from '../../components/opportunities/useOpportunityQueries';
 import { QueryContent } from '../../components/QueryContent';
 import { SplitLayout } from '../../components/SplitLayout';
@@ -10,10 +6,9 @@ import { ArrivalsCard } from './ArrivalsCard';
 import { AttendeeCard } from './attendees/AttendeeCard';
 import { useAttendeesQuery } from './attendees/useAttendeesQuery';
 import { CodeCard } from './code/CodeCard';
-import { PosterCard } from './code/PosterCard';
+import { EventCards } from './EventCards';
 import { EventHeader } from './EventHeader';
 import { EventStatistics } from './EventStatistics';
-import { StaffCard } from './staff/StaffCard';
 
 const PHASE_CHECK_INTERVAL_MS = 15_000;
 
@@ -44,13 +39,7 @@ export function EventPage() {
           >
             <AttendeeCard event={event} query={attendeesQuery} />
           </SplitLayout>
-          <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
-            <StaffCard eventId={event.id} />
-            <PosterCard event={event} />
-            <DetailsCard opportunity={event} />
-            <DescriptionCard opportunity={event} />
-          </SimpleGrid>
-          <EventAnnouncementHistory eventId={event.id} />
+          <EventCards event={event} />
         </>
       )}
     </QueryContent>

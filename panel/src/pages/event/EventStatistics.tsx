@@ -10,7 +10,7 @@ export function EventStatistics({ event }: { event: ManagedEventResponse }) {
     <StatisticsCard
       statistics={[
         {
-          label: t('common:registrationStatuses.registered'),
+          label: t('registered'),
           value: registeredCount,
         },
         { label: t('attendees.groups.checkedIn'), value: checkedInCount },

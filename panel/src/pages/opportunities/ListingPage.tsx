@@ -1,9 +1,10 @@
-import { Anchor, Button, SimpleGrid } from '@mantine/core';
+import { Anchor, Button } from '@mantine/core';
 import { Link2, Pencil } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { AnnouncementButton } from '../../components/announcements/AnnouncementButton';
 import { ListingAnnouncementHistory } from '../../components/announcements/AnnouncementHistory';
+import { CardRow } from '../../components/CardRow';
 import { InfoRow } from '../../components/InfoRow';
 import { DescriptionCard } from '../../components/opportunities/DescriptionCard';
 import { DetailsCard } from '../../components/opportunities/DetailsCard';
@@ -57,7 +58,7 @@ export function ListingPage() {
             ]}
           />
           <ApplicantTable listingId={listing.id} />
-          <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
+          <CardRow>
             <DetailsCard opportunity={listing}>
               {listing.eventId && (
                 <InfoRow
@@ -75,7 +76,7 @@ export function ListingPage() {
               )}
             </DetailsCard>
             <DescriptionCard opportunity={listing} />
-          </SimpleGrid>
+          </CardRow>
           <ListingAnnouncementHistory listingId={listing.id} />
         </>
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { OverviewHistory } from '../../api/generated';
 import { CardRow } from '../../components/CardRow';
 import { MonthlyChart } from '../../components/MonthlyChart';
+import { NoFiguresCard } from '../../components/NoFiguresCard';
 import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOrganisation } from '../../session/useOrganisation';
@@ -43,10 +44,14 @@ function useSeries({
 
 export function HistoryCharts({ history }: { history: OverviewHistory }) {
   const { t } = useTranslation('overview');
+  const series = useSeries(history);
+  if (series.length === 0) {
+    return <NoFiguresCard />;
+  }
 
   return (
     <CardRow>
-      {useSeries(history).map(({ title, values, formatTotal }) => (
+      {series.map(({ title, values, formatTotal }) => (
         <SectionCard
           key={title}
           title={title}

@@ -2,7 +2,7 @@ import { Button, Stack, Text, Title } from '@mantine/core';
 import { Mail } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { zSignInMailRequest } from '../../api/generated/zod.gen';
-import { NoticeBanner } from '../../components/NoticeBanner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { TextField } from '../../forms/TextField';
 import { useApiForm } from '../../forms/useApiForm';
 import { useSendSignInMail } from '../../session/signInRequests';
@@ -31,9 +31,7 @@ export function EmailStep({ onSent }: { onSent: (email: string) => void }) {
           autoComplete="email"
           autoFocus
         />
-        {form.errorMessage && (
-          <NoticeBanner tone="danger">{form.errorMessage}</NoticeBanner>
-        )}
+        {form.errorMessage && <ErrorBanner>{form.errorMessage}</ErrorBanner>}
         <Button type="submit" loading={form.isSaving}>
           {t('email.submit')}
         </Button>

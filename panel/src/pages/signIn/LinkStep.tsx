@@ -3,7 +3,7 @@ import { useErrorMessage } from '@damla/common/api/useErrorMessage';
 import { Button, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { NoticeBanner } from '../../components/NoticeBanner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { SIGN_IN_PATH } from '../../session/redirectToSignIn';
 import { useSignIn } from '../../session/signInRequests';
 import { useOpenRequestedPage } from './useOpenRequestedPage';
@@ -21,9 +21,7 @@ export function LinkStep({ token }: { token: string }) {
       <Title>{t(isTokenRejected ? 'email.title' : 'link.title')}</Title>
       {!isTokenRejected && <Text c="neutral">{t('link.message')}</Text>}
       {signIn.isError && (
-        <NoticeBanner tone="danger">
-          {getErrorMessage(signIn.error)}
-        </NoticeBanner>
+        <ErrorBanner>{getErrorMessage(signIn.error)}</ErrorBanner>
       )}
       {isTokenRejected ? (
         <Button component={Link} to={SIGN_IN_PATH} replace>

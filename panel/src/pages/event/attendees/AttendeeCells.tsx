@@ -53,11 +53,11 @@ export const AttendeeCells = memo(
             </Box>
           </NameCell>
         </Table.Td>
-        <Table.Td visibleFrom="xs" c="neutral">
+        <Table.Td visibleFrom="xs" c="neutral" pe={0}>
           <bdi dir="ltr">{formatTicketCode(ticketCode)}</bdi>
         </Table.Td>
         <Table.Td visibleFrom="xs">{status}</Table.Td>
-        <Table.Td>
+        <Table.Td ps="xs">
           <ActionMenu
             itemName={displayName}
             actions={menuActions}

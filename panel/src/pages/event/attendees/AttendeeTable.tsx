@@ -61,13 +61,13 @@ export function AttendeeTable({ event, attendees }: AttendeeTableProps) {
         <Table.Thead className={tableClasses.head}>
           <Table.Tr aria-rowindex={1}>
             <Table.Th>{t('attendees.name')}</Table.Th>
-            <Table.Th w="24%" visibleFrom="xs">
+            <Table.Th w={156} visibleFrom="xs">
               {t('attendees.ticket')}
             </Table.Th>
-            <Table.Th w="28%" visibleFrom="xs">
+            <Table.Th w={200} visibleFrom="xs">
               {t('attendees.status')}
             </Table.Th>
-            <Table.Th w={72}>
+            <Table.Th w={68}>
               <VisuallyHidden>{t('components:actions')}</VisuallyHidden>
             </Table.Th>
           </Table.Tr>

@@ -73,7 +73,9 @@ export function CodeCard({ event }: CodeCardProps) {
       pb={6}
     >
       <Stack align="center" gap={4}>
-        <Title order={2}>{t('code.title')}</Title>
+        <Title order={2} ta="center">
+          {t('code.title')}
+        </Title>
         {getPhase(event) === 'checkinOpen' ? (
           // Prefetched codes expire at `endAt`, so a change needs a new batch.
           <OpenCheckin key={event.endAt} event={event} />

@@ -14,7 +14,6 @@ import { listStaticTokensInfiniteOptions } from '../../../api/generated/@tanstac
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { createConfirmedAction } from '../../../components/confirmDialog';
 import { InfoRow } from '../../../components/InfoRow';
-import { isOver } from '../../../components/opportunities/opportunity';
 import { PaginatedRows } from '../../../components/PaginatedRows';
 import { SectionCard } from '../../../components/SectionCard';
 import { useDownload } from '../../../files/useDownload';
@@ -89,16 +88,15 @@ export function PosterCard({ event }: { event: ManagedEventResponse }) {
           );
         }}
       </PaginatedRows>
-      {!isOver(event) && (
-        <Button
-          variant="light"
-          leftSection={<Plus />}
-          loading={tokenCreation.isPending || download.isPending}
-          onClick={() => tokenCreation.mutate()}
-        >
-          {t('posters.create')}
-        </Button>
-      )}
+
+      <Button
+        variant="light"
+        leftSection={<Plus />}
+        loading={tokenCreation.isPending || download.isPending}
+        onClick={() => tokenCreation.mutate()}
+      >
+        {t('posters.create')}
+      </Button>
     </SectionCard>
   );
 }

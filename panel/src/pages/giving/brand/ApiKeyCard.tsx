@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { KeyRound } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,11 @@ import { SectionCard } from '../../../components/SectionCard';
 import { useFullDate } from '../../../i18n/useFullDate';
 import { useOrganisation } from '../../../session/useOrganisation';
 import { CopyableCode } from './CopyableCode';
+
+/** On a tablet, the key would otherwise appear below the visible area. */
+function scrollToCenter(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'center' });
+}
 
 export function ApiKeyCard({ brand }: { brand: ManagedBrandResponse | null }) {
   const { t } = useTranslation('giving');
@@ -53,10 +58,10 @@ export function ApiKeyCard({ brand }: { brand: ManagedBrandResponse | null }) {
         }
       />
       {newApiKey && (
-        <>
+        <Stack key={newApiKey} ref={scrollToCenter}>
           <NoticeBanner tone="warning">{t('apiKey.shownOnce')}</NoticeBanner>
           <CopyableCode code={newApiKey} />
-        </>
+        </Stack>
       )}
       {brand && role === 'owner' && (
         <Button

@@ -1,10 +1,9 @@
 import { isolateText } from '@damla/common/bidi';
 import { Text } from '@mantine/core';
-import { CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import type { ImportProblem } from '../../../api/generated';
 import { type Column, DataTable } from '../../../components/DataTable';
-import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { SectionCard } from '../../../components/SectionCard';
 
 export function ImportProblems({
@@ -30,7 +29,7 @@ export function ImportProblems({
       header: t('problems.value'),
       renderCell: ({ value }) =>
         value && (
-          <Text fw={500} miw={72}>
+          <Text fw={500}>
             <bdi>{value}</bdi>
           </Text>
         ),
@@ -45,9 +44,7 @@ export function ImportProblems({
     <SectionCard
       title={t('problems.title', { fileName: isolateText(fileName) })}
     >
-      <NoticeBanner tone="danger" icon={CircleAlert}>
-        {t('problems.message')}
-      </NoticeBanner>
+      <ErrorBanner>{t('problems.message')}</ErrorBanner>
       <DataTable
         label={t('problems.cause')}
         columns={columns}

@@ -14,7 +14,7 @@ import { PageHeader } from '../../../components/PageHeader';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { SearchField } from '../../../components/SearchField';
 import { StatusTag } from '../../../components/StatusTag';
-import { TitleCell } from '../TitleCell';
+import { TitleCell } from '../../../components/TitleCell';
 import { CuratedGrantMenu } from './CuratedGrantMenu';
 import { GrantDialog } from './GrantDialog';
 import { useGrantTexts } from './useGrantTexts';

@@ -8,12 +8,12 @@ import {
 import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { SplitLayout } from '../../../components/SplitLayout';
+import { TitleCell } from '../../../components/TitleCell';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   useOrganisationParameter,
   useOrganisationPath,
 } from '../../../session/useOrganisation';
-import { TitleCell } from '../TitleCell';
 import { GrantDetails } from './GrantDetails';
 import { GrantHeader } from './GrantHeader';
 import { MatchReasons } from './MatchReasons';
@@ -34,16 +34,14 @@ function GrantProposals({ grantId }: { grantId: string }) {
   }
   return (
     <SectionCard title={t('proposals')}>
-      <div>
-        {data.items.map(({ id, title, updatedAt }) => (
-          <TitleCell
-            key={id}
-            title={title || t('proposals:untitled')}
-            caption={formatElapsedTime(updatedAt)}
-            to={getPath(`proposals/${id}`)}
-          />
-        ))}
-      </div>
+      {data.items.map(({ id, title, updatedAt }) => (
+        <TitleCell
+          key={id}
+          title={title || t('proposals:untitled')}
+          caption={formatElapsedTime(updatedAt)}
+          to={getPath(`proposals/${id}`)}
+        />
+      ))}
     </SectionCard>
   );
 }

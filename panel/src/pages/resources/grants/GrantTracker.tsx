@@ -15,8 +15,8 @@ import {
 } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
+import { TitleCell } from '../../../components/TitleCell';
 import { useOrganisationPath } from '../../../session/useOrganisation';
-import { TitleCell } from '../TitleCell';
 import { DeadlineTag } from './DeadlineTag';
 import classes from './GrantTracker.module.css';
 import { TrackingMenu } from './TrackingMenu';
@@ -52,7 +52,7 @@ function StatusColumn({
       <div className={classes.cards}>
         {grants.map(grant => (
           <Paper key={grant.id} withBorder radius="md" p="sm">
-            <Stack gap="xs">
+            <Stack gap="xs" h="100%" justify="space-between">
               <TitleCell
                 title={grant.title}
                 caption={grant.funder}

@@ -1,15 +1,14 @@
 import { useLanguage } from '@damla/common/useLanguage';
-import { Group, Paper, SimpleGrid, Skeleton } from '@mantine/core';
+import { Group, SimpleGrid, Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { ChartColumn } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exportFigures, type FiguresResponse } from '../../../api/generated';
 import { getFiguresOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { type Column, DataTable } from '../../../components/DataTable';
-import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
 import { MonthlyChart } from '../../../components/MonthlyChart';
+import { NoFiguresCard } from '../../../components/NoFiguresCard';
 import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatisticsCard } from '../../../components/StatisticsCard';
@@ -123,13 +122,7 @@ export function FiguresView() {
               )}
             </>
           ) : (
-            <Paper withBorder>
-              <EmptyState
-                icon={ChartColumn}
-                title={t('noFigures.title')}
-                message={t('noFigures.message')}
-              />
-            </Paper>
+            <NoFiguresCard />
           )
         }
       </QueryContent>

@@ -13,8 +13,8 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { PaginatedTable } from '../../../components/PaginatedTable';
 import { SearchField } from '../../../components/SearchField';
 import { StatusTag } from '../../../components/StatusTag';
+import { TitleCell } from '../../../components/TitleCell';
 import { useOrganisationParameter } from '../../../session/useOrganisation';
-import { TitleCell } from '../TitleCell';
 
 function renderItemCell(item: LibraryItemResponse) {
   return (

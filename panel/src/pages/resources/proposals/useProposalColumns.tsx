@@ -6,6 +6,7 @@ import { deleteProposal, type ProposalSummary } from '../../../api/generated';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { createConfirmedAction } from '../../../components/confirmDialog';
 import type { Column } from '../../../components/DataTable';
+import { TitleCell } from '../../../components/TitleCell';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createDraftStorage } from '../../../session/localDrafts';
 import {
@@ -13,7 +14,6 @@ import {
   useOrganisationPath,
 } from '../../../session/useOrganisation';
 import { useSession } from '../../../session/useSession';
-import { TitleCell } from '../TitleCell';
 import { SECTIONS } from './sections';
 
 export function useProposalColumns(): Column<ProposalSummary>[] {

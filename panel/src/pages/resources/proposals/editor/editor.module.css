@@ -57,6 +57,7 @@ textarea.prose {
   padding: var(--mantine-spacing-md);
   font-size: 0.9375rem;
   line-height: 1.7;
+  text-align: start;
 }
 
 .row {

@@ -7,7 +7,7 @@ import {
   GitMerge,
 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NoticeBanner } from '../../../../components/NoticeBanner';
+import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { StatusTag } from '../../../../components/StatusTag';
 import { useDraft } from '../draft/useDraft';
 
@@ -54,10 +54,10 @@ export function SaveErrorBanner() {
     return null;
   }
   return (
-    <NoticeBanner tone="danger" icon={CircleAlert} title={t('saveFailed')}>
+    <ErrorBanner title={t('saveFailed')}>
       {saveError?.code === 'validation_failed'
         ? t('tooLong')
         : getErrorMessage(saveError)}
-    </NoticeBanner>
+    </ErrorBanner>
   );
 }

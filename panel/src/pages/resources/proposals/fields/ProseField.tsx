@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { CitationResponse } from '../../../../api/generated';
 import { zProposalContent } from '../../../../api/generated/zod.gen';
 import { StatusTag } from '../../../../components/StatusTag';
-import { TitleCell } from '../../TitleCell';
+import { TitleCell } from '../../../../components/TitleCell';
 import { useDraft } from '../draft/useDraft';
 import classes from '../editor/editor.module.css';
 import { CitationDialog } from './CitationDialog';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { CitationCreate } from '../../../../api/generated';
 import { getFiguresOptions } from '../../../../api/generated/@tanstack/react-query.gen';
 import { QueryContent } from '../../../../components/QueryContent';
+import { TitleCell } from '../../../../components/TitleCell';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useOrganisationParameter } from '../../../../session/useOrganisation';
 import { ItemTable } from '../../library/ItemTable';
@@ -14,7 +15,6 @@ import { PeriodSelect } from '../../library/PeriodSelect';
 import { getMetricValue, PlatformTable } from '../../library/PlatformTable';
 import { usePlatformTotals } from '../../library/usePlatformTotals';
 import { useSeriesTexts } from '../../library/useSeriesTexts';
-import { TitleCell } from '../../TitleCell';
 
 interface PickerProps {
   onPick: (reference: CitationCreate['reference']) => void;

@@ -16,7 +16,7 @@ export function TitleCell({
   children,
 }: PropsWithChildren<TitleCellProps>) {
   return (
-    <Box miw={0} py={4}>
+    <Box miw={0}>
       {to ? (
         <Anchor component={Link} to={to} c="var(--damla-text)">
           <bdi>{title}</bdi>
