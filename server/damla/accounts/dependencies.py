@@ -1,9 +1,10 @@
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
+from fastapi.exceptions import RequestValidationError
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
@@ -67,8 +68,14 @@ class UserTransaction:
 
 async def provide_user_transaction(
     request: Request, credentials: BearerCredentialsDep, now: NowDep
-) -> UserTransaction:
-    return UserTransaction(request, credentials, now)
+) -> AsyncIterator[UserTransaction]:
+    transaction = UserTransaction(request, credentials, now)
+    try:
+        yield transaction
+    except RequestValidationError:
+        # The route never ran. Authenticate here, so that 401 precedes 422 as on other routes.
+        await transaction.run(lambda _session, _user: None)
+        raise
 
 
 UserTransactionDep = Annotated[UserTransaction, Depends(provide_user_transaction)]

@@ -24,6 +24,13 @@ def test_request_without_valid_token_is_unauthenticated(client, authorization):
     assert get_error(response) == (401, "unauthenticated")
 
 
+@pytest.mark.parametrize("path", ["/applications", "/listings"])
+def test_unknown_token_is_reported_before_invalid_input(client, path):
+    response = client.get(f"{path}?limit=0", headers=build_bearer_headers("unknown"))
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
 def test_session_token_is_stored_hashed(session):
     token = create_session_token(session, create_user(session))
 
