@@ -78,7 +78,8 @@ def empty_database_url():
 
 @pytest.fixture(scope="session")
 def migrated_engine(database_url):
-    settings = DatabaseSettings(database_url=database_url)
+    """Serves the test and its jobs. Its pool is small, since pytest processes share one server."""
+    settings = DatabaseSettings(database_url=database_url, database_pool_size=4)
     migrate_database(settings)
     with open_database_engine(settings) as engine:
         yield engine
