@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestDetail } from '../../api/generated';
@@ -15,25 +16,19 @@ import { toRequestBody } from './requestSchema';
 
 export function BloodRequestEditScreen({
   route,
-  navigation,
 }: ScreenProps<'BloodRequestEdit'>) {
   const { t } = useTranslation('blood');
 
   return (
     <RequestLoader title={t('actions.edit')} requestId={route.params.requestId}>
-      {request => <EditForm request={request} onSaved={navigation.goBack} />}
+      {request => <EditForm request={request} />}
     </RequestLoader>
   );
 }
 
-function EditForm({
-  request,
-  onSaved,
-}: {
-  request: BloodRequestDetail;
-  onSaved: () => void;
-}) {
+function EditForm({ request }: { request: BloodRequestDetail }) {
   const { t } = useTranslation('blood');
+  const navigation = useNavigation();
   const form = useRequestForm(request);
   const update = useMutation({
     ...updateBloodRequestMutation(),
@@ -43,7 +38,10 @@ function EditForm({
   function finishEditing() {
     showToast({ tone: 'success', message: t('edit.saved') });
     form.allowLeaving();
-    onSaved();
+    // A notification may have opened another screen in the meantime.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   const saveChanges = form.handleSubmit(draft =>

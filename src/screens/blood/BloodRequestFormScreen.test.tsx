@@ -1,5 +1,5 @@
 import { toIsoDate } from '@damla/common/timeZones';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import { ScrollView } from 'react-native';
 import { createServer } from '../../../dev/testing/createServer';
@@ -49,7 +49,7 @@ async function renderOwnRequest(overrides = {}) {
     ...overrides,
   });
   addBloodRoutes(server, [request]);
-  await renderScreen(
+  return renderScreen(
     'BloodRequestDetail',
     { requestId: request.id },
     { server },
@@ -252,4 +252,22 @@ test('an edit returns to the request, which shows the change', async () => {
   await pressButton('Save changes');
 
   expect(await screen.findByText('4 units needed')).toBeOnTheScreen();
+});
+
+test('a saved edit leaves a screen that opened meanwhile on top', async () => {
+  const { runtime, server } = await renderOwnRequest();
+  let sendResponse;
+  server.on(
+    'PATCH',
+    '/blood-requests/{request_id}',
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await pressButton('Edit call');
+  await pressButton('Save changes');
+
+  await act(async () => runtime.incomingLinks.openItem('donation', 'id'));
+  await act(async () => sendResponse(createBloodRequest()));
+
+  await screen.findByText('Changes saved');
+  expect(screen.getByRole('heading', { name: 'Donation' })).toBeOnTheScreen();
 });
