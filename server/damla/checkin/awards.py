@@ -1,6 +1,7 @@
 """What attending an event earns. Each function requires the locks of its `registrations`."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -15,7 +16,7 @@ from damla.opportunities.awards import AwardSource, grant_awards
 
 
 def reward_checkins(
-    session: Session, event: Event, registrations: Sequence[Registration]
+    session: Session, event: Event, registrations: Sequence[Registration], now: datetime
 ) -> set[UUID]:
     """Apply the effects of new check-ins, and return the ids of the users who received points."""
     complete_linked_applications(session, event, registrations)
@@ -24,12 +25,12 @@ def reward_checkins(
         instants = {
             item.user_id: item.checked_in_at for item in registrations if item.checked_in_at
         }
-        record_activities(session, ActivityType.CHECK_IN, event.id, instants)
-    return grant_or_withhold_awards(session, event, registrations)
+        record_activities(session, ActivityType.CHECK_IN, event.id, instants, now)
+    return grant_or_withhold_awards(session, event, registrations, now)
 
 
 def grant_or_withhold_awards(
-    session: Session, event: Event, registrations: Sequence[Registration]
+    session: Session, event: Event, registrations: Sequence[Registration], now: datetime
 ) -> set[UUID]:
     """Grant each user the award of their check-in, or else that of a completed linked listing.
 
@@ -44,7 +45,7 @@ def grant_or_withhold_awards(
     if absent_user_ids := [item.user_id for item in registrations if not item.checked_in_at]:
         for application in list_organisation_completions(session, event, absent_user_ids):
             completed_at = application.completed_at or event.end_at
-            award_completion(session, application.listing, [application.user], completed_at)
+            award_completion(session, application.listing, {application.user: completed_at}, now)
     source = AwardSource(ActivityType.CHECK_IN, CertificateSourceType.EVENT, event.id)
     instants = {item.user: item.checked_in_at for item in registrations if item.checked_in_at}
-    return grant_awards(session, event, source, instants)
+    return grant_awards(session, event, source, instants, now)

@@ -9,12 +9,9 @@ from sqlalchemy.orm import Session
 from damla.checkin.awards import reward_checkins
 from damla.checkin.errors import UnknownTicketError
 from damla.checkin.rules import get_checkin_time, validate_checkin
-from damla.checkin.service import (
-    mark_checked_in,
-    publish_checkin_change,
-    share_lock_event,
-)
+from damla.checkin.service import mark_checked_in, publish_checkin_change
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
+from damla.events.locks import share_lock_event
 from damla.events.models import CheckinMethod, Registration
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity
@@ -29,7 +26,7 @@ def check_in_manually(session: Session, registration: Registration, now: datetim
     checked_in_at = get_checkin_time(event, CheckinMethod.MANUAL, now)
     validate_checkin(registration, event, checked_in_at, now)
     mark_checked_in(registration, CheckinMethod.MANUAL, checked_in_at)
-    reward_checkins(session, event, [registration])
+    reward_checkins(session, event, [registration], now)
     notify_attendee(session, registration, NotificationType.CHECKIN_CONFIRMED, now)
 
 

@@ -3,10 +3,11 @@ from uuid import UUID
 
 from fastapi import Depends
 
-from damla.checkin.service import LOCK_REGISTRATIONS, share_lock_event
+from damla.checkin.service import LOCK_REGISTRATIONS
 from damla.core.dependencies import SessionDep
 from damla.core.errors import NotFoundError
 from damla.events.dependencies import StaffedEventDep
+from damla.events.locks import share_lock_event
 from damla.events.models import Registration
 
 

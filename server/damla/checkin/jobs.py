@@ -7,10 +7,12 @@ from sqlalchemy.orm import Session, selectinload
 
 from damla.checkin.awards import grant_or_withhold_awards
 from damla.checkin.models import UsedNonce
-from damla.checkin.service import LOCK_REGISTRATIONS, publish_checkin_change, share_lock_event
+from damla.checkin.service import LOCK_REGISTRATIONS, publish_checkin_change
 from damla.checkin.undo import reverse_checkins
 from damla.core.jobs import JobContext, define_job, enqueue_job
+from damla.events.locks import share_lock_event
 from damla.events.models import Event, EventStatus, Registration
+from damla.impact.totals import lock_totals
 from damla.organisations.models import Organisation
 
 # Changing thousands of users' totals in one transaction would exhaust PostgreSQL's lock table.
@@ -49,8 +51,11 @@ def grant_withheld_awards(context: JobContext, event_id: UUID) -> None:
     session = context.session
     event = share_lock_event(session, event_id)
     registrations = _lock_batch(session, event, Registration.is_award_withheld)
-    grant_or_withhold_awards(session, event, registrations)
-    publish_checkin_change(session, event, [registration.user_id for registration in registrations])
+    user_ids = [registration.user_id for registration in registrations]
+    # Completions and check-ins are awarded separately, which would lock their users out of order.
+    lock_totals(session, user_ids)
+    grant_or_withhold_awards(session, event, registrations, context.now)
+    publish_checkin_change(session, event, user_ids)
     if event.organisation.verified and len(registrations) == BATCH_SIZE:
         enqueue_job(session, grant_withheld_awards, event.id)
 

@@ -14,8 +14,8 @@ from damla.checkin.rules import validate_checkin, validate_scanned_after_undo
 from damla.checkin.schemas import CheckinCreate, CheckinResponse
 from damla.checkin.tokens import decode_token
 from damla.cities.models import City
-from damla.core.errors import NotFoundError
 from damla.core.settings import Settings
+from damla.events.locks import acquire_shared_event_lock
 from damla.events.models import CheckinMethod, Event, Registration
 from damla.events.queries import fetch_registration
 from damla.notifications.service import publish_change
@@ -25,22 +25,17 @@ LOCK_REGISTRATIONS = (
     select(Registration)
     # A fixed lock order keeps two batches from deadlocking.
     .order_by(Registration.user_id)
-    .with_for_update(key_share=True)
+    .with_for_update(key_share=True, of=Registration)
     .execution_options(populate_existing=True)
 )
 LOCK_USER_REGISTRATION = LOCK_REGISTRATIONS.filter_by(
     event_id=bindparam("event_id"), user_id=bindparam("user_id")
-)
-SHARE_LOCK_EVENT = (
-    select(Event)
-    .filter_by(id=bindparam("event_id"))
-    .options(
+).options(
+    joinedload(Registration.event).options(
         joinedload(Event.organisation).load_only(Organisation.name, Organisation.verified),
         joinedload(Event.city).load_only(City.time_zone),
         undefer(Event.staff_user_ids),
     )
-    .with_for_update(read=True, key_share=True, of=Event)
-    .execution_options(populate_existing=True)
 )
 
 
@@ -48,29 +43,23 @@ def check_in_with_token(
     session: Session, settings: Settings, user_id: UUID, body: CheckinCreate, now: datetime
 ) -> CheckinResponse:
     token = decode_token(body.payload, settings, now)
-    event = share_lock_event(session, token.event_id)
+    acquire_shared_event_lock(session, token.event_id)
     registration = session.scalar(
-        LOCK_USER_REGISTRATION, {"event_id": event.id, "user_id": user_id}
+        LOCK_USER_REGISTRATION, {"event_id": token.event_id, "user_id": user_id}
     )
     if registration is None:
-        raise NotRegisteredError(f"User {user_id} has no registration for event {event.id}")
+        raise NotRegisteredError(f"User {user_id} has no registration for event {token.event_id}")
+    event = registration.event
     validate_checkin(registration, event, arrived_at=now, now=now)
     validate_scanned_after_undo(registration, now - timedelta(seconds=body.scan_age_seconds))
     consume_nonce(session, token)
 
     mark_checked_in(registration, body.method, now)
-    awarded_points = event.points if reward_checkins(session, event, [registration]) else 0
+    awarded_user_ids = reward_checkins(session, event, [registration], now)
+    awarded_points = event.points if user_id in awarded_user_ids else 0
     publish_checkin_change(session, event, [user_id])
     response = fetch_registration(session, settings, registration)
     return CheckinResponse(**dict(response), awarded_points=awarded_points)
-
-
-def share_lock_event(session: Session, event_id: UUID) -> Event:
-    """Exclude `lock_event`, but no other check-in and no registration. Take this lock first."""
-    event = session.scalar(SHARE_LOCK_EVENT, {"event_id": event_id})
-    if event is None:
-        raise NotFoundError(f"No event has id {event_id}")
-    return event
 
 
 def mark_checked_in(

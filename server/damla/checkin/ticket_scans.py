@@ -9,13 +9,9 @@ from damla.checkin.attendees import build_attendee
 from damla.checkin.awards import reward_checkins
 from damla.checkin.rules import get_checkin_time, validate_checkin, validate_scanned_after_undo
 from damla.checkin.schemas import TicketScan, TicketScanResult, TicketScanStatus
-from damla.checkin.service import (
-    LOCK_REGISTRATIONS,
-    mark_checked_in,
-    publish_checkin_change,
-    share_lock_event,
-)
+from damla.checkin.service import LOCK_REGISTRATIONS, mark_checked_in, publish_checkin_change
 from damla.core.errors import ApiError
+from damla.events.locks import share_lock_event
 from damla.events.models import Event, Registration
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity
@@ -45,7 +41,7 @@ def record_ticket_scans(
             TicketScanResult(ticket_code=scan.ticket_code, status=status, attendee=attendee)
         )
 
-    reward_checkins(session, event, checked_in)
+    reward_checkins(session, event, checked_in, now)
     user_ids = [registration.user_id for registration in checked_in]
     notify_about_opportunity(session, event, user_ids, NotificationType.CHECKIN_CONFIRMED, now)
     publish_checkin_change(session, event, user_ids)

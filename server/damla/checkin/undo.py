@@ -38,7 +38,7 @@ def reverse_checkins(
     reopen_linked_applications(session, event, user_ids)
     awarded_user_ids = remove_activities(session, ActivityType.CHECK_IN, event.id, user_ids)
     _erase_checkin_certificates(session, event, awarded_user_ids)
-    grant_or_withhold_awards(session, event, registrations)
+    grant_or_withhold_awards(session, event, registrations, now)
 
 
 def _erase_checkin_certificates(session: Session, event: Event, user_ids: set[UUID]) -> None:

@@ -8,15 +8,12 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.idempotency import find_previously_created
+from damla.events.locks import lock_event
 from damla.events.models import Event, EventStatus
 from damla.events.registrations import promote_waitlisted
 from damla.events.rules import ACTIVE_STATUSES, validate_not_cancelled
 from damla.events.schemas import EventCreate, EventUpdate
-from damla.events.service import (
-    list_attendee_ids,
-    lock_event,
-    publish_event_change,
-)
+from damla.events.service import list_attendee_ids, publish_event_change
 from damla.events.staff import replace_staff_users
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity

@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.core.schemas import ApiModel
 from damla.events.access import select_assigned_event_ids
+from damla.events.locks import lock_event
 from damla.events.models import CheckinMethod, Event, EventStaff, Registration, RegistrationStatus
 from damla.events.queries import IS_ACTIVE_REGISTRATION
 from damla.events.registrations import release_registration
-from damla.events.service import lock_event
 
 EVENT_COLUMNS = (Event.id.label("event_id"), Event.title, Event.start_at)
 

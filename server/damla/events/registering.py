@@ -13,11 +13,12 @@ from sqlalchemy.orm import Session, aliased
 
 from damla.core.pagination import AnySelect
 from damla.core.settings import Settings
+from damla.events.locks import lock_published_event
 from damla.events.models import Event, Registration, RegistrationStatus
 from damla.events.queries import fetch_event, list_registration_columns
 from damla.events.rules import validate_takes_registrations
 from damla.events.schemas import EventResponse, RegistrationResponse, RegistrationSummary
-from damla.events.service import lock_published_event, publish_event_change
+from damla.events.service import publish_event_change
 
 
 def _build_registration_upsert() -> AnySelect:

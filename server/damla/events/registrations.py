@@ -9,9 +9,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from damla.events.attendees import IS_REGISTERED
+from damla.events.locks import lock_event
 from damla.events.models import Event, EventStatus, Registration, RegistrationStatus
 from damla.events.rules import validate_not_cancelled, validate_not_checked_in
-from damla.events.service import list_attendee_ids, lock_event, publish_event_change
+from damla.events.service import list_attendee_ids, publish_event_change
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity
 

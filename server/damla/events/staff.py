@@ -12,9 +12,10 @@ from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.pagination import KeysetQuery, Page, PageParams
 from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.events.errors import StaffLimitReachedError
+from damla.events.locks import lock_event
 from damla.events.models import Event, EventStaff
 from damla.events.schemas import MAX_STAFF_COUNT, EventStaffCreate, EventStaffResponse
-from damla.events.service import lock_event, publish_event_change
+from damla.events.service import publish_event_change
 from damla.notifications.types import NotificationType
 from damla.opportunities.notifications import notify_about_opportunity
 

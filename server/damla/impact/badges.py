@@ -44,9 +44,16 @@ BADGE_RULES = {
 
 
 def award_badges(
-    session: Session, user_metrics: Sequence[Metrics], instants_by_user_id: Mapping[UUID, datetime]
+    session: Session,
+    user_metrics: Sequence[Metrics],
+    instants_by_user_id: Mapping[UUID, datetime],
+    now: datetime,
 ) -> None:
-    """Add each badge whose rule `user_metrics` newly meet. Requires `lock_totals`."""
+    """Add each badge whose rule `user_metrics` newly meet. Requires `lock_totals`.
+
+    A badge is dated to its activity, which can be days old. Its notification is dated `now`,
+    because the inbox treats everything before the user's read position as read.
+    """
     rows, notifications = [], []
     for metrics in user_metrics:
         user_id, earned_at = metrics.user_id, instants_by_user_id[metrics.user_id]
@@ -55,7 +62,7 @@ def award_badges(
                 continue
             badge_id = uuid4()
             rows.append({"id": badge_id, "user_id": user_id, "code": code, "earned_at": earned_at})
-            notifications.append((user_id, _build_notification(badge_id, code, earned_at)))
+            notifications.append((user_id, _build_notification(badge_id, code, now)))
     if rows:
         session.connection().execute(INSERT_BADGE, rows)
         notify_without_retry(session, notifications)
@@ -98,14 +105,12 @@ def mark_badge_celebrated(session: Session, user_id: UUID, code: BadgeCode, now:
     )
 
 
-def _build_notification(
-    badge_id: UUID, code: BadgeCode, earned_at: datetime
-) -> NotificationResponse:
+def _build_notification(badge_id: UUID, code: BadgeCode, now: datetime) -> NotificationResponse:
     return NotificationResponse(
         id=uuid4(),
         type=NotificationType.BADGE_EARNED,
         item_id=badge_id,
-        created_at=earned_at,
+        created_at=now,
         code=code,
     )
 

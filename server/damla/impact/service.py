@@ -38,14 +38,10 @@ class ImpactSummary:
 
 
 def record_activity(
-    session: Session,
-    user_id: UUID,
-    activity_type: ActivityType,
-    source_id: UUID,
-    occurred_at: datetime,
+    session: Session, user_id: UUID, activity_type: ActivityType, source_id: UUID, now: datetime
 ) -> None:
     """`record_activities` for one user and no award."""
-    record_activities(session, activity_type, source_id, {user_id: occurred_at})
+    record_activities(session, activity_type, source_id, {user_id: now}, now)
 
 
 def record_activities(
@@ -53,6 +49,7 @@ def record_activities(
     activity_type: ActivityType,
     source_id: UUID,
     instants_by_user_id: Mapping[UUID, datetime],
+    now: datetime,
     award: Award | None = None,
 ) -> set[UUID]:
     """Record an action once per user, type and source, and its `award` once per user and source.
@@ -73,7 +70,7 @@ def record_activities(
     # An action whose award was already granted still counts towards the streak.
     unawarded = [item for item in occurrences if item.user_id not in awarded_user_ids]
     insert_activities(session, activity_type, source_id, unawarded)
-    award_badges(session, refresh_totals(session, instants_by_user_id), instants_by_user_id)
+    award_badges(session, refresh_totals(session, instants_by_user_id), instants_by_user_id, now)
     return awarded_user_ids
 
 

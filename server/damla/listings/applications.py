@@ -107,7 +107,7 @@ def decide_applications(
     if status is ApplicationStatus.ACCEPTED and listing.event is not None:
         register_volunteers(session, listing.event, user_ids, now)
     elif status is ApplicationStatus.COMPLETED:
-        award_completion(session, listing, [application.user for application in applications], now)
+        award_completion(session, listing, {item.user: now for item in applications}, now)
     elif status is ApplicationStatus.REJECTED:
         release_linked_registrations(session, listing, user_ids)
     notify_about_opportunity(

@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Mapping
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -11,11 +11,11 @@ from damla.opportunities.awards import AwardSource, grant_awards
 
 
 def award_completion(
-    session: Session, listing: Listing, users: Collection[User], now: datetime
+    session: Session, listing: Listing, instants_by_user: Mapping[User, datetime], now: datetime
 ) -> None:
-    """Give `users` the points and the certificate, unless they already have them."""
+    """Give each user the points and the certificate, unless they already have them."""
     # With the event as their source, this completion and the check-in share one award.
     source_id = listing.event_id or listing.id
     source_type = CertificateSourceType.EVENT if listing.event_id else CertificateSourceType.LISTING
     source = AwardSource(ActivityType.COMPLETION, source_type, source_id)
-    grant_awards(session, listing, source, dict.fromkeys(users, now))
+    grant_awards(session, listing, source, instants_by_user, now)

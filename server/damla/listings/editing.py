@@ -38,6 +38,7 @@ def create_listing(
     )
     session.add(listing)
     session.flush()
+    lock_listing(session, listing, body.event_id)
     link_listing_to_event(session, listing, body.event_id)
     publish_listing_change(session, listing, applicant_ids=[])
     return listing
@@ -45,7 +46,7 @@ def create_listing(
 
 def update_listing(session: Session, listing: Listing, body: ListingUpdate, now: datetime) -> None:
     """Edit, close, reopen or cancel `listing`. Cancelling is final, and can be repeated."""
-    lock_listing(session, listing)
+    lock_listing(session, listing, body.event_id)
     if body.model_dump(exclude_unset=True) == {"status": listing.status}:
         return
     validate_not_cancelled(listing)

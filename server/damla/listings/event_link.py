@@ -3,21 +3,58 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy import Update, and_, any_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.events.models import Event, EventStatus, Registration
 from damla.events.registrations import release_volunteers
+from damla.impact.metrics import USER_IDS
 from damla.listings.errors import ListingEventLockedError
 from damla.listings.models import Application, ApplicationStatus, Listing, ListingStatus
 from damla.listings.rules import SLOT_HOLDING_STATUSES
 from damla.notifications.service import publish_change
-from damla.organisations.members import list_member_ids
+
+IS_LINKED_APPLICATION = and_(
+    Application.user_id == any_(USER_IDS),
+    Application.listing_id == Listing.id,
+    Listing.event_id == bindparam("linked_event_id"),
+)
+COMPLETE_APPLICATIONS = (
+    update(Application)
+    .where(
+        IS_LINKED_APPLICATION,
+        Application.status == ApplicationStatus.ACCEPTED,
+        Listing.status != ListingStatus.CANCELLED,
+        Registration.event_id == Listing.event_id,
+        Registration.user_id == Application.user_id,
+    )
+    .values(
+        status=ApplicationStatus.COMPLETED,
+        completed_at=Registration.checked_in_at,
+        is_completed_by_checkin=True,
+    )
+    .returning(Application.user_id)
+)
+REOPEN_APPLICATIONS = (
+    update(Application)
+    .where(IS_LINKED_APPLICATION, Application.is_completed_by_checkin)
+    .values(status=ApplicationStatus.ACCEPTED, completed_at=None, is_completed_by_checkin=False)
+    .returning(Application.user_id)
+)
+SELECT_ORGANISATION_COMPLETIONS = (
+    select(Application)
+    .filter_by(status=ApplicationStatus.COMPLETED, is_completed_by_checkin=False)
+    .where(IS_LINKED_APPLICATION)
+    .order_by(Application.completed_at)
+)
 
 
 def link_listing_to_event(session: Session, listing: Listing, event_id: UUID | None) -> None:
-    """Set or clear the link, which is fixed while any volunteer is accepted."""
+    """Set or clear the link, which is fixed while any volunteer is accepted.
+
+    Requires `lock_listing` with `event_id`, so that the event cannot be cancelled meanwhile.
+    """
     if event_id == listing.event_id:
         return
     if listing.filled:
@@ -58,62 +95,30 @@ def complete_linked_applications(
     session: Session, event: Event, registrations: Sequence[Registration]
 ) -> None:
     """Complete the accepted applications of those who checked in, without a second award."""
-    checkin_times = {
-        item.user_id: item.checked_in_at for item in registrations if item.is_volunteer
-    }
-    if not checkin_times:
-        return
-    is_accepted = Application.status == ApplicationStatus.ACCEPTED
-    applications = _lock_linked_applications(
-        session, event, checkin_times, is_accepted & (Listing.status != ListingStatus.CANCELLED)
-    )
-    for application in applications:
-        application.status = ApplicationStatus.COMPLETED
-        application.completed_at = checkin_times[application.user_id]
-        application.is_completed_by_checkin = True
-    _publish_application_change(session, event, applications)
+    if user_ids := [item.user_id for item in registrations if item.is_volunteer]:
+        _update_linked_applications(session, COMPLETE_APPLICATIONS, event, user_ids)
 
 
 def reopen_linked_applications(session: Session, event: Event, user_ids: Collection[UUID]) -> None:
     """Reverse `complete_linked_applications`. The organisation's own completions stay."""
-    applications = _lock_linked_applications(
-        session, event, user_ids, Application.is_completed_by_checkin
-    )
-    for application in applications:
-        application.status = ApplicationStatus.ACCEPTED
-        application.completed_at = None
-        application.is_completed_by_checkin = False
-    _publish_application_change(session, event, applications)
+    _update_linked_applications(session, REOPEN_APPLICATIONS, event, user_ids)
 
 
 def list_organisation_completions(
     session: Session, event: Event, user_ids: Collection[UUID]
 ) -> Sequence[Application]:
     """Return the linked applications that the organisation itself completed, earliest first."""
-    is_completed = Application.status == ApplicationStatus.COMPLETED
-    return _lock_linked_applications(
-        session, event, user_ids, is_completed & ~Application.is_completed_by_checkin
-    )
+    parameters = {"linked_event_id": event.id, "user_ids": list(user_ids)}
+    return session.scalars(SELECT_ORGANISATION_COMPLETIONS, parameters).all()
 
 
-def _lock_linked_applications(
-    session: Session, event: Event, user_ids: Collection[UUID], condition: SQLColumnExpression[bool]
-) -> Sequence[Application]:
-    """The caller holds a lock on `event`, which excludes every decision on its listings."""
-    return session.scalars(
-        select(Application)
-        .join(Listing)
-        .where(Listing.event_id == event.id, Application.user_id.in_(user_ids), condition)
-        .order_by(Application.completed_at)
-        .with_for_update(of=Application, key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
-
-
-def _publish_application_change(
-    session: Session, event: Event, applications: Sequence[Application]
+def _update_linked_applications(
+    session: Session, statement: Update, event: Event, user_ids: Collection[UUID]
 ) -> None:
-    if applications:
-        user_ids = [application.user_id for application in applications]
-        member_ids = list_member_ids(session, event.organisation_id)
-        publish_change(session, [*user_ids, *member_ids], ["listings", "applications"])
+    """Requires a lock on `event`, which excludes every decision on its listings."""
+    session.flush()
+    parameters = {"linked_event_id": event.id, "user_ids": list(user_ids)}
+    if applicant_ids := session.connection().scalars(statement, parameters).all():
+        # The check-in's own messages have these two sets of recipients, and so absorb the tags.
+        for recipient_ids in (applicant_ids, event.staff_user_ids):
+            publish_change(session, recipient_ids, ["listings", "applications"])

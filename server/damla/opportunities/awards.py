@@ -28,6 +28,7 @@ def grant_awards(
     opportunity: Opportunity,
     source: AwardSource,
     instants_by_user: Mapping[User, datetime],
+    now: datetime,
 ) -> set[UUID]:
     """Give points and a certificate to the users who have none for `source`; return their ids."""
     award = Award(
@@ -41,7 +42,7 @@ def grant_awards(
     )
     instants_by_user_id = {user.id: instant for user, instant in instants_by_user.items()}
     awarded_user_ids = record_activities(
-        session, source.activity_type, source.source_id, instants_by_user_id, award
+        session, source.activity_type, source.source_id, instants_by_user_id, now, award
     )
     work = CompletedWork(
         source_type=source.source_type,

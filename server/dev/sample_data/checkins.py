@@ -31,7 +31,7 @@ def check_in_attendees(context: SeedContext, event: Event) -> None:
             registration.checkin_requested_at = context.now - timedelta(minutes=index + 2)
     for registration in registrations:
         _check_in(context, event, registration)
-    reward_checkins(context.session, event, registrations)
+    reward_checkins(context.session, event, registrations, min(event.start_at, context.now))
 
 
 def _list_registrations(context: SeedContext, event: Event) -> list[Registration]:

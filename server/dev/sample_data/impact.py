@@ -44,4 +44,6 @@ def _add_recent_awards(context: SeedContext) -> None:
         source_id, occurred_at = build_sample_id(title), context.get_past_instant(days_ago)
         users = context.random.sample(context.other_volunteers, VOLUNTEERS_PER_TASK)
         instants = {user.id: occurred_at for user in users}
-        record_activities(context.session, ActivityType.COMPLETION, source_id, instants, award)
+        record_activities(
+            context.session, ActivityType.COMPLETION, source_id, instants, occurred_at, award
+        )

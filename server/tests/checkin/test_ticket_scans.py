@@ -106,3 +106,15 @@ def test_each_scan_counts_on_its_attendees_own_day(session, clock, event, upload
 
     days = {activity.user_id: activity.local_date.day for activity in session.query(Activity)}
     assert days == {users[0].id: 11, users[1].id: 10}
+
+
+def test_badge_of_a_late_upload_is_unread(
+    client, clock, registration, attendee_headers, upload_scans
+):
+    registration.user.inbox_read_at = clock.get_now() + timedelta(days=1)
+    clock.advance(days=2)
+
+    upload_scans(build_scan(registration))
+
+    items = client.get("/notifications/unread", headers=attendee_headers).json()["items"]
+    assert {item["type"] for item in items} == {"badge_earned", "checkin_confirmed"}

@@ -74,3 +74,17 @@ def test_verification_grants_nothing_for_an_undone_check_in(
     restore_verification()
 
     assert get_award(session, registration.user) == NO_AWARD
+
+
+def test_badge_of_a_granted_award_is_unread(
+    client, clock, event, registration, attendee_headers, upload_scans, restore_verification
+):
+    event.hours = 10
+    upload_scans(build_scan(registration))
+    registration.user.inbox_read_at = clock.get_now()
+    clock.advance(days=2)
+
+    restore_verification()
+
+    items = client.get("/notifications/unread", headers=attendee_headers).json()["items"]
+    assert [item["code"] for item in items] == ["time_giver"]

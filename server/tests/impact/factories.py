@@ -30,7 +30,9 @@ def record_award(session, user, occurred_at=NOW, **overrides):
     """Record a check-in with an award, and return its source id."""
     source_id = uuid4()
     award = create_award(session, **overrides)
-    record_activities(session, ActivityType.CHECK_IN, source_id, {user.id: occurred_at}, award)
+    record_activities(
+        session, ActivityType.CHECK_IN, source_id, {user.id: occurred_at}, occurred_at, award
+    )
     session.commit()
     return source_id
 

@@ -19,7 +19,9 @@ def award(session):
 
 def record_check_in(session, user, award, event_id=EVENT_ID):
     """Return whether `user` received `award`."""
-    return bool(record_activities(session, ActivityType.CHECK_IN, event_id, {user.id: NOW}, award))
+    return bool(
+        record_activities(session, ActivityType.CHECK_IN, event_id, {user.id: NOW}, NOW, award)
+    )
 
 
 def test_awards_add_up(session, user, award):
@@ -44,7 +46,7 @@ def test_repeated_activity_is_awarded_once(session, user, award):
 
 
 def test_check_in_after_completion_counts_for_streak_without_second_award(session, user, award):
-    record_activities(session, ActivityType.COMPLETION, EVENT_ID, {user.id: NOW}, award)
+    record_activities(session, ActivityType.COMPLETION, EVENT_ID, {user.id: NOW}, NOW, award)
 
     is_awarded = record_check_in(session, user, award)
 

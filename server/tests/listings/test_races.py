@@ -1,19 +1,46 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from damla.certificates.models import Certificate
+from damla.events.editing import update_event
+from damla.events.locks import lock_event
+from damla.events.models import Registration
+from damla.events.schemas import EventUpdate
+from damla.listings.editing import update_listing
 from damla.listings.models import Application, ApplicationStatus, Listing
+from damla.listings.schemas import ListingUpdate
+from damla.listings.service import lock_listing
 from damla.notifications.types import NotificationType
 from tests.concurrency import run_concurrently
-from tests.listings.factories import build_listing_body, create_application
+from tests.events.factories import create_event
+from tests.listings.factories import build_listing_body, create_application, create_listing
+from tests.locks import run_across_commit
 from tests.recipients import list_notified_user_ids
-from tests.responses import count_status_codes
+from tests.responses import count_status_codes, get_field_errors
 
 
 @pytest.fixture
 def client(live_server):
     return live_server
+
+
+@pytest.fixture
+def event(session, organisation):
+    return create_event(session, organisation)
+
+
+@pytest.fixture
+def link_listing(client, coordinator_headers):
+    return lambda listing_id, event_id: client.patch(
+        f"/manage/listings/{listing_id}",
+        json={"eventId": str(event_id)},
+        headers=coordinator_headers,
+    )
 
 
 def test_parallel_acceptances_never_exceed_slots(session, listing, decide_application):
@@ -70,3 +97,66 @@ def test_parallel_creations_with_one_id_create_one_listing(session, post_listing
 
     assert count_status_codes(responses) == {201: 10}
     assert session.query(Listing).count() == 1
+
+
+def test_new_listing_cannot_link_to_an_event_that_is_being_cancelled(
+    session, clock, event, post_listing
+):
+    body = build_listing_body(eventId=str(event.id))
+    update_event(session, event, EventUpdate(status="cancelled"), clock.get_now())
+
+    [response] = run_across_commit(session, partial(post_listing, body))
+
+    assert get_field_errors(response) == {"eventId": "not_found"}
+
+
+def test_edit_cannot_link_to_an_event_that_is_being_cancelled(
+    session, clock, event, listing, link_listing
+):
+    update_event(session, event, EventUpdate(status="cancelled"), clock.get_now())
+
+    [response] = run_across_commit(session, partial(link_listing, listing.id, event.id))
+
+    assert get_field_errors(response) == {"eventId": "not_found"}
+
+
+def test_two_listings_swap_their_events_without_a_deadlock(session, organisation, link_listing):
+    events = [create_event(session, organisation) for _ in range(2)]
+    listings = [create_listing(session, organisation, event=event) for event in events]
+    for event in events:
+        lock_event(session, event)
+
+    responses = run_across_commit(
+        session,
+        partial(link_listing, listings[0].id, events[1].id),
+        partial(link_listing, listings[1].id, events[0].id),
+    )
+
+    assert count_status_codes(responses) == {200: 2}
+
+
+def test_acceptance_and_cancellation_that_waited_for_a_link_do_not_deadlock(
+    session, client, clock, event, listing, coordinator_headers, decide_application
+):
+    accept = partial(decide_application, create_application(session, listing), "accepted")
+    path, body = f"/manage/events/{event.id}", {"status": "cancelled"}
+    cancel_event = partial(client.patch, path, json=body, headers=coordinator_headers)
+    update_listing(session, listing, ListingUpdate(event_id=event.id), clock.get_now())
+
+    responses = run_across_commit(session, accept, cancel_event)
+
+    assert count_status_codes(responses).keys() <= {200, 409}
+    assert session.query(Registration).filter_by(status="registered").count() == 0
+
+
+def test_lock_covers_an_event_that_was_linked_after_the_listing_was_read(
+    session, engine, event, listing, link_listing
+):
+    link_listing(listing.id, event.id).raise_for_status()
+
+    lock_listing(session, listing)
+
+    with Session(engine) as other_session:
+        other_session.execute(text("SET LOCAL lock_timeout = '1ms'"))
+        with pytest.raises(OperationalError, match="lock timeout"):
+            lock_event(other_session, event)
