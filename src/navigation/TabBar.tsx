@@ -111,6 +111,6 @@ const useStyles = createThemedStyles(({ colors, textStyles }) => ({
     paddingBottom: spacingScale.xs,
   },
   // Tabs are equally wide, except that a label longer than `minWidth` widens its own.
-  label: { minWidth: 54, fontSize: 11 },
+  label: { minWidth: 48, fontSize: 11 },
   selectedLabel: { fontFamily: textStyles.labelStrong.fontFamily },
 }));

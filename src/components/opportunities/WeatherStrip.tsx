@@ -53,5 +53,9 @@ export function WeatherStrip({ opportunity }: { opportunity: Opportunity }) {
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', padding: spacingScale.xs },
-  attribution: { alignSelf: 'flex-end', marginVertical: -spacingScale.sm },
+  attribution: {
+    alignSelf: 'flex-end',
+    marginTop: -spacingScale.xs,
+    marginBottom: -spacingScale.sm,
+  },
 });

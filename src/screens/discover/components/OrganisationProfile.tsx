@@ -10,6 +10,7 @@ import { StatusTag } from '../../../components/StatusTag';
 import { ThemedText } from '../../../components/ThemedText';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { spacingScale } from '../../../theme/spacingScale';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
 export function OrganisationProfile({
   organisation,
@@ -18,13 +19,14 @@ export function OrganisationProfile({
 }) {
   const { t } = useTranslation(['discover', 'common', 'opportunities']);
   const { openUrl } = useOpenLink();
+  const isStacked = useIsNarrowLayout();
   const { name, type, cityName, description, websiteUrl } = organisation;
 
   return (
     <ContentCard style={styles.card}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, !isStacked && styles.row]}>
         <Monogram name={name} imageUrl={organisation.logoUrl} size={60} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isStacked && styles.rowTexts]}>
           <ThemedText role="heading" variant="heading">
             {name}
           </ThemedText>
@@ -58,10 +60,8 @@ export function OrganisationProfile({
 
 const styles = StyleSheet.create({
   card: { gap: spacingScale.md },
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.md,
-  },
-  texts: { flex: 1, gap: spacingScale.xs },
+  identity: { gap: spacingScale.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { gap: spacingScale.xs },
+  rowTexts: { flex: 1 },
 });
