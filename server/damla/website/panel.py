@@ -1,11 +1,13 @@
 """Serves the output of `npm run build:panel`."""
 
+from contextlib import suppress
 from pathlib import Path
 
 from fastapi import FastAPI, Response
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
 from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
 from starlette.types import Scope
 
 from damla.core.settings import Settings
@@ -16,15 +18,20 @@ class HashedAssets(StaticFiles):
     """Each file name contains a hash of its content, so a browser need not revalidate it."""
 
     async def get_response(self, path: str, scope: Scope) -> Response:
-        if "br" in Headers(scope=scope).get("Accept-Encoding", "").replace(" ", "").split(","):
-            # The build writes this copy of every asset. Its media type is that of `path`.
-            response = await super().get_response(f"{path}.br", scope)
-            response.headers["Content-Encoding"] = "br"
-        else:
-            response = await super().get_response(path, scope)
+        response = await self._negotiate_encoding(path, scope)
         response.headers["Cache-Control"] = f"public, max-age={ONE_YEAR_SECONDS}, immutable"
         response.headers["Vary"] = "Accept-Encoding"
         return response
+
+    async def _negotiate_encoding(self, path: str, scope: Scope) -> Response:
+        """Prefer the asset's Brotli copy, which the assets of an earlier build can lack."""
+        if "br" in Headers(scope=scope).get("Accept-Encoding", "").replace(" ", "").split(","):
+            with suppress(HTTPException):
+                # The media type of the copy is that of `path`.
+                response = await super().get_response(f"{path}.br", scope)
+                response.headers["Content-Encoding"] = "br"
+                return response
+        return await super().get_response(path, scope)
 
 
 def install_panel(app: FastAPI, settings: Settings, build_directory: Path) -> None:

@@ -11,6 +11,7 @@ def shared_app(tmp_path_factory):
     (build_directory / "assets").mkdir()
     (build_directory / "assets" / "index-1a2b.js").write_text("start();")
     (build_directory / "assets" / "index-1a2b.js.br").write_text("brotli")
+    (build_directory / "assets" / "uncompressed-3c4d.js").write_text("resume();")
     (build_directory / "index.html").write_text(INDEX_HTML)
     return create_shared_app(panel_directory=build_directory)
 
@@ -38,6 +39,12 @@ def test_compressed_copy_is_served_with_media_type_of_asset(client):
     assert response.headers["Content-Encoding"] == "br"
     assert response.headers["Content-Type"].startswith("text/javascript")
     assert response.headers["Vary"] == "Accept-Encoding"
+
+
+def test_asset_without_compressed_copy_is_served_uncompressed(client):
+    response = client.get("/panel/assets/uncompressed-3c4d.js", headers={"Accept-Encoding": "br"})
+
+    assert (response.text, response.headers.get("Content-Encoding")) == ("resume();", None)
 
 
 def test_asset_is_cached_without_revalidation(client):
