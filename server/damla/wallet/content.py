@@ -1,7 +1,7 @@
 """What a pass displays, independent of the wallet that stores it."""
 
 import json
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from datetime import datetime
 from hashlib import sha256
 from uuid import UUID
@@ -9,7 +9,7 @@ from uuid import UUID
 from damla.core.languages import Language
 
 ISSUER_NAME = "Damla"
-CONTENT_ID_LENGTH = 32
+VERSION_ID_LENGTH = 32
 
 JsonObject = dict[str, object]
 
@@ -28,6 +28,7 @@ class Admission:
     """The part that only a ticket has. `start_at` and `end_at` are in the event's time zone."""
 
     event_id: UUID
+    event_version_id: str
     ticket_code: str
     holder_name: str
     address: str
@@ -39,7 +40,7 @@ class Admission:
 
 @dataclass(frozen=True)
 class PassContent:
-    holder_id: UUID
+    serial_number: str
     language: Language
     description: str
     primary_field: PassField
@@ -48,12 +49,11 @@ class PassContent:
     back_fields: list[PassField]
     admission: Admission | None = None
 
-    @property
-    def serial_number(self) -> str:
-        return compute_content_id(asdict(self))
 
+def compute_version_id(*values: str | float | UUID) -> str:
+    """Return the id under which a wallet stores the pass that states `values`.
 
-def compute_content_id(content: JsonObject) -> str:
-    """Adding a pass under a known id keeps the stored version, so new content needs a new id."""
-    serialized_content = json.dumps(content, sort_keys=True, default=str)
-    return sha256(serialized_content.encode()).hexdigest()[:CONTENT_ID_LENGTH]
+    Adding a pass under a known id keeps the stored one, and any other id adds a second pass. So
+    `values` are every fact that the pass displays, and never formatted or translated text.
+    """
+    return sha256(json.dumps(values, default=str).encode()).hexdigest()[:VERSION_ID_LENGTH]

@@ -14,7 +14,6 @@ from damla.wallet.content import (
     JsonObject,
     PassContent,
     PassField,
-    compute_content_id,
 )
 
 LOGO_PATH = "/static/wallet-logo.png"
@@ -45,7 +44,10 @@ def build_google_pass(
 def _build_ticket_payload(
     content: PassContent, admission: Admission, issuer_id: str, branding: JsonObject
 ) -> JsonObject:
+    class_id = f"{issuer_id}.{admission.event_version_id}"
+    # All holders share the class, whatever their language.
     ticket_class = branding | {
+        "id": class_id,
         "eventId": str(admission.event_id),
         "issuerName": ISSUER_NAME,
         "reviewStatus": "UNDER_REVIEW",
@@ -57,7 +59,6 @@ def _build_ticket_payload(
         },
         "dateTime": {"start": admission.start_at.isoformat(), "end": admission.end_at.isoformat()},
     }
-    class_id = f"{issuer_id}.{compute_content_id(ticket_class)}"
     ticket_object = {
         "id": f"{issuer_id}.{content.serial_number}",
         "classId": class_id,
@@ -71,10 +72,7 @@ def _build_ticket_payload(
         "validTimeInterval": {"end": {"date": admission.end_at.isoformat()}},
         "textModulesData": _build_text_modules(content.back_fields),
     }
-    return {
-        "eventTicketClasses": [ticket_class | {"id": class_id}],
-        "eventTicketObjects": [ticket_object],
-    }
+    return {"eventTicketClasses": [ticket_class], "eventTicketObjects": [ticket_object]}
 
 
 def _build_card_payload(content: PassContent, issuer_id: str, branding: JsonObject) -> JsonObject:

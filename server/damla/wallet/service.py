@@ -14,10 +14,10 @@ from damla.core.formatting import (
 from damla.core.languages import Language
 from damla.core.translations import translate
 from damla.events.errors import EventEndedError
-from damla.events.models import Registration, RegistrationStatus
+from damla.events.models import Event, Registration, RegistrationStatus
 from damla.events.rules import validate_not_cancelled
 from damla.impact.service import get_impact_summary
-from damla.wallet.content import Admission, PassContent, PassField
+from damla.wallet.content import Admission, PassContent, PassField, compute_version_id
 from damla.wallet.errors import TicketNotActiveError
 
 
@@ -26,8 +26,11 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
     event, holder = registration.event, registration.user
     language = holder.locale
     time_zone, city_name = event.city.time_zone, event.city.get_name(language)
+    event_version_id = _compute_event_version_id(event)
     return PassContent(
-        holder_id=holder.id,
+        serial_number=compute_version_id(
+            event_version_id, registration.ticket_code, holder.display_name
+        ),
         language=language,
         description=translate(language, "wallet:ticket.description", title=event.title),
         primary_field=_build_field("event", event.title, language),
@@ -46,10 +49,11 @@ def build_ticket(registration: Registration, now: datetime) -> PassContent:
         ],
         admission=Admission(
             event_id=event.id,
+            event_version_id=event_version_id,
             ticket_code=registration.ticket_code,
             holder_name=holder.display_name,
             address=event.address,
-            city_name=city_name,
+            city_name=event.city.name,
             coordinates=(event.lat, event.lon) if event.has_exact_location else None,
             start_at=event.start_at.astimezone(ZoneInfo(time_zone)).replace(microsecond=0),
             end_at=event.end_at.astimezone(ZoneInfo(time_zone)).replace(microsecond=0),
@@ -64,7 +68,9 @@ def build_volunteer_card(session: Session, user: User, now: datetime) -> PassCon
     certificate_count = count_valid_certificates(session, user.id)
     join_date = format_calendar_date(user.created_at, user.time_zone, language)
     return PassContent(
-        holder_id=user.id,
+        serial_number=compute_version_id(
+            user.id, user.display_name, impact.points, float(impact.hours), certificate_count
+        ),
         language=language,
         description=translate(language, "wallet:card.description"),
         primary_field=_build_field("volunteer", user.display_name, language),
@@ -85,6 +91,20 @@ def _validate_ticket(registration: Registration, now: datetime) -> None:
         raise EventEndedError(f"Event {event.id} ended at {event.end_at}")
     if registration.status is not RegistrationStatus.REGISTERED:
         raise TicketNotActiveError(f"Registration {registration.id} is {registration.status}")
+
+
+def _compute_event_version_id(event: Event) -> str:
+    return compute_version_id(
+        event.id,
+        event.title,
+        event.organisation.name,
+        event.start_at.timestamp(),
+        event.end_at.timestamp(),
+        event.address,
+        event.city_id,
+        event.lat,
+        event.lon,
+    )
 
 
 def _build_field(key: str, value: str, language: Language) -> PassField:

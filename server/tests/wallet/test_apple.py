@@ -134,6 +134,13 @@ def test_unchanged_ticket_keeps_serial_number(request_ticket, clock):
     assert read_definition(request_ticket("apple"))["serialNumber"] == serial_number
 
 
+def test_ticket_keeps_serial_number_in_another_language(request_ticket, registration):
+    serial_number = read_definition(request_ticket("apple"))["serialNumber"]
+    registration.user.locale = Language.AR
+
+    assert read_definition(request_ticket("apple"))["serialNumber"] == serial_number
+
+
 def test_moved_event_changes_serial_number(request_ticket, registration):
     serial_number = read_definition(request_ticket("apple"))["serialNumber"]
     registration.event.start_at += timedelta(hours=1)

@@ -6,6 +6,7 @@ import pytest
 from damla.accounts.models import BloodType
 from damla.core.languages import Language
 from tests.accounts.factories import create_user
+from tests.certificates.factories import create_certificate
 
 
 @pytest.fixture
@@ -49,6 +50,38 @@ def test_moved_event_changes_id(request_ticket, verify_claims, registration, col
     registration.event.start_at += timedelta(hours=1)
 
     [updated] = verify_claims(request_ticket("google"))["payload"][collection]
+
+    assert updated["id"] != original["id"]
+
+
+@pytest.mark.parametrize("collection", ["eventTicketClasses", "eventTicketObjects"])
+def test_ticket_keeps_id_in_another_language(
+    request_ticket, verify_claims, registration, collection
+):
+    [original] = verify_claims(request_ticket("google"))["payload"][collection]
+    registration.user.locale = Language.AR
+
+    [translated] = verify_claims(request_ticket("google"))["payload"][collection]
+
+    assert translated["id"] == original["id"]
+
+
+def test_volunteer_card_keeps_id_in_another_language(request_card, verify_claims, session):
+    user = create_user(session)
+    [original] = verify_claims(request_card("google", user))["payload"]["genericObjects"]
+    user.locale = Language.AR
+
+    [translated] = verify_claims(request_card("google", user))["payload"]["genericObjects"]
+
+    assert translated["id"] == original["id"]
+
+
+def test_new_certificate_changes_volunteer_card_id(request_card, verify_claims, session):
+    user = create_user(session)
+    [original] = verify_claims(request_card("google", user))["payload"]["genericObjects"]
+    create_certificate(session, user)
+
+    [updated] = verify_claims(request_card("google", user))["payload"]["genericObjects"]
 
     assert updated["id"] != original["id"]
 
