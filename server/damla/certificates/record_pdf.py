@@ -42,19 +42,43 @@ def render_volunteer_record(
 ) -> bytes:
     heading = translate(language, "certificates:record.heading")
     document = PdfDocument(f"{user.display_name} · {heading}", language, A4_PORTRAIT)
+    document.add_page()
+    _draw_header(document, heading, user, now)
+    _draw_totals(document, certificates)
+    if certificates:
+        _draw_table_pages(document, certificates, settings)
+    else:
+        _draw_empty_state(document)
+    return document.to_bytes()
+
+
+def _draw_table_pages(
+    document: PdfDocument, certificates: Sequence[Certificate], settings: Settings
+) -> None:
     pages = [certificates[:FIRST_PAGE_ROW_COUNT]] + [
         certificates[index : index + ROWS_PER_PAGE]
         for index in range(FIRST_PAGE_ROW_COUNT, len(certificates), ROWS_PER_PAGE)
     ]
     for page_index, page_certificates in enumerate(pages):
-        document.add_page()
-        if page_index == 0:
-            _draw_header(document, heading, user, now)
-            _draw_totals(document, certificates)
+        if page_index > 0:
+            document.add_page()
         table_top = FIRST_TABLE_TOP if page_index == 0 else MARGIN
         _draw_table(document, page_certificates, table_top, settings)
         _draw_footer(document, len(pages), settings)
-    return document.to_bytes()
+
+
+def _draw_empty_state(document: PdfDocument) -> None:
+    document.fill_box(Box(MARGIN, FIRST_TABLE_TOP, CONTENT_WIDTH, 40), colors.BRAND_TINT, 5)
+    document.draw_text(
+        translate(document.language, "certificates:record.emptyTitle"),
+        Box(MARGIN + 8, FIRST_TABLE_TOP + 10, CONTENT_WIDTH - 16, 10),
+        TextStyle(14, is_bold=True, align="center"),
+    )
+    document.draw_text(
+        translate(document.language, "certificates:record.emptyDescription"),
+        Box(MARGIN + 8, FIRST_TABLE_TOP + 20, CONTENT_WIDTH - 16, 10),
+        TextStyle(10, colors.SECONDARY_TEXT, align="center"),
+    )
 
 
 def _draw_header(document: PdfDocument, heading: str, user: User, now: datetime) -> None:

@@ -90,6 +90,14 @@ def test_certificate_links_to_its_verification_page(session, settings):
     assert list_link_urls(pdf) == [f"https://damla.example/verify/{certificate.verify_code}"]
 
 
+def test_record_without_certificates_has_explanation_instead_of_table(session, settings):
+    pdf = render_volunteer_record(create_user(session), [], Language.EN, settings, ISSUED_AT)
+
+    lines = extract_text(pdf).splitlines()
+    assert "No certificates yet" in lines
+    assert [line for line in lines if "code" in line.lower()] == []
+
+
 def test_record_continues_on_another_page_and_totals_all_hours(session, settings):
     user = create_user(session)
     certificates = [
