@@ -30,6 +30,7 @@ from damla.organisations.models import Organisation
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_BYTES_PER_ORGANISATION = 500 * 1024 * 1024
+MAX_BYTES_UNTIL_VERIFIED = 50 * 1024 * 1024
 MAX_FILE_STEM_LENGTH = 120
 FILE_EXTENSIONS = (".pdf", ".docx", ".xlsx", ".pptx", ".odt", ".ods", ".csv", ".txt")
 
@@ -72,7 +73,7 @@ def create_item(
     if isinstance(body, LibraryFileCreate):
         validate_upload_size(body.file, MAX_FILE_BYTES)
         item.file_name, item.file_size = _parse_file_name(body.file), body.file.size
-        _validate_quota(session, organisation.id, body.file.size or 0)
+        _validate_quota(session, organisation, body.file.size or 0)
     else:
         item.url = str(body.url)
     _assign_fields(session, item, body)
@@ -129,13 +130,14 @@ def _parse_file_name(file: UploadFile) -> str:
     return path.stem[:MAX_FILE_STEM_LENGTH] + path.suffix
 
 
-def _validate_quota(session: Session, organisation_id: UUID, added_bytes: int) -> None:
+def _validate_quota(session: Session, organisation: Organisation, added_bytes: int) -> None:
+    max_bytes = MAX_BYTES_PER_ORGANISATION if organisation.verified else MAX_BYTES_UNTIL_VERIFIED
     # Without the lock, concurrent uploads each sum the sizes without the other's row.
-    acquire_transaction_lock(session, f"library:{organisation_id}")
+    acquire_transaction_lock(session, f"library:{organisation.id}")
     used_bytes = session.scalar(
-        select(func.sum(LibraryItem.file_size)).filter_by(organisation_id=organisation_id)
+        select(func.sum(LibraryItem.file_size)).filter_by(organisation_id=organisation.id)
     )
-    if (used_bytes or 0) + added_bytes > MAX_BYTES_PER_ORGANISATION:
+    if (used_bytes or 0) + added_bytes > max_bytes:
         raise LibraryQuotaExceededError(
-            f"An organisation stores at most {MAX_BYTES_PER_ORGANISATION} bytes of files"
+            f"Organisation {organisation.id} can store at most {max_bytes} bytes of files"
         )

@@ -15,3 +15,7 @@ class OrganisationTypeLockedError(ConflictError):
 
 class OrganisationNameLockedError(ConflictError):
     code = "organisation_name_locked"
+
+
+class OrganisationLimitReachedError(ConflictError):
+    code = "organisation_limit_reached"

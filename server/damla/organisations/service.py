@@ -1,15 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.cities.service import get_city
 from damla.core.errors import NotFoundError
 from damla.core.idempotency import find_previously_created, validate_same_values
+from damla.core.transactions import acquire_transaction_lock
 from damla.notifications.service import notify_users, publish_change
 from damla.notifications.types import NotificationType
-from damla.organisations.errors import OrganisationNameLockedError, OrganisationTypeLockedError
+from damla.organisations.errors import (
+    OrganisationLimitReachedError,
+    OrganisationNameLockedError,
+    OrganisationTypeLockedError,
+)
 from damla.organisations.members import (
     build_is_member_condition,
     list_member_ids,
@@ -17,6 +23,9 @@ from damla.organisations.members import (
 )
 from damla.organisations.models import MemberRole, Membership, Organisation
 from damla.organisations.schemas import OrganisationCreate, OrganisationUpdate
+
+# Anyone can register an organisation, and each one can store files.
+MAX_UNVERIFIED_PER_OWNER = 3
 
 
 def get_organisation(session: Session, organisation_id: UUID) -> Organisation:
@@ -43,6 +52,7 @@ def register_organisation(
         validate_same_values(existing, values)
         return session.get_one(Membership, (existing.id, user.id))
 
+    _validate_unverified_count(session, user.id)
     organisation = Organisation(**values, created_at=now)
     membership = Membership(
         organisation=organisation, user=user, role=MemberRole.OWNER, created_at=now
@@ -95,3 +105,22 @@ def set_verified(
         organisation_name=organisation.name,
     )
     publish_change(session, member_ids, ["organisations"], organisation.id)
+
+
+def _validate_unverified_count(session: Session, owner_id: UUID) -> None:
+    # Without the lock, concurrent registrations each count without the other's row.
+    acquire_transaction_lock(session, f"organisations:{owner_id}")
+    unverified_count = session.execute(
+        select(func.count())
+        .join_from(Membership, Organisation)
+        .where(
+            Membership.user_id == owner_id,
+            Membership.role == MemberRole.OWNER,
+            ~Organisation.verified,
+        )
+    ).scalar_one()
+    if unverified_count >= MAX_UNVERIFIED_PER_OWNER:
+        raise OrganisationLimitReachedError(
+            f"User {owner_id} owns {unverified_count} unverified organisations; "
+            f"the limit is {MAX_UNVERIFIED_PER_OWNER}"
+        )

@@ -18,6 +18,7 @@ from dev.stack.processes import (
 )
 
 API_PROCESS_COUNT = 2
+WORKER_CONCURRENCY = 2
 CELERY_ARGUMENTS = ["celery", "--quiet", "--app=damla.worker"]
 
 

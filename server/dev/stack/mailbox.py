@@ -1,3 +1,5 @@
+import asyncio
+import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
@@ -15,6 +17,8 @@ class Mailbox:
     def __init__(self) -> None:
         self.port = find_free_port()
         self.messages: list[MailMessage] = []
+        self._may_reply = threading.Event()
+        self._may_reply.set()
 
     @contextmanager
     def serve_smtp(self) -> Iterator[None]:
@@ -25,6 +29,15 @@ class Mailbox:
         finally:
             controller.stop()
 
+    @contextmanager
+    def suspend_replies(self) -> Iterator[None]:
+        """Record each mail, but keep its sender waiting until the context exits."""
+        self._may_reply.clear()
+        try:
+            yield
+        finally:
+            self._may_reply.set()
+
     def list_messages(self, recipient: str) -> list[MailMessage]:
         return [message for message in self.messages if message.to == recipient]
 
@@ -33,4 +46,5 @@ class Mailbox:
         body = message.get_body(["plain"]) or message
         text = body.get_content().replace("\r\n", "\n")
         self.messages.append(MailMessage(envelope.rcpt_tos[0], str(message["Subject"]), text))
+        await asyncio.to_thread(self._may_reply.wait)
         return "250 OK"

@@ -93,6 +93,18 @@ def test_upload_beyond_the_quota_is_refused(monkeypatch, ngo):
     assert get_error(upload_file(ngo)) == (409, "library_quota_exceeded")
 
 
+@pytest.mark.parametrize(("verified", "expected_status"), [(False, 409), (True, 201)])
+def test_smaller_quota_applies_until_verification(
+    monkeypatch, session, ngo, verified, expected_status
+):
+    monkeypatch.setattr(items, "MAX_BYTES_UNTIL_VERIFIED", len(FILE_CONTENT))
+    ngo.organisation.verified = verified
+    session.commit()
+    upload_file(ngo).raise_for_status()
+
+    assert upload_file(ngo).status_code == expected_status
+
+
 def test_retried_upload_stores_one_file(gateways, ngo):
     item_id = str(uuid4())
     for _ in range(2):

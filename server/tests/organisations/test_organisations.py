@@ -3,7 +3,9 @@ from uuid import uuid4
 import pytest
 
 from damla.organisations.models import MemberRole, Organisation
+from damla.organisations.service import MAX_UNVERIFIED_PER_OWNER
 from tests.accounts.factories import create_user, get_auth_headers
+from tests.concurrency import run_concurrently
 from tests.organisations.factories import create_member_headers, create_organisation
 from tests.responses import get_error, get_field_errors
 from tests.uploads import build_image_files
@@ -44,6 +46,31 @@ def test_corrected_retry_is_not_reported_as_saved(register_organisation):
     response = register_organisation(id=organisation_id, city="van-tr")
 
     assert get_error(response) == (409, "already_created")
+
+
+def test_registration_beyond_limit_is_refused(register_organisation):
+    for _ in range(MAX_UNVERIFIED_PER_OWNER):
+        register_organisation().raise_for_status()
+
+    assert get_error(register_organisation()) == (409, "organisation_limit_reached")
+
+
+def test_verified_organisation_does_not_count_towards_limit(session, register_organisation):
+    for _ in range(MAX_UNVERIFIED_PER_OWNER):
+        register_organisation().raise_for_status()
+    session.query(Organisation).first().verified = True
+    session.commit()
+
+    assert register_organisation().status_code == 201
+
+
+def test_concurrent_registrations_stay_within_limit(session, live_server, user_headers):
+    def register_organisation(_index):
+        live_server.post("/manage/organisations", json=REQUIRED_FIELDS, headers=user_headers)
+
+    run_concurrently(register_organisation, range(10))
+
+    assert session.query(Organisation).count() == MAX_UNVERIFIED_PER_OWNER
 
 
 def test_registering_with_id_of_another_organisation_is_refused(

@@ -11,7 +11,7 @@ from pypdf import PdfReader
 from sqlalchemy import text
 
 from damla.blood.alerts.models import AlertDelivery, DeliveryStage
-from dev.stack.deployment import LocalDeployment
+from dev.stack.deployment import WORKER_CONCURRENCY, LocalDeployment
 from dev.stack.processes import is_port_open, wait_until
 from tests.accounts.factories import (
     build_bearer_headers,
@@ -89,6 +89,22 @@ def test_blood_call_reaches_other_process_and_mailbox(deployment, first_api, sec
         assert receive_message(socket)["itemId"] == request_id
     [mail] = wait_until(lambda: deployment.mailbox.list_messages(donor.email))
     assert request_id in mail.text
+
+
+def test_blood_call_is_pushed_while_smtp_server_hangs(deployment, first_api, session):
+    mailbox, email = deployment.mailbox, "waiting@example.org"
+    token = create_session_token(session, create_donor(session))
+
+    with mailbox.suspend_replies(), open_authenticated_socket(first_api, token) as socket:
+        for _ in range(WORKER_CONCURRENCY + 1):
+            request_mail(first_api, email).raise_for_status()
+        wait_until(lambda: len(mailbox.list_messages(email)) == WORKER_CONCURRENCY)
+
+        request_id = publish_request(first_api, session)
+
+        assert receive_message(socket)["itemId"] == request_id
+        # The last mail is still queued, so the push did not wait for an SMTP timeout.
+        assert len(mailbox.list_messages(email)) == WORKER_CONCURRENCY
 
 
 def test_beat_delivers_blood_call_whose_job_was_lost(second_api, session):
