@@ -41,6 +41,9 @@ test('attendee scanner', async ({ phone, t, saveScreenshot }) => {
   await phone.setFakeState('network', { isConnected: true });
   await phone.getText(t('checkin:result.certificateTitle')).waitFor();
   await saveScreenshot('checkin-success');
+
+  await phone.getControl(t('checkin:result.backToEvent')).click();
+  await saveScreenshot('event-checked-in');
 });
 
 test('camera denied', async ({ phone, t, saveScreenshot }) => {
@@ -214,6 +217,7 @@ test('staff without a camera or signal', async ({
   await phone.getControl(t('staff:code.scanInstead')).click();
   await phone.getControl(t('checkin:ticketCode.open')).click();
   const codeField = phone.getControl(t('checkin:ticketCode.label'), 'textbox');
+  await codeField.click();
   await codeField.fill('K7QM 4XD2');
   await codeField.press('Enter');
   await saveScreenshot('staff-ticket-code-invalid');
@@ -234,4 +238,13 @@ test('staff without a camera or signal', async ({
   await phone.setFakeState('network', { isConnected: true });
   await phone.getText(t('staff:refusedScans.title')).waitFor();
   await saveScreenshot('staff-refused-scans');
+
+  await phone.getControl(t('staff:attendees.subtitle')).click();
+  await phone.getControl(t('staff:groups.notArrived'), 'radio').click();
+  await saveScreenshot('staff-attendees-expected');
+
+  await phone
+    .getControl(t('staff:attendees.checkInName', { name: 'Ece Demir' }))
+    .click();
+  await saveScreenshot('staff-attendees-complete');
 });

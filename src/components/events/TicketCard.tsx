@@ -94,8 +94,7 @@ function TicketField({ label, value, isTrailing }: TicketFieldProps) {
       accessible
       style={[
         styles.field,
-        !isNarrow && styles.sharedLineField,
-        isTrailing && styles.trailingField,
+        isTrailing ? styles.trailingField : !isNarrow && styles.leadingField,
       ]}
     >
       <ThemedText variant="caption" color="onFill">
@@ -117,7 +116,8 @@ const styles = StyleSheet.create({
   header: { gap: spacingScale.sm, paddingHorizontal: spacingScale.gutter },
   headerRow: { flexDirection: 'row', flexWrap: 'wrap' },
   field: { maxWidth: '100%', gap: spacingScale.xxs },
-  sharedLineField: { maxWidth: '56%' },
+  // A long name wraps beside the time instead of pushing it to the next line.
+  leadingField: { maxWidth: '56%' },
   trailingField: { flexGrow: 1, alignItems: 'flex-end' },
   stub: {
     alignItems: 'center',

@@ -39,7 +39,10 @@ export function AttendeeListScreen({ route }: ScreenProps<'AttendeeList'>) {
     return <AttendeeListFallback title={t('attendees.title')} query={query} />;
   }
 
-  const emptyReason = searchText ? 'noMatch' : 'empty';
+  const isComplete =
+    filter === 'notArrived' && attendees.some(attendee => attendee.checkedInAt);
+  const unsearchedReason = isComplete ? 'complete' : 'empty';
+  const emptyReason = searchText ? 'noMatch' : unsearchedReason;
   return (
     <ScreenLayout title={t('attendees.title')}>
       <AttendeeRows

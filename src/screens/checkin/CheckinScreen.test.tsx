@@ -241,3 +241,12 @@ test('a check-in with an unverified organiser says that the award will follow', 
   expect(await screen.findByText(/will follow/)).toBeOnTheScreen();
   expect(screen.queryByText('+0')).toBeNull();
 });
+
+test('an award of one point has a singular label', async () => {
+  const { event } = buildRegistration({ event: buildEvent({ points: 1 }) });
+  const { scanCode } = await renderScanner({ event });
+
+  await scanCode(PAYLOAD);
+
+  expect(await screen.findByText('Point')).toBeOnTheScreen();
+});

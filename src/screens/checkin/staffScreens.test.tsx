@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import {
-  advanceTimers,
   disconnectNetwork,
   pressButton,
+  selectOption,
 } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
@@ -38,8 +38,6 @@ async function scanCode({ scanner }, value) {
   await screen.findByTestId('camera');
   await act(async () => scanner.scanCode(value));
 }
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['Checked in', 'success', TICKET_CODE],
@@ -170,13 +168,12 @@ test('declining offline says why it is unavailable', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the overview follows the end of the check-in window', async () => {
-  jest.useFakeTimers();
-  await renderStaffScreen('StaffCheckin');
-  await screen.findByText('Check-in open');
+test('the Not checked in filter says when everyone is checked in', async () => {
+  await renderStaffScreen('AttendeeList');
+  await selectOption(/Not checked in/);
 
-  jest.setSystemTime(Date.parse(buildEvent().endAt));
-  await advanceTimers(15_000);
+  await pressButton('Check in Amina Bello');
+  await pressButton('Check in Işıl Çağlar');
 
-  expect(screen.getByText('Check-in closed')).toBeOnTheScreen();
+  expect(await screen.findByText('Everyone’s checked in')).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import type { EventResponse } from '../../../api/generated';
+import { SharePhotoButton } from '../../../components/events/SharePhotoButton';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
 import { Monogram } from '../../../components/Monogram';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useOpenItem } from '../../../itemRoutes';
-import { SharePhotoRow } from './SharePhotoRow';
 
 export function EventFacts({ event }: { event: EventResponse }) {
   const { t } = useTranslation(['events', 'common']);
@@ -33,7 +33,7 @@ export function EventFacts({ event }: { event: EventResponse }) {
           subtitle={t('detail.award')}
         />
       )}
-      {!isCancelled && <SharePhotoRow event={event} />}
+      {!isCancelled && <SharePhotoButton variant="row" event={event} />}
     </GroupedCard>
   );
 }
