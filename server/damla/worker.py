@@ -1,4 +1,4 @@
-"""Celery entry point: run `celery -A damla.worker worker`, and exactly one `... beat`."""
+"""The Celery app of the workers and the scheduler. docs/deployment.md has their commands."""
 
 import logging
 import time
@@ -15,6 +15,7 @@ from damla.core.jobs import AnyJob, JobContext, load_jobs, run_job
 from damla.core.logs import JsonFormatter, configure_logging
 from damla.core.settings import load_settings
 from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.jobs import JobQueue
 from damla.gateways.production import create_production_gateways
 from damla.gateways.request_ids import current_request_id
 
@@ -33,6 +34,8 @@ session_factory = create_session_factory(engine, gateways)
 
 app = Celery("damla", broker=settings.redis_url)
 app.conf.update(
+    # A worker without `--queues` consumes all of these.
+    task_queues={queue.value: {"routing_key": queue.value} for queue in JobQueue},
     task_acks_late=True,
     task_ignore_result=True,
     task_time_limit=JOB_TIMEOUT.total_seconds(),
@@ -83,7 +86,11 @@ def register_task(job: AnyJob) -> None:
         # `expires` drops the runs that accumulate while no worker is running.
         interval_seconds = job.interval.total_seconds()
         app.add_periodic_task(
-            interval_seconds, run_task.s(), name=job.name, expires=interval_seconds
+            interval_seconds,
+            run_task.s(),
+            name=job.name,
+            queue=job.queue.value,
+            expires=interval_seconds,
         )
 
 

@@ -15,6 +15,7 @@ from sqlalchemy.orm import Session
 from damla.core.settings import Settings
 from damla.core.transactions import run_after_commit
 from damla.gateways import Gateways
+from damla.gateways.jobs import JobQueue
 
 PACKAGE_DIRECTORY = Path(__file__).parents[1]
 
@@ -34,6 +35,7 @@ class Job(Generic[*Arguments]):
     name: str
     function: Callable[[JobContext, *Arguments], None]
     interval: timedelta | None
+    queue: JobQueue
     is_low_priority: bool
 
 
@@ -43,17 +45,21 @@ _jobs_by_name: dict[str, AnyJob] = {}
 
 
 def define_job(
-    *, interval: timedelta | None = None, is_low_priority: bool = False
+    *,
+    interval: timedelta | None = None,
+    queue: JobQueue = JobQueue.DEFAULT,
+    is_low_priority: bool = False,
 ) -> Callable[[Callable[[JobContext, *Arguments], None]], Job[*Arguments]]:
     """Register a function as a job. With `interval`, it also runs periodically, without arguments.
 
     A job must be idempotent: it is retried when it raises GatewayUnavailableError or loses the
     database, and redelivered when its worker dies. With `is_low_priority`, an enqueued run starts
-    only when no other job is waiting.
+    only when no other job of its `queue` is waiting.
     """
 
     def register_job(function: Callable[[JobContext, *Arguments], None]) -> Job[*Arguments]:
-        job = Job(f"{function.__module__}.{function.__name__}", function, interval, is_low_priority)
+        name = f"{function.__module__}.{function.__name__}"
+        job = Job(name, function, interval, queue, is_low_priority)
         _jobs_by_name[job.name] = job
         return job
 
@@ -79,7 +85,9 @@ def enqueue_job(session: Session, job: Job[*Arguments], *arguments: *Arguments) 
     json_arguments = to_jsonable_python(arguments)
     run_after_commit(
         session,
-        lambda: job_gateway.enqueue(job.name, json_arguments, is_low_priority=job.is_low_priority),
+        lambda: job_gateway.enqueue(
+            job.name, json_arguments, queue=job.queue, is_low_priority=job.is_low_priority
+        ),
     )
 
 

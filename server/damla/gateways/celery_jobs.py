@@ -1,6 +1,7 @@
 from celery import Celery
 from pydantic import JsonValue
 
+from damla.gateways.jobs import JobQueue
 from damla.gateways.redis_client import REDIS_TIMEOUT_SECONDS, RedisCircuitBreaker
 from damla.gateways.request_ids import current_request_id
 
@@ -25,7 +26,12 @@ class CeleryJobGateway:
         )
 
     def enqueue(
-        self, job_name: str, arguments: list[JsonValue], *, is_low_priority: bool = False
+        self,
+        job_name: str,
+        arguments: list[JsonValue],
+        *,
+        queue: JobQueue = JobQueue.DEFAULT,
+        is_low_priority: bool = False,
     ) -> None:
         with self._breaker.guard_call(f"Enqueueing {job_name}"):
             self._celery.send_task(
@@ -35,5 +41,6 @@ class CeleryJobGateway:
                 argsrepr="(...)",
                 headers={"request_id": current_request_id.get()},
                 ignore_result=True,
+                queue=queue.value,
                 priority=LOW_PRIORITY if is_low_priority else NORMAL_PRIORITY,
             )

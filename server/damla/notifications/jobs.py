@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from damla.core.jobs import JobContext, define_job, enqueue_job
+from damla.gateways.jobs import JobQueue
 from damla.notifications.models import Notification
 from damla.notifications.schemas import NotificationResponse
 
@@ -11,7 +12,7 @@ RETRY_INTERVAL = timedelta(seconds=30)
 MAX_RETRIES_PER_RUN = 1000
 
 
-@define_job()
+@define_job(queue=JobQueue.PUSH)
 def send_notification(context: JobContext, notification_id: UUID) -> None:
     # The row locks make a concurrent run wait and then match nothing. A failed push rolls back.
     user_ids = context.session.scalars(
@@ -26,7 +27,7 @@ def send_notification(context: JobContext, notification_id: UUID) -> None:
     context.gateways.push.send_batch(user_ids, NotificationResponse.model_validate(notification))
 
 
-@define_job(interval=RETRY_INTERVAL)
+@define_job(interval=RETRY_INTERVAL, queue=JobQueue.PUSH)
 def retry_unsent_notifications(context: JobContext) -> None:
     unsent_notifications = context.session.execute(
         select(Notification.id, Notification.created_at)

@@ -16,6 +16,7 @@ from damla.core.jobs import JobContext, load_jobs, run_job
 from damla.core.settings import Settings
 from damla.gateways import Gateways
 from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.jobs import JobQueue
 from dev.fakes.availability import FakeService
 
 WORKER_THREAD_COUNT = 2
@@ -29,6 +30,7 @@ logger = logging.getLogger(__name__)
 class EnqueuedJob:
     name: str
     arguments: list[JsonValue]
+    queue: JobQueue
 
 
 class ThreadLocalQueue(threading.local):
@@ -58,10 +60,15 @@ class FakeJobGateway(FakeService):
         self._pending_futures: set[Future[None]] = set()
 
     def enqueue(
-        self, job_name: str, arguments: list[JsonValue], *, is_low_priority: bool = False
+        self,
+        job_name: str,
+        arguments: list[JsonValue],
+        *,
+        queue: JobQueue = JobQueue.DEFAULT,
+        is_low_priority: bool = False,
     ) -> None:
         self.check_availability()
-        job = EnqueuedJob(job_name, arguments)
+        job = EnqueuedJob(job_name, arguments, queue)
         if self._executor and is_low_priority:
             self._low_priority_executor.submit(self._run_job, job)
         elif self._executor:

@@ -7,6 +7,7 @@ from pathlib import Path
 
 from celery import Celery
 
+from damla.gateways.jobs import JobQueue
 from dev.stack.mailbox import Mailbox
 from dev.stack.processes import (
     LOOPBACK_HOST,
@@ -23,7 +24,7 @@ CELERY_ARGUMENTS = ["celery", "--quiet", "--app=damla.worker"]
 
 
 class LocalDeployment:
-    """Two API processes, a worker, beat, Redis and an SMTP server, on a migrated database."""
+    """Two API processes, two workers, beat, Redis and an SMTP server, on a migrated database."""
 
     def __init__(self, database_url: str, output_directory: Path) -> None:
         self.redis = RedisServer()
@@ -44,24 +45,35 @@ class LocalDeployment:
         }
         self.apis = [self._define_api(f"api-{index}") for index in range(API_PROCESS_COUNT)]
         self.api_urls = [f"http://{LOOPBACK_HOST}:{api.port}" for api in self.apis]
-        self.worker = self._define_celery("worker", "--concurrency=2")
-        self.beat = self._define_celery("beat", f"--schedule={output_directory / 'schedule'}")
+        self.worker = self._define_worker(JobQueue.DEFAULT)
+        self.push_worker = self._define_worker(JobQueue.PUSH)
+        schedule_option = f"--schedule={output_directory / 'schedule'}"
+        self.beat = self._define_process("beat", [*CELERY_ARGUMENTS, "beat", schedule_option])
 
     @contextmanager
     def run(self) -> Iterator[None]:
         with self.mailbox.serve_smtp(), ExitStack() as exit_stack:
-            for process in (self.redis, self.beat, self.worker, *self.apis):
+            for process in (self.redis, self.beat, self.worker, self.push_worker, *self.apis):
                 exit_stack.enter_context(process)
             with Celery(broker=self.redis.url, set_as_current=False) as celery:
-                wait_until(lambda: celery.control.ping(limit=1), START_TIMEOUT_SECONDS)
+                worker_count = len(JobQueue)
+                wait_until(
+                    lambda: len(celery.control.ping(limit=worker_count)) == worker_count,
+                    START_TIMEOUT_SECONDS,
+                )
             yield
 
     def _define_api(self, name: str) -> LocalProcess:
         port = find_free_port()
         return self._define_process(name, ["damla.cli", "serve", f"--port={port}"], port)
 
-    def _define_celery(self, subcommand: str, option: str) -> LocalProcess:
-        return self._define_process(subcommand, [*CELERY_ARGUMENTS, subcommand, option])
+    def _define_worker(self, queue: JobQueue) -> LocalProcess:
+        options = [
+            f"--queues={queue}",
+            f"--hostname={queue}@%h",
+            f"--concurrency={WORKER_CONCURRENCY}",
+        ]
+        return self._define_process(f"worker-{queue}", [*CELERY_ARGUMENTS, "worker", *options])
 
     def _define_process(
         self, name: str, module_arguments: list[str], port: int | None = None

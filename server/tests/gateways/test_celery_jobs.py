@@ -12,6 +12,7 @@ from sqlalchemy import select
 from damla.accounts.models import User
 from damla.gateways.celery_jobs import CeleryJobGateway
 from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.jobs import JobQueue
 from damla.gateways.redis_cache import RedisCacheGateway
 from dev.settings import DEV_SECRET_KEY
 from dev.stack.processes import LOOPBACK_HOST, RedisServer, find_free_port, wait_until
@@ -44,10 +45,13 @@ def broker_url(migrated_engine, database_url, tmp_path_factory):
             worker.terminate()
 
 
-def test_worker_runs_job_and_commits(broker_url, session):
+@pytest.mark.parametrize("queue", JobQueue)
+def test_worker_without_queue_option_runs_job_of_each_queue(broker_url, session, queue):
     user = create_user(session)
 
-    CeleryJobGateway(broker_url).enqueue(rename_user.name, [str(user.id), "Çağrı Işık"])
+    CeleryJobGateway(broker_url).enqueue(
+        rename_user.name, [str(user.id), "Çağrı Işık"], queue=queue
+    )
 
     statement = select(User.id).where(User.display_name == "Çağrı Işık")
     assert wait_until(lambda: session.scalar(statement)) == user.id

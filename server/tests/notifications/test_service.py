@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from damla.gateways.jobs import JobQueue
 from damla.notifications.jobs import RETRY_INTERVAL, retry_unsent_notifications, send_notification
 from damla.notifications.models import Notification
 from damla.notifications.schemas import ChangeMessage
@@ -64,6 +65,12 @@ def test_notification_created_during_outage_is_pushed_once_afterwards(
     gateways.jobs.enqueue(retry_unsent_notifications.name, [])
 
     assert get_pushed_user_ids(gateways) == [user.id]
+
+
+def test_notification_uses_push_queue(session, gateways):
+    create_notification(session, [create_user(session)])
+
+    assert [job.queue for job in gateways.jobs.enqueued] == [JobQueue.PUSH]
 
 
 def test_concurrent_send_jobs_push_once(session, gateways):

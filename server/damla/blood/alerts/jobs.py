@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from damla.blood.alerts.delivery import push_alert, send_mail_batch
 from damla.blood.alerts.models import AlertDelivery, DeliveryStage, Relocation
 from damla.blood.alerts.recipients import IS_CURRENT_RELOCATION
 from damla.core.jobs import JobContext, define_job, enqueue_job
+from damla.gateways.jobs import JobQueue
 
 RETRY_INTERVAL = timedelta(seconds=10)
 
@@ -45,7 +47,13 @@ def schedule_delivery(
         .values(request_id=request_id, stage=stage, relocation_id=relocation_id, created_at=now)
         .on_conflict_do_nothing()
     )
-    enqueue_job(session, deliver_blood_alert, request_id, stage)
+    _enqueue_delivery(session, request_id, stage)
+
+
+def _enqueue_delivery(session: Session, request_id: UUID, stage: DeliveryStage) -> None:
+    """The mail stage can wait for the SMTP server, so it must not occupy a push worker."""
+    queue = JobQueue.DEFAULT if stage is DeliveryStage.MAIL else JobQueue.PUSH
+    enqueue_job(session, replace(deliver_blood_alert, queue=queue), request_id, stage)
 
 
 @define_job()
@@ -72,15 +80,15 @@ def deliver_blood_alert(context: JobContext, request_id: UUID, stage: DeliverySt
         case DeliveryStage.MAIL:
             has_more_recipients = send_mail_batch(context, delivery)
             if has_more_recipients:
-                # One job for each batch, so that another request's push never waits for all mail.
-                enqueue_job(session, deliver_blood_alert, request_id, stage)
+                # One job for each batch, so that a sign-in mail never waits for all batches.
+                _enqueue_delivery(session, request_id, stage)
                 return
     delivery.sent_at = now
 
 
-@define_job(interval=RETRY_INTERVAL)
+@define_job(interval=RETRY_INTERVAL, queue=JobQueue.PUSH)
 def retry_unsent_blood_alerts(context: JobContext) -> None:
     is_overdue = AlertDelivery.created_at <= context.now - RETRY_INTERVAL
     statement = SELECT_DUE_DELIVERIES.where(is_overdue).order_by(AlertDelivery.created_at)
     for delivery in context.session.scalars(statement):
-        enqueue_job(context.session, deliver_blood_alert, delivery.request_id, delivery.stage)
+        _enqueue_delivery(context.session, delivery.request_id, delivery.stage)

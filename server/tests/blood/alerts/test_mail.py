@@ -6,6 +6,7 @@ from damla.blood.alerts import delivery
 from damla.blood.alerts.jobs import retry_unsent_blood_alerts
 from damla.core.languages import Language
 from damla.gateways.errors import GatewayUnavailableError
+from damla.gateways.jobs import JobQueue
 from tests.blood.alerts.factories import create_donor, publish_request
 
 NOW = datetime(2037, 3, 10, 9, tzinfo=UTC)
@@ -77,6 +78,16 @@ def test_batches_mail_each_subscriber_once(client, session, gateways, monkeypatc
     publish_request(client, session)
 
     assert list_mail_recipients(gateways) == sorted(addresses)
+
+
+def test_only_mail_stage_uses_default_queue(client, session, gateways):
+    publish_request(client, session)
+
+    assert {job.arguments[1]: job.queue for job in gateways.jobs.enqueued} == {
+        "own_city_push": JobQueue.PUSH,
+        "other_cities_push": JobQueue.PUSH,
+        "mail": JobQueue.DEFAULT,
+    }
 
 
 def test_retry_continues_after_the_last_sent_mail(client, session, gateways, clock, monkeypatch):
