@@ -53,7 +53,9 @@ class CheckinCreate(ApiModel):
 
 
 class CheckinResponse(RegistrationResponse):
-    awarded_points: int = Field(description="0 if a linked listing already granted the award.")
+    awarded_points: int = Field(
+        description="0 if a linked listing already granted the award, or while it is withheld."
+    )
 
 
 class CheckinRequestCreate(ApiModel):

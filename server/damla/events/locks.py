@@ -1,4 +1,4 @@
-"""The three locks of an event. Take one before the lock of a listing or a registration.
+"""The locks of an event. Take one before the lock of a listing or a registration.
 
 Check-ins share an advisory lock, because PostgreSQL grants those in order of arrival. Shared row
 locks bypass a waiting writer, so overlapping check-ins would starve it.
@@ -6,7 +6,7 @@ locks bypass a waiting writer, so overlapping check-ins would starve it.
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import Session, undefer
 
 from damla.core.errors import NotFoundError
@@ -30,6 +30,12 @@ def lock_event(session: Session, event: Event) -> None:
     session.flush()
     session.connection().execute(ACQUIRE_EXCLUSIVE_LOCK, {"event_id": event.id})
     session.refresh(event, with_for_update={"key_share": True})
+
+
+def lock_events(session: Session, condition: ColumnElement[bool]) -> None:
+    """A fixed order keeps two transactions that need the same events from deadlocking."""
+    for event in session.scalars(select(Event).where(condition).order_by(Event.id)).all():
+        lock_event(session, event)
 
 
 def acquire_shared_event_lock(session: Session, event_id: UUID) -> None:

@@ -57,6 +57,7 @@ def _build_awards_upsert() -> Insert:
         select(occurrences, *shared.values()).where(~has_award),
         include_defaults=False,
     )
+    # The activity exists without an award if that was withheld, or held by an undone check-in.
     return statement.on_conflict_do_update(
         index_elements=[Activity.user_id, Activity.type, Activity.source_id],
         set_={field.name: statement.excluded[field.name] for field in fields(Award)},
@@ -81,6 +82,7 @@ _DELETED = (
 _DELETED_AWARDS = select(_DELETED).where(_DELETED.c.points < 0)
 
 INSERT_ACTIVITY = insert(Activity).on_conflict_do_nothing()
+# Each changes the activities in a CTE, and adds the points and hours that it returns to the scores.
 UPSERT_AWARDS = build_scores_upsert(_AWARDED.cte()).returning(UserScore.user_id)
 DELETE_ACTIVITIES = build_scores_upsert(_DELETED_AWARDS.cte()).returning(UserScore.user_id)
 DELETE_EMPTY_SCORES = delete(UserScore).where(

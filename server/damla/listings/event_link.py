@@ -119,6 +119,6 @@ def _update_linked_applications(
     session.flush()
     parameters = {"linked_event_id": event.id, "user_ids": list(user_ids)}
     if applicant_ids := session.connection().scalars(statement, parameters).all():
-        # The check-in's own messages have these two sets of recipients, and so absorb the tags.
+        # These are the recipients of the check-in's own two messages, with which these merge.
         for recipient_ids in (applicant_ids, event.staff_user_ids):
             publish_change(session, recipient_ids, ["listings", "applications"])

@@ -1,10 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, union
 from sqlalchemy.orm import Session
 
 from damla.core.schemas import ApiModel
+from damla.events.locks import lock_events
+from damla.events.models import Event, Registration
 from damla.listings.applications import withdraw_application
 from damla.listings.models import Application, ApplicationStatus, Listing
 from damla.listings.rules import SLOT_HOLDING_STATUSES
@@ -17,6 +19,18 @@ class ExportedApplication(ApiModel):
     message: str
     status: ApplicationStatus
     applied_at: datetime
+
+
+def lock_opportunities(session: Session, user_id: UUID) -> None:
+    """Lock the user's events and listings. Call it before locking the user, as other writes do."""
+    listings = select(Listing).join(Application).where(Application.user_id == user_id)
+    event_ids = union(
+        select(Registration.event_id).filter_by(user_id=user_id),
+        listings.with_only_columns(Listing.event_id),
+    )
+    lock_events(session, Event.id.in_(event_ids))
+    for listing in session.scalars(listings.order_by(Listing.id)).all():
+        lock_listing(session, listing)
 
 
 def erase_personal_data(session: Session, user_id: UUID, now: datetime) -> None:

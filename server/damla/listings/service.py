@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from damla.core.errors import NotFoundError
-from damla.events.locks import lock_event
+from damla.events.locks import lock_events
 from damla.events.models import Event
 from damla.listings.models import Listing
 from damla.notifications.service import publish_change
@@ -37,10 +37,11 @@ def lock_listing(session: Session, listing: Listing, new_event_id: UUID | None =
     application from both reading its old status. As in a check-in, events are locked first: the
     linked one, and `new_event_id` if the caller is about to link to it.
     """
+    is_own_event = Event.organisation_id == listing.organisation_id
     while True:
         with session.begin_nested() as savepoint:
             linked_event_id = listing.event_id
-            _lock_events(session, listing.organisation_id, [linked_event_id, new_event_id])
+            lock_events(session, is_own_event & Event.id.in_([linked_event_id, new_event_id]))
             session.refresh(listing, with_for_update={"key_share": True})
             if listing.event_id == linked_event_id:
                 return
@@ -54,14 +55,3 @@ def publish_listing_change(
     """Refresh the open screens of `applicant_ids` and of the organisation's members."""
     user_ids = [*applicant_ids, *list_member_ids(session, listing.organisation_id)]
     publish_change(session, user_ids, ["listings", "applications"], listing.id)
-
-
-def _lock_events(session: Session, organisation_id: UUID, event_ids: list[UUID | None]) -> None:
-    events = session.scalars(
-        select(Event)
-        .where(Event.organisation_id == organisation_id, Event.id.in_(event_ids))
-        # A fixed lock order keeps two listings that swap their events from deadlocking.
-        .order_by(Event.id)
-    )
-    for event in events.all():
-        lock_event(session, event)

@@ -38,8 +38,9 @@ ERASURE_STEPS = [
 def delete_account(session: Session, user_id: UUID, secret_key: SecretStr, now: datetime) -> None:
     """Erase the user in one transaction. A restart rolls back the caller's uncommitted changes.
 
-    Other requests lock a listing, event or blood request first and its users second. The deletion
-    must lock in the opposite order, so it restarts whenever it would wait for one of them.
+    Other requests lock a listing, event or blood request first and its users second. So does the
+    deletion for the user's events and listings. It restarts whenever it would wait for a lock that
+    it takes after the user's.
     """
     for attempt in range(1, MAX_ATTEMPTS + 1):
         try:
@@ -53,6 +54,7 @@ def delete_account(session: Session, user_id: UUID, secret_key: SecretStr, now: 
 
 
 def _erase_user(session: Session, user_id: UUID, secret_key: SecretStr, now: datetime) -> None:
+    listings.lock_opportunities(session, user_id)
     # FOR UPDATE blocks every insert that refers to the user, so no step can miss a new row.
     user = session.get(User, user_id, with_for_update=True, populate_existing=True)
     if user is None:

@@ -3,8 +3,10 @@ import pytest
 from damla.certificates.models import Certificate
 from damla.listings.applications import decide_applications
 from damla.listings.models import ApplicationStatus, ListingStatus
-from tests.checkin.helpers import EVENT_AWARD, NO_AWARD, get_award
+from tests.checkin.helpers import EVENT_AWARD, NO_AWARD, build_scan, get_award
 from tests.listings.factories import create_application, create_listing
+from tests.organisations.factories import create_member
+from tests.recipients import get_change_recipient_ids
 
 LISTING_AWARD = {"points": 80, "certificates": 1}
 
@@ -48,6 +50,29 @@ def test_check_in_completes_the_application(
 
     assert application.status == "completed"
     assert get_award(session, attendee) == EVENT_AWARD
+
+
+def test_late_upload_dates_the_completion_to_the_scan(
+    clock, event, registration, accept_volunteer, upload_scans
+):
+    application = accept_volunteer()
+    clock.advance(days=2)
+
+    upload_scans(build_scan(registration, event.end_at))
+
+    assert application.completed_at == event.end_at
+
+
+def test_check_in_refreshes_the_applications_of_volunteer_and_members(
+    session, gateways, event, registration, accept_volunteer, upload_scans
+):
+    accept_volunteer()
+    member = create_member(session, event.organisation)
+    gateways.push.sends.clear()
+
+    upload_scans(build_scan(registration))
+
+    assert get_change_recipient_ids(gateways, "applications") >= {registration.user_id, member.id}
 
 
 def test_check_in_after_completion_awards_nothing_more(

@@ -6,6 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
+from damla.accounts.models import User
 from damla.certificates.models import Certificate
 from damla.events.editing import update_event
 from damla.events.locks import lock_event
@@ -17,7 +18,7 @@ from damla.listings.schemas import ListingUpdate
 from damla.listings.service import lock_listing
 from damla.notifications.types import NotificationType
 from tests.concurrency import run_concurrently
-from tests.events.factories import create_event
+from tests.events.factories import create_event, create_registration
 from tests.listings.factories import build_listing_body, create_application, create_listing
 from tests.locks import run_across_commit
 from tests.recipients import list_notified_user_ids
@@ -160,3 +161,26 @@ def test_lock_covers_an_event_that_was_linked_after_the_listing_was_read(
         other_session.execute(text("SET LOCAL lock_timeout = '1ms'"))
         with pytest.raises(OperationalError, match="lock timeout"):
             lock_event(other_session, event)
+
+
+@pytest.mark.parametrize("is_applicant", [True, False])
+def test_account_deletion_leaves_the_user_unlocked_while_it_waits_for_an_event(
+    session, engine, client, event, listing, volunteer, volunteer_headers, is_applicant
+):
+    listing.event = event
+    if is_applicant:
+        create_application(session, listing, volunteer)
+    else:
+        create_registration(session, event, volunteer)
+    lock_event(session, event)
+
+    def find_unlocked_user():
+        with Session(engine) as other_session:
+            return other_session.get(User, volunteer.id, with_for_update={"skip_locked": True})
+
+    response, user = run_across_commit(
+        session, partial(client.delete, "/me", headers=volunteer_headers), find_unlocked_user
+    )
+
+    assert user is not None
+    assert response.status_code == 204
