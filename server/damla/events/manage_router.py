@@ -26,7 +26,7 @@ from damla.events.schemas import (
     EventUpdate,
     ManagedEventResponse,
 )
-from damla.opportunities.service import replace_cover
+from damla.opportunities.service import enforce_cover_limit, replace_cover
 from damla.organisations.dependencies import ManagedOrganisationDep
 
 router = APIRouter(prefix="/manage", tags=["manage", "events"])
@@ -83,7 +83,9 @@ async def upload_event_cover(
     session: SessionDep,
     settings: SettingsDep,
     gateways: GatewaysDep,
+    now: NowDep,
 ) -> ManagedEventResponse:
+    await run_in_threadpool(enforce_cover_limit, session, event, now)
     replace_cover(session, event, await store_image(gateways.storage, image))
     return await run_in_threadpool(fetch_managed_event, session, settings, event.id)
 

@@ -20,7 +20,7 @@ from damla.listings.schemas import (
     ManagedApplicationResponse,
     ManagedListingResponse,
 )
-from damla.opportunities.service import replace_cover
+from damla.opportunities.service import enforce_cover_limit, replace_cover
 from damla.organisations.dependencies import ManagedOrganisationDep
 
 router = APIRouter(prefix="/manage", tags=["manage"])
@@ -79,7 +79,9 @@ async def upload_listing_cover(
     session: SessionDep,
     settings: SettingsDep,
     gateways: GatewaysDep,
+    now: NowDep,
 ) -> ManagedListingResponse:
+    await run_in_threadpool(enforce_cover_limit, session, listing, now)
     replace_cover(session, listing, await store_image(gateways.storage, image))
     return await run_in_threadpool(
         manage_queries.fetch_managed_listing, session, settings, listing.id

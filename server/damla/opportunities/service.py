@@ -11,11 +11,13 @@ from damla.cities.models import City
 from damla.cities.service import get_city
 from damla.core.errors import FieldReason, InvalidFieldError
 from damla.core.images import delete_image_after_commit
+from damla.core.rate_limits import RateLimit, enforce_rate_limit
 from damla.opportunities.models import Opportunity
 from damla.opportunities.schemas import OpportunityCreate, OpportunityUpdate
 
 MAX_DURATION_WITHOUT_HOURS = timedelta(hours=24)
 DIRECTLY_EDITABLE_FIELDS = {"title", "description", "category", "language", "points"}
+COVERS_UNTIL_VERIFIED = RateLimit("unverified_covers", max_count=10, window=timedelta(days=1))
 
 
 @dataclass(frozen=True)
@@ -67,6 +69,12 @@ def update_opportunity(
     for name, value in columns.items():
         setattr(opportunity, name, value)
     return has_time_or_location_changed
+
+
+def enforce_cover_limit(session: Session, opportunity: Opportunity, now: datetime) -> None:
+    """Anyone can register an organisation, and could otherwise fill the storage with covers."""
+    if not opportunity.organisation.verified:
+        enforce_rate_limit(session, COVERS_UNTIL_VERIFIED, str(opportunity.organisation_id), now)
 
 
 def replace_cover(session: Session, opportunity: Opportunity, cover_key: str | None) -> None:
