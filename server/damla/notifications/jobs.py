@@ -12,7 +12,8 @@ RETRY_INTERVAL = timedelta(seconds=30)
 MAX_RETRIES_PER_RUN = 1000
 
 
-@define_job(queue=JobQueue.PUSH)
+# The low priority lets a blood call pass a backlog of notifications.
+@define_job(queue=JobQueue.PUSH, is_low_priority=True)
 def send_notification(context: JobContext, notification_id: UUID) -> None:
     # The row locks make a concurrent run wait and then match nothing. A failed push rolls back.
     user_ids = context.session.scalars(

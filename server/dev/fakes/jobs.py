@@ -31,6 +31,7 @@ class EnqueuedJob:
     name: str
     arguments: list[JsonValue]
     queue: JobQueue
+    is_low_priority: bool
 
 
 class ThreadLocalQueue(threading.local):
@@ -68,8 +69,8 @@ class FakeJobGateway(FakeService):
         is_low_priority: bool = False,
     ) -> None:
         self.check_availability()
-        job = EnqueuedJob(job_name, arguments, queue)
-        if self._executor and is_low_priority:
+        job = EnqueuedJob(job_name, arguments, queue, is_low_priority)
+        if self._executor and is_low_priority and queue is JobQueue.DEFAULT:
             self._low_priority_executor.submit(self._run_job, job)
         elif self._executor:
             future = self._executor.submit(self._run_job, job)

@@ -67,10 +67,11 @@ def test_notification_created_during_outage_is_pushed_once_afterwards(
     assert get_pushed_user_ids(gateways) == [user.id]
 
 
-def test_notification_uses_push_queue(session, gateways):
+def test_notification_has_low_priority_in_push_queue(session, gateways):
     create_notification(session, [create_user(session)])
 
-    assert [job.queue for job in gateways.jobs.enqueued] == [JobQueue.PUSH]
+    [job] = gateways.jobs.enqueued
+    assert (job.queue, job.is_low_priority) == (JobQueue.PUSH, True)
 
 
 def test_concurrent_send_jobs_push_once(session, gateways):
