@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from contextlib import AbstractAsyncContextManager, AbstractContextManager
 from typing import Protocol
 from uuid import UUID
@@ -7,12 +7,15 @@ from pydantic import BaseModel
 
 from damla.gateways.subscriptions import Subscription
 
+# The ids of the recipients, and their payload.
+PushRequest = tuple[Collection[UUID], BaseModel]
+
 
 class PushGateway(Protocol):
     """Delivers messages to users' open WebSockets, in whichever process holds them.
 
-    `send`, `send_batch` and `reauthenticate` are thread-safe, and raise GatewayUnavailableError
-    if the message could not be published.
+    The `send` methods and `reauthenticate` are thread-safe, and raise GatewayUnavailableError if
+    the message could not be published.
     """
 
     def listen(self) -> AbstractAsyncContextManager[None]:
@@ -25,6 +28,9 @@ class PushGateway(Protocol):
 
     def send_batch(self, user_ids: Sequence[UUID], payload: BaseModel) -> None:
         """Serialise `payload` once, and publish it once for all of `user_ids`."""
+
+    def send_batches(self, batches: Sequence[PushRequest]) -> None:
+        """`send_batch` for each of `batches`, in order and in one round trip."""
 
     def reauthenticate(self, user_id: UUID) -> None:
         """Make the user's sockets check their session token again, and close if it is revoked.

@@ -1,6 +1,6 @@
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator, Collection, Sequence
 from contextlib import AbstractContextManager, asynccontextmanager
 from typing import Any
 from uuid import UUID
@@ -12,6 +12,7 @@ from redis.asyncio.client import PubSub
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
+from damla.gateways.push import PushRequest
 from damla.gateways.redis_client import RedisCircuitBreaker, create_redis_client
 from damla.gateways.subscriptions import PushSignal, Subscription, SubscriptionRegistry
 
@@ -28,6 +29,11 @@ class PushBatch(BaseModel):
     user_ids: list[str]
     message: str = ""
     signal: PushSignal | None = None
+
+
+def _build_batch(user_ids: Collection[UUID], payload: BaseModel) -> PushBatch:
+    message = payload.model_dump_json(by_alias=True)
+    return PushBatch(user_ids=[user_id.hex for user_id in user_ids], message=message)
 
 
 class RedisPushGateway:
@@ -53,15 +59,20 @@ class RedisPushGateway:
         self.send_batch([user_id], payload)
 
     def send_batch(self, user_ids: Sequence[UUID], payload: BaseModel) -> None:
-        message = payload.model_dump_json(by_alias=True)
-        self._publish(PushBatch(user_ids=[user_id.hex for user_id in user_ids], message=message))
+        self.send_batches([(user_ids, payload)])
+
+    def send_batches(self, batches: Sequence[PushRequest]) -> None:
+        self._publish([_build_batch(user_ids, payload) for user_ids, payload in batches])
 
     def reauthenticate(self, user_id: UUID) -> None:
-        self._publish(PushBatch(user_ids=[user_id.hex], signal=PushSignal.REAUTHENTICATE))
+        self._publish([PushBatch(user_ids=[user_id.hex], signal=PushSignal.REAUTHENTICATE)])
 
-    def _publish(self, batch: PushBatch) -> None:
+    def _publish(self, batches: list[PushBatch]) -> None:
+        pipeline = self._publisher.pipeline(transaction=False)
+        for batch in batches:
+            pipeline.publish(CHANNEL, batch.model_dump_json())
         with self._breaker.guard_call(f"Publishing to {CHANNEL}"):
-            self._publisher.publish(CHANNEL, batch.model_dump_json())
+            pipeline.execute()
 
     async def _run_subscriber(self) -> None:
         while True:

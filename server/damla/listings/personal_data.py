@@ -24,11 +24,9 @@ class ExportedApplication(ApiModel):
 def lock_opportunities(session: Session, user_id: UUID) -> None:
     """Lock the user's events and listings. Call it before locking the user, as other writes do."""
     listings = select(Listing).join(Application).where(Application.user_id == user_id)
-    event_ids = union(
-        select(Registration.event_id).filter_by(user_id=user_id),
-        listings.with_only_columns(Listing.event_id),
-    )
-    lock_events(session, Event.id.in_(event_ids))
+    registered_event_ids = select(Registration.event_id).filter_by(user_id=user_id)
+    linked_event_ids = listings.with_only_columns(Listing.event_id)
+    lock_events(session, Event.id.in_(union(registered_event_ids, linked_event_ids)))
     for listing in session.scalars(listings.order_by(Listing.id)).all():
         lock_listing(session, listing)
 

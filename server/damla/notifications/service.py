@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
 from damla.core.jobs import enqueue_job, get_session_gateways
-from damla.core.transactions import run_after_commit, run_batch_after_commit
+from damla.core.transactions import run_batch_after_commit
+from damla.gateways.push import PushRequest
 from damla.notifications.jobs import send_notification
 from damla.notifications.models import Notification
 from damla.notifications.schemas import ChangeMessage, NotificationResponse
@@ -76,19 +77,14 @@ def notify_without_retry(
 
     Unlike `notify_users`, it costs no job. After a failed push, the client's catch-up finds it.
     """
-    push = get_session_gateways(session).push
-
-    def push_notifications() -> None:
-        for user_id, notification in notifications:
-            push.send(user_id, notification)
-
     rows = [
         {column.name: getattr(notification, column.name) for column in _CONTENT_COLUMNS}
         | {"user_id": user_id, "sent_at": notification.created_at}
         for user_id, notification in notifications
     ]
     session.connection().execute(_INSERT_NOTIFICATION, rows)
-    run_after_commit(session, push_notifications)
+    for user_id, notification in notifications:
+        run_batch_after_commit(session, _send_pushes, ([user_id], notification))
 
 
 def publish_change(
@@ -100,16 +96,20 @@ def publish_change(
     """
     if user_ids:
         message = ChangeMessage(tags=list(tags), item_id=item_id)
-        run_batch_after_commit(session, _send_changes, (frozenset(user_ids), message))
+        run_batch_after_commit(session, _send_pushes, (frozenset(user_ids), message))
 
 
-def _send_changes(session: Session, changes: list[tuple[frozenset[UUID], ChangeMessage]]) -> None:
+def _send_pushes(session: Session, pushes: Sequence[PushRequest]) -> None:
     """Merge the changes that have the same recipients, who then refetch only once."""
-    messages_by_user_ids = defaultdict(list)
-    for user_ids, message in changes:
-        messages_by_user_ids[user_ids].append(message)
-    for user_ids, messages in messages_by_user_ids.items():
-        get_session_gateways(session).push.send_batch(list(user_ids), _merge_changes(messages))
+    batches: list[PushRequest] = []
+    changes_by_user_ids = defaultdict(list)
+    for user_ids, payload in pushes:
+        if isinstance(payload, ChangeMessage):
+            changes_by_user_ids[frozenset(user_ids)].append(payload)
+        else:
+            batches.append((user_ids, payload))
+    batches += [(ids, _merge_changes(changes)) for ids, changes in changes_by_user_ids.items()]
+    get_session_gateways(session).push.send_batches(batches)
 
 
 def _merge_changes(messages: list[ChangeMessage]) -> ChangeMessage:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
+from damla.gateways.push import PushRequest
 from damla.gateways.subscriptions import PushItem, PushSignal, Subscription, SubscriptionRegistry
 from dev.fakes.availability import FakeService
 
@@ -43,6 +44,10 @@ class FakePushGateway(FakeService):
         self.check_availability()
         self.sends.extend(PushSend(user_id, payload) for user_id in user_ids)
         self._deliver(user_ids, payload.model_dump_json(by_alias=True))
+
+    def send_batches(self, batches: Sequence[PushRequest]) -> None:
+        for user_ids, payload in batches:
+            self.send_batch(list(user_ids), payload)
 
     def reauthenticate(self, user_id: UUID) -> None:
         self.check_availability()

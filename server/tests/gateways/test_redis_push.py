@@ -60,6 +60,17 @@ async def test_batch_is_one_redis_message(redis_server, publisher):
     assert Redis.from_url(redis_server.url).info("commandstats")["cmdstat_publish"]["calls"] == 1
 
 
+async def test_batches_reach_their_own_recipients_in_order(redis_server, publisher):
+    heartbeat = HeartbeatMessage()
+    async with subscribe_user(redis_server) as subscription:
+        publisher.send_batches(
+            [([uuid4()], heartbeat), ([USER_ID], PAYLOAD), ([USER_ID], heartbeat)]
+        )
+
+        assert await receive_item(subscription) == PAYLOAD_JSON
+        assert await receive_item(subscription) == heartbeat.model_dump_json()
+
+
 async def test_reauthentication_signal_reaches_subscriber(redis_server, publisher):
     async with subscribe_user(redis_server) as subscription:
         publisher.reauthenticate(USER_ID)
