@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from email_validator import validate_email
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,7 +11,10 @@ from damla.core.errors import NotFoundError
 from damla.core.languages import DEFAULT_LANGUAGE, Language
 
 # What a caller learns from a user's id alone, which any blood request reveals as `creatorId`.
-FIRST_NAME = func.split_part(User.display_name, " ", 1)
+# A Hungarian name starts with the family name.
+FIRST_NAME = func.split_part(
+    User.display_name, " ", case((User.locale == Language.HU, -1), else_=1)
+)
 
 
 def normalize_email(email: str) -> str:

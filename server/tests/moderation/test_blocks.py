@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from damla.core.languages import Language
 from tests.accounts.factories import create_user, get_auth_headers
 from tests.blood.factories import create_blood_request, create_blood_response
 from tests.responses import get_field_errors
@@ -23,6 +24,13 @@ def test_list_has_only_the_first_name(client, headers, blocked_user):
     assert list_blocked_users(client, headers) == [
         {"userId": str(blocked_user.id), "firstName": "Kerem", "createdAt": ANY}
     ]
+
+
+def test_hungarian_first_name_is_the_last_word(client, session, headers, blocked_user):
+    blocked_user.display_name, blocked_user.locale = "Kovács Anna", Language.HU
+    session.commit()
+
+    assert list_blocked_users(client, headers)[0]["firstName"] == "Anna"
 
 
 def test_blocking_twice_keeps_one_block(client, headers, blocked_user):
