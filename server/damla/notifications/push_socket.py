@@ -69,7 +69,11 @@ class PushSocket:
                 lambda session: authenticate_session(session, token, self.connected_at).user_id,
             )
             # A disconnect cancels this task, and a cancelled statement loses its connection.
-            return await asyncio.shield(transaction)
+            # Without `return_exceptions`, asyncio would then log a revoked token as an error.
+            [result] = await asyncio.shield(asyncio.gather(transaction, return_exceptions=True))
+        if isinstance(result, BaseException):
+            raise result
+        return result
 
     async def _subscribe(self, token: str) -> None:
         """Forward messages until WebSocketDisconnect or UnauthenticatedError is raised."""

@@ -1,3 +1,4 @@
+import gc
 import json
 from contextlib import ExitStack
 from unittest.mock import Mock
@@ -136,6 +137,25 @@ def test_disconnect_during_authentication_keeps_database_connection(
     session.commit()
 
     assert wait_until(lambda: on_commit.called, timeout_seconds=10)
+
+
+def test_disconnect_during_sign_out_logs_no_error(
+    live_server, app, session, gateways, user, token, caplog
+):
+    pool = app.state.async_engine.pool
+    with open_authenticated_socket(live_server, token):
+        session.execute(text("LOCK TABLE user_sessions; DELETE FROM user_sessions"))
+        gateways.push.reauthenticate(user.id)
+        wait_until(pool.checkedout)
+    live_server.get("/health/live")
+
+    session.commit()
+    wait_until(lambda: pool.checkedout() == 0)
+    live_server.get("/health/live")
+    # asyncio logs a task's unretrieved exception when the task is collected.
+    gc.collect()
+
+    assert [record.message for record in caplog.records if record.levelname == "ERROR"] == []
 
 
 def test_http_request_is_told_to_upgrade(client):
