@@ -1,6 +1,7 @@
 """Renders a large document without delaying the API process's other requests."""
 
 import os
+import signal
 from collections.abc import Callable
 
 from anyio import CapacityLimiter, to_process
@@ -27,12 +28,14 @@ class SubprocessPdfResponse(PdfResponse):
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         content = await to_process.run_sync(
-            _render_at_low_priority, self._render_pdf, limiter=_subprocess_limiter
+            _render_in_subprocess, self._render_pdf, limiter=_subprocess_limiter
         )
         await build_pdf_response(content, self._file_name)(scope, receive, send)
 
 
-def _render_at_low_priority(render: Callable[[], bytes]) -> bytes:
+def _render_in_subprocess(render: Callable[[], bytes]) -> bytes:
+    # systemd signals all processes of a service. The API process ends this one when it exits.
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
     # Only root may decrease a niceness, so an inherited higher one stays.
     os.nice(max(0, SUBPROCESS_NICENESS - os.nice(0)))
     return render()

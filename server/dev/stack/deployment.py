@@ -58,7 +58,7 @@ class LocalDeployment:
             with Celery(broker=self.redis.url, set_as_current=False) as celery:
                 worker_count = len(JobQueue)
                 wait_until(
-                    lambda: len(celery.control.ping(limit=worker_count)) == worker_count,
+                    lambda: len(celery.control.ping(limit=worker_count) or []) == worker_count,
                     START_TIMEOUT_SECONDS,
                 )
             yield
