@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from damla.accounts.models import User
 from damla.communities.members import list_community_ids
 from damla.communities.models import Community, CommunityMember
+from damla.core.languages import Language
 from damla.impact.models import UserScore
 from damla.impact.periods import LeaderboardPeriod, get_period_key
 from damla.impact.schemas import Leaderboard, LeaderboardEntry, Standing
@@ -16,10 +17,14 @@ from damla.impact.schemas import Leaderboard, LeaderboardEntry, Standing
 LEADERBOARD_SIZE = 50
 
 
-def abbreviate_name(display_name: str) -> str:
-    """Return the first name and the last name's initial: `Deniz Y.`."""
+def abbreviate_name(display_name: str, locale: Language) -> str:
+    """Reduce the family name to its initial: `Deniz Y.`. Hungarian writes it first: `K. Anna`."""
     words = display_name.split()
-    return f"{words[0]} {words[-1][0]}." if len(words) > 1 else display_name
+    if len(words) < 2:
+        return display_name
+    if locale is Language.HU:
+        return f"{words[0][0]}. {words[-1]}"
+    return f"{words[0]} {words[-1][0]}."
 
 
 def fetch_user_leaderboard(
@@ -35,7 +40,10 @@ def fetch_user_leaderboard(
     return Leaderboard(
         entries=_fetch_top_entries(session, is_ranked, user.id),
         own_entry=LeaderboardEntry(
-            rank=rank, name=abbreviate_name(user.display_name), points=own_points, is_own=True
+            rank=rank,
+            name=abbreviate_name(user.display_name, user.locale),
+            points=own_points,
+            is_own=True,
         ),
         points_to_next_rank=None if next_points is None else next_points - own_points,
     )
@@ -93,14 +101,14 @@ def _fetch_top_entries(
     )
     rank = func.rank().over(order_by=scores.c.points.desc()).label("rank")
     rows = session.execute(
-        select(User.id, User.display_name, scores.c.points, rank)
+        select(User.id, User.display_name, User.locale, scores.c.points, rank)
         .join(scores, scores.c.user_id == User.id)
         .order_by(rank, User.id != user_id, User.display_name, User.id)
     )
     return [
         LeaderboardEntry(
             rank=row.rank,
-            name=abbreviate_name(row.display_name),
+            name=abbreviate_name(row.display_name, row.locale),
             points=row.points,
             is_own=row.id == user_id,
         )

@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from damla.core.languages import Language
 from damla.impact import leaderboards
 from tests.communities.factories import create_community
 from tests.impact.factories import LAST_MONTH, NOW, create_scored_user, record_award, undo_award
@@ -131,3 +132,9 @@ def test_statement_count_is_independent_of_the_entry_count(app, session, fetch_j
         fetch_json(CITY_PATH)
 
     assert statements == expected_statements
+
+
+def test_family_name_of_a_hungarian_user_is_abbreviated(session, fetch_json):
+    create_scored_user(session, 10, display_name="Kovács Anna", locale=Language.HU)
+
+    assert [entry["name"] for entry in fetch_json(CITY_PATH)["entries"]] == ["K. Anna"]
