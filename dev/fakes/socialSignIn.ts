@@ -59,7 +59,7 @@ export function createFakeSocialSignIn(): Fake<
       return {
         status: 'authorized',
         credentials: createCredentials(provider, nonce),
-        displayName: null,
+        nameParts: {},
       };
     },
   };

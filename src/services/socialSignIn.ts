@@ -1,3 +1,5 @@
+import type { NameParts } from '@damla/common/personNames';
+
 export type SocialProvider = 'apple' | 'google';
 
 /** The body of `POST /auth/oauth`. */
@@ -16,7 +18,7 @@ export type SocialSignInResult =
       status: 'authorized';
       credentials: SocialCredentials;
       /** Apple provides the name only on the first authorization. */
-      displayName: string | null;
+      nameParts: NameParts;
     }
   | { status: 'cancelled' };
 

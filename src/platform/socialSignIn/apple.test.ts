@@ -56,7 +56,7 @@ describe('on iOS', () => {
         authorizationCode: 'code',
         nonce,
       },
-      displayName: 'Deniz Yıldız',
+      nameParts: { givenName: 'Deniz', familyName: 'Yıldız' },
     });
   });
 

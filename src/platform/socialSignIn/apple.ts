@@ -92,7 +92,7 @@ export function createAppleClient(config: AppConfig): SignInClient {
       return {
         status: 'authorized',
         credentials: { provider: 'apple', idToken, nonce, authorizationCode },
-        displayName: [givenName, familyName].filter(Boolean).join(' ') || null,
+        nameParts: { givenName, familyName },
       };
     },
   };

@@ -20,7 +20,7 @@ const config = createFakeConfig({
 function signInWithToken(idToken) {
   GoogleSignin.signIn.mockResolvedValue({
     type: 'success',
-    data: { idToken, user: { name: 'Deniz Yıldız' } },
+    data: { idToken, user: { givenName: 'Deniz', familyName: 'Yıldız' } },
   });
   return createGoogleClient(config).signIn();
 }
@@ -31,7 +31,7 @@ test('returns the ID token and the name', async () => {
   expect(await signInWithToken('token')).toEqual({
     status: 'authorized',
     credentials: { provider: 'google', idToken: 'token' },
-    displayName: 'Deniz Yıldız',
+    nameParts: { givenName: 'Deniz', familyName: 'Yıldız' },
   });
 });
 

@@ -30,7 +30,7 @@ export function createGoogleClient({
       return {
         status: 'authorized',
         credentials: { provider: 'google', idToken },
-        displayName: user.name,
+        nameParts: { givenName: user.givenName, familyName: user.familyName },
       };
     },
   };

@@ -1,4 +1,6 @@
 import { isolateText } from '@damla/common/bidi';
+import { getGivenName } from '@damla/common/personNames';
+import { useLanguage } from '@damla/common/useLanguage';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
@@ -14,7 +16,7 @@ import { FilterSheet } from './FilterSheet';
 
 export function DiscoverHeader({ filters, onChange }: ListingFilterProps) {
   const { t } = useTranslation('discover');
-  const [firstName] = useCurrentUser().displayName.split(' ');
+  const givenName = getGivenName(useCurrentUser().displayName, useLanguage());
   const [openSheet, setOpenSheet] = useState<'city' | 'filters'>();
   const cityName = filters.city?.name ?? '';
   const closeSheet = () => setOpenSheet(undefined);
@@ -22,7 +24,7 @@ export function DiscoverHeader({ filters, onChange }: ListingFilterProps) {
   return (
     <>
       <TabHeader
-        title={t('feed.greeting', { name: isolateText(firstName) })}
+        title={t('feed.greeting', { name: isolateText(givenName) })}
         eyebrow={{
           icon: MapPin,
           label: cityName,

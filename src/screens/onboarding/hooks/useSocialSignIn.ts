@@ -1,3 +1,4 @@
+import { joinNameParts } from '@damla/common/personNames';
 import { useLanguage } from '@damla/common/useLanguage';
 import { useMutation } from '@tanstack/react-query';
 import { createOauthNonce, signInWithOauth } from '../../../api/generated';
@@ -31,7 +32,7 @@ export function useSocialSignIn() {
       const { data } = await signInWithOauth({
         body: {
           ...result.credentials,
-          displayName: result.displayName,
+          displayName: joinNameParts(result.nameParts, locale),
           locale,
         },
       });
