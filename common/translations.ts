@@ -18,7 +18,7 @@ type UnionToIntersection<Union> = (
 type DomainCatalogues = typeof englishCatalogues;
 
 /** The `common` namespace: the deep merge of every domain's catalogue. */
-export type CommonCatalogue = UnionToIntersection<
+type CommonCatalogue = UnionToIntersection<
   DomainCatalogues[keyof DomainCatalogues]
 >;
 
@@ -42,6 +42,20 @@ const domainLoaders: CatalogueLoaders = {
   tr: () => import('./locales/tr'),
 };
 
+/** The key prefixes of the API enums that a newer server can extend. */
+const EXTENSIBLE_ENUM_PREFIXES = [
+  'brandCategories.',
+  'categories.',
+  'organisationTypes.',
+  'recap.activityTypes.',
+  'skills.',
+  'weather.conditions.',
+];
+
+function isExtensibleEnumKey(key: string): boolean {
+  return EXTENSIBLE_ENUM_PREFIXES.some(prefix => key.startsWith(prefix));
+}
+
 /** Create an i18next instance without catalogues; `activateLanguage` loads them. */
 export async function createI18n(): Promise<I18n> {
   const i18n = createInstance();
@@ -49,6 +63,8 @@ export async function createI18n(): Promise<I18n> {
     resources: {},
     defaultNS: 'common',
     fallbackLng: false,
+    parseMissingKeyHandler: (key, defaultValue) =>
+      isExtensibleEnumKey(key) ? i18n.t('unknownValue') : (defaultValue ?? key),
     // React escapes what it renders.
     interpolation: { escapeValue: false },
   });

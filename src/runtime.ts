@@ -1,5 +1,5 @@
 import { createI18n } from '@damla/common/translations';
-import type { QueryClient } from '@tanstack/react-query';
+import { noop, type QueryClient } from '@tanstack/react-query';
 import type { AxiosAdapter } from 'axios';
 import type { i18n as I18n } from 'i18next';
 import {
@@ -38,6 +38,7 @@ import {
 } from './sync/notifications/notificationDelivery';
 import { startProfileLocaleSync } from './sync/profileLocale';
 import { startPushTokenSync } from './sync/pushToken';
+import { observeSavedItems } from './sync/savedItems';
 import { createSharedItems, type SharedItems } from './sync/sharedItems';
 import { type Countdowns, createCountdowns } from './sync/surfaces/countdowns';
 import { startSearchIndexSync } from './sync/surfaces/searchIndex';
@@ -81,6 +82,7 @@ function getSessionTasks(runtime: AppRuntime): SessionTask[] {
     () => startProfileLocaleSync(runtime),
     ({ user }) => startPushTokenSync(runtime, user),
     () => startTicketSync(runtime),
+    () => observeSavedItems(runtime.queryClient, noop),
     runtime.calendarSync.start,
     runtime.countdowns.start,
     runtime.widgetSync.start,

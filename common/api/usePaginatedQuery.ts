@@ -35,6 +35,29 @@ type PaginatedQueryOptions<
   'initialPageParam' | 'getNextPageParam' | 'select'
 >;
 
+/** Add the cursor handling that a list route's generated `…InfiniteOptions` lack. */
+export function addPagingOptions<
+  Item,
+  Failure,
+  Key extends QueryKey,
+  PageParam,
+>(
+  options: PaginatedQueryOptions<Item, Failure, Key, PageParam>,
+): UseInfiniteQueryOptions<
+  Page<Item>,
+  Failure,
+  InfiniteData<Page<Item>>,
+  Key,
+  PageParam
+> {
+  return {
+    ...options,
+    // A generated query function takes a cursor or an object of request overrides.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: page => page.nextCursor as PageParam | null,
+  };
+}
+
 /** Page through a list route, given its generated `…InfiniteOptions`. */
 export function usePaginatedQuery<
   Item,
@@ -44,12 +67,7 @@ export function usePaginatedQuery<
 >(
   options: PaginatedQueryOptions<Item, Failure, Key, PageParam>,
 ): PaginatedQuery<Item> {
-  const query = useInfiniteQuery({
-    ...options,
-    // A generated query function takes a cursor or an object of request overrides.
-    initialPageParam: {} as PageParam,
-    getNextPageParam: page => page.nextCursor as PageParam | null,
-  });
+  const query = useInfiniteQuery(addPagingOptions(options));
   const pages = query.data?.pages;
   const items = useMemo(
     () => pages?.flatMap(page => page.items) ?? [],

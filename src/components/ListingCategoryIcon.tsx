@@ -24,6 +24,9 @@ const CATEGORY_ICONS: Record<Category, IconComponent> = {
 
 export function ListingCategoryIcon({ category }: { category: Category }) {
   return (
-    <IconDisc icon={CATEGORY_ICONS[category]} tone={CATEGORY_TONES[category]} />
+    <IconDisc
+      icon={CATEGORY_ICONS[category] ?? CATEGORY_ICONS.community}
+      tone={CATEGORY_TONES[category]}
+    />
   );
 }

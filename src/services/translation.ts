@@ -8,7 +8,7 @@ export interface TranslationRequest {
   targetLanguage: string;
 }
 
-export type TranslationResult =
+type TranslationResult =
   | {
       status: 'translated';
       /** In the order of the request's `texts`. */

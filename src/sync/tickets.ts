@@ -1,3 +1,4 @@
+import { addPagingOptions } from '@damla/common/api/usePaginatedQuery';
 import {
   InfiniteQueryObserver,
   noop,
@@ -24,11 +25,10 @@ export function observeTickets(
   queryClient: QueryClient,
   listener: () => void,
 ): () => void {
-  const observer = new InfiniteQueryObserver(queryClient, {
-    ...getUpcomingTicketsOptions(),
-    initialPageParam: {},
-    getNextPageParam: page => page.nextCursor,
-  });
+  const observer = new InfiniteQueryObserver(
+    queryClient,
+    addPagingOptions(getUpcomingTicketsOptions()),
+  );
   return observer.subscribe(listener);
 }
 

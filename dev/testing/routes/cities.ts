@@ -16,7 +16,7 @@ export const ISTANBUL: CitySearchResult = {
   timeZone: 'Europe/Istanbul',
 };
 
-export const ANKARA: CitySearchResult = {
+const ANKARA: CitySearchResult = {
   id: 'ankara-tr',
   name: 'Ankara',
   countryCode: 'TR',
@@ -26,7 +26,7 @@ export const ANKARA: CitySearchResult = {
   timeZone: 'Europe/Istanbul',
 };
 
-export const BERLIN: CitySearchResult = {
+const BERLIN: CitySearchResult = {
   id: 'berlin-de',
   name: 'Berlin',
   countryCode: 'DE',

@@ -76,7 +76,11 @@ export function addListingRoutes(
   server.on<Api.ListListingsData, Api.ListListingsResponse>(
     'GET',
     '/listings',
-    ({ query }) => getPage(listings, query),
+    ({ query }) =>
+      getPage(
+        listings.filter(({ isSaved }) => isSaved || !query.has('saved')),
+        query,
+      ),
   );
   server.on<Api.GetListingData, Api.GetListingResponse>(
     'GET',

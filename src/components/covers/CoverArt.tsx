@@ -55,7 +55,7 @@ export const CoverArt = memo(function CoverArtView({
   variant,
 }: CoverArtProps) {
   const { colorScheme } = useTheme();
-  const { Scene, hues } = COVERS[category];
+  const { Scene, hues } = COVERS[category] ?? COVERS.community;
   const checksum = computeChecksum(itemId);
   const palette = coverPalettes[hues[checksum % hues.length]][colorScheme];
   const isMirrored = Math.floor(checksum / hues.length) % 2 === 1;

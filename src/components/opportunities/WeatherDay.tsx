@@ -60,7 +60,7 @@ export function WeatherDay({ day, isStartDay }: WeatherDayProps) {
       </ThemedText>
       <View style={styles.forecast}>
         <ThemedIcon
-          icon={CONDITION_ICONS[day.condition]}
+          icon={CONDITION_ICONS[day.condition] ?? CONDITION_ICONS.cloudy}
           color={day.condition === 'clear' ? 'warning' : 'secondary'}
         />
         <ThemedText variant="labelStrong" isLeftToRight>

@@ -4,10 +4,10 @@ import type { TFunction } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import type { Skill } from '../../api/generated';
 import { updateMeMutation } from '../../api/generated/@tanstack/react-query.gen';
 import {
   zCityResponse,
-  zSkill,
   zUpdateProfileRequest,
 } from '../../api/generated/zod.gen';
 import { useCurrentUser } from '../../auth/useCurrentUser';
@@ -27,7 +27,8 @@ function createProfileSchema(t: TFunction<'pickers'>) {
     city: zCityResponse
       .nullable()
       .refine(city => city !== null, t('profile.cityRequired')),
-    skills: z.array(zSkill),
+    // Not `zSkill`: the profile can have a skill that this release does not know.
+    skills: z.custom<Skill[]>(),
   });
 }
 

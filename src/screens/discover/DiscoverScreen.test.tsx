@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { createUser } from '../../../dev/testing/routes/accounts';
 import {
   addListingRoutes,
   createListing,
@@ -18,6 +19,21 @@ async function renderFeed(listings = [createListing()]) {
   return { ...context, getLastQuery };
 }
 
+test.each([
+  ['en', 'Deniz Yılmaz', /^Hello, \W?Deniz\W?$/],
+  ['hu', 'Kovács Anna', /^Szia, \W?Anna\W?!$/],
+])(
+  'the greeting in %s has the given name of %s',
+  async (language, displayName, expectedGreeting) => {
+    await renderApp({
+      server: createServer(createUser({ displayName })),
+      language,
+    });
+
+    expect(await screen.findByText(expectedGreeting)).toBeOnTheScreen();
+  },
+);
+
 test('the feed starts with the city and skills of the profile', async () => {
   const { getLastQuery } = await renderFeed();
 
@@ -33,12 +49,15 @@ test('turning My skills off keeps the city filter', async () => {
   await waitFor(() => expect(String(getLastQuery())).toBe('city=istanbul-tr'));
 });
 
-test('Saved requests saved listings of every city and skill', async () => {
+test('a search in Saved covers every city and skill', async () => {
   const { getLastQuery } = await renderFeed();
 
   fireEvent.press(screen.getByText('Saved'));
+  fireEvent.changeText(screen.getByLabelText('Search volunteering'), 'oak');
 
-  await waitFor(() => expect(String(getLastQuery())).toBe('saved=true'));
+  await waitFor(() =>
+    expect(String(getLastQuery())).toBe('saved=true&limit=100&q=oak'),
+  );
 });
 
 test('a category from the filter sheet reaches the request', async () => {

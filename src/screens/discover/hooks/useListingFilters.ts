@@ -6,6 +6,7 @@ import type {
   Skill,
 } from '../../../api/generated';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { SAVED_LISTINGS_QUERY } from '../../../sync/savedItems';
 import { getWeekendRange } from '../weekend';
 
 export interface ListingFilters {
@@ -50,11 +51,11 @@ export function toFeedQuery({
   isWeekendOnly,
 }: ListingFilters): ListListingsData['query'] {
   return {
+    // Saved listings are shown whatever their city.
+    ...(isSavedOnly ? SAVED_LISTINGS_QUERY : { city: city?.id }),
     skills,
     categories,
     q: searchText || undefined,
-    // Saved listings are shown whatever their city.
-    ...(isSavedOnly ? { saved: true } : { city: city?.id }),
     ...(isWeekendOnly && city && getWeekendRange(city, Date.now())),
   };
 }
