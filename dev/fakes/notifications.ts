@@ -47,6 +47,7 @@ export function createFakeNotifications(): Fake<
     },
     isDisplayed: async id =>
       store.getState().displayed.some(notification => notification.id === id),
+    cancel: async id => store.setState({ displayed: getDisplayedExcept(id) }),
     cancelAll: async () => store.setState({ displayed: [] }),
     subscribeToPresses(listener) {
       const { launchData } = store.getState();

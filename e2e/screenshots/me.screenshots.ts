@@ -29,7 +29,7 @@ test.describe('sample volunteer', () => {
     await phone.goBack(t);
 
     await phone.getControl(t('me:map.title')).click();
-    await phone.getText(t('me:map.credit')).waitFor();
+    await phone.getControl(t('me:map.label'), 'img').locator('svg').waitFor();
     await saveScreenshot('me-map');
     await phone.getControl(/Bursa|بورصة|Бурса/, 'radio').click();
     await saveScreenshot('me-map-city');

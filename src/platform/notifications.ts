@@ -108,6 +108,7 @@ export function createNotifications(
     ),
     display,
     isDisplayed,
+    cancel: id => notifee.cancelNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     subscribeToPresses: listenForPresses(),
   };

@@ -20,6 +20,7 @@ export interface NotificationsService extends PermissionService {
   display(notification: DeviceNotification): Promise<void>;
   /** False once the user has pressed or dismissed it. */
   isDisplayed(id: string): Promise<boolean>;
+  cancel(id: string): Promise<void>;
   /** Removes displayed and scheduled notifications. */
   cancelAll(): Promise<void>;
   /**

@@ -13,6 +13,9 @@ test.each([
   ['2021-03-09T20:30:00Z', 'Tomorrow 18:00'],
   ['2021-03-09T21:30:00Z', 'By 18:00 today'],
   ['2021-03-10T12:00:00Z', 'Within 3 hours'],
+  ['2021-03-10T12:20:00Z', 'Within 2 hours'],
+  ['2021-03-10T13:25:00Z', 'Within 95 minutes'],
+  ['2021-03-10T14:49:30Z', 'Within 10 minutes'],
   ['2021-03-10T14:59:30Z', 'Within 1 minute'],
   ['2021-03-10T15:00:00Z', 'Expired'],
 ])('at %s, a deadline of 15:00Z in Istanbul reads "%s"', async (now, label) => {

@@ -13,6 +13,9 @@ import {
   URGENT_DEADLINE_HOURS,
 } from './deadline';
 
+// A shorter time is displayed in minutes, because whole hours would hide up to half of it.
+const MIN_DISPLAYED_HOURS = 2;
+
 interface RequestStatusTagProps {
   request: BloodRequestSummary;
   /** For a card: the remaining time of an urgent deadline, and the shortest text of a later one. */
@@ -32,12 +35,14 @@ export function RequestStatusTag({
   const { timeZone } = request.cityDetails;
 
   function formatDeadline(): string {
+    // Counts are rounded down, so that they never exceed the remaining time.
     const remaining = moment.duration(moment(neededBy).diff(now));
-    if (isCompact && remaining.asHours() < 1) {
-      return t('deadline.minutes', { count: Math.ceil(remaining.asMinutes()) });
+    if (isCompact && remaining.asHours() < MIN_DISPLAYED_HOURS) {
+      const count = Math.max(Math.floor(remaining.asMinutes()), 1);
+      return t('deadline.minutes', { count });
     }
     if (isCompact && remaining.asHours() <= URGENT_DEADLINE_HOURS) {
-      return t('deadline.hours', { count: Math.round(remaining.asHours()) });
+      return t('deadline.hours', { count: Math.floor(remaining.asHours()) });
     }
     const time = formatTimeOfDay(neededBy, timeZone);
     const date = formatDateTime(neededBy, timeZone);

@@ -124,7 +124,7 @@ test('a responder who is offline is told why the phone is missing', async () => 
   await pressButton('You offered help');
 
   await screen.findByText('Contact phone');
-  expect(screen.queryByText(/only to people who offer help/)).toBeNull();
+  expect(screen.queryByText(/Only donors who answer/)).toBeNull();
 });
 
 test('a card is one screen reader stop, whose label starts with the blood type', async () => {

@@ -9,6 +9,8 @@ import { InfoRow } from '../../components/InfoRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { showToast } from '../../components/showToast';
 import type { ScreenProps } from '../../routes';
+import { EditingError } from './components/EditingError';
+import { FooterNotice } from './components/FooterNotice';
 import { RequestFields } from './components/RequestFields';
 import { RequestLoader } from './components/RequestLoader';
 import { useRequestForm } from './hooks/useRequestForm';
@@ -32,7 +34,7 @@ function EditForm({ request }: { request: BloodRequestDetail }) {
   const form = useRequestForm(request);
   const update = useMutation({
     ...updateBloodRequestMutation(),
-    meta: { invalidates: ['blood'] },
+    meta: { invalidates: ['blood'], isErrorHandled: true },
   });
 
   function finishEditing() {
@@ -56,13 +58,20 @@ function EditForm({ request }: { request: BloodRequestDetail }) {
       title={t('actions.edit')}
       isScrollable
       footer={
-        <ActionButton
-          label={t('edit.save')}
-          tone="danger"
-          requiresNetwork
-          isLoading={update.isPending}
-          onPress={saveChanges}
-        />
+        <>
+          {update.isError && (
+            <FooterNotice>
+              <EditingError error={update.error} />
+            </FooterNotice>
+          )}
+          <ActionButton
+            label={t('edit.save')}
+            tone="danger"
+            requiresNetwork
+            isLoading={update.isPending}
+            onPress={saveChanges}
+          />
+        </>
       }
     >
       <InfoRow

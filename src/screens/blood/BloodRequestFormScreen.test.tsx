@@ -187,6 +187,19 @@ describe('after a timeout of an attempt that the server stored', () => {
     ]);
   });
 
+  test('a retry is published anew if the stored request was cancelled', async () => {
+    const { requests } = await renderTimedOutForm();
+    requests[0].status = 'cancelled';
+
+    await pressButton('Publish and alert donors');
+
+    await screen.findByText('Your call is out');
+    expect(requests).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'open' },
+    ]);
+  });
+
   test('a correction is published anew if the stored request has closed', async () => {
     const { requests, typeText, publishForm } = await renderTimedOutForm();
     requests[0].status = 'expired';
@@ -253,6 +266,27 @@ test('an edit returns to the request, which shows the change', async () => {
 
   expect(await screen.findByText('4 units needed')).toBeOnTheScreen();
 });
+
+test.each([
+  [409, 'city_change_limit_reached', /already moved to 2 other cities/],
+  [429, 'rate_limited', /changed too often/],
+])(
+  'an edit refused with %i %s is explained',
+  async (status, code, expectedText) => {
+    const { server } = await renderOwnRequest();
+    server.respondWithError(
+      'PATCH',
+      '/blood-requests/{request_id}',
+      status,
+      code,
+    );
+    await pressButton('Edit call');
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('a saved edit leaves a screen that opened meanwhile on top', async () => {
   const { runtime, server } = await renderOwnRequest();

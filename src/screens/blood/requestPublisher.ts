@@ -18,17 +18,17 @@ export function createRequestPublisher() {
     body: RequestBody,
   ): Promise<BloodRequestDetail> {
     sentBodies.add(JSON.stringify(body));
-    const { data: stored } = await createBloodRequest({
+    const { data: storedRequest } = await createBloodRequest({
       body: { ...body, id },
     });
-    if (sentBodies.size === 1) {
-      return stored;
+    if (storedRequest.status === 'open' && sentBodies.size === 1) {
+      return storedRequest;
     }
 
     // A known id returns the stored request, which may be an uncorrected attempt that timed out.
-    const path = { request_id: stored.id };
-    if (stored.status === 'open') {
-      if (stored.bloodType === body.bloodType) {
+    const path = { request_id: storedRequest.id };
+    if (storedRequest.status === 'open') {
+      if (storedRequest.bloodType === body.bloodType) {
         return (await updateBloodRequest({ path, body })).data;
       }
       // The type cannot be edited, because it selects the donors who are alerted.

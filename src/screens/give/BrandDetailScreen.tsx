@@ -31,7 +31,7 @@ export function BrandDetailScreen({ route }: ScreenProps<'BrandDetail'>) {
 
   if (!brand) {
     return (
-      <ScreenLayout title={t('brand.title')} isScrollable>
+      <ScreenLayout title={t('brand.title')} background="card" isScrollable>
         <QueryFallback query={brandQuery} skeleton={<SkeletonDetail />} />
       </ScreenLayout>
     );
@@ -40,6 +40,7 @@ export function BrandDetailScreen({ route }: ScreenProps<'BrandDetail'>) {
   return (
     <ScreenLayout
       title={t('brand.title')}
+      background="card"
       footer={
         <ActionButton
           requiresNetwork

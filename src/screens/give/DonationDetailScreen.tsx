@@ -27,6 +27,7 @@ export function DonationDetailScreen({
   return (
     <ScreenLayout
       title={t('donation.title')}
+      background="card"
       isScrollable
       onRefresh={donationQuery.refetch}
     >

@@ -1,5 +1,5 @@
 import { LANGUAGE_CODES } from '@damla/common/languages';
-import { getWeekdayIndex } from './weekdays';
+import { getFirstWeekday, getWeekdayIndex } from './weekdays';
 
 test.each(LANGUAGE_CODES)(
   '%s has a label for each weekday and month',
@@ -13,6 +13,10 @@ test.each(LANGUAGE_CODES)(
   },
 );
 
-test('the week runs from Monday to Sunday', () => {
-  expect(['2027-01-04', '2027-01-10'].map(getWeekdayIndex)).toEqual([0, 6]);
+test.each([
+  ['en', 'Monday', '2027-01-04'],
+  ['ar', 'Saturday', '2027-01-02'],
+  ['fa', 'Saturday', '2027-01-02'],
+])('in %s the week starts on %s', (language, _weekdayName, date) => {
+  expect(getWeekdayIndex(date, getFirstWeekday(language))).toBe(0);
 });

@@ -1,6 +1,18 @@
+import type { Language } from '@damla/common/languages';
+import moment from 'moment';
+
 export const DAYS_PER_WEEK = 7;
 
-/** Return 0 for Monday to 6 for Sunday. `date` is `YYYY-MM-DD`. */
-export function getWeekdayIndex(date: string): number {
-  return (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+// ISO 8601 weekday numbers.
+export const MONDAY = 1;
+const SATURDAY = 6;
+
+export function getFirstWeekday(language: Language): number {
+  return language === 'ar' || language === 'fa' ? SATURDAY : MONDAY;
+}
+
+/** Return the index of `date` (`YYYY-MM-DD`) in a week that starts on `firstWeekday`. */
+export function getWeekdayIndex(date: string, firstWeekday: number): number {
+  const offset = moment.utc(date).isoWeekday() - firstWeekday;
+  return (offset + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }

@@ -14,6 +14,8 @@ const historySchema = z.object({
   entries: z.array(z.object({ id: z.string(), time: z.number() })),
   /** The number of blood calls in the collapsed notification of other cities. */
   collapsedCount: z.number(),
+  /** The request of the latest call in that notification. */
+  collapsedRequestId: z.string().optional(),
 });
 
 export type DisplayHistory = z.infer<typeof historySchema>;

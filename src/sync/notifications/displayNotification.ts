@@ -24,6 +24,15 @@ function getInboxTarget(notificationId: string): ItemReference {
   return { type: 'notification', id: notificationId };
 }
 
+/** The changes of one blood request share an id, so that each replaces the previous one. */
+function getDeviceNotificationId({
+  id,
+  type,
+  itemId,
+}: NotificationResponse): string {
+  return type === 'blood_request_changed' ? `${type}-${itemId}` : id;
+}
+
 function buildDeviceNotification(
   runtime: AppRuntime,
   notification: NotificationResponse,
@@ -34,7 +43,7 @@ function buildDeviceNotification(
 
   return {
     ...describeNotification(notification, i18n, formatters),
-    id: notification.id,
+    id: getDeviceNotificationId(notification),
     channel,
     channelName: i18n.t(`inbox:channels.${channel}`),
     data:
@@ -60,7 +69,7 @@ function collapseCalls(
   };
 }
 
-/** Display `notification` on the device, and update `history.collapsedCount`. */
+/** Display `notification` on the device, and record a collapsed call in `history`. */
 export async function displayNotification(
   runtime: AppRuntime,
   notification: NotificationResponse,
@@ -73,7 +82,14 @@ export async function displayNotification(
       COLLAPSED_NOTIFICATION_ID,
     );
     history.collapsedCount = hasEarlierCalls ? history.collapsedCount + 1 : 1;
+    history.collapsedRequestId = notification.itemId;
     content = collapseCalls(runtime, content, history.collapsedCount);
+  } else if (
+    history.collapsedCount === 1 &&
+    history.collapsedRequestId === notification.itemId
+  ) {
+    // Its only call has moved, changed or closed, so the collapsed notification is outdated.
+    await notifications.cancel(COLLAPSED_NOTIFICATION_ID);
   }
   await notifications.display(content);
 }

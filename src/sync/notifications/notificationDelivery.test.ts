@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
 import { createFakeServices } from '../../../dev/fakes';
 import { returnToForeground } from '../../../dev/testing/appState';
 import {
@@ -80,6 +81,58 @@ test('calls in other cities collapse into one silent notification', async () => 
       title: '2 blood calls in other cities',
       data: { type: 'notification' },
     },
+  ]);
+});
+
+describe('a call that moves to the user’s city', () => {
+  test('replaces its silent notification', async () => {
+    const phone = await startPhone();
+    const silentAlert = createBloodAlert(ANKARA);
+    await phone.pushMessage(silentAlert);
+
+    await phone.pushMessage({
+      ...createBloodAlert(),
+      itemId: silentAlert.itemId,
+    });
+
+    expect(phone.getDisplayed()).toMatchObject([{ channel: 'urgent' }]);
+  });
+
+  test('keeps a silent notification that also counts other calls', async () => {
+    const phone = await startPhone();
+    const silentAlert = createBloodAlert(ANKARA);
+    await phone.pushMessage(createBloodAlert(ANKARA));
+    await phone.pushMessage(silentAlert);
+
+    await phone.pushMessage({
+      ...createBloodAlert(),
+      itemId: silentAlert.itemId,
+    });
+
+    expect(phone.getDisplayed()).toMatchObject([
+      { channel: 'otherCities' },
+      { channel: 'urgent' },
+    ]);
+  });
+});
+
+test('each edited call has one notification of its changes', async () => {
+  const phone = await startPhone();
+  const [firstId, secondId] = [createUuid(), createUuid()];
+
+  for (const itemId of [firstId, secondId, firstId]) {
+    await phone.pushMessage(
+      createNotification({
+        type: 'blood_request_changed',
+        itemType: 'blood_request',
+        itemId,
+      }),
+    );
+  }
+
+  expect(phone.getDisplayed()).toMatchObject([
+    { data: { id: secondId } },
+    { data: { id: firstId } },
   ]);
 });
 

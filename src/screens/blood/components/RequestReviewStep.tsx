@@ -2,7 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { ListRow } from '../../../components/ListRow';
@@ -15,6 +14,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { formatAddress } from '../destination';
 import { type RequestDraft, toRequestBody } from '../requestSchema';
+import { FooterNotice } from './FooterNotice';
 import { NoteSection } from './NoteSection';
 import { PhoneRow } from './PhoneRow';
 import { PublishingError } from './PublishingError';
@@ -37,8 +37,6 @@ export function RequestReviewStep({
 }: RequestReviewStepProps) {
   const { t } = useTranslation('blood');
   const { formatDateTime, formatSpokenBloodType } = useFormatters();
-  // With large text, a taller error would push the buttons off a small screen.
-  const maxErrorHeight = useWindowDimensions().height / 3;
   useAndroidBackPress(onEdit);
   useAnnouncement(t('review.title'));
 
@@ -51,9 +49,9 @@ export function RequestReviewStep({
       footer={
         <>
           {error ? (
-            <ScrollView style={{ maxHeight: maxErrorHeight }}>
+            <FooterNotice>
               <PublishingError error={error} />
-            </ScrollView>
+            </FooterNotice>
           ) : null}
           <ActionButton
             label={t('review.publish')}

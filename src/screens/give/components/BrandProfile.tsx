@@ -42,6 +42,7 @@ export function BrandProfile({ brand }: { brand: BrandResponse }) {
             share: formatPercent(brand.sharePct),
           })}
         />
+        <Separator />
         <InfoRow
           icon={CalendarClock}
           title={t('brand.term', { count: brand.payoutTermDays })}
@@ -57,5 +58,5 @@ export function BrandProfile({ brand }: { brand: BrandResponse }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg },
   texts: { flex: 1 },
-  facts: { gap: spacingScale.md },
+  facts: { gap: spacingScale.md, marginVertical: spacingScale.xs },
 });

@@ -19,14 +19,19 @@ export function ProductList({
   hasBrands = false,
   ...listProps
 }: ProductListProps) {
-  const [toggled, setToggled] = useState<{ id: string; isExpanded: boolean }>();
+  const [toggledProduct, setToggledProduct] = useState<{
+    id: string;
+    isExpanded: boolean;
+  }>();
   const products = listProps.query.items;
-  const hasToggledProduct = products.some(({ id }) => id === toggled?.id);
+  const hasToggledProduct = products.some(
+    ({ id }) => id === toggledProduct?.id,
+  );
   const highestRate = Number(products.at(0)?.donationRatePct);
 
   function isExpanded({ id }: ProductResponse): boolean {
     return hasToggledProduct
-      ? id === toggled?.id && toggled.isExpanded
+      ? id === toggledProduct?.id && toggledProduct.isExpanded
       : id === products.at(0)?.id;
   }
 
@@ -41,7 +46,10 @@ export function ProductList({
           hasBrand={hasBrands}
           isExpanded={isExpanded(product)}
           onToggle={() =>
-            setToggled({ id: product.id, isExpanded: !isExpanded(product) })
+            setToggledProduct({
+              id: product.id,
+              isExpanded: !isExpanded(product),
+            })
           }
         />
       )}

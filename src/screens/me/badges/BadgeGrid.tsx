@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   },
   // One word cannot wrap, so it may extend into the neighbouring columns.
   oneWordTile: { marginHorizontal: -spacingScale.xs },
-  progress: { width: 64 },
+  progress: { width: 64, marginVertical: spacingScale.xs },
 });

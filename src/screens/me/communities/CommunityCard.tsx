@@ -28,13 +28,15 @@ export function CommunityCard({ community }: { community: CommunityResponse }) {
         />
       </View>
       <View style={styles.texts}>
-        <ThemedText variant="subheading">{name}</ThemedText>
-        <OrganisationName
-          name={organisation.name}
-          isVerified={organisation.verified}
-          variant="caption"
-          color="caption"
-        />
+        <View style={styles.names}>
+          <ThemedText variant="subheading">{name}</ThemedText>
+          <OrganisationName
+            name={organisation.name}
+            isVerified={organisation.verified}
+            variant="caption"
+            color="caption"
+          />
+        </View>
         <MemberCountTag memberCount={memberCount} />
       </View>
     </ContentCard>
@@ -45,8 +47,9 @@ const styles = StyleSheet.create({
   cover: { height: 106 },
   texts: {
     alignItems: 'flex-start',
-    gap: spacingScale.xs,
-    paddingHorizontal: spacingScale.lg,
-    paddingVertical: spacingScale.md,
+    gap: spacingScale.sm,
+    padding: spacingScale.lg,
+    paddingTop: spacingScale.md,
   },
+  names: { alignSelf: 'stretch', gap: spacingScale.xxs },
 });

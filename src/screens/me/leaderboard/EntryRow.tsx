@@ -7,7 +7,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { useEntryLabel } from './useEntryLabel';
+import { useEntryLabelFormatter } from './useEntryLabelFormatter';
 
 interface EntryRowProps {
   entry: LeaderboardEntry;
@@ -25,7 +25,7 @@ export function EntryRow({
   const { formatNumber } = useFormatters();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const formatEntryLabel = useEntryLabel();
+  const formatEntryLabel = useEntryLabelFormatter();
   const label = formatEntryLabel({ ...entry, name: title });
 
   return (

@@ -10,7 +10,7 @@ import { spacingScale } from '../../../theme/spacingScale';
 import { MAX_HEADER_FONT_SCALE } from '../../../theme/textStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { HeroCard } from '../components/HeroCard';
-import { useEntryLabel } from './useEntryLabel';
+import { useEntryLabelFormatter } from './useEntryLabelFormatter';
 
 const STEPS = [
   { height: 76, color: 'gold' },
@@ -23,7 +23,7 @@ export const PODIUM_SIZE = STEPS.length;
 
 export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
   const styles = useStyles();
-  const formatEntryLabel = useEntryLabel();
+  const formatEntryLabel = useEntryLabelFormatter();
   // One label in rank order, because the columns start with second place.
   const label = entries.slice(0, PODIUM_SIZE).map(formatEntryLabel).join('. ');
 
