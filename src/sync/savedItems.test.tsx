@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createServer } from '../../dev/testing/createServer';
-import { renderApp } from '../../dev/testing/renderApp';
+import { renderApp, renderScreen } from '../../dev/testing/renderApp';
+import { addEventRoutes, buildEvent } from '../../dev/testing/routes/events';
 import {
   addListingRoutes,
   createListing,
@@ -27,4 +28,19 @@ test('saved listings are available offline before their first visit', async () =
   await userEvent.press(await screen.findByText('Saved'));
 
   expect(await screen.findByText(listing.title)).toBeOnTheScreen();
+});
+
+test('saved events are available offline before their first visit', async () => {
+  const event = buildEvent({ isSaved: true });
+  const server = createServer();
+  addEventRoutes(server, [event]);
+  await renderScreen(
+    'TicketList',
+    undefined,
+    await syncAndDisconnect(server, event.title),
+  );
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
 });

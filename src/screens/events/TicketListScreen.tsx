@@ -15,6 +15,7 @@ import { TicketsIllustration } from '../../components/illustrations/TicketsIllus
 import { PaginatedList } from '../../components/PaginatedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SAVED_EVENTS_QUERY } from '../../sync/savedItems';
 import { getUpcomingTicketsOptions } from '../../sync/tickets';
 import { EventCard } from './components/EventCard';
 import { useFindEventsAction } from './hooks/useFindEventsAction';
@@ -39,7 +40,7 @@ export function TicketListScreen() {
       listRegistrationsInfiniteOptions({ query: { ended: true } }),
     ),
     saved: usePaginatedQuery(
-      listEventsInfiniteOptions({ query: { relation: 'saved' } }),
+      listEventsInfiniteOptions({ query: SAVED_EVENTS_QUERY }),
     ),
     staffed: usePaginatedQuery({
       ...listEventsInfiniteOptions({ query: { relation: 'staffed' } }),

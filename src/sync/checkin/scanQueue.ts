@@ -31,7 +31,7 @@ const attendeeScanSchema = z.object({
   awardedPoints: z.number().optional(),
 });
 
-export type AttendeeScan = z.infer<typeof attendeeScanSchema>;
+type AttendeeScan = z.infer<typeof attendeeScanSchema>;
 export type ScannedCode = Pick<AttendeeScan, 'eventId' | 'payload' | 'method'>;
 
 /** `isAwaited` is set while `submitScan` waits. The schema drops it when a restart restores the scan. */

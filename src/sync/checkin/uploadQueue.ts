@@ -15,7 +15,7 @@ const REFUSAL_STATUSES = [
   HttpStatusCode.UnprocessableEntity,
 ];
 
-export type QueueStore<Item> = StoreApi<{ items: Item[] }>;
+type QueueStore<Item> = StoreApi<{ items: Item[] }>;
 
 export interface UploadQueue<Item> {
   store: QueueStore<Item>;

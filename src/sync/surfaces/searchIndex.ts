@@ -1,24 +1,16 @@
-import { QueryObserver } from '@tanstack/react-query';
-import { listEvents, listListings } from '../../api/generated';
 import type { Cleanup } from '../../auth/sessionTasks';
 import { createAppFormatters } from '../../i18n/createAppFormatters';
 import type { AppRuntime } from '../../runtime';
 import type { SearchItem } from '../../services';
 import { buildItemLink } from '../parseLink';
+import { observeSavedItems, type SavedItems } from '../savedItems';
 import { createChangePublisher } from './changePublisher';
 
-const MAX_INDEXED_ITEMS_PER_TYPE = 100;
-
-/** Return the saved listings and events that are neither cancelled nor over, earliest first. */
-async function fetchSavedItems() {
-  const limit = MAX_INDEXED_ITEMS_PER_TYPE;
-  const [{ data: listings }, { data: events }] = await Promise.all([
-    listListings({ query: { saved: true, limit } }),
-    listEvents({ query: { relation: 'saved', limit } }),
-  ]);
+/** Return the listings and events that are neither cancelled nor over, earliest first. */
+function selectUpcomingItems({ listings, events }: SavedItems) {
   return [
-    ...listings.items.map(item => ({ ...item, type: 'listing' as const })),
-    ...events.items.map(item => ({ ...item, type: 'event' as const })),
+    ...listings.map(item => ({ ...item, type: 'listing' as const })),
+    ...events.map(item => ({ ...item, type: 'event' as const })),
   ]
     .filter(item => item.status !== 'cancelled')
     .filter(item => Date.parse(item.endAt) > Date.now())
@@ -36,15 +28,11 @@ export function startSearchIndexSync({
   const replaceItems = createChangePublisher(
     services.systemSearch.replaceItems,
   );
-  const observer = new QueryObserver(queryClient, {
-    queryKey: [{ _id: 'savedItems', tags: ['listings', 'events'] }],
-    queryFn: fetchSavedItems,
-    meta: { isPersisted: false },
-  });
+  let upcomingItems: ReturnType<typeof selectUpcomingItems> | undefined;
 
   function indexItems(): void {
     const { formatDateTime } = createAppFormatters(i18n, services);
-    const items = observer.getCurrentResult().data?.map((item): SearchItem => ({
+    const items = upcomingItems?.map((item): SearchItem => ({
       title: item.title,
       description: [
         item.organisation.name,
@@ -59,7 +47,10 @@ export function startSearchIndexSync({
     }
   }
 
-  const unsubscribe = observer.subscribe(indexItems);
+  const unsubscribe = observeSavedItems(queryClient, savedItems => {
+    upcomingItems = selectUpcomingItems(savedItems);
+    indexItems();
+  });
   i18n.on('languageChanged', indexItems);
 
   return () => {
