@@ -4,7 +4,7 @@ export type HealthProvider = 'appleHealth' | 'healthConnect';
 
 export type KnownBloodType = Exclude<BloodType, 'unknown'>;
 
-export type BloodTypeReading =
+type BloodTypeReading =
   | { status: 'found'; bloodType: KnownBloodType }
   | { status: 'denied' | 'notFound' };
 

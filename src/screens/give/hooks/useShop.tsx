@@ -10,7 +10,7 @@ import { showToast } from '../../../components/showToast';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { NgoPickerSheet } from '../components/NgoPickerSheet';
 
-export interface ShopTarget {
+interface ShopTarget {
   brandId: string;
   productId?: string;
 }

@@ -41,7 +41,8 @@ export function ActivitiesPage({
   return (
     <RecapPage title={t('recap.activitiesTitle')}>
       {activityCounts.map(({ type, activityCount }) => {
-        const { icon, tone } = ACTIVITY_ICONS[type];
+        const { icon, tone } =
+          ACTIVITY_ICONS[type] ?? ACTIVITY_ICONS.completion;
         const label = t(`recap.activityTypes.${type}`);
         return (
           <View key={type} accessible style={styles.row}>

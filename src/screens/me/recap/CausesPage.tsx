@@ -30,7 +30,7 @@ export function CausesPage({ recap }: { recap: RecapResponse }) {
   const { topOrganisation } = recap;
   const segments = recap.categories.map(({ category, hours }) => ({
     label: t(`common:categories.${category}`),
-    color: artwork[CATEGORY_COLORS[category]],
+    color: artwork[CATEGORY_COLORS[category] ?? 'slate'],
     fraction: hours / recap.hours,
   }));
 

@@ -74,3 +74,20 @@ test.each([
 
   expect(convertPeriod(summaries, period, kind)).toBe(expectedPeriod);
 });
+
+test.each([
+  [
+    'an activity type',
+    { activityCounts: [{ type: 'not_yet_released', activityCount: 1 }] },
+  ],
+  ['a category', { categories: [{ category: 'not_yet_released', hours: 11 }] }],
+])(
+  '%s from a newer server is labelled Other',
+  async (_description, overrides) => {
+    await renderRecaps([createRecap(overrides)]);
+
+    expect(
+      await screen.findByText('Other', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  },
+);
