@@ -17,9 +17,14 @@ from damla.impact.service import get_impact_summary
 from damla.impact.streaks import STREAK_ACTIVITY_TYPES
 
 DAYS_PER_WEEK = 7
+# ISO 8601 weekday numbers.
+MONDAY = 1
+SUNDAY = 7
 
 
-def fetch_overview(session: Session, user: User, now: datetime) -> ImpactOverview:
+def fetch_overview(
+    session: Session, user: User, now: datetime, first_weekday: int
+) -> ImpactOverview:
     today = get_profile_date(user, now)
     summary = get_impact_summary(session, user.id, now)
     return ImpactOverview(
@@ -27,15 +32,18 @@ def fetch_overview(session: Session, user: User, now: datetime) -> ImpactOvervie
         hours=summary.hours,
         streak_days=summary.streak_days,
         best_streak_days=summary.best_streak_days,
-        week=_fetch_week(session, user.id, today),
+        week=_fetch_week(session, user.id, today, first_weekday),
         standing=fetch_standing(session, user, today),
         latest_recap=_fetch_latest_recap(session, user.id, today),
         place_count=count_places(session, user.id),
     )
 
 
-def _fetch_week(session: Session, user_id: UUID, today: date) -> list[StreakDay]:
-    days = [today + timedelta(days=index - today.weekday()) for index in range(DAYS_PER_WEEK)]
+def _fetch_week(
+    session: Session, user_id: UUID, today: date, first_weekday: int
+) -> list[StreakDay]:
+    first_day = today - timedelta(days=(today.isoweekday() - first_weekday) % DAYS_PER_WEEK)
+    days = [first_day + timedelta(days=index) for index in range(DAYS_PER_WEEK)]
     statement = select(Activity.local_date).where(
         Activity.user_id == user_id,
         Activity.type.in_(STREAK_ACTIVITY_TYPES),

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Query
 
 from damla.accounts.dependencies import CurrentUserDep
 from damla.cities.schemas import CityId
@@ -8,7 +8,7 @@ from damla.core.dependencies import NowDep, SessionDep
 from damla.core.pagination import Page, PageParamsDep
 from damla.impact import awards, badges, leaderboard_router, recaps
 from damla.impact.models import BadgeCode
-from damla.impact.overview import fetch_overview
+from damla.impact.overview import MONDAY, SUNDAY, fetch_overview
 from damla.impact.recap_periods import RECAP_PERIOD_PATTERN
 from damla.impact.schemas import (
     AwardResponse,
@@ -25,8 +25,15 @@ router.include_router(leaderboard_router.router)
 
 
 @router.get("/impact")
-def get_impact_overview(user: CurrentUserDep, session: SessionDep, now: NowDep) -> ImpactOverview:
-    return fetch_overview(session, user, now)
+def get_impact_overview(
+    user: CurrentUserDep,
+    session: SessionDep,
+    now: NowDep,
+    first_weekday: Annotated[
+        int, Query(alias="firstWeekday", ge=MONDAY, le=SUNDAY, description="1 is Monday")
+    ] = MONDAY,
+) -> ImpactOverview:
+    return fetch_overview(session, user, now, first_weekday)
 
 
 @router.get("/impact/awards")

@@ -36,7 +36,7 @@ class ImpactOverview(ApiModel):
     hours: float
     streak_days: int
     best_streak_days: int
-    week: list[StreakDay] = Field(description="Monday to Sunday.")
+    week: list[StreakDay] = Field(description="The current week, starting on `firstWeekday`.")
     standing: Standing | None
     latest_recap: RecapSummary | None
     place_count: int

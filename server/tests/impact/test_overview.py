@@ -22,6 +22,14 @@ def test_week_starts_on_monday_and_marks_streak_days(session, user, fetch_json):
     ]
 
 
+def test_week_starts_on_the_requested_weekday(session, user, fetch_json):
+    record_action(session, user, ActivityType.APPLICATION, NOW - timedelta(days=4))
+
+    first_day = fetch_json("/impact", firstWeekday=6)["week"][0]
+
+    assert first_day == {"date": "2027-03-06", "isActive": True, "isToday": False}
+
+
 def test_standing_is_the_monthly_rank_in_the_first_community(session, user, fetch_json):
     community = create_community(session, [user, create_scored_user(session, 90)], name="First")
     create_community(session, [user], name="Second")

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createServer } from '../../../dev/testing/createServer';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -88,4 +88,17 @@ test('the links stay available when the overview fails to load', async () => {
 
   expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /7 earned/ })).toBeEnabled();
+});
+
+test('in Arabic the streak card requests a week from Saturday', async () => {
+  const server = createServer();
+  addImpactRoutes(server, {});
+
+  await renderScreen('Tabs', { screen: 'Me' }, { server, language: 'ar' });
+
+  await waitFor(() =>
+    expect(
+      server.getRequests('GET', '/impact').at(-1).query.get('firstWeekday'),
+    ).toBe('6'),
+  );
 });

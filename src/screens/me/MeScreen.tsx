@@ -1,4 +1,5 @@
 import { invalidateTags } from '@damla/common/api/invalidation';
+import { useLanguage } from '@damla/common/useLanguage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getImpactOverviewOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BadgeCelebration } from '../../components/badges/BadgeCelebration';
@@ -12,12 +13,19 @@ import { ImpactLinks } from './components/ImpactLinks';
 import { ProfileHeader } from './components/ProfileHeader';
 import { StreakCard } from './components/StreakCard';
 import { VolunteeringSection } from './components/VolunteeringSection';
+import { getFirstWeekday, MONDAY } from './weekdays';
 
 const SCREEN_TAGS = ['me', 'impact', 'communities', 'donations'];
 
 export function MeScreen() {
   const queryClient = useQueryClient();
-  const overviewQuery = useQuery(getImpactOverviewOptions());
+  const firstWeekday = getFirstWeekday(useLanguage());
+  // Omitting the default keeps the cache entry that other screens share.
+  const overviewQuery = useQuery(
+    getImpactOverviewOptions(
+      firstWeekday === MONDAY ? undefined : { query: { firstWeekday } },
+    ),
+  );
 
   return (
     <TabScreenLayout
