@@ -1,14 +1,24 @@
 const PRESET = 'module:@react-native/babel-preset';
+const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
 
 // Test helpers register Jest hooks, so they must load before the first test.
 const isLazyImport = specifier => !specifier.includes('test');
+
+const isLibraryFile = (filename = '') => filename.includes('node_modules');
 
 module.exports = {
   presets: [PRESET],
   plugins: [
     // zod 4 uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
+    WORKLETS_PLUGIN,
+  ],
+  overrides: [
+    {
+      // Jest has no UI thread, so the libraries' own worklets run as plain functions.
+      test: isLibraryFile,
+      env: { test: { plugins: [[WORKLETS_PLUGIN, false]] } },
+    },
   ],
   env: {
     test: {

@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   roots: [
     '<rootDir>/src',
     '<rootDir>/common',
@@ -26,16 +28,24 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    // React's renderer is plain JavaScript, and the largest file that tests load.
+    'react-native/Libraries/Renderer/implementations/',
   ],
   // Reading a global is slow in Jest's sandbox, and React reads these for every element.
   sandboxInjectedGlobals: [
     'Array',
     'Error',
+    'JSON',
+    'Map',
     'Math',
+    'Number',
     'Object',
     'Reflect',
+    'RegExp',
     'Set',
     'String',
+    'Symbol',
+    'WeakMap',
   ],
   // The first test of a file pays for transforming the app on a cold cache.
   testTimeout: 120_000,
