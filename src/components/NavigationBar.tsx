@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { controlSizes } from '../theme/controlSizes';
 import { spacingScale } from '../theme/spacingScale';
 import { MAX_HEADER_FONT_SCALE } from '../theme/textStyles';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { IconButton, type IconButtonVariant } from './IconButton';
 import { ThemedText } from './ThemedText';
 
@@ -31,6 +32,12 @@ export function NavigationBar({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFloating = buttonVariant === 'floating';
+  const isNarrow = useIsNarrowLayout();
+  // A text action is wider than the spacer opposite it, and would push the title off centre.
+  const sideStyle = [
+    styles.side,
+    navigationButton === 'none' && !isNarrow && styles.equalSide,
+  ];
 
   return (
     <View
@@ -40,7 +47,7 @@ export function NavigationBar({
         { marginTop: insets.top },
       ]}
     >
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {navigationButton === 'none' ? (
           <View style={styles.spacer} />
         ) : (
@@ -66,7 +73,7 @@ export function NavigationBar({
       ) : null}
       <View
         style={[
-          styles.side,
+          sideStyle,
           styles.actions,
           isFloating && styles.floatingActions,
         ]}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
   // Takes the width of a missing button, so that the title stays centred.
   spacer: { width: controlSizes.touchTarget },
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  equalSide: { flexBasis: 0 },
   title: { flexShrink: 1 },
   actions: { justifyContent: 'flex-end' },
   floatingActions: { gap: spacingScale.sm },

@@ -26,8 +26,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacingScale.md,
+    // Nearer to its own content than to the section above.
+    top: spacingScale.xs,
   },
   // Offsets the action's touch target, so both forms take the same height.
-  headerWithAction: { marginVertical: -9 },
+  headerWithAction: { marginVertical: -9, zIndex: 1 },
   title: { flexShrink: 1 },
 });

@@ -72,9 +72,11 @@ export function ApplicationDetailScreen({
             {application.message !== '' && (
               <>
                 <SectionHeader title={t('application.message')} />
-                <ThemedText selectable color="secondary">
-                  {application.message}
-                </ThemedText>
+                <ContentCard>
+                  <ThemedText selectable color="secondary">
+                    {application.message}
+                  </ThemedText>
+                </ContentCard>
               </>
             )}
           </>

@@ -42,6 +42,7 @@ export function IllustratedHeading({
         variant={isCompact ? 'body' : 'bodyLarge'}
         color="secondary"
         isCentered
+        style={!isCompact && styles.narrowDescription}
       >
         {description}
       </ThemedText>
@@ -53,6 +54,10 @@ const styles = StyleSheet.create({
   heading: {
     alignItems: 'center',
     gap: spacingScale.sm,
+    paddingBottom: spacingScale.xs,
+  },
+  narrowDescription: {
+    paddingHorizontal: spacingScale.lg,
     paddingBottom: spacingScale.xs,
   },
 });
