@@ -14,6 +14,7 @@ SAMPLE_LOGINS = [
     SampleLogin(email="deniz@example.org", role="Volunteer"),
     SampleLogin(email="leyla@example.org", role="Second volunteer"),
     SampleLogin(email="ngo@example.org", role="NGO owner"),
+    SampleLogin(email="coordinator@example.org", role="NGO coordinator"),
     SampleLogin(email="club@example.org", role="Student club owner"),
     SampleLogin(email="brand@example.org", role="Brand owner"),
     SampleLogin(email=ADMIN_EMAIL, role="Administrator"),

@@ -1,6 +1,12 @@
 import '@mantine/dates/styles.layer.css';
 import type { DateStyle } from '@damla/common/dateFormatters';
-import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
+import { useLanguage } from '@damla/common/useLanguage';
+import { DAYS_PER_WEEK, getFirstWeekday } from '@damla/common/weekdays';
+import {
+  DatePickerInput,
+  type DatePickerInputProps,
+  type DayOfWeek,
+} from '@mantine/dates';
 import dayjs from 'dayjs';
 import { CalendarDays } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +16,8 @@ import { useFormatters } from '../i18n/useFormatters';
 export function CalendarInput(inputProps: DatePickerInputProps) {
   const { t } = useTranslation('components');
   const { formatCalendarDate } = useFormatters();
+  // Mantine numbers Sunday 0, and ISO 8601 numbers it 7.
+  const firstDayOfWeek = getFirstWeekday(useLanguage()) % DAYS_PER_WEEK;
   const previous = t('calendar.previous');
   const next = t('calendar.next');
 
@@ -23,6 +31,7 @@ export function CalendarInput(inputProps: DatePickerInputProps) {
       leftSection={<CalendarDays />}
       leftSectionPointerEvents="none"
       placeholder={t('calendar.placeholder')}
+      firstDayOfWeek={firstDayOfWeek as DayOfWeek}
       weekendDays={[]}
       highlightToday
       hideOutsideDates

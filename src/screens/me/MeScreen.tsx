@@ -1,5 +1,6 @@
 import { invalidateTags } from '@damla/common/api/invalidation';
 import { useLanguage } from '@damla/common/useLanguage';
+import { getFirstWeekday, MONDAY } from '@damla/common/weekdays';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getImpactOverviewOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BadgeCelebration } from '../../components/badges/BadgeCelebration';
@@ -13,7 +14,6 @@ import { ImpactLinks } from './components/ImpactLinks';
 import { ProfileHeader } from './components/ProfileHeader';
 import { StreakCard } from './components/StreakCard';
 import { VolunteeringSection } from './components/VolunteeringSection';
-import { getFirstWeekday, MONDAY } from './weekdays';
 
 const SCREEN_TAGS = ['me', 'impact', 'communities', 'donations'];
 

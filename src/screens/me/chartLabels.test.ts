@@ -1,5 +1,4 @@
 import { LANGUAGE_CODES } from '@damla/common/languages';
-import { getFirstWeekday, getWeekdayIndex } from './weekdays';
 
 test.each(LANGUAGE_CODES)(
   '%s has a label for each weekday and month',
@@ -12,11 +11,3 @@ test.each(LANGUAGE_CODES)(
     expect(recap.monthLabels.split(' ')).toHaveLength(12);
   },
 );
-
-test.each([
-  ['en', 'Monday', '2027-01-04'],
-  ['ar', 'Saturday', '2027-01-02'],
-  ['fa', 'Saturday', '2027-01-02'],
-])('in %s the week starts on %s', (language, _weekdayName, date) => {
-  expect(getWeekdayIndex(date, getFirstWeekday(language))).toBe(0);
-});

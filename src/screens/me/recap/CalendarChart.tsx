@@ -1,4 +1,9 @@
 import { useLanguage } from '@damla/common/useLanguage';
+import {
+  DAYS_PER_WEEK,
+  getFirstWeekday,
+  getWeekdayIndex,
+} from '@damla/common/weekdays';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import type { RecapInterval } from '../../../api/generated';
@@ -8,7 +13,6 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacingScale } from '../../../theme/spacingScale';
 import { MAX_HEADER_FONT_SCALE } from '../../../theme/textStyles';
 import { WeekdayInitial } from '../components/WeekdayInitial';
-import { DAYS_PER_WEEK, getFirstWeekday, getWeekdayIndex } from '../weekdays';
 import { useRecapFormatters } from './useRecapFormatters';
 
 /** A month in weeks. A day with hours is filled, and one with other activity is tinted. */

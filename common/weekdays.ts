@@ -1,5 +1,5 @@
-import type { Language } from '@damla/common/languages';
 import moment from 'moment';
+import type { Language } from './languages';
 
 export const DAYS_PER_WEEK = 7;
 
