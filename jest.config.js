@@ -13,6 +13,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: '100%',
+  // A worker otherwise grows to 1.5 GB, and Jest allows it only 500 ms to exit.
+  workerIdleMemoryLimit: '600MB',
   roots: [
     '<rootDir>/src',
     '<rootDir>/common',
