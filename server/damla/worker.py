@@ -13,6 +13,7 @@ import damla.routers  # noqa: F401 (registers every model)
 from damla.core.database import create_database_engine, create_session_factory
 from damla.core.jobs import AnyJob, JobContext, load_jobs, run_job
 from damla.core.logs import JsonFormatter, configure_logging
+from damla.core.process_tuning import tune_process
 from damla.core.settings import load_settings
 from damla.gateways.errors import GatewayUnavailableError
 from damla.gateways.jobs import JobQueue
@@ -96,3 +97,4 @@ def register_task(job: AnyJob) -> None:
 
 for registered_job in load_jobs():
     register_task(registered_job)
+tune_process()
