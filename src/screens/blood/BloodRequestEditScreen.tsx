@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { BloodRequestDetail } from '../../api/generated';
@@ -8,6 +7,7 @@ import { BloodTypeTile } from '../../components/blood/BloodTypeTile';
 import { InfoRow } from '../../components/InfoRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { showToast } from '../../components/showToast';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import type { ScreenProps } from '../../routes';
 import { EditingError } from './components/EditingError';
 import { FooterNotice } from './components/FooterNotice';
@@ -30,7 +30,7 @@ export function BloodRequestEditScreen({
 
 function EditForm({ request }: { request: BloodRequestDetail }) {
   const { t } = useTranslation('blood');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useRequestForm(request);
   const update = useMutation({
     ...updateBloodRequestMutation(),
@@ -40,10 +40,7 @@ function EditForm({ request }: { request: BloodRequestDetail }) {
   function finishEditing() {
     showToast({ tone: 'success', message: t('edit.saved') });
     form.allowLeaving();
-    // A notification may have opened another screen in the meantime.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const saveChanges = form.handleSubmit(draft =>

@@ -11,16 +11,15 @@ import { RadioGroup } from '../../components/pickers/RadioGroup';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/showToast';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import type { ScreenProps } from '../../routes';
 
 const detailsSchema = zContentReportCreate.shape.details.unwrap().unwrap();
 
-export function ReportFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'ReportForm'>) {
+export function ReportFormScreen({ route }: ScreenProps<'ReportForm'>) {
   const { t } = useTranslation(['moderation', 'common']);
+  const closeScreen = useCloseScreen();
   const { control, handleSubmit, formState } = useForm<ContentReportCreate>({
     defaultValues: { ...route.params, details: '' },
   });
@@ -33,9 +32,7 @@ export function ReportFormScreen({
   function closeWithThanks() {
     showToast({ message: t('report.sent') });
     allowLeaving();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const submitForm = handleSubmit(body =>

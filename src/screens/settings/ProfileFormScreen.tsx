@@ -5,11 +5,12 @@ import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { showToast } from '../../components/showToast';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
-import type { ScreenProps } from '../../routes';
 
-export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
+export function ProfileFormScreen() {
   const { t } = useTranslation('settings');
+  const closeScreen = useCloseScreen();
   const { control, saveProfile, isSaving } = useProfileForm({
     onSaved: closeForm,
   });
@@ -19,9 +20,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
   function closeForm() {
     showToast({ message: t('profile.saved') });
     allowLeaving();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return (

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { RequestStatusTag } from '../../../components/blood/RequestStatusTag';
 import { BlockUserButton } from '../../../components/moderation/BlockUserButton';
 import { ReportButton } from '../../../components/moderation/ReportButton';
+import { useCloseScreen } from '../../../components/useCloseScreen';
 import type { BloodRequest } from '../hooks/useBloodRequest';
 import { CloseRequestButton } from './CloseRequestButton';
 import { ContactCard } from './ContactCard';
@@ -13,7 +13,7 @@ import { RequestNotice } from './RequestNotice';
 import { ResponderList } from './ResponderList';
 
 export function RequestDetails({ request }: { request: BloodRequest }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOpen = request.status === 'open';
 
   return (
@@ -36,10 +36,7 @@ export function RequestDetails({ request }: { request: BloodRequest }) {
       {!request.isOwn && request.creatorId ? (
         <View>
           <ReportButton itemType="blood_request" itemId={request.id} />
-          <BlockUserButton
-            userId={request.creatorId}
-            onBlocked={navigation.goBack}
-          />
+          <BlockUserButton userId={request.creatorId} onBlocked={closeScreen} />
         </View>
       ) : null}
     </>

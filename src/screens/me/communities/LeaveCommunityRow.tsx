@@ -1,5 +1,4 @@
 import { invalidateTags } from '@damla/common/api/invalidation';
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import type { CommunityResponse } from '../../../api/generated';
 import { leaveCommunityMutation } from '../../../api/generated/@tanstack/react-query.gen';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
+import { useCloseScreen } from '../../../components/useCloseScreen';
 import { useConfirmedMutation } from '../../../components/useConfirmedMutation';
 import { MEMBERSHIP_TAGS } from './membership';
 
@@ -16,13 +16,13 @@ export function LeaveCommunityRow({
   community: CommunityResponse;
 }) {
   const { t } = useTranslation('communities');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const queryClient = useQueryClient();
   const { openDialog, dialogProps } = useConfirmedMutation(
     {
       ...leaveCommunityMutation(),
       onSuccess() {
-        navigation.goBack();
+        closeScreen();
         // `meta.invalidates` would first refetch this screen, which now answers 404.
         invalidateTags(queryClient, MEMBERSHIP_TAGS);
       },

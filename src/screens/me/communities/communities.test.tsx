@@ -125,6 +125,23 @@ test('leaving closes the community', async () => {
   expect(server.getRequests('DELETE', MEMBERSHIP_URL)).toHaveLength(1);
 });
 
+test('leaving keeps a screen that opened meanwhile on top', async () => {
+  const { runtime, server } = await renderDetail();
+  let sendResponse;
+  server.on(
+    'DELETE',
+    MEMBERSHIP_URL,
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await pressButton('Leave community');
+  await pressButton('Yes, leave');
+
+  await act(async () => runtime.incomingLinks.openItem('donation', 'id'));
+  await act(async () => sendResponse());
+
+  expect(screen.getByRole('heading', { name: 'Donation' })).toBeOnTheScreen();
+});
+
 test('a failure to leave is displayed', async () => {
   const { runtime, server } = await renderDetail();
   server.respondWithError('DELETE', MEMBERSHIP_URL, 500, 'internal_error');
