@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from pydantic import TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -21,6 +22,11 @@ REGISTRATION_COLUMNS = (
     Registration.method,
     Registration.checkin_requested_at,
 )
+# For a join, PostgreSQL would cache each user's row, although none is read twice.
+DISPLAY_NAME = (
+    select(User.display_name).where(User.id == Registration.user_id).label("display_name")
+)
+ATTENDEE_LIST_ADAPTER = TypeAdapter(list[CheckinAttendee])
 
 
 def build_attendee(registration: Registration) -> CheckinAttendee:
@@ -33,16 +39,13 @@ def fetch_attendee_list(session: Session, event: Event, since: datetime | None) 
     total_count, synced_at = session.execute(
         select(func.count(), func.now()).where(Registration.event_id == event.id)
     ).one()
-    statement = (
-        select(*REGISTRATION_COLUMNS, User.display_name)
-        .join_from(Registration, User)
-        .where(Registration.event_id == event.id)
-    )
+    statement = select(*REGISTRATION_COLUMNS, DISPLAY_NAME).where(Registration.event_id == event.id)
     if since is not None:
         statement = statement.where(Registration.updated_at >= since - DELTA_OVERLAP)
     result = session.connection().execute(statement)
     # Over thousands of rows, `Row._asdict` would take a third of the request's time.
     column_names = tuple(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
     return AttendeeList(
         event=CheckinEvent(
             id=event.id,
@@ -52,9 +55,7 @@ def fetch_attendee_list(session: Session, event: Event, since: datetime | None) 
             end_at=event.end_at,
             time_zone=event.city.time_zone,
         ),
-        items=[
-            CheckinAttendee(**dict(zip(column_names, row, strict=True))) for row in result.all()
-        ],
+        items=ATTENDEE_LIST_ADAPTER.validate_python(rows),
         total_count=total_count,
         synced_at=synced_at,
     )
