@@ -127,3 +127,22 @@ test('the countdown and the widget follow a moved start and a cancellation', asy
   await updateEvent({ ...request, body: { status: 'cancelled' } });
   await expect.poll(getDisplayedStartTimes).toEqual([undefined, undefined]);
 });
+
+test('the list of events appears even if small views are measured last', async ({
+  phone,
+  page,
+}) => {
+  // The order of layout events is undefined, and the sheet's position depends on several.
+  await page.addInitScript(() => {
+    const { observe } = ResizeObserver.prototype;
+    ResizeObserver.prototype.observe = function (element) {
+      const delayMs = element.clientHeight < 50 ? 500 : 0;
+      setTimeout(() => observe.call(this, element), delayMs);
+    };
+  });
+  await phone.launchAs(await createVolunteer());
+
+  await phone.getControl('Events', 'tab').click();
+
+  await expect(phone.getText('events nearby')).toBeInViewport();
+});

@@ -114,7 +114,7 @@ function PinMarker({
       <Svg width={36} height={MARKER_SIZE}>
         <Path
           d="M18 42C9 33 2 26 2 18a16 16 0 0 1 32 0c0 8-7 15-16 24Z"
-          fill={isSelected ? artwork.ink : color}
+          fill={isSelected ? tones.warning.fill : color}
           stroke={artwork.white}
           strokeWidth={2.5}
         />

@@ -34,7 +34,7 @@ test.each([
     await renderMe({ overview: { streakDays: 5, week } });
 
     expect(await screen.findByText('5-day streak')).toBeOnTheScreen();
-    expect(screen.queryAllByText(/To make today count/)).toHaveLength(
+    expect(screen.queryAllByText(/Make today count/)).toHaveLength(
       expectedCount,
     );
   },

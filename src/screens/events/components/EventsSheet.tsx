@@ -52,10 +52,12 @@ export function EventsSheet({
         isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never
       }
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      // Without the mount animation, the sheet stays closed if its handle is measured last.
+      handleComponent={null}
       onAnimate={(_fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
       onChange={snapIndex => setIsExpanded(snapIndex > 0)}
     >
+      <SheetHandle />
       <View style={styles.header}>
         <ThemedText
           role="heading"
