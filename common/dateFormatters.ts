@@ -26,6 +26,12 @@ export type DateStyle =
   | 'shortMonth'
   | 'monthYear';
 
+interface Schedule {
+  startAt: Instant;
+  endAt: Instant;
+  timeZone: string;
+}
+
 /**
  * Every `timeZone` parameter is a city's IANA zone and defaults to the device's.
  * Pass `UTC` with a plain `YYYY-MM-DD` date.
@@ -113,6 +119,14 @@ export function createDateFormatters(
     return `${formatPattern(start, timeZone, 'time')} – ${formatTimeOfDay(end, timeZone)}`;
   }
 
+  /** `Sat 16 Jan, 10:00 – 13:00`, or each date with its time if they differ. */
+  function formatSchedule({ startAt, endAt, timeZone }: Schedule): string {
+    const formatEnd = isSameDay(startAt, endAt, timeZone)
+      ? formatTimeOfDay
+      : formatDateTime;
+    return `${joinDateAndTime(startAt, timeZone)} – ${formatEnd(endAt, timeZone)}`;
+  }
+
   /** `8 minutes ago` or `in 3 hours`. */
   function formatRelativeTime(
     instant: Instant,
@@ -132,6 +146,7 @@ export function createDateFormatters(
     formatDateTime,
     formatDateRange,
     formatTimeRange,
+    formatSchedule,
     formatRelativeTime,
     formatElapsedTime,
   };

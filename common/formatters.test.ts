@@ -46,6 +46,18 @@ describe('times', () => {
   });
 
   test.each([
+    ['2027-01-08T22:30:00Z', 'Fri 8 Jan, 22:00 – 23:30'],
+    ['2027-01-09T00:00:00Z', 'Fri 8 Jan, 22:00 – Sat 9 Jan, 01:00'],
+  ])('a schedule that ends at %s is %s', async (endAt, expectedText) => {
+    const { formatSchedule } = await loadFormatters('en', BERLIN);
+    const startAt = '2027-01-08T21:00:00Z';
+
+    expect(formatSchedule({ startAt, endAt, timeZone: BERLIN })).toBe(
+      expectedText,
+    );
+  });
+
+  test.each([
     ['ar', 'منذ 8 دقائق'],
     ['fa', '8 دقیقه پیش'],
     ['ru', '8 минут назад'],

@@ -74,9 +74,12 @@ export function CoverLayout({
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={16}
-        onScroll={event =>
-          setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)
-        }
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          // A view without a size, such as a hidden one, has no meaningful offset.
+          if (layoutMeasurement.height > 0) {
+            setIsCollapsed(contentOffset.y > collapseOffset);
+          }
+        }}
       >
         <View style={[styles.cover, { height: insets.top + coverHeight }]}>
           {cover}

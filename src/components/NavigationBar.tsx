@@ -1,3 +1,4 @@
+import { LETTERS_BY_DIRECTION } from '@damla/common/textDirection';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
@@ -66,7 +67,10 @@ export function NavigationBar({
           isCentered
           numberOfLines={isFloating ? 1 : 2}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          style={styles.title}
+          style={[
+            styles.title,
+            !LETTERS_BY_DIRECTION.rtl.test(title) && styles.leftToRightTitle,
+          ]}
         >
           {title}
         </ThemedText>
@@ -99,6 +103,8 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   equalSide: { flexBasis: 0 },
   title: { flexShrink: 1 },
+  // In a right-to-left layout, the ellipsis would otherwise replace the title's first words.
+  leftToRightTitle: { writingDirection: 'ltr' },
   actions: { justifyContent: 'flex-end' },
   floatingActions: { gap: spacingScale.sm },
 });

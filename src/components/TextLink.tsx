@@ -20,6 +20,7 @@ export interface TextLinkProps extends PressableSurfaceProps {
   color?: ForegroundColor;
   variant?: TextVariant;
   maxFontSizeMultiplier?: number;
+  isCentered?: boolean;
   isLoading?: boolean;
 }
 
@@ -30,6 +31,7 @@ export function TextLink({
   color = 'brand',
   variant = 'label',
   maxFontSizeMultiplier,
+  isCentered = false,
   isLoading = false,
   style,
   ...pressableProps
@@ -49,6 +51,7 @@ export function TextLink({
       <ThemedText
         variant={variant}
         color={foreground}
+        isCentered={isCentered}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from damla.accounts.models import User
+from damla.cities.names import localize_for_request
 from damla.communities.members import list_community_ids
 from damla.communities.models import Community, CommunityMember
 from damla.core.languages import Language
@@ -55,12 +56,13 @@ def fetch_standing(session: Session, user: User, today: date) -> Standing | None
     group = session.get(Community, community_id) if community_id else user.city
     if group is None:
         return None
+    name = group.name if community_id else localize_for_request(group.name)
     for period in (LeaderboardPeriod.MONTH, LeaderboardPeriod.ALL_TIME):
         period_key = get_period_key(period, today)
         if points := _fetch_points(session, user.id, period_key):
             is_ranked = _build_ranking_condition(user, community_id, period_key)
             rank, _ = _fetch_rank(session, is_ranked, points)
-            return Standing(rank=rank, period=period, community_id=community_id, name=group.name)
+            return Standing(rank=rank, period=period, community_id=community_id, name=name)
     return None
 
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from damla.impact.models import ActivityType
+from tests.accounts.factories import get_auth_headers
 from tests.communities.factories import create_community
 from tests.impact.factories import LAST_MONTH, NOW, create_scored_user, record_action, record_award
 
@@ -49,6 +50,15 @@ def test_standing_defaults_to_the_all_time_rank_in_the_city(session, user, fetch
     standing = fetch_json("/impact")["standing"]
 
     assert (standing["period"], standing["name"]) == ("all_time", user.city.name)
+
+
+def test_standing_names_the_city_in_the_requested_language(client, session, user):
+    record_award(session, user)
+    headers = {**get_auth_headers(session, user), "X-Language": "ru"}
+
+    standing = client.get("/impact", headers=headers).json()["standing"]
+
+    assert standing["name"] == "Стамбул"
 
 
 def test_latest_recap_prefers_the_previous_month(session, user, fetch_json):

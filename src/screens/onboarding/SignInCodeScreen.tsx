@@ -8,6 +8,7 @@ import { TextLink } from '../../components/TextLink';
 import { ThemedText } from '../../components/ThemedText';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/textStyles';
 import { IllustratedHeading } from './components/IllustratedHeading';
 import { ResendCodeButton } from './components/ResendCodeButton';
 import { SIGN_IN_CODE_LENGTH, useCodeEntry } from './hooks/useCodeEntry';
@@ -43,7 +44,9 @@ export function SignInCodeScreen({
           description={t('code.description')}
         />
         <TextLink
+          isCentered
           variant="labelStrong"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           label={formatLeftToRight(email)}
           aria-label={t('code.changeEmail', { email })}
           trailingIcon={Pencil}

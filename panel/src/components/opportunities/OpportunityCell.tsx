@@ -16,7 +16,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { getOrganisationPath } from '../../session/useOrganisation';
 import { IconDisc } from '../IconDisc';
 import { TitleCell } from '../TitleCell';
-import { formatSchedule } from './formatSchedule';
 import type { OpportunityKind } from './opportunity';
 
 const CATEGORY_ICONS: Record<Category, LucideIcon> = {
@@ -38,7 +37,7 @@ export function OpportunityCell({
   kind: OpportunityKind;
   opportunity: ListingSummary;
 }) {
-  const formatters = useFormatters();
+  const { formatSchedule } = useFormatters();
   const { id, orgId, title, category, coverUrl } = opportunity;
 
   return (
@@ -61,7 +60,7 @@ export function OpportunityCell({
       )}
       <TitleCell
         title={title}
-        caption={formatSchedule(opportunity, formatters)}
+        caption={formatSchedule(opportunity)}
         to={getOrganisationPath(orgId, `${kind}/${id}`)}
       />
     </Group>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOrganisationPath } from '../../session/useOrganisation';
 import { PageHeader } from '../PageHeader';
-import { formatSchedule } from './formatSchedule';
 import { getKind, type Opportunity } from './opportunity';
 import { OpportunityMenu } from './OpportunityMenu';
 import { PhaseTag } from './PhaseTag';
@@ -14,7 +13,7 @@ export function OpportunityHeader({
   children,
 }: PropsWithChildren<{ opportunity: Opportunity }>) {
   const { t } = useTranslation('shell');
-  const formatters = useFormatters();
+  const { formatSchedule } = useFormatters();
   const getPath = useOrganisationPath();
   const kind = getKind(opportunity);
 
@@ -24,7 +23,7 @@ export function OpportunityHeader({
       breadcrumb={{
         label: t(`pages.${kind}`),
         to: getPath(kind),
-        detail: formatSchedule(opportunity, formatters),
+        detail: formatSchedule(opportunity),
       }}
       tag={<PhaseTag opportunity={opportunity} />}
       actions={

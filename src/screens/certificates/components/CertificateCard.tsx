@@ -64,6 +64,7 @@ export function CertificateCard({
             {formatCertificateDates(certificate, formatters)}
           </ThemedText>
           <TextLink
+            isCentered
             label={certificate.issuerName}
             trailingIcon={BadgeCheck}
             onPress={() =>

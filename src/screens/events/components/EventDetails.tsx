@@ -27,15 +27,11 @@ export function EventDetails({
   event: EventResponse;
   now: number;
 }) {
-  const { t } = useTranslation(['events', 'checkin', 'common']);
-  const { formatDateRange, formatTimeRange } = useFormatters();
-  const { startAt, endAt, timeZone, registration } = event;
+  const { t } = useTranslation(['events', 'checkin']);
+  const { formatSchedule } = useFormatters();
+  const { endAt, registration } = event;
   const state = getEventState(event, now);
   const isOver = state === 'cancelled' || Date.parse(endAt) <= now;
-  const schedule = t('common:dateAndTime', {
-    date: formatDateRange(startAt, endAt, timeZone, 'short'),
-    time: formatTimeRange(startAt, endAt, timeZone),
-  });
 
   return (
     <>
@@ -43,7 +39,7 @@ export function EventDetails({
         <ThemedText role="heading" variant="title">
           {event.title}
         </ThemedText>
-        <ThemedText color="secondary">{schedule}</ThemedText>
+        <ThemedText color="secondary">{formatSchedule(event)}</ThemedText>
         <ThemedText
           selectable
           color="secondary"

@@ -10,7 +10,7 @@ import { RadioGroup } from '../../../components/pickers/RadioGroup';
 import { QueryContent } from '../../../components/QueryContent';
 import { ShowMoreLink } from '../../../components/ShowMoreLink';
 import { SkeletonRow } from '../../../components/SkeletonRow';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
 const MAX_DESCRIPTION_LENGTH = 120;
 
@@ -26,7 +26,7 @@ export function NgoOptions({
   onSelect,
 }: NgoOptionsProps) {
   const { t } = useTranslation('give');
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const ngosQuery = usePaginatedQuery({
     ...listNgosInfiniteOptions({ query: { q: searchText } }),
     meta: { isPersisted: false },
@@ -51,7 +51,7 @@ export function NgoOptions({
               <OptionCard
                 key={ngo.id}
                 leading={
-                  !isLargeText && (
+                  !isNarrow && (
                     <Monogram name={ngo.name} imageUrl={ngo.logoUrl} />
                   )
                 }

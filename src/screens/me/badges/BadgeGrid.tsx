@@ -82,7 +82,7 @@ function BadgeTile({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacingScale.lg },
   tile: {
-    marginHorizontal: spacingScale.xxs,
+    marginHorizontal: spacingScale.xs,
     alignItems: 'center',
     gap: spacingScale.xs,
   },
