@@ -217,3 +217,9 @@ test('a range of several days abbreviates its dates by default', async () => {
     'Sat 16 Jan – Mon 18 Jan',
   );
 });
+
+test('a currency symbol of letters and a dollar sign keeps its order in Arabic', async () => {
+  const { formatMoney } = await loadFormatters('ar');
+
+  expect(formatMoney('5', 'USD')).toContain('\u2066US$\u2069');
+});

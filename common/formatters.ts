@@ -43,12 +43,14 @@ export function createFormatters(
     currency: string,
     minimumFractionDigits?: number,
   ): string {
-    return formatLocalNumber(Number(amount), language, {
+    const text = formatLocalNumber(Number(amount), language, {
       style: 'currency',
       currency,
       currencyDisplay: 'narrowSymbol',
       minimumFractionDigits,
     });
+    // In right-to-left text, `US$` would be displayed as `$US`.
+    return text.replace(/[A-Z]+\$/, formatLeftToRight);
   }
 
   /** Like `formatMoney`, but a whole `amount` has no decimals. */

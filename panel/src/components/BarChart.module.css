@@ -59,3 +59,10 @@
     }
   }
 }
+
+/* On a phone, a year's values would touch at the regular size. */
+.chart:has(> :nth-child(11)) .track {
+  @container (width < 22rem) {
+    font-size: 0.625rem;
+  }
+}

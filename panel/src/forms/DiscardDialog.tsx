@@ -3,6 +3,8 @@ import { PencilOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { DialogTitle } from '../components/DialogTitle';
 
+const BUTTON_FLEX = { base: 'auto', xs: 'initial' };
+
 interface DiscardDialogProps {
   isOpen: boolean;
   onDiscard: () => void;
@@ -31,10 +33,15 @@ export function DiscardDialog({
     >
       <Text c="neutral">{t('discard.message')}</Text>
       <Group justify="flex-end" gap="xs" mt="lg">
-        <Button variant="default" data-autofocus onClick={onKeep}>
+        <Button
+          flex={BUTTON_FLEX}
+          variant="default"
+          data-autofocus
+          onClick={onKeep}
+        >
           {t('discard.cancel')}
         </Button>
-        <Button color="danger" onClick={onDiscard}>
+        <Button flex={BUTTON_FLEX} color="danger" onClick={onDiscard}>
           {t('discard.confirm')}
         </Button>
       </Group>

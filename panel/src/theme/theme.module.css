@@ -51,6 +51,10 @@
 .calendarDay {
   width: 2.75rem;
   height: 2.75rem;
+
+  &[data-today] {
+    border-color: var(--mantine-color-brand-outline);
+  }
 }
 
 .calendarWeekday {

@@ -112,6 +112,7 @@ export const theme = createTheme({
       styles: { inputField: { minWidth: rem(32) } },
     },
     Paper: { defaultProps: { radius: 'lg' } },
+    Pill: { styles: { root: { backgroundColor: 'var(--damla-muted)' } } },
     Popover: { defaultProps: { shadow: 'md' } },
     Radio: { classNames: { radio: classes.choice } },
     RadioIndicator: { classNames: { indicator: classes.choice } },

@@ -35,6 +35,7 @@ export function ViewTabs<View extends string>({
             key={view}
             value={view}
             mih={44}
+            lh={1.3}
             px={{ base: 'xs', xs: 'md' }}
             fw={500}
             c={view === value ? 'brand' : 'neutral'}

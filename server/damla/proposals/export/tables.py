@@ -99,7 +99,7 @@ def _build_cost_table(proposal: ProposalResponse) -> DocumentTable:
     ]
     total_label = translate(language, "proposals:budget.total_cost")
     return DocumentTable(
-        columns=_build_columns(proposal, cost=44, quantity=12, unit_cost=23, amount=21),
+        columns=_build_columns(proposal, cost=41, quantity=15, unit_cost=23, amount=21),
         rows=[*rows, [total_label, "", "", _format_money(proposal, budget.total_cost)]],
         has_total_row=True,
     )
