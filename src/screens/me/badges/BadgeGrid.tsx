@@ -50,7 +50,11 @@ function BadgeTile({
       onPress={() =>
         navigation.navigate('BadgeDetail', { codeOrId: badge.code })
       }
-      style={[styles.tile, !name.includes(' ') && styles.oneWordTile]}
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        !name.includes(' ') && styles.oneWordTile,
+      ]}
     >
       <BadgeArtwork
         code={badge.code}
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacingScale.xs,
   },
+  compactTile: { marginHorizontal: spacingScale.xxs },
   // One word cannot wrap, so it may extend into the neighbouring columns.
   oneWordTile: { marginHorizontal: -spacingScale.xs },
   progress: { width: 64, marginVertical: spacingScale.xs },
