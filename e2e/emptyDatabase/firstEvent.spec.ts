@@ -109,7 +109,7 @@ test('an empty installation leads to a first verified certificate', async ({
     const batchResponse = page.waitForResponse('**/checkin-token-batches');
     await page.getByRole('link', { name: 'Open the linked event' }).click();
     const batch = await (await batchResponse).json();
-    await expect(panel.getRow(SIGN_UP_NAME)).toContainText('Not arrived');
+    await expect(panel.getRow(SIGN_UP_NAME)).toContainText('Not checked in');
 
     await phone.openItem('event', eventId);
     await phone.getControl(/^Check in$/).click();
